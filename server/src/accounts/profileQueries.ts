@@ -1,0 +1,95 @@
+import type { QueryResult } from 'pg';
+import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/rows.js';
+import { MAX_DISPLAY_NAME_LENGTH, type IdentityProvider, type ProfileUpdate } from './schemas.js';
+import { UnauthorizedError } from './sessions.js';
+
+export interface ProfileRow {
+  id: string;
+  authSubject: string;
+  provider: IdentityProvider;
+  email: string | null;
+  displayName: string | null;
+  createdAt: string;
+  creditBalance: number;
+  streak: number;
+  lastChallengeDate: string | null;
+  hasAiConsent: boolean;
+}
+
+const SELECT_PROFILE = `
+  SELECT id, auth_subject AS "authSubject", split_part(auth_subject, ':', 1) AS provider, email,
+    display_name AS "displayName", to_json(created_at) AS "createdAt",
+    credit_balance AS "creditBalance", streak, to_json(last_challenge_date) AS "lastChallengeDate",
+    has_ai_consent AS "hasAiConsent"
+  FROM profiles WHERE id = $1`;
+
+/** The account was deleted after its request was authenticated or its job was enqueued. */
+export class ProfileDeletedError extends UnauthorizedError {}
+
+function requireProfile({ rows }: QueryResult<ProfileRow>): ProfileRow {
+  if (!rows[0]) throw new ProfileDeletedError();
+  return rows[0];
+}
+
+export async function selectProfile(database: Database, userId: string): Promise<ProfileRow> {
+  return requireProfile(await database.query<ProfileRow>(SELECT_PROFILE, [userId]));
+}
+
+/** Serializes a user's charges. Lock order is always profile, then investigation. */
+export async function lockProfile(transaction: Database, userId: string): Promise<ProfileRow> {
+  return requireProfile(
+    await transaction.query<ProfileRow>(`${SELECT_PROFILE} FOR NO KEY UPDATE`, [userId]),
+  );
+}
+
+/** Returns the profile ID. A stored name is kept, because the user may have edited it. */
+export async function upsertProfile(
+  database: Database,
+  profile: {
+    authSubject: string;
+    email: string | null;
+    displayName: string | null;
+    encryptedAppleRefreshToken: string | null;
+  },
+): Promise<string> {
+  const result = await database.query<{ id: string }>(
+    `INSERT INTO profiles (auth_subject, email, display_name, encrypted_apple_refresh_token)
+     VALUES ($1, $2, left($3, ${MAX_DISPLAY_NAME_LENGTH}), $4)
+     ON CONFLICT (auth_subject) DO UPDATE SET
+       email = coalesce(excluded.email, profiles.email),
+       display_name = coalesce(profiles.display_name, excluded.display_name),
+       encrypted_apple_refresh_token =
+         coalesce(excluded.encrypted_apple_refresh_token, profiles.encrypted_apple_refresh_token)
+     RETURNING id`,
+    [profile.authSubject, profile.email, profile.displayName, profile.encryptedAppleRefreshToken],
+  );
+  return getSingleRow(result).id;
+}
+
+export async function updateProfile(
+  database: Database,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<void> {
+  await database.query(
+    `UPDATE profiles
+     SET display_name = coalesce($2, display_name), has_ai_consent = coalesce($3, has_ai_consent)
+     WHERE id = $1`,
+    [userId, update.displayName, update.hasAiConsent],
+  );
+}
+
+/** Deletes a locked profile and, by cascade, every row that belongs to it. */
+export async function deleteProfile(
+  transaction: Database,
+  userId: string,
+): Promise<{ encryptedRefreshToken: string | null }> {
+  return getSingleRow(
+    await transaction.query<{ encryptedRefreshToken: string | null }>(
+      `DELETE FROM profiles WHERE id = $1
+       RETURNING encrypted_apple_refresh_token AS "encryptedRefreshToken"`,
+      [userId],
+    ),
+  );
+}

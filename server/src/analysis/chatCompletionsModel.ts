@@ -1,0 +1,107 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import OpenAI, { APIError, RateLimitError } from 'openai';
+import { z } from 'zod';
+import { parseEnvironment, type Environment } from '../config.js';
+import { AnalysisError, InvalidOutputError } from './analysisError.js';
+import type { ModelRequest, VisionModel } from './visionModel.js';
+
+const DEFAULT_RETRY_DELAY_SECONDS = 1;
+
+export interface VisionModelConfig {
+  baseUrl: string;
+  modelName: string;
+  providerName: string;
+  apiKey?: string;
+}
+
+const modelVariablesSchema = z.object({
+  VISION_MODEL_URL: z.url({ protocol: /^https?$/ }),
+  VISION_MODEL_NAME: z.string(),
+  VISION_MODEL_PROVIDER_NAME: z.string(),
+  VISION_MODEL_API_KEY: z.string().optional(),
+});
+
+export function readVisionModelConfig(environment: Environment): VisionModelConfig {
+  const variables = parseEnvironment(modelVariablesSchema, environment);
+  return {
+    baseUrl: variables.VISION_MODEL_URL,
+    modelName: variables.VISION_MODEL_NAME,
+    providerName: variables.VISION_MODEL_PROVIDER_NAME,
+    apiKey: variables.VISION_MODEL_API_KEY,
+  };
+}
+
+/** The task comes last, so that the requests of one run share a prefix that a server can cache. */
+function buildMessages(request: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
+  const imageParts = request.images.flatMap((image, index): OpenAI.ChatCompletionContentPart[] => [
+    { type: 'text', text: `Photo ${index + 1}:` },
+    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${image.toString('base64')}` } },
+  ]);
+  return [
+    { role: 'system', content: request.systemPrompt },
+    { role: 'user', content: [...imageParts, { type: 'text', text: request.taskPrompt }] },
+  ];
+}
+
+function readOutputText(completion: OpenAI.ChatCompletion): string {
+  const choice = completion.choices?.[0];
+  if (!choice) throw new AnalysisError('model_unavailable', 'The response has no choices.');
+  if (choice.finish_reason === 'content_filter' || choice.message.refusal) {
+    throw new AnalysisError('model_refused', `Refused with finish_reason ${choice.finish_reason}.`);
+  }
+  if (choice.finish_reason === 'length') {
+    throw new InvalidOutputError('The output was truncated at the token limit. Write less.');
+  }
+  return choice.message.content ?? '';
+}
+
+/** Waits as a 429 asks, and throws for any other error. */
+async function waitBeforeRetry(error: unknown, signal: AbortSignal): Promise<void> {
+  if (!(error instanceof RateLimitError) || error.code === 'insufficient_quota') {
+    // The server's own message is left out, because it can quote the user's text.
+    const cause = error instanceof APIError && error.status ? `status ${error.status}` : 'no reply';
+    throw new AnalysisError('model_unavailable', `The model request failed with ${cause}.`);
+  }
+  const delaySeconds = Number(error.headers.get('retry-after')) || DEFAULT_RETRY_DELAY_SECONDS;
+  await sleep(delaySeconds * 1000, undefined, { signal });
+}
+
+export function createChatCompletionsModel(config: VisionModelConfig): VisionModel {
+  const client = new OpenAI({
+    baseURL: config.baseUrl,
+    // The client requires a key; a null Authorization header keeps the placeholder unsent.
+    apiKey: config.apiKey ?? 'unused',
+    defaultHeaders: config.apiKey ? {} : { Authorization: null },
+    // The client's own retry delay ignores the abort signal.
+    maxRetries: 0,
+  });
+
+  async function requestCompletion(
+    request: ModelRequest,
+    signal: AbortSignal,
+  ): Promise<OpenAI.ChatCompletion> {
+    const body: OpenAI.ChatCompletionCreateParamsNonStreaming = {
+      model: config.modelName,
+      messages: buildMessages(request),
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: request.outputName, strict: true, schema: request.outputJsonSchema },
+      },
+    };
+    while (true) {
+      try {
+        return await client.chat.completions.create(body, { signal });
+      } catch (error) {
+        signal.throwIfAborted();
+        await waitBeforeRetry(error, signal);
+      }
+    }
+  }
+
+  return {
+    modelName: config.modelName,
+    providerName: config.providerName,
+    generateOutput: async (request, signal) =>
+      readOutputText(await requestCompletion(request, signal)),
+  };
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { InvalidOutputError } from './analysisError.js';
+import type { ModelRequest, VisionModel } from './visionModel.js';
+
+/** What all the calls of one run or follow-up share. */
+export interface ModelContext {
+  model: VisionModel;
+  systemPrompt: string;
+  images: Buffer[];
+  signal: AbortSignal;
+}
+
+interface ModelCall<Output, Result> {
+  outputName: ModelRequest['outputName'];
+  outputSchema: z.ZodType<Output>;
+  taskPrompt: string;
+  /** Checks what the schema cannot, and throws InvalidOutputError to reject the output. */
+  acceptOutput: (output: Output, isRetry: boolean) => Result | Promise<Result>;
+}
+
+/** Leaves out what some model servers reject: `$schema`, and type arrays for nullable values. */
+function buildPortableJsonSchema(schema: z.ZodType): Record<string, unknown> {
+  const json = JSON.stringify(z.toJSONSchema(schema), (key, node: { type?: unknown }) => {
+    if (key === '$schema') return undefined;
+    return Array.isArray(node.type) ? { anyOf: node.type.map((type: string) => ({ type })) } : node;
+  });
+  return JSON.parse(json) as Record<string, unknown>;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new InvalidOutputError('The output was not valid JSON. Send one JSON object only.');
+  }
+}
+
+function parseOutput<Output>(text: string, schema: z.ZodType<Output>): Output {
+  const parsed = schema.safeParse(parseJson(text));
+  if (!parsed.success) throw new InvalidOutputError(z.prettifyError(parsed.error));
+  return parsed.data;
+}
+
+/** Calls the model, and retries once, naming the problem, when the output is invalid. */
+export async function callModel<Output, Result>(
+  { model, systemPrompt, images, signal }: ModelContext,
+  { outputName, outputSchema, taskPrompt, acceptOutput }: ModelCall<Output, Result>,
+): Promise<Result> {
+  const outputJsonSchema = buildPortableJsonSchema(outputSchema);
+
+  async function attemptCall(prompt: string, isRetry: boolean): Promise<Result> {
+    const request = { systemPrompt, images, taskPrompt: prompt, outputName, outputJsonSchema };
+    const text = await model.generateOutput(request, signal);
+    return acceptOutput(parseOutput(text, outputSchema), isRetry);
+  }
+
+  try {
+    return await attemptCall(taskPrompt, false);
+  } catch (error) {
+    if (!(error instanceof InvalidOutputError)) throw error;
+    const correction = `Your previous output was rejected. Correct this:\n${error.message}`;
+    return attemptCall(`${taskPrompt}\n\n${correction}`, true);
+  }
+}

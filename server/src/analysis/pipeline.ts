@@ -1,0 +1,76 @@
+import type { AnalysisMode, EvidenceType } from '../investigations/schemas.js';
+import { InvalidOutputError } from './analysisError.js';
+import { callModel } from './modelCall.js';
+import { observeEvidence } from './observationStage.js';
+import { createInterpretationOutputSchema, type InterpretationOutput } from './outputSchemas.js';
+import { buildInterpretationPrompt } from './prompts/interpretationPrompt.js';
+import type { FieldContext } from './prompts/promptData.js';
+import { buildSystemPrompt } from './prompts/systemPrompt.js';
+import { containsValuation, hasRareClaim } from './rareClaims.js';
+import { buildResult } from './resultRules.js';
+import type { Hazard, ResultContent } from './schemas.js';
+import type { VisionModel } from './visionModel.js';
+
+export interface Evidence {
+  evidenceType: EvidenceType;
+  mode: AnalysisMode;
+  /** `isBlurred` is the measurement made at upload. */
+  images: { jpeg: Buffer; isBlurred: boolean }[];
+  fieldContext: FieldContext;
+  /** Hazards from earlier runs, which a retry never withdraws. */
+  knownHazards: Hazard[];
+}
+
+export interface ProgressListener {
+  onHazards: (hazards: Hazard[]) => Promise<void>;
+  onObservations: (observations: string[]) => Promise<void>;
+}
+
+function rejectValuation(output: InterpretationOutput): InterpretationOutput {
+  if (hasRareClaim(output) && containsValuation(JSON.stringify(output))) {
+    throw new InvalidOutputError('The output contained a monetary value. Remove it.');
+  }
+  return output;
+}
+
+/** Observes, then interprets, then applies the rules. `signal` is the deadline of the whole run. */
+export async function analyzeEvidence(
+  model: VisionModel,
+  { evidenceType, mode, images, fieldContext, knownHazards }: Evidence,
+  signal: AbortSignal,
+  listener?: ProgressListener,
+): Promise<ResultContent> {
+  const systemPrompt = buildSystemPrompt(evidenceType);
+  const context = { model, systemPrompt, images: images.map(({ jpeg }) => jpeg), signal };
+
+  let hazards = knownHazards;
+  const { observations, imageAssessments } = await observeEvidence(
+    context,
+    { evidenceType, mode },
+    async (reportedHazards) => {
+      hazards = [...new Set([...hazards, ...reportedHazards])];
+      await listener?.onHazards(hazards);
+    },
+  );
+  await listener?.onObservations(observations);
+
+  const imageCount = images.length;
+  const promptInput = { evidenceType, mode, imageCount, observations, hazards, fieldContext };
+  const interpretation = await callModel(context, {
+    outputName: 'evidence_interpretation',
+    outputSchema: createInterpretationOutputSchema(imageCount, observations.length),
+    taskPrompt: buildInterpretationPrompt(promptInput),
+    acceptOutput: rejectValuation,
+  });
+
+  return buildResult({
+    observations,
+    imageAssessments: imageAssessments.map((assessment, index) => ({
+      ...assessment,
+      isBlurred: assessment.isBlurred || images[index]?.isBlurred === true,
+    })),
+    hazards,
+    interpretation,
+    modelName: model.modelName,
+  });
+}

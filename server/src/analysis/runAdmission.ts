@@ -1,0 +1,104 @@
+import { lockProfile, type ProfileRow } from '../accounts/profileQueries.js';
+import { countRemainingScans, formatIsoWeek } from '../credits/scanQuota.js';
+import type { Database } from '../database/pool.js';
+import { runTransaction } from '../database/transaction.js';
+import type { Dependencies } from '../dependencies.js';
+import { HttpError } from '../http/httpError.js';
+import { listImages, replaceImageList } from '../images/queries.js';
+import {
+  lockInvestigation,
+  revertToDraft,
+  type LockedInvestigation,
+} from '../investigations/queries.js';
+import { getInvestigation } from '../investigations/records.js';
+import type { AnalysisMode, Investigation } from '../investigations/schemas.js';
+import { enqueueJob } from '../jobs/jobQueue.js';
+import { computeDeadline } from './deadlines.js';
+import { authorizeModelUse } from './modelAccess.js';
+import {
+  countReservations,
+  insertAcceptedRun,
+  isRunAccepted,
+  markRunProcessing,
+  type RunKey,
+} from './runQueries.js';
+
+interface Submission extends RunKey {
+  userId: string;
+  imageIds: string[];
+}
+
+async function validateImageIds(
+  transaction: Database,
+  investigation: LockedInvestigation,
+  imageIds: string[],
+): Promise<void> {
+  if (investigation.mode === 'quick' && imageIds.length > 1) {
+    const message = `imageIds has ${imageIds.length} items; mode "quick" takes 1.`;
+    throw new HttpError(400, 'invalid_request', message);
+  }
+  const storedIds = (await listImages(transaction, investigation.id)).map(({ id }) => id);
+  const missingIds = imageIds.filter((id) => !storedIds.includes(id));
+  if (missingIds.length > 0) {
+    throw new HttpError(409, 'images_missing', `Images not uploaded: ${missingIds.join(', ')}.`);
+  }
+}
+
+async function requireUnreservedBalance(
+  transaction: Database,
+  { id: userId, creditBalance }: ProfileRow,
+  mode: AnalysisMode,
+  now: Date,
+): Promise<void> {
+  const isoWeek = formatIsoWeek(now);
+  const balance =
+    mode === 'deep' ? creditBalance : await countRemainingScans(transaction, userId, now);
+  if (balance < 1) {
+    throw mode === 'deep'
+      ? new HttpError(402, 'insufficient_credit', 'creditBalance is 0; a Deep run costs 1.')
+      : new HttpError(402, 'quota_exhausted', `No Quick Scans remain in ${isoWeek}.`);
+  }
+  const reservedCount = await countReservations(transaction, { userId, mode, isoWeek, now });
+  if (balance - reservedCount < 1) {
+    const message = `The balance of ${balance} is reserved by runs in progress.`;
+    throw new HttpError(402, 'balance_reserved', message);
+  }
+}
+
+async function admitRun(
+  transaction: Database,
+  dependencies: Dependencies,
+  { userId, imageIds, ...run }: Submission,
+): Promise<void> {
+  const profile = await lockProfile(transaction, userId);
+  const investigation = await lockInvestigation(transaction, userId, run.investigationId);
+  if (await isRunAccepted(transaction, run)) return;
+  await insertAcceptedRun(transaction, run);
+  // Another runId got there first, such as a Retry on a second phone.
+  if (investigation.status === 'processing' || investigation.status === 'complete') return;
+
+  const now = dependencies.getCurrentTime();
+  await authorizeModelUse(transaction, profile);
+  await validateImageIds(transaction, investigation, imageIds);
+  await requireUnreservedBalance(transaction, profile, investigation.mode, now);
+
+  await replaceImageList(transaction, run.investigationId, imageIds);
+  await markRunProcessing(transaction, run, formatIsoWeek(now), computeDeadline(dependencies));
+  await enqueueJob(transaction, 'execute_run', { userId, ...run });
+}
+
+export async function submitInvestigation(
+  dependencies: Dependencies,
+  submission: Submission,
+): Promise<Investigation> {
+  const { userId, investigationId } = submission;
+  try {
+    return await runTransaction(dependencies.pool, async (transaction) => {
+      await admitRun(transaction, dependencies, submission);
+      return getInvestigation(transaction, userId, investigationId);
+    });
+  } catch (error) {
+    if (error instanceof HttpError) await revertToDraft(dependencies.pool, userId, investigationId);
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.js';
+import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { createRouter } from './http/router.js';
+import { routes } from './routes.js';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use(createRouter(routes, dependencies));
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,12 @@
+import { readDatabaseUrl } from '../config.js';
+import { migrateDatabase } from '../database/migrate.js';
+import { connectPool } from '../database/pool.js';
+import { createLogger } from '../logger.js';
+import { runCommand } from '../runCommand.js';
+
+await runCommand(async () => {
+  const logger = createLogger();
+  const pool = await connectPool(readDatabaseUrl(process.env), logger);
+  await migrateDatabase(pool, logger);
+  await pool.end();
+});

@@ -1,0 +1,47 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { ConfigurationError } from '../config.js';
+
+const POOL_SIZE = 12;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const AUTHORIZATION_ERROR_CLASS = '28';
+
+/** A pool, or a client inside a transaction. */
+export type Database = Pick<pg.ClientBase, 'query'>;
+
+function describeConnectionError(error: unknown, databaseUrl: string): string {
+  const { host, username } = new URL(databaseUrl);
+  if (!(error instanceof pg.DatabaseError)) {
+    return `Cannot connect to PostgreSQL at ${host} (${String(error)}): start it, or set DATABASE_URL to its address.`;
+  }
+  if (error.code?.startsWith(AUTHORIZATION_ERROR_CLASS)) {
+    return `PostgreSQL at ${host} rejected user "${username}": set DATABASE_URL with a valid user and password.`;
+  }
+  return `PostgreSQL at ${host} refused the connection (${error.message}): check DATABASE_URL.`;
+}
+
+/** Opens a pool and checks that the server at `databaseUrl` answers. */
+export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Timestamps inside JSON built by SQL are formatted in the session's time zone.
+    options: '-c TimeZone=UTC',
+  });
+
+  // An 'error' event with no listener would end the process when a connection drops.
+  function logConnectionError(error: Error): void {
+    logger.warn({ error }, 'database connection lost');
+  }
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    await pool.end();
+    throw new ConfigurationError(describeConnectionError(error, databaseUrl), { cause: error });
+  }
+  return pool;
+}

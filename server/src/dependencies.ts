@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { IdentityVerifier } from './accounts/identityVerifier.js';
+import type { VisionModel } from './analysis/visionModel.js';
+import type { ServerConfig } from './config.js';
+import type { ImageStore } from './images/imageStore.js';
+
+/** Everything that an entry point hands to the server. */
+export interface Dependencies {
+  config: ServerConfig;
+  pool: Pool;
+  logger: Logger;
+  getCurrentTime: () => Date;
+  identityVerifier: IdentityVerifier;
+  visionModel: VisionModel;
+  imageStore: ImageStore;
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const errorBodySchema = z
+  .object({ code: z.string(), message: z.string() })
+  .meta({ id: 'ErrorBody' });
+
+/** A refusal that the client receives as `{code, message}`. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+
+  getBody(): z.infer<typeof errorBodySchema> {
+    return { code: this.code, message: this.message };
+  }
+}
+
+/** Also used for another user's resource, so that its existence is not disclosed. */
+export class NotFoundError extends HttpError {
+  constructor(resourceName: string, id: string) {
+    super(404, 'not_found', `${resourceName} ${id} was not found.`);
+  }
+}

@@ -1,0 +1,117 @@
+import express, { type Request, type Response } from 'express';
+import { promisify } from 'node:util';
+import type { z } from 'zod';
+import { authenticateRequest, type Session } from '../accounts/sessions.js';
+import type { Dependencies } from '../dependencies.js';
+import { HttpError } from './httpError.js';
+import { readMultipartBody } from './multipart.js';
+
+const parseJsonBody = promisify(express.json({ limit: '100kb' }));
+
+/** The schemas validate the request, type the handler and produce openapi.json. */
+export interface RouteContract<
+  Params = unknown,
+  Query = unknown,
+  Body = unknown,
+  Result = unknown,
+> {
+  operationId: string;
+  summary: string;
+  method: 'get' | 'post' | 'patch' | 'delete';
+  path: string;
+  params?: z.ZodType<Params> & z.ZodObject;
+  query?: z.ZodType<Query> & z.ZodObject;
+  body?: z.ZodType<Body>;
+  bodyContentType?: 'multipart/form-data';
+  /** Omitted for a 204 response. */
+  response?: z.ZodType<Result>;
+  responseContentType?: 'image/jpeg';
+  /** Descriptions of the route's own refusals, by status. */
+  errors?: Record<number, string>;
+}
+
+interface RouteInput<Params, Query, Body> {
+  params: Params;
+  query: Query;
+  body: Body;
+  ipAddress: string | undefined;
+}
+
+type RouteHandler<Input, Result> = (
+  input: Input,
+  dependencies: Dependencies,
+) => Promise<NoInfer<Result>> | NoInfer<Result>;
+
+export interface Route {
+  contract: RouteContract;
+  requiresSession: boolean;
+  handleRequest: (
+    request: Request,
+    response: Response,
+    dependencies: Dependencies,
+  ) => Promise<unknown>;
+}
+
+function parseInput<Value>(schema: z.ZodType<Value> | undefined, value: unknown): Value {
+  // Value defaults to undefined when the contract has no schema for this input.
+  if (!schema) return undefined as Value;
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map(
+    (issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`,
+  );
+  throw new HttpError(400, 'invalid_request', problems.join('; '));
+}
+
+async function readJsonBody(request: Request, response: Response): Promise<unknown> {
+  await parseJsonBody(request, response);
+  return request.body;
+}
+
+async function readRouteInput<Params, Query, Body>(
+  contract: RouteContract<Params, Query, Body>,
+  request: Request,
+  response: Response,
+): Promise<RouteInput<Params, Query, Body>> {
+  const readBody = contract.bodyContentType ? readMultipartBody : readJsonBody;
+  return {
+    params: parseInput<Params>(contract.params, request.params),
+    query: parseInput<Query>(contract.query, request.query),
+    body: parseInput(contract.body, await readBody(request, response)),
+    ipAddress: request.ip,
+  };
+}
+
+/** Defines a route that needs a bearer token, which is checked before the body is read. */
+export function defineRoute<Params = undefined, Query = undefined, Body = undefined, Result = void>(
+  contract: RouteContract<Params, Query, Body, Result>,
+  handler: RouteHandler<RouteInput<Params, Query, Body> & Session, Result>,
+): Route {
+  return {
+    contract,
+    requiresSession: true,
+    async handleRequest(request, response, dependencies) {
+      const session = await authenticateRequest(dependencies, request.headers.authorization);
+      const input = await readRouteInput(contract, request, response);
+      return handler({ ...input, ...session }, dependencies);
+    },
+  };
+}
+
+export function definePublicRoute<
+  Params = undefined,
+  Query = undefined,
+  Body = undefined,
+  Result = void,
+>(
+  contract: RouteContract<Params, Query, Body, Result>,
+  handler: RouteHandler<RouteInput<Params, Query, Body>, Result>,
+): Route {
+  return {
+    contract,
+    requiresSession: false,
+    async handleRequest(request, response, dependencies) {
+      return handler(await readRouteInput(contract, request, response), dependencies);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { ImageSize } from './schemas.js';
+
+const IMAGE_SIZES: ImageSize[] = ['full', 'thumbnail'];
+
+export type ImageFiles = Record<ImageSize, Buffer>;
+
+export interface ImageStore {
+  saveImage(storageKey: string, files: ImageFiles): Promise<void>;
+  readImage(storageKey: string, size: ImageSize): Promise<Buffer>;
+  /** Succeeds when the image is already absent. */
+  deleteImage(storageKey: string): Promise<void>;
+}
+
+/** Stores each image as `<imageDirectory>/<size>/<storageKey>`. */
+export async function createFileImageStore(imageDirectory: string): Promise<ImageStore> {
+  for (const size of IMAGE_SIZES) {
+    await mkdir(path.join(imageDirectory, size), { recursive: true });
+  }
+
+  function getFilePath(storageKey: string, size: ImageSize): string {
+    return path.join(imageDirectory, size, path.basename(storageKey));
+  }
+
+  return {
+    async saveImage(storageKey, files) {
+      // Flushed, because the phone deletes its copy once the server has accepted the submit.
+      await Promise.all(
+        IMAGE_SIZES.map((size) =>
+          writeFile(getFilePath(storageKey, size), files[size], { flush: true }),
+        ),
+      );
+    },
+    readImage: (storageKey, size) => readFile(getFilePath(storageKey, size)),
+    async deleteImage(storageKey) {
+      await Promise.all(
+        IMAGE_SIZES.map((size) => rm(getFilePath(storageKey, size), { force: true })),
+      );
+    },
+  };
+}

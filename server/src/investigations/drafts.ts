@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import { runTransaction } from '../database/transaction.js';
+import { upsertDraft } from './queries.js';
+import { getInvestigation } from './records.js';
+import type { Investigation, InvestigationDraft } from './schemas.js';
+
+/** Creates or updates an unsubmitted investigation. A submitted one is returned unchanged. */
+export function saveDraft(
+  pool: Pool,
+  userId: string,
+  draft: InvestigationDraft,
+): Promise<Investigation> {
+  return runTransaction(pool, async (transaction) => {
+    await upsertDraft(transaction, userId, draft);
+    return getInvestigation(transaction, userId, draft.id);
+  });
+}

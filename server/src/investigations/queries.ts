@@ -1,0 +1,118 @@
+import type { Database } from '../database/pool.js';
+import { NotFoundError } from '../http/httpError.js';
+import type {
+  AnalysisMode,
+  InvestigationDraft,
+  InvestigationStatus,
+  InvestigationUpdate,
+  InvestigationVersion,
+} from './schemas.js';
+
+export interface LockedInvestigation {
+  id: string;
+  mode: AnalysisMode;
+  status: InvestigationStatus;
+  isSubmitted: boolean;
+}
+
+/** Checks ownership and takes the lock that every write to the record or its children needs. */
+export async function lockInvestigation(
+  transaction: Database,
+  userId: string,
+  investigationId: string,
+): Promise<LockedInvestigation> {
+  const { rows } = await transaction.query<LockedInvestigation>(
+    `SELECT id, mode, status, run_id IS NOT NULL AS "isSubmitted"
+     FROM investigations WHERE id = $1 AND user_id = $2 FOR UPDATE`,
+    [investigationId, userId],
+  );
+  if (!rows[0]) throw new NotFoundError('Investigation', investigationId);
+  return rows[0];
+}
+
+/** Returns false, changing nothing, when the ID is submitted or belongs to another user. */
+export async function upsertDraft(
+  database: Database,
+  userId: string,
+  draft: InvestigationDraft,
+): Promise<boolean> {
+  const { id, title, evidenceType, mode, note, lat, lon, capturedAt } = draft;
+  const { rowCount } = await database.query(
+    `INSERT INTO investigations AS stored
+       (id, user_id, title, evidence_type, mode, status, note, lat, lon, captured_at)
+     VALUES ($1, $2, $3, $4, $5, 'uploading', nullif($6, ''), $7, $8, coalesce($9, now()))
+     ON CONFLICT (id) DO UPDATE SET
+       title = excluded.title, evidence_type = excluded.evidence_type, mode = excluded.mode,
+       status = excluded.status, note = excluded.note, lat = excluded.lat, lon = excluded.lon,
+       captured_at = coalesce($9, stored.captured_at)
+     WHERE stored.user_id = excluded.user_id AND stored.run_id IS NULL`,
+    [id, userId, title, evidenceType, mode, note, lat, lon, capturedAt],
+  );
+  return rowCount === 1;
+}
+
+export async function revertToDraft(
+  database: Database,
+  userId: string,
+  investigationId: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE investigations SET status = 'draft'
+     WHERE id = $1 AND user_id = $2 AND status = 'uploading'`,
+    [investigationId, userId],
+  );
+}
+
+export async function updateInvestigation(
+  transaction: Database,
+  investigationId: string,
+  update: InvestigationUpdate,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE investigations SET title = coalesce($2, title), tags = coalesce($3, tags) WHERE id = $1',
+    [investigationId, update.title, update.tags],
+  );
+}
+
+export async function deleteInvestigation(
+  database: Database,
+  userId: string,
+  investigationId: string,
+): Promise<void> {
+  const { rowCount } = await database.query(
+    'DELETE FROM investigations WHERE id = $1 AND user_id = $2',
+    [investigationId, userId],
+  );
+  if (rowCount === 0) throw new NotFoundError('Investigation', investigationId);
+}
+
+export async function deleteStaleDrafts(database: Database, now: Date): Promise<void> {
+  await database.query(
+    `DELETE FROM investigations
+     WHERE run_id IS NULL AND updated_at < $1::timestamptz - interval '7 days'`,
+    [now],
+  );
+}
+
+export async function listVersions(
+  database: Database,
+  userId: string,
+): Promise<InvestigationVersion[]> {
+  const { rows } = await database.query<InvestigationVersion>(
+    `SELECT id, version FROM investigations
+     WHERE user_id = $1 AND run_id IS NOT NULL ORDER BY captured_at DESC, id`,
+    [userId],
+  );
+  return rows;
+}
+
+export async function insertReport(
+  transaction: Database,
+  investigationId: string,
+  reason: string,
+): Promise<void> {
+  await transaction.query(
+    'INSERT INTO output_reports (investigation_id, reason) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [investigationId, reason],
+  );
+}

@@ -1,0 +1,13 @@
+import { deleteExpiredSessions } from '../accounts/sessionQueries.js';
+import { formatIsoWeek } from '../credits/scanQuota.js';
+import { deleteRetainedScanUsage } from '../credits/scanUsageQueries.js';
+import type { Database } from '../database/pool.js';
+import { deleteExpiredRateLimits } from '../http/rateLimits.js';
+import { deleteStaleDrafts } from '../investigations/queries.js';
+
+export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
+  await deleteStaleDrafts(database, now);
+  await deleteExpiredSessions(database, now);
+  await deleteRetainedScanUsage(database, formatIsoWeek(now));
+  await deleteExpiredRateLimits(database, now);
+}

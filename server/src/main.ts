@@ -1,0 +1,29 @@
+import { readIdentityConfig } from './accounts/identityConfig.js';
+import { createIdentityVerifier } from './accounts/identityVerifier.js';
+import {
+  createChatCompletionsModel,
+  readVisionModelConfig,
+} from './analysis/chatCompletionsModel.js';
+import { createApp } from './app.js';
+import { readDatabaseUrl, readImageDirectory, readServerConfig } from './config.js';
+import { connectPool } from './database/pool.js';
+import type { Dependencies } from './dependencies.js';
+import { createFileImageStore } from './images/imageStore.js';
+import { createLogger } from './logger.js';
+import { runCommand } from './runCommand.js';
+import { startServer, stopOnSignals } from './server.js';
+
+await runCommand(async () => {
+  const logger = createLogger();
+  const databaseUrl = readDatabaseUrl(process.env);
+  const dependencies: Dependencies = {
+    config: readServerConfig(process.env),
+    logger,
+    getCurrentTime: () => new Date(),
+    identityVerifier: createIdentityVerifier(readIdentityConfig(process.env)),
+    visionModel: createChatCompletionsModel(readVisionModelConfig(process.env)),
+    imageStore: await createFileImageStore(readImageDirectory(process.env)),
+    pool: await connectPool(databaseUrl, logger),
+  };
+  stopOnSignals(await startServer(createApp(dependencies), dependencies));
+});

@@ -1,0 +1,16 @@
+import { accountRoutes } from './accounts/routes.js';
+import { analysisRoutes } from './analysis/routes.js';
+import { healthRoute } from './http/healthRoute.js';
+import type { Route } from './http/route.js';
+import { imageRoutes } from './images/routes.js';
+import { observationRoutes } from './investigations/observationRoutes.js';
+import { investigationRoutes } from './investigations/routes.js';
+
+export const routes: Route[] = [
+  healthRoute,
+  ...accountRoutes,
+  ...investigationRoutes,
+  ...observationRoutes,
+  ...imageRoutes,
+  ...analysisRoutes,
+];

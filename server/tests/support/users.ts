@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import supertest from 'supertest';
+import type { TestServer } from './testServer.js';
+
+export type TestUser = Awaited<ReturnType<typeof signInUser>>;
+
+/** Signs in a new account. `api` is a supertest agent that sends its bearer token. */
+export async function signInUser(
+  server: Pick<TestServer, 'url' | 'pool'>,
+  { name = String(randomUUID()), creditCount = 0, hasAiConsent = true } = {},
+) {
+  const { body } = await supertest(server.url)
+    .post('/auth/session')
+    .send({ provider: 'apple', identityToken: `user:${name}` })
+    .expect(200);
+  const api = supertest.agent(server.url).set('Authorization', `Bearer ${body.sessionToken}`);
+  await api.patch('/account').send({ hasAiConsent }).expect(200);
+  if (creditCount > 0) {
+    await server.pool.query(
+      `INSERT INTO credit_ledger (user_id, delta, reason, store_transaction_id)
+       VALUES ($1, $2, 'purchase', $3)`,
+      [body.profile.id, creditCount, randomUUID()],
+    );
+  }
+  return { id: body.profile.id, sessionToken: body.sessionToken, api };
+}
+
+export async function getProfile(user: TestUser) {
+  return (await user.api.get('/account').expect(200)).body;
+}
