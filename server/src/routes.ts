@@ -1,5 +1,8 @@
 import { accountRoutes } from './accounts/routes.js';
 import { analysisRoutes } from './analysis/routes.js';
+import { challengeRoutes } from './challenges/routes.js';
+import { storeRoutes } from './credits/routes.js';
+import { geologyRoutes } from './geology/routes.js';
 import { healthRoute } from './http/healthRoute.js';
 import type { Route } from './http/route.js';
 import { imageRoutes } from './images/routes.js';
@@ -13,4 +16,7 @@ export const routes: Route[] = [
   ...observationRoutes,
   ...imageRoutes,
   ...analysisRoutes,
+  ...storeRoutes,
+  ...geologyRoutes,
+  ...challengeRoutes,
 ];
