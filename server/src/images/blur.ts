@@ -1,8 +1,8 @@
 import type { Sharp } from 'sharp';
 
-const MEASUREMENT_SIZE_PX = 768;
 const COARSE_STEP_PX = 3;
-const SHARPNESS_THRESHOLD = 0.17;
+/** Fitted on thumbnails of real photos and of their defocused and motion-blurred copies. */
+const SHARPNESS_THRESHOLD = 0.12;
 
 interface GreyscaleImage {
   pixels: Uint8Array;
@@ -24,25 +24,19 @@ function sumDifferenceEnergy({ pixels, width, height }: GreyscaleImage, indexSte
   return energy;
 }
 
-function measureAxisSharpness(image: GreyscaleImage, stride: number): number {
+function measureSharpness(image: GreyscaleImage, stride: number): number {
   const coarseEnergy = sumDifferenceEnergy(image, stride * COARSE_STEP_PX);
   return coarseEnergy === 0 ? 0 : sumDifferenceEnergy(image, stride) / coarseEnergy;
 }
 
 /**
  * Blur removes fine detail before coarse detail, so the ratio of the energy at 1 px to that at
- * 3 px measures it regardless of contrast. The lower axis decides, which detects motion blur.
+ * 3 px measures it regardless of contrast. Motion blur affects one direction only, so both axes
+ * and both diagonals are measured.
  */
-export async function detectBlur(source: Sharp): Promise<boolean> {
-  const { data, info } = await source
-    .resize(MEASUREMENT_SIZE_PX, MEASUREMENT_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-    .greyscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+export async function detectBlur(thumbnail: Sharp): Promise<boolean> {
+  const { data, info } = await thumbnail.greyscale().raw().toBuffer({ resolveWithObject: true });
   const image = { pixels: data, width: info.width, height: info.height };
-  const sharpness = Math.min(
-    measureAxisSharpness(image, 1),
-    measureAxisSharpness(image, image.width),
-  );
-  return sharpness < SHARPNESS_THRESHOLD;
+  const strides = [1, image.width, image.width + 1, image.width - 1];
+  return strides.some((stride) => measureSharpness(image, stride) < SHARPNESS_THRESHOLD);
 }

@@ -1,12 +1,18 @@
-import sharp, { type OutputInfo } from 'sharp';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { HttpError } from '../http/httpError.js';
 import { detectBlur } from './blur.js';
+import { limitConcurrency } from './concurrencyLimit.js';
 import type { ImageFiles } from './imageStore.js';
 
+const JPEG_SIGNATURE = 'ffd8ff';
+const PNG_SIGNATURE = '89504e470d0a1a0a';
 const MAX_INPUT_PIXELS = 64_000_000;
 const MAX_SIDE_PX = 2048;
+/** The threshold of detectBlur is fitted to this size. */
 const THUMBNAIL_SIDE_PX = 400;
 const FIT_INSIDE = { fit: 'inside', withoutEnlargement: true } as const;
+/** Bounds the decoded pixels in memory, and the backlog in the thread pool that file I/O shares. */
+const MAX_CONCURRENT_IMAGES = 3;
 
 export interface ProcessedImage {
   files: ImageFiles;
@@ -15,49 +21,70 @@ export interface ProcessedImage {
   isBlurred: boolean;
 }
 
+interface Bitmap {
+  data: Buffer;
+  info: OutputInfo;
+}
+
 function throwInvalidImage(error: Error): never {
   throw new HttpError(400, 'invalid_image', `file cannot be decoded: ${error.message}`);
 }
 
-/** Reads only the header, so that an unacceptable file is refused before any decoding. */
-async function validateHeader(file: Buffer): Promise<void> {
-  const { format, width, height } = await sharp(file, { limitInputPixels: false })
+/** Checked before sharp reads `file`, so that no upload reaches its SVG, TIFF or HEIF parser. */
+function validateSignature(file: Buffer): void {
+  if (file.length === 0) throw new HttpError(400, 'invalid_image', 'file is empty.');
+  const signature = file.toString('hex', 0, 8);
+  if (!signature.startsWith(JPEG_SIGNATURE) && signature !== PNG_SIGNATURE) {
+    throw new HttpError(415, 'unsupported_image_format', 'file is not a JPEG or PNG image.');
+  }
+}
+
+/** Reads only the header, so that a huge image is refused before any decoding. */
+async function validateDimensions(file: Buffer): Promise<void> {
+  const { width, height } = await sharp(file, { limitInputPixels: false })
     .metadata()
     .catch(throwInvalidImage);
-  if (format !== 'jpeg' && format !== 'png') {
-    const message = `file has format "${format}"; expected JPEG or PNG.`;
-    throw new HttpError(415, 'unsupported_image_format', message);
-  }
   if (width * height > MAX_INPUT_PIXELS) {
     const message = `file is ${width}×${height} px; the limit is 64 megapixels.`;
     throw new HttpError(413, 'image_too_large', message);
   }
 }
 
-function decodePixels(file: Buffer): Promise<{ data: Buffer; info: OutputInfo }> {
-  // Many cameras write JPEGs that raise decoder warnings, which the default failOn would refuse.
-  return sharp(file, { autoOrient: true, failOn: 'error' })
-    .resize(MAX_SIDE_PX, MAX_SIDE_PX, FIT_INSIDE)
-    .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwInvalidImage);
+function resizeToBitmap(image: Sharp, maxSidePx: number): Promise<Bitmap> {
+  return image.resize(maxSidePx, maxSidePx, FIT_INSIDE).raw().toBuffer({ resolveWithObject: true });
 }
+
+function openBitmap({ data, info: { width, height, channels } }: Bitmap): Sharp {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+function decodeImage(file: Buffer): Promise<Bitmap> {
+  // Many cameras write JPEGs that raise decoder warnings, which the default failOn would refuse.
+  const image = sharp(file, { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
+  return resizeToBitmap(image, MAX_SIDE_PX).catch(throwInvalidImage);
+}
+
+async function createThumbnail(source: Bitmap): Promise<{ jpeg: Buffer; isBlurred: boolean }> {
+  const bitmap = await resizeToBitmap(openBitmap(source), THUMBNAIL_SIDE_PX);
+  return {
+    jpeg: await openBitmap(bitmap).jpeg({ quality: 75 }).toBuffer(),
+    isBlurred: await detectBlur(openBitmap(bitmap)),
+  };
+}
+
+const reencodeImage = limitConcurrency(MAX_CONCURRENT_IMAGES, async (file: Buffer) => {
+  const bitmap = await decodeImage(file);
+  const [full, { jpeg: thumbnail, isBlurred }] = await Promise.all([
+    openBitmap(bitmap).jpeg({ quality: 85 }).toBuffer(),
+    createThumbnail(bitmap),
+  ]);
+  const { width, height } = bitmap.info;
+  return { files: { full, thumbnail }, width, height, isBlurred };
+});
 
 /** Re-encodes `file` as an upright JPEG without metadata. It is decoded once for all outputs. */
 export async function processImage(file: Buffer): Promise<ProcessedImage> {
-  if (file.length === 0) throw new HttpError(400, 'invalid_image', 'file is empty.');
-  await validateHeader(file);
-  const { data, info } = await decodePixels(file);
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-
-  const [full, thumbnail, isBlurred] = await Promise.all([
-    sharp(data, { raw }).jpeg({ quality: 85 }).toBuffer(),
-    sharp(data, { raw })
-      .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, FIT_INSIDE)
-      .jpeg({ quality: 75 })
-      .toBuffer(),
-    detectBlur(sharp(data, { raw })),
-  ]);
-  return { files: { full, thumbnail }, width: raw.width, height: raw.height, isBlurred };
+  validateSignature(file);
+  await validateDimensions(file);
+  return reencodeImage(file);
 }
