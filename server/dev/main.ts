@@ -17,6 +17,7 @@ import { runCommand } from '../src/runCommand.js';
 import { startServer } from '../src/server.js';
 import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databaseSetup.js';
 import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakeVisionModel } from './fakeVisionModel.js';
 
 const FAKE_MODEL_DELAY_MS = 1200;
@@ -37,6 +38,7 @@ await runCommand(async () => {
     logger,
     getCurrentTime: () => new Date(),
     identityVerifier: fakeIdentityVerifier,
+    purchaseVerifier: fakePurchaseVerifier,
     visionModel: process.env.VISION_MODEL_URL
       ? createChatCompletionsModel(readVisionModelConfig(environment))
       : createFakeVisionModel(FAKE_MODEL_DELAY_MS),

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { IdentityVerifier } from './accounts/identityVerifier.js';
 import type { VisionModel } from './analysis/visionModel.js';
 import type { ServerConfig } from './config.js';
+import type { PurchaseVerifier } from './credits/purchaseVerifier.js';
 import type { ImageStore } from './images/imageStore.js';
 
 /** Everything that an entry point hands to the server. */
@@ -12,6 +13,7 @@ export interface Dependencies {
   logger: Logger;
   getCurrentTime: () => Date;
   identityVerifier: IdentityVerifier;
+  purchaseVerifier: PurchaseVerifier;
   visionModel: VisionModel;
   imageStore: ImageStore;
 }

@@ -6,6 +6,8 @@ import {
 } from './analysis/chatCompletionsModel.js';
 import { createApp } from './app.js';
 import { readDatabaseUrl, readImageDirectory, readServerConfig } from './config.js';
+import { readStoreConfig } from './credits/stores/storeConfig.js';
+import { createStoreVerifier } from './credits/stores/storeVerifier.js';
 import { connectPool } from './database/pool.js';
 import type { Dependencies } from './dependencies.js';
 import { createFileImageStore } from './images/imageStore.js';
@@ -21,6 +23,7 @@ await runCommand(async () => {
     logger,
     getCurrentTime: () => new Date(),
     identityVerifier: createIdentityVerifier(readIdentityConfig(process.env)),
+    purchaseVerifier: createStoreVerifier(readStoreConfig(process.env)),
     visionModel: createChatCompletionsModel(readVisionModelConfig(process.env)),
     imageStore: await createFileImageStore(readImageDirectory(process.env)),
     pool: await connectPool(databaseUrl, logger),

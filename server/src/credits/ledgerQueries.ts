@@ -1,9 +1,61 @@
 import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/rows.js';
+import type { VerifiedPurchase } from './purchaseVerifier.js';
+import type { LedgerEntry } from './schemas.js';
 
-/** The apply_ledger_entry trigger updates profiles.credit_balance. */
+// After each insert, the apply_ledger_entries trigger updates profiles.credit_balance.
+
 export async function insertDeepRunCharge(transaction: Database, userId: string): Promise<void> {
   await transaction.query(
     "INSERT INTO credit_ledger (user_id, delta, reason) VALUES ($1, -1, 'deep_used')",
     [userId],
   );
+}
+
+export async function insertPurchaseEntry(
+  transaction: Database,
+  purchase: VerifiedPurchase,
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO credit_ledger (user_id, delta, reason, store_transaction_id)
+     VALUES ($1, $2, 'purchase', $3)`,
+    [purchase.userId, purchase.creditCount, purchase.transactionId],
+  );
+}
+
+export async function insertRefundEntry(
+  transaction: Database,
+  entry: { userId: string; delta: number; transactionId: string },
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO credit_ledger (user_id, delta, reason, refunded_transaction_id)
+     VALUES ($1, $2, 'refund', $3)`,
+    [entry.userId, entry.delta, entry.transactionId],
+  );
+}
+
+/** Counts the credits that refunds of `transactionId` debited and no reversal has restored. */
+export async function countDebitedCredits(
+  database: Database,
+  transactionId: string,
+): Promise<number> {
+  const result = await database.query<{ count: number }>(
+    `SELECT -coalesce(sum(delta), 0)::integer AS count
+     FROM credit_ledger WHERE refunded_transaction_id = $1`,
+    [transactionId],
+  );
+  return getSingleRow(result).count;
+}
+
+export async function listLedgerEntries(
+  database: Database,
+  userId: string,
+): Promise<LedgerEntry[]> {
+  const { rows } = await database.query<LedgerEntry>(
+    `SELECT id, user_id AS "userId", delta, reason, store_transaction_id AS "storeTransactionId",
+       to_json(created_at) AS "createdAt"
+     FROM credit_ledger WHERE user_id = $1 ORDER BY created_at DESC`,
+    [userId],
+  );
+  return rows;
 }

@@ -14,9 +14,11 @@ function buildErrorResponses({ contract, requiresSession }: Route): ZodOpenApiRe
     ...(contract.params && { 404: '`not_found`' }),
     ...contract.errors,
   };
-  const content = { 'application/json': { schema: errorBodySchema } };
   return Object.fromEntries(
-    Object.entries(descriptions).map(([status, description]) => [status, { description, content }]),
+    Object.entries(descriptions).map(([status, description]) => {
+      const schema = contract.errorSchemas?.[Number(status)] ?? errorBodySchema;
+      return [status, { description, content: { 'application/json': { schema } } }];
+    }),
   );
 }
 

@@ -28,6 +28,8 @@ export interface RouteContract<
   responseContentType?: 'image/jpeg';
   /** Descriptions of the route's own refusals, by status. */
   errors?: Record<number, string>;
+  /** Schemas of the refusals whose body has more than `code` and `message`, by status. */
+  errorSchemas?: Record<number, z.ZodType>;
 }
 
 interface RouteInput<Params, Query, Body> {

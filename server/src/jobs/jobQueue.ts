@@ -1,3 +1,4 @@
+import type { GooglePurchaseKey } from '../credits/purchaseVerifier.js';
 import type { Database } from '../database/pool.js';
 
 export interface JobPayloads {
@@ -6,6 +7,9 @@ export interface JobPayloads {
   /** Enqueued by the enqueue_image_deletion trigger. */
   delete_image: { storageKey: string };
   revoke_apple_token: { encryptedRefreshToken: string };
+  consume_google_purchase: GooglePurchaseKey;
+  /** Enqueued by the worker's crontab. */
+  sync_google_refunds: object;
 }
 
 /** Enqueues a job that becomes visible to workers when `transaction` commits. */

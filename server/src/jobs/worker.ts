@@ -1,9 +1,13 @@
 import { run, type Runner, type TaskList } from 'graphile-worker';
 import { executeFollowUp } from '../analysis/followUpExecution.js';
 import { executeRun } from '../analysis/runExecution.js';
+import { syncGoogleRefunds } from '../credits/storeNotifications.js';
 import type { Dependencies } from '../dependencies.js';
 import type { JobPayloads } from './jobQueue.js';
 import { createWorkerLogger } from './workerLogger.js';
+
+/** Hourly, once across all server processes. Its 5 attempts end before the next hour begins. */
+const CRONTAB = '0 * * * * sync_google_refunds ?max=5';
 
 type TaskHandlers = {
   [TaskName in keyof JobPayloads]: (payload: JobPayloads[TaskName]) => Promise<void>;
@@ -18,13 +22,16 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
     delete_image: ({ storageKey }) => dependencies.imageStore.deleteImage(storageKey),
     revoke_apple_token: ({ encryptedRefreshToken }) =>
       dependencies.identityVerifier.revokeAppleToken(encryptedRefreshToken),
+    consume_google_purchase: (purchaseKey) =>
+      dependencies.purchaseVerifier.consumeGooglePurchase(purchaseKey),
+    sync_google_refunds: () => syncGoogleRefunds(dependencies),
   };
   return run({
     pgPool: pool,
     concurrency: config.workerConcurrency,
     logger: createWorkerLogger(logger),
     noHandleSignals: true,
-    parsedCronItems: [],
+    crontab: CRONTAB,
     taskList: taskHandlers as TaskList,
   });
 }

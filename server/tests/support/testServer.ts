@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
+import { fakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
 import { createFakeVisionModel } from '../../dev/fakeVisionModel.js';
 import { createApp } from '../../src/app.js';
 import { readServerConfig } from '../../src/config.js';
@@ -27,6 +28,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
     logger: silentLogger,
     getCurrentTime: () => new Date(),
     identityVerifier: fakeIdentityVerifier,
+    purchaseVerifier: fakePurchaseVerifier,
     visionModel: createFakeVisionModel(0),
     imageStore: await createFileImageStore(imageDirectory),
     ...overrides,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import { creditProfile } from '../../dev/creditProfile.js';
 import type { TestServer } from './testServer.js';
 
 export type TestUser = Awaited<ReturnType<typeof signInUser>>;
@@ -15,13 +16,7 @@ export async function signInUser(
     .expect(200);
   const api = supertest.agent(server.url).set('Authorization', `Bearer ${body.sessionToken}`);
   await api.patch('/account').send({ hasAiConsent }).expect(200);
-  if (creditCount > 0) {
-    await server.pool.query(
-      `INSERT INTO credit_ledger (user_id, delta, reason, store_transaction_id)
-       VALUES ($1, $2, 'purchase', $3)`,
-      [body.profile.id, creditCount, randomUUID()],
-    );
-  }
+  if (creditCount > 0) await creditProfile(server.pool, body.profile.id, creditCount);
   return { id: body.profile.id, sessionToken: body.sessionToken, api };
 }
 
