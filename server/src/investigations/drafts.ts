@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import { runTransaction } from '../database/transaction.js';
+import { replaceMapContexts } from '../geology/mapContextQueries.js';
 import { upsertDraft } from './queries.js';
 import { getInvestigation } from './records.js';
 import type { Investigation, InvestigationDraft } from './schemas.js';
@@ -11,7 +12,8 @@ export function saveDraft(
   draft: InvestigationDraft,
 ): Promise<Investigation> {
   return runTransaction(pool, async (transaction) => {
-    await upsertDraft(transaction, userId, draft);
+    const isWritten = await upsertDraft(transaction, userId, draft);
+    if (isWritten) await replaceMapContexts(transaction, draft.id, draft.geoUnitIds ?? []);
     return getInvestigation(transaction, userId, draft.id);
   });
 }

@@ -1,0 +1,57 @@
+import type { Database } from '../database/pool.js';
+import type { GeoUnit, SearchArea } from './schemas.js';
+import { computeSearchBoxes } from './searchBoxes.js';
+
+const MAX_UNIT_COUNT = 50;
+const WGS84_SPHEROID = 'SPHEROID["WGS 84",6378137,298.257223563]';
+
+/**
+ * In square degrees: at most 25 m². Visvalingam-Whyatt ranks a vertex by its neighbours alone, so two
+ * units drop nearly the same vertices from a shared boundary, where Douglas-Peucker opens gaps.
+ */
+const SIMPLIFICATION_AREA = 2e-9;
+
+/** About 1 m. */
+const COORDINATE_DECIMALS = 5;
+
+// The nearest point is found in a plane with longitudes scaled by cos(lat), and only that point is
+// measured on the spheroid: ST_Distance on whole geography polygons costs more than all the rest.
+// MATERIALIZED keeps PostgreSQL from repeating the clip for each use of its result.
+const SELECT_GEO_UNITS = `
+  WITH clipped AS MATERIALIZED (
+    SELECT geo_unit_id, lon, (ST_Dump(ST_ClipByBox2D(geometry, envelope))).geom AS part
+    FROM unnest($1::box2d[], $2::float8[]) AS search_box(envelope, lon)
+    JOIN geo_unit_polygons ON geometry && envelope::geometry
+  ), grouped AS (
+    SELECT geo_unit_id, ST_Collect(part) AS parts,
+      min(ST_LengthSpheroid(ST_Scale(
+        ST_ShortestLine(ST_Scale(part, lon_scale, 1), ST_Point(lon * lon_scale, $3, 4326)),
+        1 / lon_scale, 1
+      ), '${WGS84_SPHEROID}')) / 1000 AS distance_km
+    FROM clipped, cos(radians($3)) AS lon_scale
+    WHERE ST_Area(part) > 0
+    GROUP BY geo_unit_id
+  )
+  SELECT id, name, lithology, age_name AS "ageName", age_top_ma AS "ageTop_Ma",
+    age_bottom_ma AS "ageBottom_Ma", description, color, source_citation AS "sourceCitation",
+    ceil(distance_km * 1000) / 1000 AS "distanceKm",
+    ST_AsGeoJSON(
+      ST_ForcePolygonCCW(ST_CollectionHomogenize(ST_SimplifyVW(parts, ${SIMPLIFICATION_AREA}))),
+      ${COORDINATE_DECIMALS}
+    )::json AS geometry
+  FROM grouped JOIN geo_units ON id = geo_unit_id
+  WHERE distance_km <= $4
+  ORDER BY distance_km, ST_Area(parts), id
+  LIMIT ${MAX_UNIT_COUNT}`;
+
+/** Returns the units within radiusKm, nearest first; the smaller first where units overlap. */
+export async function listGeoUnits(database: Database, area: SearchArea): Promise<GeoUnit[]> {
+  const boxes = computeSearchBoxes(area);
+  const { rows } = await database.query<GeoUnit>(SELECT_GEO_UNITS, [
+    boxes.map(({ west, south, east, north }) => `BOX(${west} ${south},${east} ${north})`),
+    boxes.map(({ centerLon }) => centerLon),
+    area.lat,
+    area.radiusKm,
+  ]);
+  return rows;
+}

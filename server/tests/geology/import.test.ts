@@ -1,0 +1,118 @@
+import { expect, test } from 'vitest';
+import { signInUser } from '../support/users.js';
+import { formatBox, importMap, listNames, listUnits, startMapServer } from './maps.js';
+
+const server = await startMapServer();
+const user = await signInUser(server);
+
+test('only name and geometry are required', async () => {
+  await importMap(server, [{}]);
+
+  expect(await listUnits(user)).toMatchObject([
+    {
+      name: 'Shale',
+      lithology: null,
+      ageName: null,
+      ageTop_Ma: null,
+      ageBottom_Ma: null,
+      description: null,
+      color: null,
+    },
+  ]);
+});
+
+test('padded and blank text gives the same unit as clean text', async () => {
+  await importMap(server, [
+    { name: 'Grès à Voltzia' },
+    {
+      name: ' Grès à Voltzia\r\n',
+      lithology: '',
+      age_name: '\u00a0',
+      description: '\t',
+      color: ' ',
+    },
+  ]);
+
+  expect(listNames(await listUnits(user))).toEqual(['Grès à Voltzia']);
+});
+
+test('rows with one name and different ages stay separate units', async () => {
+  await importMap(server, [{ age_name: 'Cambrian' }, { age_name: 'Devonian' }]);
+
+  expect(await listUnits(user)).toHaveLength(2);
+});
+
+test.each(['#00AAFF', '00aaff', ' #0af ', '0,170,255', '000;170;255', '0 170 255'])(
+  'the colour "%s" is stored as #00aaff',
+  async (color) => {
+    await importMap(server, [{ color }]);
+
+    expect(await listUnits(user)).toMatchObject([{ color: '#00aaff' }]);
+  },
+);
+
+test.each([
+  [152, 145, 145, 152],
+  [0, 4600, 0, 4600],
+  [145, null, 145, null],
+  [null, 152, null, 152],
+])(
+  'the ages %s and %s are stored as %s and %s',
+  async (top, bottom, expectedTop, expectedBottom) => {
+    await importMap(server, [{ age_name: 'Jurassic(?)', age_top_ma: top, age_bottom_ma: bottom }]);
+
+    expect(await listUnits(user)).toMatchObject([
+      { ageName: 'Jurassic(?)', ageTop_Ma: expectedTop, ageBottom_Ma: expectedBottom },
+    ]);
+  },
+);
+
+test.each([
+  [{ name: null }, 'row 2 (NULL): name is blank'],
+  [{ name: ' ' }, "row 2 (' '): name is blank"],
+  [{ color: 'green' }, `row 2 ('Shale'): color "green" is not hexadecimal`],
+  [{ color: '0,0,256' }, `row 2 ('Shale'): color "0,0,256" is not hexadecimal`],
+  [{ age_top_ma: -9999 }, "row 2 ('Shale'): age_top_ma -9999 is not between 0 and 4600"],
+  [{ age_bottom_ma: NaN }, "row 2 ('Shale'): age_bottom_ma NaN is not between 0 and 4600"],
+])('%o is refused with its row number', async (row, expectedMessage) => {
+  await expect(importMap(server, [{}, row, {}])).rejects.toThrow(expectedMessage);
+});
+
+test('a blank citation is refused', async () => {
+  await expect(importMap(server, [{}], ' ')).rejects.toThrow('citation is blank');
+});
+
+test('a failed import keeps the previous map and the staged rows', async () => {
+  await importMap(server, [{ name: 'Previous' }]);
+
+  await expect(importMap(server, [{}, { name: '' }])).rejects.toThrow('row 2');
+
+  expect(listNames(await listUnits(user))).toEqual(['Previous']);
+  expect((await server.pool.query('TABLE geo_unit_import')).rowCount).toBe(2);
+});
+
+test('a repeated call finds the table empty and keeps the map', async () => {
+  await importMap(server, [{}]);
+
+  await expect(importMap(server, [])).rejects.toThrow('geo_unit_import is empty');
+
+  expect(listNames(await listUnits(user))).toEqual(['Shale']);
+});
+
+test('a reload replaces the units of its own source only', async () => {
+  await importMap(server, [{ name: 'First edition' }], 'Survey A');
+  await importMap(server, [{ name: 'Other map' }], 'Survey B');
+
+  await importMap(server, [{ name: 'Second edition' }], 'Survey A');
+
+  expect(listNames(await listUnits(user)).sort()).toEqual(['Other map', 'Second edition']);
+});
+
+test('a unit with unchanged text keeps its ID when it is redrawn', async () => {
+  await importMap(server, [{}]);
+  const [{ id }] = await listUnits(user);
+
+  await importMap(server, [{ name: 'Added' }, { geometry: formatBox(0.01, 0, 0.02, 0.01) }]);
+
+  expect(await listUnits(user)).toMatchObject([{ name: 'Added' }, { id, distanceKm: 1.114 }]);
+});
