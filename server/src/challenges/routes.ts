@@ -1,3 +1,50 @@
-import type { Route } from '../http/route.js';
+import { z } from 'zod';
+import { defineRoute } from '../http/route.js';
+import { idParamsSchema } from '../http/schemas.js';
+import { submitAttempt } from './attempts.js';
+import { getTodayChallenge, listPracticeChallenges } from './challenges.js';
+import {
+  attemptRequestSchema,
+  attemptResultSchema,
+  challengeSchema,
+  todayChallengeSchema,
+  todayQuerySchema,
+} from './schemas.js';
 
-export const challengeRoutes: Route[] = [];
+export const challengeRoutes = [
+  defineRoute(
+    {
+      operationId: 'getTodayChallenge',
+      summary: "Get the local date's challenge, the streak and this week's completed dates",
+      method: 'get',
+      path: '/challenges/today',
+      query: todayQuerySchema,
+      response: todayChallengeSchema,
+      errors: { 404: '`no_challenge`' },
+    },
+    ({ userId, query }, dependencies) => getTodayChallenge(dependencies, userId, query.timeZone),
+  ),
+  defineRoute(
+    {
+      operationId: 'listPracticeChallenges',
+      summary: 'List the practice questions, grouped by topic, each with its latest attempt',
+      method: 'get',
+      path: '/challenges/practice',
+      response: z.array(challengeSchema),
+    },
+    ({ userId }, { pool }) => listPracticeChallenges(pool, userId),
+  ),
+  defineRoute(
+    {
+      operationId: 'submitAttempt',
+      summary: 'Score the answers; repeating a daily challenge returns its first attempt',
+      method: 'post',
+      path: '/challenges/:id/attempts',
+      params: idParamsSchema,
+      body: attemptRequestSchema,
+      response: attemptResultSchema,
+    },
+    ({ userId, params, body }, dependencies) =>
+      submitAttempt(dependencies, userId, params.id, body),
+  ),
+];

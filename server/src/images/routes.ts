@@ -1,3 +1,4 @@
+import { isChallengeImage } from '../challenges/contentQueries.js';
 import { NotFoundError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
 import { binarySchema, idParamsSchema } from '../http/schemas.js';
@@ -49,7 +50,9 @@ export const imageRoutes = [
       responseContentType: 'image/jpeg',
     },
     async ({ userId, params: { storageKey }, query }, { pool, imageStore }) => {
-      const isReadable = await canReadImage(pool, userId, storageKey);
+      const isReadable =
+        (await canReadImage(pool, userId, storageKey)) ||
+        (await isChallengeImage(pool, storageKey));
       if (!isReadable) throw new NotFoundError('Image', storageKey);
       return imageStore.readImage(storageKey, query.size);
     },

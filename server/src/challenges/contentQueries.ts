@@ -1,0 +1,39 @@
+import type { Database } from '../database/pool.js';
+import type { ChallengeRow } from './queries.js';
+
+export async function insertChallengeImage(
+  database: Database,
+  image: { storageKey: string; credit: string; width: number; height: number },
+): Promise<void> {
+  await database.query(
+    'INSERT INTO challenge_images (storage_key, credit, width, height) VALUES ($1, $2, $3, $4)',
+    [image.storageKey, image.credit, image.width, image.height],
+  );
+}
+
+export async function isChallengeImage(database: Database, storageKey: string): Promise<boolean> {
+  const statement = 'SELECT FROM challenge_images WHERE storage_key = $1';
+  return (await database.query(statement, [storageKey])).rows.length > 0;
+}
+
+export async function insertPracticeChallenge(
+  database: Database,
+  { topic, title, imageKey, steps }: Pick<ChallengeRow, 'topic' | 'title' | 'imageKey' | 'steps'>,
+): Promise<void> {
+  await database.query(
+    'INSERT INTO challenges (topic, title, image_key, steps) VALUES ($1, $2, $3, $4)',
+    [topic, title, imageKey, JSON.stringify(steps)],
+  );
+}
+
+/** Returns false if the question was already marked. */
+export async function markQuestionLoaded(
+  transaction: Database,
+  imageFileName: string,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    'INSERT INTO loaded_starter_questions (image_file_name) VALUES ($1) ON CONFLICT DO NOTHING',
+    [imageFileName],
+  );
+  return rowCount === 1;
+}

@@ -1,0 +1,9 @@
+import { openContentStorage } from '../challenges/contentStorage.js';
+import { loadStarterChallenges } from '../challenges/starterContent.js';
+import { runCommand } from '../runCommand.js';
+
+await runCommand(async () => {
+  const storage = await openContentStorage(process.env);
+  console.log(`Starter questions added: ${await loadStarterChallenges(storage)}`);
+  await storage.pool.end();
+});
