@@ -38,7 +38,11 @@ test.each([
   ['no credit', [IMAGE_PATH], /^Usage: /],
   ['an unquoted credit', [IMAGE_PATH, 'A.', 'Rivera'], /^Usage: /],
   ['a missing file', ['missing.jpg', 'Credit'], /^Cannot read missing.jpg: ENOENT/],
-  ['a text file', ['package.json', 'Credit'], /^Cannot add package.json: file cannot be decoded/],
+  [
+    'a text file',
+    ['package.json', 'Credit'],
+    /^Cannot add package.json: file is not a JPEG or PNG/,
+  ],
 ])('the add-image command refuses %s', async (_description, commandArguments, expectedMessage) => {
   await expect(runAddImageCommand(...commandArguments)).rejects.toMatchObject({
     code: 1,
