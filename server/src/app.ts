@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.js';
+import { checkContentLength } from './http/bodyLimits.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
@@ -13,6 +14,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use(compression());
+  app.use(checkContentLength);
   app.use(createRouter(routes, dependencies));
   app.use(handleUnknownRoute);
   app.use(handleError);

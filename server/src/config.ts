@@ -18,7 +18,9 @@ export function parseEnvironment<Schema extends z.ZodType>(
     const name = String(issue.path[0]);
     return name in variables ? `${name} is invalid (${issue.message})` : `${name} is not set`;
   });
-  throw new ConfigurationError(`${problems.join('; ')}.`);
+  throw new ConfigurationError(
+    `${problems.join('; ')}. Correct the environment or .env, as docs/operations.md describes.`,
+  );
 }
 
 export function hasVariableWithPrefix(environment: Environment, prefix: string): boolean {
@@ -43,7 +45,7 @@ export interface ServerConfig {
 
 const serverVariablesSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().default(120_000),
+  ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().max(3_600_000).default(120_000),
   WORKER_CONCURRENCY: z.coerce.number().int().positive().default(100),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });

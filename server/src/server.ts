@@ -1,12 +1,14 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { RequestListener } from 'node:http';
+import type { Logger } from 'pino';
+import { requireMigratedDatabase } from './database/migrate.js';
 import type { Dependencies } from './dependencies.js';
+import { startHttpServer } from './http/httpServer.js';
 import { startMaintenanceTimers } from './jobs/maintenanceTimers.js';
 import { startWorker } from './jobs/worker.js';
 
 export interface RunningServer {
   port: number;
+  logger: Logger;
   /** Waits for the requests and jobs in progress, then closes the database pool. */
   stopServer: () => Promise<void>;
 }
@@ -15,28 +17,40 @@ export async function startServer(
   app: RequestListener,
   dependencies: Dependencies,
 ): Promise<RunningServer> {
-  const httpServer = createServer(app).listen(dependencies.config.port);
-  await once(httpServer, 'listening');
+  const { config, pool, logger } = dependencies;
+  await requireMigratedDatabase(pool);
+  const { port, drainConnections } = await startHttpServer(app, config.port);
   const worker = await startWorker(dependencies);
   const stopMaintenanceTimers = startMaintenanceTimers(dependencies);
-
-  const { port } = httpServer.address() as AddressInfo;
-  dependencies.logger.info({ port }, 'server listening');
+  logger.info({ port }, 'server listening');
 
   async function stopServer(): Promise<void> {
-    httpServer.close();
-    await Promise.all([once(httpServer, 'close'), worker.stop(), stopMaintenanceTimers()]);
-    await dependencies.pool.end();
+    const completions = [
+      drainConnections(config.analysisTimeoutMs),
+      worker.stop(),
+      stopMaintenanceTimers(),
+    ];
+    logger.info('server draining');
+    await Promise.all(completions);
+    await pool.end();
   }
 
-  return { port, stopServer };
+  return { port, logger, stopServer };
 }
 
-/** Drains on the first SIGTERM or SIGINT. A second signal ends the process at once. */
-export function stopOnSignals(server: RunningServer): void {
+/**
+ * Keeps the process running until a signal. The first SIGTERM or SIGINT drains it, and a second
+ * ends it at once.
+ */
+export function stopOnSignals({ logger, stopServer }: RunningServer): void {
   function handleSignal(): void {
     process.off('SIGTERM', handleSignal).off('SIGINT', handleSignal);
-    void server.stopServer();
+    stopServer().catch((error: unknown) => {
+      logger.fatal({ error }, 'drain failed');
+      process.exit(1);
+    });
   }
   process.on('SIGTERM', handleSignal).on('SIGINT', handleSignal);
+  // graphile-worker does not await the query that releases a job, which rejects in an outage.
+  process.on('unhandledRejection', (error) => logger.error({ error }, 'unhandled rejection'));
 }

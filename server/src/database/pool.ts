@@ -12,7 +12,9 @@ export type Database = Pick<pg.ClientBase, 'query'>;
 function describeConnectionError(error: unknown, databaseUrl: string): string {
   const { host, username } = new URL(databaseUrl);
   if (!(error instanceof pg.DatabaseError)) {
-    return `Cannot connect to PostgreSQL at ${host} (${String(error)}): start it, or set DATABASE_URL to its address.`;
+    // A host name with several addresses fails with an AggregateError, which has no message.
+    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
+    return `Cannot connect to PostgreSQL at ${host} (${String(cause)}): start it, or set DATABASE_URL to its address.`;
   }
   if (error.code?.startsWith(AUTHORIZATION_ERROR_CLASS)) {
     return `PostgreSQL at ${host} rejected user "${username}": set DATABASE_URL with a valid user and password.`;

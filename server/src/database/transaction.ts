@@ -7,15 +7,17 @@ export async function runTransaction<Result>(
   operation: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  let rollbackError: Error | undefined;
   try {
     await client.query('BEGIN');
     const result = await operation(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    await client.query('ROLLBACK').catch((cause: Error) => (rollbackError = cause));
     throw error;
   } finally {
-    client.release();
+    // Releasing with an error closes the connection, which also rolls back.
+    client.release(rollbackError);
   }
 }

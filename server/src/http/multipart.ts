@@ -1,9 +1,8 @@
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import { FileTooLargeError, MAX_FILE_BYTES } from './bodyLimits.js';
 import { HttpError } from './httpError.js';
-
-const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
 const parseMultipartBody = promisify(
   multer({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 4, fieldSize: 1024 } }).single(
@@ -17,7 +16,7 @@ export async function readMultipartBody(request: Request, response: Response): P
     await parseMultipartBody(request, response);
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
-      throw new HttpError(413, 'image_too_large', `file exceeds 15 MB (${MAX_FILE_BYTES} bytes).`);
+      throw new FileTooLargeError();
     }
     // The file is buffered in memory, so every other failure comes from the request itself.
     throw new HttpError(400, 'invalid_request', `Invalid multipart body (${String(error)}).`);

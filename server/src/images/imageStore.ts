@@ -1,5 +1,6 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { ConfigurationError } from '../config.js';
 import type { ImageSize } from './schemas.js';
 
 const IMAGE_SIZES: ImageSize[] = ['full', 'thumbnail'];
@@ -13,11 +14,21 @@ export interface ImageStore {
   deleteImage(storageKey: string): Promise<void>;
 }
 
+async function prepareDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new ConfigurationError(
+      `Cannot store images (${String(error)}): set IMAGE_DIRECTORY to a writable directory.`,
+      { cause: error },
+    );
+  }
+}
+
 /** Stores each image as `<imageDirectory>/<size>/<storageKey>`. */
 export async function createFileImageStore(imageDirectory: string): Promise<ImageStore> {
-  for (const size of IMAGE_SIZES) {
-    await mkdir(path.join(imageDirectory, size), { recursive: true });
-  }
+  for (const size of IMAGE_SIZES) await prepareDirectory(path.join(imageDirectory, size));
 
   function getFilePath(storageKey: string, size: ImageSize): string {
     return path.join(imageDirectory, size, path.basename(storageKey));

@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+import { prepareDraft, submitDraft, waitForRun } from '../support/investigations.js';
+import { connectUser, createTestDeployment } from '../support/testDeployment.js';
+import { getProfile, signInUser } from '../support/users.js';
+
+/** Returns one account's clients for two processes that share a database. */
+async function startTwoProcesses(creditCount: number) {
+  const { startProcess, model } = await createTestDeployment();
+  const servers = await Promise.all([startProcess(), startProcess()]);
+  const user = await signInUser(servers[0], { creditCount });
+  return { model, user, clients: servers.map((server) => connectUser(user, server)) };
+}
+
+test.each([
+  ['quick', 5, { quickScansRemaining: 0, creditBalance: 1 }],
+  ['deep', 1, { quickScansRemaining: 5, creditBalance: 0 }],
+])(
+  '20 %s submits across two processes complete exactly %i',
+  async (mode, expectedCount, expectedProfile) => {
+    const { user, clients } = await startTwoProcesses(1);
+    const drafts = await Promise.all(
+      Array.from({ length: 20 }, () => prepareDraft(user, { mode })),
+    );
+
+    const outcomes = await Promise.all(
+      drafts.map(async (draft, index) => {
+        const { ok, status } = await submitDraft(clients[index % 2], draft);
+        return ok ? (await waitForRun(user, draft.id)).status : status;
+      }),
+    );
+
+    expect(outcomes.filter((outcome) => outcome !== 402)).toEqual(
+      Array(expectedCount).fill('complete'),
+    );
+    expect(await getProfile(user)).toMatchObject(expectedProfile);
+  },
+);
+
+test('one draft submitted to two processes at once runs once and is charged once', async () => {
+  const { user, clients, model } = await startTwoProcesses(3);
+  const draft = await prepareDraft(user, { mode: 'deep' });
+
+  await Promise.all(
+    [...clients, ...clients].map((client) => submitDraft(client, draft).expect(200)),
+  );
+
+  expect(await waitForRun(user, draft.id)).toMatchObject({ status: 'complete' });
+  expect(await getProfile(user)).toMatchObject({ creditBalance: 2 });
+  expect(model.requestCount).toBe(2);
+});
+
+test('a run whose process is killed fails uncharged, and Retry completes it', async () => {
+  const { startProcess, startSuspendedRun } = await createTestDeployment();
+  const killedServer = await startProcess({ ANALYSIS_TIMEOUT_MS: '4000' });
+  const initialUser = await signInUser(killedServer, { creditCount: 1 });
+  const { draft, resumeReplies } = await startSuspendedRun(initialUser, { mode: 'deep' });
+
+  await killedServer.stopProcess('SIGKILL');
+  resumeReplies();
+
+  const user = connectUser(initialUser, await startProcess());
+  expect(await waitForRun(user, draft.id)).toMatchObject({
+    status: 'failed',
+    failureCode: 'timeout',
+  });
+  expect(await getProfile(user)).toMatchObject({ creditBalance: 1 });
+
+  await submitDraft(user, draft).expect(200);
+
+  expect(await waitForRun(user, draft.id)).toMatchObject({ status: 'complete' });
+  expect(await getProfile(user)).toMatchObject({ creditBalance: 0 });
+});

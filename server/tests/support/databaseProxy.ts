@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { onTestFinished } from 'vitest';
+
+/** Starts a TCP proxy to `databaseUrl`, which lets one test simulate an outage. */
+export async function startDatabaseProxy(databaseUrl: string) {
+  const target = new URL(databaseUrl);
+  const sockets = new Set<Socket>();
+  const proxy = createServer({ noDelay: true }, (socket) => {
+    sockets.add(socket);
+    const upstream = connect(Number(target.port || 5432), target.hostname).setNoDelay();
+    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void proxy.close());
+
+  const url = new URL(databaseUrl);
+  url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  const destroySocket = (socket: Socket) => socket.destroy();
+  return {
+    url: url.href,
+    startOutage() {
+      proxy.on('connection', destroySocket);
+      sockets.forEach(destroySocket);
+    },
+    endOutage: () => proxy.off('connection', destroySocket),
+  };
+}
