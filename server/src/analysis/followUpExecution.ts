@@ -1,8 +1,8 @@
 import type { Dependencies } from '../dependencies.js';
-import { changeInvestigation, getInvestigation } from '../investigations/records.js';
+import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import type { JobPayloads } from '../jobs/jobQueue.js';
-import { getFailureCode, InvalidOutputError } from './analysisError.js';
+import { getFailureCode } from './analysisError.js';
 import { createDeadlineSignal } from './deadlines.js';
 import { loadEvidenceImages } from './evidenceImages.js';
 import {
@@ -14,7 +14,7 @@ import { callModel } from './modelCall.js';
 import { followUpOutputSchema } from './outputSchemas.js';
 import { buildFollowUpPrompt } from './prompts/followUpPrompt.js';
 import { buildSystemPrompt } from './prompts/systemPrompt.js';
-import { containsValuation } from './rareClaims.js';
+import { rejectForbiddenClaims } from './wording/forbiddenClaims.js';
 
 async function requestAnswer(
   dependencies: Dependencies,
@@ -35,9 +35,7 @@ async function requestAnswer(
     outputSchema: followUpOutputSchema,
     taskPrompt: buildFollowUpPrompt(investigation, investigation.result, question),
     acceptOutput({ answer }) {
-      if (containsValuation(answer)) {
-        throw new InvalidOutputError('answer contained a monetary value. Remove it.');
-      }
+      rejectForbiddenClaims([answer]);
       return answer;
     },
   });
@@ -55,14 +53,10 @@ export async function executeFollowUp(
   try {
     const investigation = await getInvestigation(pool, userId, key.investigationId);
     const answer = await requestAnswer(dependencies, investigation, followUp.question, signal);
-    await changeInvestigation(pool, userId, key.investigationId, (transaction) =>
-      markFollowUpAnswered(transaction, key, answer, getCurrentTime()),
-    );
+    await markFollowUpAnswered(pool, key, answer, getCurrentTime());
   } catch (error) {
     const failureCode = getFailureCode(error, signal);
     logger.warn({ error, failureCode, ...key }, 'follow-up failed');
-    await changeInvestigation(pool, userId, key.investigationId, (transaction) =>
-      markFollowUpFailed(transaction, key, failureCode),
-    );
+    await markFollowUpFailed(pool, key, failureCode);
   }
 }

@@ -6,7 +6,10 @@ export interface FollowUpKey {
   followUpId: string;
 }
 
-const IS_PENDING_FOLLOW_UP = "investigation_id = $1 AND id = $2 AND status = 'pending'";
+/** Locks the investigation before its follow-up, in the same order as every other write. */
+const IS_PENDING_FOLLOW_UP = `
+  investigation_id = (SELECT id FROM investigations WHERE id = $1 FOR UPDATE)
+  AND id = $2 AND status = 'pending'`;
 
 /** Asking a failed question again replaces the failed follow-up. */
 export async function insertFollowUp(
@@ -38,12 +41,12 @@ export async function findPendingFollowUp(
 
 /** An answer after the deadline is discarded; failExpiredFollowUps then fails the follow-up. */
 export async function markFollowUpAnswered(
-  transaction: Database,
+  database: Database,
   followUp: FollowUpKey,
   answer: string,
   now: Date,
 ): Promise<void> {
-  await transaction.query(
+  await database.query(
     `UPDATE follow_ups SET status = 'answered', answer = $3
      WHERE ${IS_PENDING_FOLLOW_UP} AND deadline_at > $4`,
     [followUp.investigationId, followUp.followUpId, answer, now],
@@ -51,17 +54,17 @@ export async function markFollowUpAnswered(
 }
 
 export async function markFollowUpFailed(
-  transaction: Database,
+  database: Database,
   followUp: FollowUpKey,
   failureCode: FailureCode,
 ): Promise<void> {
-  await transaction.query(
+  await database.query(
     `UPDATE follow_ups SET status = 'failed', failure_code = $3 WHERE ${IS_PENDING_FOLLOW_UP}`,
     [followUp.investigationId, followUp.followUpId, failureCode],
   );
 }
 
-/** Locks each investigation before its follow-up, in the same order as every other write. */
+/** A follow-up whose investigation is locked is left for the next call. */
 export async function failExpiredFollowUps(database: Database, now: Date): Promise<void> {
   await database.query(
     `WITH locked AS (

@@ -18,13 +18,11 @@ interface ModelCall<Output, Result> {
   acceptOutput: (output: Output, isRetry: boolean) => Result | Promise<Result>;
 }
 
-/** Leaves out what some model servers reject: `$schema`, and type arrays for nullable values. */
+/** Omits `$schema`, which some model servers reject. */
 function buildPortableJsonSchema(schema: z.ZodType): Record<string, unknown> {
-  const json = JSON.stringify(z.toJSONSchema(schema), (key, node: { type?: unknown }) => {
-    if (key === '$schema') return undefined;
-    return Array.isArray(node.type) ? { anyOf: node.type.map((type: string) => ({ type })) } : node;
-  });
-  return JSON.parse(json) as Record<string, unknown>;
+  const jsonSchema = z.toJSONSchema(schema);
+  delete jsonSchema.$schema;
+  return jsonSchema;
 }
 
 function parseJson(text: string): unknown {
@@ -35,7 +33,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseOutput<Output>(text: string, schema: z.ZodType<Output>): Output {
+export function parseOutput<Output>(text: string, schema: z.ZodType<Output>): Output {
   const parsed = schema.safeParse(parseJson(text));
   if (!parsed.success) throw new InvalidOutputError(z.prettifyError(parsed.error));
   return parsed.data;

@@ -1,7 +1,7 @@
 import type { AnalysisMode, EvidenceType } from '../investigations/schemas.js';
 import { AnalysisError, InvalidOutputError } from './analysisError.js';
 import { callModel, type ModelContext } from './modelCall.js';
-import { createObservationOutputSchema, type ImageAssessment } from './outputSchemas.js';
+import { observationOutputSchema, type ImageAssessment } from './outputSchemas.js';
 import { buildObservationPrompt } from './prompts/observationPrompt.js';
 import type { Hazard } from './schemas.js';
 import { findInterpretiveTerms } from './wording/interpretiveTerms.js';
@@ -19,7 +19,7 @@ function selectNeutralObservations(observations: string[], isRetry: boolean): st
       `observations contained interpretive terms: ${terms.join(', ')}. Describe what is visible instead.`,
     );
   }
-  const neutral = observations.filter((text) => findInterpretiveTerms(text).length === 0);
+  const neutral = observations.filter((text) => text && findInterpretiveTerms(text).length === 0);
   if (neutral.length === 0) {
     throw new InvalidOutputError('observations must have at least 1 purely descriptive item.');
   }
@@ -35,11 +35,16 @@ export function observeEvidence(
   const imageCount = context.images.length;
   return callModel(context, {
     outputName: 'evidence_observations',
-    outputSchema: createObservationOutputSchema(imageCount),
+    outputSchema: observationOutputSchema,
     taskPrompt: buildObservationPrompt(evidenceType, mode, imageCount),
     async acceptOutput({ isGeological, hazards, observations, imageAssessments }, isRetry) {
       if (hazards.length > 0) await onHazards(hazards);
       if (!isGeological) throw new AnalysisError('unusable_evidence', 'isGeological is false.');
+      if (imageAssessments.length !== imageCount) {
+        throw new InvalidOutputError(
+          `imageAssessments must have ${imageCount} items, one per photo.`,
+        );
+      }
       return { observations: selectNeutralObservations(observations, isRetry), imageAssessments };
     },
   });

@@ -13,21 +13,14 @@ function createNonEmptyListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<
   return z.array(itemSchema).refine((items) => items.length > 0, 'must have at least 1 item');
 }
 
-const observationOutputSchema = z.object({
+export const observationOutputSchema = z.object({
   isGeological: z.boolean(),
   imageAssessments: z.array(z.object({ isBlurred: z.boolean(), hasScaleReference: z.boolean() })),
   hazards: z.array(z.enum(hazardSchema.options)),
-  observations: z.array(outputTextSchema),
+  observations: z.array(textSchema),
 });
 export type ObservationOutput = z.infer<typeof observationOutputSchema>;
 export type ImageAssessment = ObservationOutput['imageAssessments'][number];
-
-export function createObservationOutputSchema(imageCount: number): z.ZodType<ObservationOutput> {
-  return observationOutputSchema.refine(
-    ({ isGeological, imageAssessments }) => !isGeological || imageAssessments.length === imageCount,
-    { path: ['imageAssessments'], error: `must have exactly ${imageCount} items, one per photo` },
-  );
-}
 
 const candidateOutputSchema = z.object({
   observationNumbers: createNonEmptyListSchema(z.number()),
@@ -43,7 +36,8 @@ const interpretationOutputSchema = z.object({
     `must have at most ${MAX_ALTERNATIVE_COUNT} items`,
   ),
   isRareClaim: z.boolean(),
-  comparison: textSchema.nullable(),
+  // With a description, zod writes the portable anyOf form instead of a type array.
+  comparison: textSchema.describe('Required for 2 or more photos.').nullable(),
   limitations: createNonEmptyListSchema(outputTextSchema),
   verificationSteps: createNonEmptyListSchema(
     z.object({ fieldTest: z.enum(FIELD_TESTS), instruction: outputTextSchema }),

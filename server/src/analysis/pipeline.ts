@@ -1,15 +1,14 @@
 import type { AnalysisMode, EvidenceType } from '../investigations/schemas.js';
-import { InvalidOutputError } from './analysisError.js';
 import { callModel } from './modelCall.js';
 import { observeEvidence } from './observationStage.js';
 import { createInterpretationOutputSchema, type InterpretationOutput } from './outputSchemas.js';
 import { buildInterpretationPrompt } from './prompts/interpretationPrompt.js';
 import type { FieldContext } from './prompts/promptData.js';
 import { buildSystemPrompt } from './prompts/systemPrompt.js';
-import { containsValuation, hasRareClaim } from './rareClaims.js';
 import { buildResult } from './resultRules.js';
 import type { Hazard, ResultContent } from './schemas.js';
 import type { VisionModel } from './visionModel.js';
+import { rejectForbiddenClaims } from './wording/forbiddenClaims.js';
 
 export interface Evidence {
   evidenceType: EvidenceType;
@@ -26,10 +25,16 @@ export interface ProgressListener {
   onObservations: (observations: string[]) => Promise<void>;
 }
 
-function rejectValuation(output: InterpretationOutput): InterpretationOutput {
-  if (hasRareClaim(output) && containsValuation(JSON.stringify(output))) {
-    throw new InvalidOutputError('The output contained a monetary value. Remove it.');
-  }
+function acceptInterpretation(output: InterpretationOutput): InterpretationOutput {
+  rejectForbiddenClaims([
+    ...[output.primary, ...output.alternatives].flatMap(({ label, reasoning }) => [
+      label,
+      reasoning,
+    ]),
+    ...output.limitations,
+    ...output.verificationSteps.map(({ instruction }) => instruction),
+    output.comparison ?? '',
+  ]);
   return output;
 }
 
@@ -60,7 +65,7 @@ export async function analyzeEvidence(
     outputName: 'evidence_interpretation',
     outputSchema: createInterpretationOutputSchema(imageCount, observations.length),
     taskPrompt: buildInterpretationPrompt(promptInput),
-    acceptOutput: rejectValuation,
+    acceptOutput: acceptInterpretation,
   });
 
   return buildResult({

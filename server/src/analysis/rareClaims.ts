@@ -1,10 +1,12 @@
 import type { InterpretationOutput, VerificationStep } from './outputSchemas.js';
+import type { Candidate } from './schemas.js';
 
-const RARE_LABEL_PATTERN =
-  /^gold$|\b(meteorite|a?chondrite|pallasite|native gold|gold nugget|diamond(?![- ](drill|shaped))|dinosaur|art[ei]fact)s?\b/i;
+const RARE_NAME_PATTERN =
+  /\b(meteorite|a?chondrite|pallasite|gold|diamond|dinosaur|art[ei]fact)s?\b/i;
 
-/** Matches an amount of money, but not a coin that is named as a scale reference. */
-const VALUATION_PATTERN = /[$€£]\s?\d[\d,.]*(?![\d,.]| coin)|\d\s?(dollars|euros|USD|EUR|GBP)\b/i;
+/** Ordinary things whose name contains a rare one. */
+const ORDINARY_NAME_PATTERN =
+  /fool['’]?s gold|gold[- ]colou?red|diamond[- ](drill|shaped)|(drilling|coring) art[ei]fact|chondrites (burrow|trace)/gi;
 
 const REFERRAL_STEP: VerificationStep = {
   fieldTest: 'consult_specialist',
@@ -12,13 +14,18 @@ const REFERRAL_STEP: VerificationStep = {
     'Send your photos to a museum or geological survey before you clean, cut or sell the find.',
 };
 
-/** The label is checked too, so that the rule does not rest on the model's own flag. */
-export function hasRareClaim({ isRareClaim, primary }: InterpretationOutput): boolean {
-  return isRareClaim || RARE_LABEL_PATTERN.test(primary.label);
+function hasRareLabel({ label }: Candidate): boolean {
+  return RARE_NAME_PATTERN.test(label.replace(ORDINARY_NAME_PATTERN, ''));
 }
 
-export function containsValuation(text: string): boolean {
-  return VALUATION_PATTERN.test(text);
+/** The label is checked too, so that the rule does not rest on the model's own flag. */
+export function hasRareClaim({ isRareClaim, primary }: InterpretationOutput): boolean {
+  return isRareClaim || hasRareLabel(primary);
+}
+
+/** A rare alternative is capped by itself, and leaves an ordinary primary as it is. */
+export function capRareAlternative(alternative: Candidate): Candidate {
+  return hasRareLabel(alternative) ? { ...alternative, confidence: 'low' } : alternative;
 }
 
 /** The fixed referral replaces any that the model wrote. */

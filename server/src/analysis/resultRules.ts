@@ -2,7 +2,7 @@ import { capConfidence, describeCapReason, listCapReasons } from './confidence.j
 import { FIELD_TEST_CATALOG } from './fieldTests.js';
 import { removeHazardousSteps } from './hazards.js';
 import type { ImageAssessment, InterpretationOutput } from './outputSchemas.js';
-import { addReferralStep, hasRareClaim } from './rareClaims.js';
+import { addReferralStep, capRareAlternative, hasRareClaim } from './rareClaims.js';
 import type { Candidate, Hazard, ResultContent } from './schemas.js';
 
 interface ResultInput {
@@ -31,7 +31,7 @@ export function buildResult(input: ResultInput): ResultContent {
   return {
     observations,
     primary: normalizeCitations(primary),
-    alternatives: alternatives.map(normalizeCitations),
+    alternatives: alternatives.map(capRareAlternative).map(normalizeCitations),
     limitations: [...interpretation.limitations, ...confidenceCapReasons.map(describeCapReason)],
     verificationSteps: steps.map(({ instruction }) => instruction),
     verificationTests: steps.map(({ fieldTest }) => FIELD_TEST_CATALOG[fieldTest]),

@@ -38,7 +38,11 @@ async function analyzeInvestigation(
   };
   return analyzeEvidence(visionModel, evidence, signal, {
     onHazards: (hazards) => publishHazards(pool, run, hazards),
-    onObservations: (observations) => publishObservations(pool, run, observations),
+    async onObservations(observations) {
+      // Stopping here keeps the notes of a deleted investigation from reaching the model.
+      const isActive = await publishObservations(pool, run, observations);
+      if (!isActive) throw new AnalysisError('timeout', 'The run ended before its interpretation.');
+    },
   });
 }
 

@@ -75,15 +75,17 @@ export async function publishHazards(
   ]);
 }
 
+/** Returns false when the run is no longer active. */
 export async function publishObservations(
   database: Database,
   run: RunKey,
   observations: string[],
-): Promise<void> {
-  await database.query(
+): Promise<boolean> {
+  const { rowCount } = await database.query(
     `UPDATE investigations SET pending_observations = $3 WHERE ${IS_ACTIVE_RUN}`,
     [run.investigationId, run.runId, observations],
   );
+  return rowCount === 1;
 }
 
 /** Returns the ISO week of admission, or undefined when the run is no longer active at `now`. */

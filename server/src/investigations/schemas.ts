@@ -125,6 +125,11 @@ export const investigationDraftSchema = z
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
     error: 'lat and lon must be sent together',
   })
+  // ISO 8601 has a year 0000, and PostgreSQL does not.
+  .refine(({ capturedAt }) => !capturedAt?.startsWith('0000'), {
+    path: ['capturedAt'],
+    error: 'must not be in year 0000',
+  })
   .meta({ id: 'InvestigationDraft' });
 export type InvestigationDraft = z.infer<typeof investigationDraftSchema>;
 

@@ -3,6 +3,7 @@ import {
   DESCRIPTIVE_PHRASES,
   INTERPRETIVE_TERMS,
   MATERIAL_TERMS,
+  TERM_PREFIXES,
 } from './vocabulary.js';
 
 /** Builds a pattern that matches any of `terms`, in the singular or the plural. */
@@ -20,9 +21,14 @@ const DESCRIPTIVE_PATTERN = new RegExp(
   'gi',
 );
 
-const VOCABULARY_PATTERN = new RegExp(`\\b${buildTermPattern(INTERPRETIVE_TERMS)}\\b`, 'gi');
-const FORMATION_NAME_PATTERN = /\b[A-Z][a-z]+ (?:Formation|Fm|Group|Supergroup|Member)\b/g;
-const NUMERIC_AGE_PATTERN = /\b\d[\d.]*\s?(?:Ma|Ga|ka|Myr|Mya)\b/g;
+const VOCABULARY_PATTERN = new RegExp(
+  `\\b(?:${TERM_PREFIXES.join('|')})?${buildTermPattern(INTERPRETIVE_TERMS)}\\b`,
+  'gi',
+);
+/** Before a lower-case "formation", a capital marks a name only in the middle of a sentence. */
+const FORMATION_NAME_PATTERN =
+  /\b[A-Z][a-z]+ (?:Formation|Fm|Group|Supergroup|Member)\b|(?<=[a-z] )[A-Z][a-z]+ formation\b/g;
+const NUMERIC_AGE_PATTERN = /\b\d[\d.]*\s?(?:Ma|Ga|ka|[Mm]yr|[Mm]ya|m\.y)\b/g;
 
 /** Returns the terms that interpret rather than describe. It checks wording, not truth. */
 export function findInterpretiveTerms(observation: string): string[] {

@@ -16,9 +16,9 @@ export const MATERIAL_TERMS = parseTerms(`
   dolostone, evaporite, flint, grainstone, graywacke, greywacke, gritstone, ironstone, laterite,
   limestone, loess, marl, micrite, mudrock, mudstone, oolite, packstone, peat, phosphorite,
   puddingstone, radiolarite, rock salt, sandstone, shale, siltstone, tillite, travertine, tufa,
-  turbidite, wackestone,
+  turbidite, wackestone, iron formation, boulder clay, till,
   amphibolite, blueschist, cataclasite, eclogite, gneiss, granulite, greenschist, greenstone,
-  hornfels, marble, metabasalt, metaconglomerate, metasediment, migmatite, mylonite, phyllite,
+  hornfels, marble, metasediment, migmatite, mylonite, pelite, phyllite, psammite,
   quartzite, schist, serpentinite, skarn, slate, soapstone, gossan, ore, slag,
   meteorite, chondrite, achondrite, pallasite, tektite,
   actinolite, agate, albite, amber, amethyst, amphibole, andalusite, anhydrite, apatite, aragonite,
@@ -32,31 +32,37 @@ export const MATERIAL_TERMS = parseTerms(`
   nepheline, olivine, opal, orpiment, orthoclase, plagioclase, pyrite, pyroxene, pyrrhotite, quartz,
   realgar, ruby, rutile, sanidine, sapphire, selenite, sericite, serpentine, siderite, silica,
   sillimanite, sodalite, sphalerite, spinel, staurolite, stibnite, sulfide, sulfur, sulphide,
-  sulphur, talc, topaz, tourmaline, tremolite, uraninite, wollastonite, zeolite, zircon`);
+  sulphur, talc, topaz, tourmaline, tremolite, uraninite, wollastonite, zeolite, zircon, k spar`);
 
 /** Adjectives that assert a rock type or a composition. */
 const COMPOSITION_TERMS = parseTerms(`
   andesitic, arkosic, basaltic, calcareous, carbonaceous, cherty, conglomeratic, dioritic,
   dolomitic, feldspathic, felsic, gabbroic, gneissic, granitic, mafic, micaceous, oolitic,
-  pegmatitic, pyritic, quartzose, rhyolitic, siliceous, tuffaceous, ultramafic`);
+  pegmatitic, pyritic, quartzose, rhyolitic, siliceous, tuffaceous, ultramafic, argillaceous,
+  bituminous, calcitic, chloritic, coaly, dacitic, doleritic, ferruginous, glauconitic, graphitic,
+  haematitic, hematitic, limonitic, migmatitic, mylonitic, quartzitic, silicified`);
 
 const FOSSIL_TERMS = parseTerms(`
   ammonite, ammonoid, belemnite, bivalve, blastoid, brachiopod, bryozoa, bryozoan, cephalopod,
   conodont, coprolite, coral, crinoid, dinosaur, echinoderm, echinoid, favosites, foraminifer,
   foraminifera, fossil, fossiliferous, fossilised, fossilized, fusulinid, gastropod, graptolite,
   hexagonaria, mollusc, mollusk, nautiloid, nummulite, ostracod, petoskey, petrified, rudist,
-  stromatolite, stromatoporoid, trilobite`);
+  stromatolite, stromatoporoid, trilobite, archaeocyath, calamites, cruziana, lepidodendron,
+  orthoceras, shark teeth, shark tooth, skolithos, thalassinoides`);
 
 const ORIGIN_TERMS = parseTerms(`
   igneous, sedimentary, metamorphic, metamorphism, metamorphosed, volcanic, plutonic, magma,
-  magmatic, lava, pyroclastic, erupted, eruption, extruded, extrusive, intrude, intruded, intruding,
-  intrusion, intrusive, dike, dyke, sill, pluton, batholith, xenolith, phenocryst, porphyroblast,
-  chilled margin, hydrothermal, crystallised, crystallized, recrystallised, recrystallized,
-  precipitated, diagenetic, deposit, deposited, deposition, depositional, laid down, fluvial,
-  alluvial, aeolian, eolian, glacial, marine, lacustrine, deltaic, varve, varved, bioturbated,
-  bioturbation, palaeosol, paleosol, palaeocurrent, paleocurrent, fault, faulted, faulting, thrust,
-  shear zone, tectonic, anticline, syncline, unconformity, unconformable, unconformably,
-  disconformity, nonconformity`);
+  magmatic, lava, pyroclastic, erupted, eruption, extruded, extrusive, intrude, intruded,
+  intruding, intrusion, intrusive, dike, dyke, sill, pluton, batholith, xenolith, phenocryst,
+  porphyroblast, chilled margin, hydrothermal, crystallised, crystallized, recrystallised,
+  recrystallized, precipitated, diagenetic, deposit, deposited, deposition, depositional,
+  laid down, fluvial, alluvial, aeolian, eolian, glacial, marine, lacustrine, deltaic, varve,
+  varved, bioturbated, bioturbation, palaeosol, paleosol, palaeocurrent, paleocurrent, fault,
+  faulted, faulting, thrust, shear zone, tectonic, anticline, syncline, unconformity,
+  unconformable, unconformably, disconformity, nonconformity, anticlinal, synclinal, slickenside,
+  compression, tectonically, hydrothermally, glacially, glacier, moraine, eroded, erosion,
+  erosional, transported, water worn, waterworn, burrow, burrowed, cooled, cooling, melt, melted,
+  molten, injected, injection, fusion crust, regmaglypt`);
 
 const AGE_TERMS = parseTerms(`
   hadean, archaean, archean, proterozoic, paleoproterozoic, palaeoproterozoic, mesoproterozoic,
@@ -71,7 +77,8 @@ const INFERENCE_TERMS = parseTerms(`
   implied, implying, typical of, characteristic of, diagnostic of, consistent with, evidence of,
   probable, probably, likely, possible, possibly, presumably, perhaps, may be, might be, could be,
   appear to be, appears to be, interpreted, formed by, formed from, caused by, produced by,
-  result of, resulting from`);
+  result of, resulting from, unlikely, maybe, seem, typically, formed in, formed when,
+  formed during`);
 
 export const INTERPRETIVE_TERMS = [
   ...MATERIAL_TERMS,
@@ -82,12 +89,15 @@ export const INTERPRETIVE_TERMS = [
   ...INFERENCE_TERMS,
 ];
 
+/** A term still interprets after one of these, as in "metabasalt". */
+export const TERM_PREFIXES = parseTerms('leuco, meta, micro, ortho, para');
+
 /** A material name followed by one of these describes appearance only. */
 export const APPEARANCE_SUFFIXES = parseTerms(`
   black, blue, brown, gray, green, grey, orange, pink, purple, red, white, yellow, colored,
-  coloured, shaped, sized`);
+  coloured, shaped, sized, color, colour, in color, in colour, shape, size`);
 
 /** Other phrases that contain an interpretive term and still only describe. */
-export const DESCRIPTIVE_PHRASES = parseTerms(
-  'coral pink, coral red, chalk mark, graphite pencil, diamond symbol',
-);
+export const DESCRIPTIVE_PHRASES = parseTerms(`
+  coral pink, coral red, chalk mark, graphite pencil, diamond symbol, diamond pattern,
+  written in chalk, marked in chalk, window sill, not possible`);
