@@ -51,3 +51,28 @@ export async function runInvestigation(user: TestUser, fields = {}) {
   await submitDraft(user, draft).expect(200);
   return waitForRun(user, draft.id);
 }
+
+export function addObservation(user: TestUser, investigationId: string, fields = {}) {
+  return user.api
+    .post(`/investigations/${investigationId}/observations`)
+    .send({ id: randomUUID(), text: 'Heavy for its size.', ...fields });
+}
+
+export function submitFollowUp(user: TestUser, investigationId: string, fields = {}) {
+  return user.api
+    .post(`/investigations/${investigationId}/followups`)
+    .send({ id: randomUUID(), question: 'Could it be gneiss?', ...fields });
+}
+
+/** Returns the investigation once no follow-up is pending. */
+export async function waitForFollowUp(user: TestUser, investigationId: string) {
+  await expect
+    .poll(async () => (await getInvestigation(user, investigationId)).followUps)
+    .not.toContainEqual(expect.objectContaining({ status: 'pending' }));
+  return getInvestigation(user, investigationId);
+}
+
+export async function runFollowUp(user: TestUser, investigationId: string, fields = {}) {
+  await submitFollowUp(user, investigationId, fields).expect(200);
+  return waitForFollowUp(user, investigationId);
+}

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import {
+  createChatCompletionsModel,
+  readVisionModelConfig,
+} from '../analysis/chatCompletionsModel.js';
+import { ConfigurationError, readServerConfig } from '../config.js';
+import {
+  evaluateImage,
+  loadEvidence,
+  type ImageEvaluation,
+} from '../evaluation/imageEvaluation.js';
+import { readLabeledImages } from '../evaluation/labelsFile.js';
+import { formatEvaluation, formatSummary } from '../evaluation/report.js';
+import { runCommand } from '../runCommand.js';
+
+await runCommand(async () => {
+  const [directory, ...extraArguments] = process.argv.slice(2);
+  if (!directory || extraArguments.length > 0) {
+    throw new ConfigurationError('Usage: npm run evaluate -- <directory that contains labels.csv>');
+  }
+  const model = createChatCompletionsModel(readVisionModelConfig(process.env));
+  const { analysisTimeoutMs } = readServerConfig(process.env);
+  // npm runs scripts in the package directory, and sets INIT_CWD to where the command was typed.
+  const images = await readLabeledImages(path.resolve(process.env.INIT_CWD ?? '.', directory));
+  // An unusable image stops the command before the first model call is paid for.
+  for (const image of images) await loadEvidence(image);
+
+  console.log(`Model: ${model.modelName}\n`);
+  const evaluations: ImageEvaluation[] = [];
+  // One run at a time, so that latency includes no queueing at the model server.
+  for (const image of images) {
+    const evaluation = await evaluateImage(model, image, analysisTimeoutMs);
+    console.log(formatEvaluation(evaluation));
+    evaluations.push(evaluation);
+  }
+  console.log(`\n${formatSummary(evaluations).join('\n')}`);
+  if (evaluations.every(({ failure }) => failure)) process.exitCode = 1;
+});

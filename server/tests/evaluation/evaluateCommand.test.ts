@@ -1,0 +1,89 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { replyWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
+import { createEvaluationDirectory } from '../support/evaluationDirectory.js';
+import { buildCandidate } from '../support/pipeline.js';
+
+const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const HEADER = 'file,evidence_type,label';
+
+const mock = await startChatCompletionsMock();
+
+/** Runs the command from the parent of `directory`, with a relative path as its argument. */
+function runEvaluate(directory: string) {
+  const commandArguments = [
+    'run',
+    '--silent',
+    '--prefix',
+    SERVER_DIRECTORY,
+    'evaluate',
+    '--',
+    path.basename(directory),
+  ];
+  // The empty key overrides one in a developer's .env file.
+  const env = { ...process.env, ...mock.environment, VISION_MODEL_API_KEY: '' };
+  return new Promise((resolve) => {
+    execFile(
+      'npm',
+      commandArguments,
+      { cwd: path.dirname(directory), env },
+      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
+    );
+  });
+}
+
+test('the command prints each outcome and the summary', async () => {
+  const directory = await createEvaluationDirectory(
+    `${HEADER}\na.jpg,rock,granite\nb.jpg,rock,basalt\na.jpg,map,fold`,
+  );
+  mock.enqueueReplies(replyWithOutput(), replyWithOutput());
+  mock.enqueueReplies(
+    replyWithOutput({ observations: ['It is quartz.'] }),
+    replyWithOutput(),
+    replyWithOutput({ primary: buildCandidate({ label: 'Slag', confidence: 'low' }) }),
+  );
+  mock.enqueueReplies(replyWithOutput({ hazards: null }), replyWithOutput({ hazards: null }));
+
+  const { exitCode, stdout } = await runEvaluate(directory);
+
+  expect(exitCode).toBe(0);
+  expect(stdout.trim().split('\n')).toEqual([
+    'Model: mock-vision-1',
+    '',
+    'a.jpg: match: "Granite" (medium), expected "granite"',
+    'b.jpg: no match: "Slag" (low), expected "basalt"',
+    expect.stringMatching(/^a\.jpg: failed with invalid_output: .* at hazards$/),
+    '',
+    'Runs with valid output: 2 of 3 (67%)',
+    '  without a retry: 1 of 3 (33%)',
+    '  failed with invalid_output: 1',
+    'First-attempt observations with a wording violation: 1 of 5 (20%)',
+    'Label matches in valid runs: 1 of 2 (50%)',
+    '  at medium confidence: 1 of 1 (100%)',
+    '  at low confidence: 0 of 1 (0%)',
+    expect.stringMatching(/^Latency of valid runs: p50 [\d.]+ s, p95 [\d.]+ s$/),
+  ]);
+});
+
+test('the command fails with the cause when no run completes', async () => {
+  const directory = await createEvaluationDirectory(`${HEADER}\na.jpg,rock,granite`);
+  mock.enqueueReplies((_request, response) => response.sendStatus(401));
+
+  expect(await runEvaluate(directory)).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringMatching(/failed with model_unavailable: .*status 401/),
+  });
+});
+
+test('a file that is not an image stops the command before any model call', async () => {
+  const directory = await createEvaluationDirectory(
+    `${HEADER}\na.jpg,rock,granite\nlabels.csv,rock,granite`,
+  );
+
+  expect(await runEvaluate(directory)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/^Cannot use .*labels\.csv/m),
+  });
+  expect(mock.requests).toEqual([]);
+});

@@ -1,0 +1,70 @@
+import { expect, onTestFinished } from 'vitest';
+import { buildCannedOutput } from '../../dev/fakeVisionModel.js';
+import type { ModelRequest } from '../../src/analysis/visionModel.js';
+import { waitForEmptyJobQueue } from './serverState.js';
+import type { TestServer } from './testServer.js';
+
+type OutputName = ModelRequest['outputName'];
+
+/** Fields that replace those of the canned output, or raw text that replaces all of it. */
+type StubOutput = object | string;
+
+/** Replies with `outputs` in order for each output name, then with the canned output. */
+export function createStubModel(outputs: Partial<Record<OutputName, StubOutput[]>> = {}) {
+  const requests: ModelRequest[] = [];
+
+  function listPrompts(outputName: OutputName) {
+    return requests
+      .filter((request) => request.outputName === outputName)
+      .map(({ taskPrompt }) => taskPrompt);
+  }
+
+  async function generateOutput(request: ModelRequest) {
+    const output = outputs[request.outputName]?.[listPrompts(request.outputName).length];
+    requests.push(request);
+    if (typeof output === 'string') return output;
+    return JSON.stringify({ ...buildCannedOutput(request), ...output });
+  }
+
+  return { modelName: 'stub', providerName: 'Stub', generateOutput, requests, listPrompts };
+}
+
+export function installStubModel(
+  server: TestServer,
+  outputs?: Parameters<typeof createStubModel>[0],
+) {
+  const model = createStubModel(outputs);
+  server.dependencies.visionModel = model;
+  return model;
+}
+
+/** Blocks requests for `outputName` until resumeModel is called, ignoring the abort signal. */
+export function installPausedModel(
+  server: TestServer,
+  outputName: OutputName = 'evidence_interpretation',
+) {
+  const model = createStubModel();
+  let resolveResumed = () => {};
+  const resumed = new Promise<void>((resolve) => (resolveResumed = resolve));
+
+  /** Resolves once the jobs that were blocked have ended. */
+  function resumeModel() {
+    resolveResumed();
+    return waitForEmptyJobQueue(server);
+  }
+  onTestFinished(resumeModel);
+
+  server.dependencies.visionModel = {
+    ...model,
+    async generateOutput(request) {
+      const output = await model.generateOutput(request);
+      if (request.outputName === outputName) await resumed;
+      return output;
+    },
+  };
+  return {
+    listPrompts: model.listPrompts,
+    resumeModel,
+    waitForRequest: () => expect.poll(() => model.listPrompts(outputName)).not.toEqual([]),
+  };
+}
