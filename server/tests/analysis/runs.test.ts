@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
 import { investigationSchema } from '../../src/investigations/schemas.js';
-import { runInvestigation } from '../support/investigations.js';
+import { createNoiseImage } from '../support/images.js';
+import {
+  getInvestigation,
+  prepareDraft,
+  runInvestigation,
+  submitDraft,
+  uploadImage,
+  waitForRun,
+} from '../support/investigations.js';
+import { insertMapContext } from '../support/serverState.js';
+import { installPausedModel } from '../support/stubModel.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser } from '../support/users.js';
 
@@ -35,4 +45,71 @@ test('a Deep Analysis uses one credit and no scan', async () => {
   await runInvestigation(user, { mode: 'deep', imageCount: 3 });
 
   expect(await getProfile(user)).toMatchObject({ creditBalance: 1, quickScansRemaining: 5 });
+});
+
+test('a Deep Analysis of several photos has a comparison', async () => {
+  const user = await signInUser(server, { creditCount: 1 });
+
+  const { result } = await runInvestigation(user, { mode: 'deep', imageCount: 6 });
+
+  expect(result.comparison).toMatch(/^The photos share one grain size/);
+});
+
+test('observations are published while the interpretation is in progress', async () => {
+  const model = installPausedModel(server);
+  const user = await signInUser(server);
+  const draft = await prepareDraft(user);
+
+  await submitDraft(user, draft).expect(200);
+  await model.waitForRequest();
+  const { status, pendingObservations } = await getInvestigation(user, draft.id);
+  await model.resumeModel();
+
+  expect(status).toBe('processing');
+  expect(await getInvestigation(user, draft.id)).toMatchObject({
+    pendingObservations: null,
+    result: { observations: pendingObservations },
+  });
+});
+
+test('blur measured at upload caps confidence when the model misses it', async () => {
+  const user = await signInUser(server);
+  const { id } = await prepareDraft(user, { imageCount: 0 });
+  const file = await createNoiseImage().blur(2).jpeg().toBuffer();
+  const { body: image } = await uploadImage(user, id, { file });
+
+  await submitDraft(user, { id, imageIds: [image.id] }).expect(200);
+
+  const { result } = await waitForRun(user, id);
+  expect(result.confidenceCapReasons).toContainEqual({ code: 'blurred_image', photoNumbers: [1] });
+});
+
+test('a map unit that the interpretation did not receive is marked as added later', async () => {
+  const model = installPausedModel(server);
+  const user = await signInUser(server);
+  const draft = await prepareDraft(user);
+  await insertMapContext(server, draft.id, 'Rundle Group');
+  await submitDraft(user, draft).expect(200);
+  await model.waitForRequest();
+
+  await insertMapContext(server, draft.id, 'Banff Formation');
+  await model.resumeModel();
+
+  expect((await getInvestigation(user, draft.id)).mapContexts).toMatchObject([
+    { name: 'Rundle Group', isAddedAfterAnalysis: false },
+    { name: 'Banff Formation', isAddedAfterAnalysis: true },
+  ]);
+});
+
+test('deleting during the observation stage prevents the interpretation request', async () => {
+  const model = installPausedModel(server, 'evidence_observations');
+  const user = await signInUser(server);
+  const draft = await prepareDraft(user);
+  await submitDraft(user, draft).expect(200);
+  await model.waitForRequest();
+
+  await user.api.delete(`/investigations/${draft.id}`).expect(204);
+  await model.resumeModel();
+
+  expect(model.listPrompts('evidence_interpretation')).toEqual([]);
 });

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { profileSchema } from '../../src/accounts/schemas.js';
+import { startTestServer } from '../support/testServer.js';
+import { getProfile, signInUser } from '../support/users.js';
+
+const server = await startTestServer();
+
+test('the profile matches the published schema', async () => {
+  const profile = await getProfile(await signInUser(server));
+
+  expect(profileSchema.parse(profile)).toEqual(profile);
+});
+
+test('changing the display name trims it and leaves the consent unchanged', async () => {
+  const user = await signInUser(server);
+
+  await user.api.patch('/account').send({ displayName: '  Inge Lehmann ' }).expect(200);
+
+  expect(await getProfile(user)).toMatchObject({ displayName: 'Inge Lehmann', hasAiConsent: true });
+});
+
+test.each([
+  ['is blank', '  '],
+  ['has 81 characters', 'a'.repeat(81)],
+  ['has a NUL character', 'a\0b'],
+])('a display name that %s is refused', async (_description, displayName) => {
+  const user = await signInUser(server);
+
+  const response = await user.api.patch('/account').send({ displayName }).expect(400);
+
+  expect(response.body.message).toMatch(/^displayName: /);
+});
+
+test('a request cannot set the credit balance', async () => {
+  const user = await signInUser(server);
+
+  await user.api.patch('/account').send({ creditBalance: 99 });
+
+  expect((await getProfile(user)).creditBalance).toBe(0);
+});

@@ -1,0 +1,170 @@
+import { beforeEach, expect, test } from 'vitest';
+import { z } from 'zod';
+import { createChatCompletionsModel } from '../../src/analysis/chatCompletionsModel.js';
+import {
+  replyWithChoice,
+  replyWithOutput,
+  startChatCompletionsMock,
+} from '../support/chatCompletionsMock.js';
+import { runFollowUp, runInvestigation } from '../support/investigations.js';
+import { setServerTime, waitForEmptyJobQueue } from '../support/serverState.js';
+import { startTestServer } from '../support/testServer.js';
+import { getProfile, signInUser, type TestUser } from '../support/users.js';
+
+const mock = await startChatCompletionsMock();
+const server = await startTestServer({ visionModel: createChatCompletionsModel(mock.modelConfig) });
+
+const replyWithProse = replyWithChoice({ message: { content: 'This is a granite.' } });
+const replyWithTruncation = replyWithChoice({
+  finish_reason: 'length',
+  message: { content: '{"is' },
+});
+
+function replyWithStatus(status: number, headers = {}, error = {}) {
+  return (_request, response) => response.status(status).set(headers).json({ error });
+}
+
+/** The subset of JSON Schema that the requests keep to, since model servers differ beyond it. */
+const portableNodeSchema = z.lazy(() =>
+  z.union([
+    z.strictObject({ type: z.enum(['boolean', 'number', 'null']) }),
+    z.strictObject({
+      type: z.literal('string'),
+      enum: z.array(z.string()).optional(),
+      description: z.string().optional(),
+    }),
+    z.strictObject({ type: z.literal('array'), items: portableNodeSchema }),
+    z.strictObject({ anyOf: z.array(portableNodeSchema) }),
+    portableObjectSchema,
+  ]),
+);
+const portableObjectSchema = z
+  .strictObject({
+    type: z.literal('object'),
+    properties: z.record(z.string(), portableNodeSchema),
+    required: z.array(z.string()),
+    additionalProperties: z.literal(false),
+  })
+  .refine(({ properties, required }) => Object.keys(properties).join() === required.join());
+
+let user: TestUser;
+beforeEach(async () => {
+  user = await signInUser(server, { creditCount: 1 });
+});
+
+test('valid output completes the run in two calls, under the configured names', async () => {
+  const { result } = await runInvestigation(user);
+
+  expect(mock.requests.map(({ body }) => body.model)).toEqual(['mock-vision-1', 'mock-vision-1']);
+  expect(result.modelName).toBe('mock-vision-1');
+  expect((await getProfile(user)).modelProviderName).toBe('Mock Provider');
+});
+
+test.each([
+  ['evidence_observations', 0],
+  ['evidence_interpretation', 1],
+  ['follow_up_answer', 2],
+])('the %s schema is strict and in the portable subset', async (name, requestIndex) => {
+  await runFollowUp(user, (await runInvestigation(user, { mode: 'deep' })).id);
+
+  const responseFormat = mock.requests[requestIndex].body.response_format;
+
+  expect(responseFormat).toMatchObject({
+    type: 'json_schema',
+    json_schema: { name, strict: true },
+  });
+  expect(portableObjectSchema.safeParse(responseFormat.json_schema.schema).error).toBeUndefined();
+});
+
+test.each([
+  [undefined, undefined],
+  ['test-key', 'Bearer test-key'],
+])('apiKey %s sends Authorization %s', async (apiKey, expectedHeader) => {
+  server.dependencies.visionModel = createChatCompletionsModel({ ...mock.modelConfig, apiKey });
+
+  await runInvestigation(user);
+
+  expect(mock.requests[0].headers.authorization).toBe(expectedHeader);
+});
+
+test.each([
+  ['prose', replyWithProse, 'not valid JSON'],
+  ['empty content', replyWithChoice({ message: { content: null } }), 'not valid JSON'],
+  ['a schema violation', replyWithOutput({ hazards: ['bears'] }), 'hazards[0]'],
+  ['truncated output', replyWithTruncation, 'truncated'],
+])('%s is retried with the problem named', async (_description, reply, expectedProblem) => {
+  mock.enqueueReplies(reply);
+
+  const investigation = await runInvestigation(user);
+
+  expect(investigation.status).toBe('complete');
+  expect(mock.requests[1].body.messages[1].content.at(-1).text).toContain(expectedProblem);
+});
+
+test('a 429 is retried without using the retry for invalid output', async () => {
+  const replyWithRateLimit = replyWithStatus(429, { 'Retry-After': '1' });
+  mock.enqueueReplies(replyWithRateLimit, replyWithProse);
+
+  expect((await runInvestigation(user)).status).toBe('complete');
+  expect(mock.requests).toHaveLength(4);
+});
+
+test.each([
+  ['invalid observations twice', 'invalid_output', [replyWithProse, replyWithProse]],
+  [
+    'an invalid interpretation twice',
+    'invalid_output',
+    [replyWithOutput(), replyWithProse, replyWithProse],
+  ],
+  ['truncation twice', 'invalid_output', [replyWithTruncation, replyWithTruncation]],
+  ['a refusal', 'model_refused', [replyWithChoice({ message: { refusal: 'I cannot help.' } })]],
+  [
+    'a content filter',
+    'model_refused',
+    [replyWithChoice({ finish_reason: 'content_filter', message: {} })],
+  ],
+  ['a 500', 'model_unavailable', [replyWithStatus(500)]],
+  ['a 401', 'model_unavailable', [replyWithStatus(401)]],
+  [
+    'an exhausted quota',
+    'model_unavailable',
+    [replyWithStatus(429, {}, { code: 'insufficient_quota' })],
+  ],
+  ['a dropped connection', 'model_unavailable', [(request) => request.socket.destroy()]],
+  ['an HTML page', 'model_unavailable', [(_request, response) => response.send('<p>Log in</p>')]],
+])('%s fails the run with %s, uncharged', async (_description, failureCode, replies) => {
+  mock.enqueueReplies(...replies);
+
+  const investigation = await runInvestigation(user, { mode: 'deep' });
+
+  expect(investigation).toMatchObject({ status: 'failed', failureCode, result: null });
+  expect(mock.requests).toHaveLength(replies.length);
+  expect((await getProfile(user)).creditBalance).toBe(1);
+});
+
+test.each([
+  ['a hang before the headers', () => {}],
+  ['a hang inside the body', (_request, response) => response.type('json').write('{"choices":')],
+  ['a Retry-After beyond the deadline', replyWithStatus(429, { 'Retry-After': '3600' })],
+])('%s ends the run and its job at the deadline', async (_description, reply) => {
+  server.dependencies.config = { ...server.dependencies.config, analysisTimeoutMs: 500 };
+  mock.enqueueReplies(reply);
+
+  const investigation = await runInvestigation(user);
+  await waitForEmptyJobQueue(server);
+
+  expect(investigation).toMatchObject({ status: 'failed', failureCode: 'timeout' });
+});
+
+test('a valid reply after the deadline is discarded, uncharged', async () => {
+  mock.enqueueReplies(replyWithOutput(), (request, response, next) => {
+    setServerTime(server, Date.now() + 120_000);
+    replyWithOutput()(request, response, next);
+  });
+
+  const investigation = await runInvestigation(user, { mode: 'deep' });
+  await waitForEmptyJobQueue(server);
+
+  expect(investigation).toMatchObject({ status: 'failed', failureCode: 'timeout', result: null });
+  expect((await getProfile(user)).creditBalance).toBe(1);
+});

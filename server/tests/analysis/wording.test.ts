@@ -1,0 +1,88 @@
+import { describe, expect, test } from 'vitest';
+import {
+  containsSafetyAssurance,
+  containsValuation,
+} from '../../src/analysis/wording/forbiddenClaims.js';
+import { findInterpretiveTerms } from '../../src/analysis/wording/interpretiveTerms.js';
+
+describe('findInterpretiveTerms', () => {
+  test.each([
+    'White veins cross the opposite face.',
+    'Slate-grey, sand-sized grains surround a copper coin.',
+    'The surface is chalky and marbled.',
+    'Label reads "Morrison Fm, sandstone".',
+    'The legend lists “Jurassic shale” and "Fault, probable".',
+    'Each grain, crystal and clast lies in a foliated matrix.',
+    'A vein is offset where a fold bends one bed and its lowest lamina.',
+    'The core is more broken below a shallow pore.',
+    'It is not possible to make out single grains.',
+    'The specimen rests on a window sill beside a gold ring.',
+    'Depths are written in chalk on the tray.',
+    'Pea- to marble-size clasts are well rounded.',
+    'Two joint sets form a diamond pattern.',
+    'Ruby-red grains stand proud of a surface that is amber in colour.',
+    'The weathered surface is buff; the broken one is blue-grey.',
+    'Rock formation edges are in shadow.',
+    'A group of hexagonal cells shares walls.',
+  ])('accepts %j', (observation) => {
+    expect(findInterpretiveTerms(observation)).toEqual([]);
+  });
+
+  test.each([
+    ['GRANITE lies on more granite.', ['granite']],
+    ['Garnets stud the gneisses and porphyries.', ['garnets', 'gneisses', 'porphyries']],
+    ['Quartz-rich bands hold pink K-spar.', ['quartz', 'k-spar']],
+    ['Leucogranite sheets cut metasedimentary layers.', ['leucogranite', 'metasedimentary']],
+    ['Ferruginous cement binds quartzitic pebbles.', ['ferruginous', 'quartzitic']],
+    ['Red layers of banded iron formation alternate.', ['iron formation']],
+    ['Crinoids lie beside a shark tooth.', ['crinoids', 'shark tooth']],
+    ['The Rundle Group caps the ridge.', ['rundle group']],
+    ['The beds belong to the Morrison formation.', ['morrison formation']],
+    ['A dike intruded along the faults.', ['dike', 'intruded', 'faults']],
+    ['Gravel was deposited on an unconformity.', ['deposited', 'unconformity']],
+    ['The cobble is water-worn and glacially polished.', ['water-worn', 'glacially']],
+    ['Bubbles were trapped as the melt cooled.', ['melt', 'cooled']],
+    ['Jurassic beds rest on older ones.', ['jurassic', 'older']],
+    ['The rock dates from 300 Ma.', ['300 ma']],
+    ['Rounding suggests, and sorting indicates, a river.', ['suggests', 'indicates']],
+    ['The ribs are typical of, or consistent with, a shell.', ['typical of', 'consistent with']],
+    ['It is probably natural, but seems cut.', ['probably', 'seems']],
+    ['Label reads "Box 4" on the basalt, above "Top".', ['basalt']],
+    ['A 2" chert clast lies beside a 3" one.', ['chert']],
+    ['An unclosed " does not hide limestone.', ['limestone']],
+    ['Slate-grey slate splits into sheets.', ['slate']],
+  ])('rejects %j', (observation, expectedTerms) => {
+    expect(findInterpretiveTerms(observation)).toEqual(expectedTerms);
+  });
+});
+
+describe('containsValuation', () => {
+  test.each([
+    ['It could fetch $1,200.', true],
+    ['Dealers pay €5 a gram.', true],
+    ['It is worth about 300 dollars.', true],
+    ['The £1 coin gives the scale.', false],
+    ['The 2 euro coin and $20 bill give the scale.', false],
+    ['It weighs about 2 pounds.', false],
+    ['A photo cannot show its value.', false],
+  ])('%j is %s', (text, expected) => {
+    expect(containsValuation(text)).toBe(expected);
+  });
+});
+
+describe('containsSafetyAssurance', () => {
+  test.each([
+    ['It is safe to handle.', true],
+    ['It’s perfectly harmless.', true],
+    ['The cliff looks safe if you keep low.', true],
+    ['There are no fibres, so it is not dangerous.', true],
+    ['A photo cannot show whether the face is safe.', false],
+    ['Do not assume that it is safe.', false],
+    ['It is not safe to hammer here.', false],
+    ['Trace the contact only where it is safe to do so.', false],
+    ['It is safe to assume that the bed continues.', false],
+    ['The face is unsafe. Photograph it from a safe distance.', false],
+  ])('%j is %s', (text, expected) => {
+    expect(containsSafetyAssurance(text)).toBe(expected);
+  });
+});

@@ -1,0 +1,49 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  addObservation,
+  createInvestigation,
+  runInvestigation,
+  submitFollowUp,
+} from '../support/investigations.js';
+import { startTestServer } from '../support/testServer.js';
+import { signInUser, type TestUser } from '../support/users.js';
+
+const server = await startTestServer();
+
+let user: TestUser;
+let id: string;
+beforeEach(async () => {
+  user = await signInUser(server, { creditCount: 1 });
+  ({ id } = await runInvestigation(user, { mode: 'deep' }));
+});
+
+describe.each([
+  ['title', 80, (title) => createInvestigation(user, { title })],
+  ['note', 1000, (note) => createInvestigation(user, { note })],
+  ['tags.0', 40, (tag) => user.api.patch(`/investigations/${id}`).send({ tags: [tag] })],
+  ['text', 2000, (text) => addObservation(user, id, { text })],
+  ['question', 500, (question) => submitFollowUp(user, id, { question })],
+  ['reason', 500, (reason) => user.api.post(`/investigations/${id}/reports`).send({ reason })],
+])('%s, limited to %i characters', (fieldName, maxLength, sendText) => {
+  test('a character outside the Basic Multilingual Plane counts as one', async () => {
+    expect((await sendText('🪨'.repeat(maxLength))).ok).toBe(true);
+  });
+
+  test('one character more is refused with the limit', async () => {
+    const response = await sendText('a'.repeat(maxLength + 1)).expect(400);
+
+    expect(response.body.message).toMatch(new RegExp(`^${fieldName}: .*${maxLength}`));
+  });
+
+  test('a NUL character is refused', async () => {
+    const response = await sendText('a\0b').expect(400);
+
+    expect(response.body.message).toBe(`${fieldName}: must not contain a NUL character`);
+  });
+});
+
+test('quotes, markup, line breaks and other scripts are stored as typed', async () => {
+  const note = `Dip 30° → "N"; O'Hara's <b>花崗岩</b> 100% \\ $1\nصخر`;
+
+  expect((await createInvestigation(user, { note })).body.note).toBe(note);
+});
