@@ -125,13 +125,13 @@ BEGIN
 END $$;
 
 -- Lists the non-empty polygons of a geometry of any type, omitting its points and lines.
-CREATE FUNCTION extract_polygons(shape geometry) RETURNS SETOF geometry
-LANGUAGE sql IMMUTABLE STRICT ROWS 1 AS $$
+CREATE FUNCTION extract_polygons(shape geometry) RETURNS SETOF geometry LANGUAGE sql IMMUTABLE AS $$
   SELECT geom FROM ST_Dump(shape) WHERE GeometryType(geom) = 'POLYGON' AND NOT ST_IsEmpty(geom)
 $$;
 
 -- Replaces the units of `citation` with the rows of geo_unit_import, and empties that table.
-CREATE PROCEDURE import_geo_units(citation text) LANGUAGE plpgsql AS $$
+-- JIT is off because the cost estimates of PostGIS would have it compile for every row.
+CREATE PROCEDURE import_geo_units(citation text) LANGUAGE plpgsql SET jit = off AS $$
 DECLARE
   import_row geo_unit_import;
   unit geo_units;
@@ -153,8 +153,9 @@ BEGIN
 
       -- ST_ForceSFS converts curved and triangulated surfaces to polygons.
       INSERT INTO geo_unit_polygons (geo_unit_id, geometry)
-      SELECT unit.id, extract_polygons(normalize_map_polygon(part))
-      FROM extract_polygons(ST_Force2D(ST_ForceSFS(import_row.geometry))) part;
+      SELECT unit.id, normalized_part
+      FROM extract_polygons(ST_Force2D(ST_ForceSFS(import_row.geometry))) part,
+        extract_polygons(normalize_map_polygon(part)) normalized_part;
       IF NOT FOUND THEN
         RAISE 'geometry has no polygon with an area';
       END IF;

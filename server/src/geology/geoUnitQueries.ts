@@ -1,4 +1,5 @@
-import type { Database } from '../database/pool.js';
+import type { Pool } from 'pg';
+import { runTransaction } from '../database/transaction.js';
 import type { GeoUnit, SearchArea } from './schemas.js';
 import { computeSearchBoxes } from './searchBoxes.js';
 
@@ -45,13 +46,17 @@ const SELECT_GEO_UNITS = `
   LIMIT ${MAX_UNIT_COUNT}`;
 
 /** Returns the units within radiusKm, nearest first; the smaller first where units overlap. */
-export async function listGeoUnits(database: Database, area: SearchArea): Promise<GeoUnit[]> {
+export function listGeoUnits(pool: Pool, area: SearchArea): Promise<GeoUnit[]> {
   const boxes = computeSearchBoxes(area);
-  const { rows } = await database.query<GeoUnit>(SELECT_GEO_UNITS, [
-    boxes.map(({ west, south, east, north }) => `BOX(${west} ${south},${east} ${north})`),
-    boxes.map(({ centerLon }) => centerLon),
-    area.lat,
-    area.radiusKm,
-  ]);
-  return rows;
+  return runTransaction(pool, async (transaction) => {
+    // The cost estimates of PostGIS trigger JIT compilation, which takes longer than the query.
+    await transaction.query('SET LOCAL jit = off');
+    const { rows } = await transaction.query<GeoUnit>(SELECT_GEO_UNITS, [
+      boxes.map(({ west, south, east, north }) => `BOX(${west} ${south},${east} ${north})`),
+      boxes.map(({ centerLon }) => centerLon),
+      area.lat,
+      area.radiusKm,
+    ]);
+    return rows;
+  });
 }
