@@ -25,8 +25,9 @@ CREATE UNLOGGED TABLE geo_unit_import (
   name text,
   lithology text,
   age_name text,
-  age_top_ma double precision,
-  age_bottom_ma double precision,
+  -- Text, because ogr2ogr writes a blank or non-numeric string to a number column as 0.
+  age_top_ma text,
+  age_bottom_ma text,
   description text,
   color text,
   geometry geometry,
@@ -57,27 +58,38 @@ BEGIN
   RAISE 'color "%" is not hexadecimal ("#7db45b") or RGB ("125,180,91")', value;
 END $$;
 
+-- Returns millions of years, or NULL for a blank value.
+CREATE FUNCTION parse_map_age(value text, column_name text) RETURNS double precision
+LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
+  value := trim_map_text(value);
+  IF value !~* '^[+-]?([0-9]+\.?[0-9]*|\.[0-9]+)(e[+-]?[0-9]+)?$' THEN
+    RAISE '% "%" is not a number', column_name, value;
+  ELSIF value::double precision NOT BETWEEN 0 AND 4600 THEN
+    RAISE '% % is not between 0 and 4600', column_name, value;
+  END IF;
+  RETURN value::double precision;
+END $$;
+
 CREATE FUNCTION parse_geo_unit(import_row geo_unit_import, citation text) RETURNS geo_units
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
   unit geo_units;
-  is_swapped boolean := import_row.age_top_ma > import_row.age_bottom_ma;
 BEGIN
   unit.source_citation := citation;
   unit.name := trim_map_text(import_row.name);
   unit.lithology := trim_map_text(import_row.lithology);
   unit.age_name := trim_map_text(import_row.age_name);
-  unit.age_top_ma := CASE WHEN is_swapped THEN import_row.age_bottom_ma ELSE import_row.age_top_ma END;
-  unit.age_bottom_ma := CASE WHEN is_swapped THEN import_row.age_top_ma ELSE import_row.age_bottom_ma END;
+  unit.age_top_ma := parse_map_age(import_row.age_top_ma, 'age_top_ma');
+  unit.age_bottom_ma := parse_map_age(import_row.age_bottom_ma, 'age_bottom_ma');
   unit.description := trim_map_text(import_row.description);
   unit.color := parse_map_color(import_row.color);
 
   IF unit.name IS NULL THEN
     RAISE 'name is blank';
-  ELSIF import_row.age_top_ma NOT BETWEEN 0 AND 4600 THEN
-    RAISE 'age_top_ma % is not between 0 and 4600', import_row.age_top_ma;
-  ELSIF import_row.age_bottom_ma NOT BETWEEN 0 AND 4600 THEN
-    RAISE 'age_bottom_ma % is not between 0 and 4600', import_row.age_bottom_ma;
+  END IF;
+  IF unit.age_top_ma > unit.age_bottom_ma THEN
+    SELECT unit.age_bottom_ma, unit.age_top_ma INTO unit.age_top_ma, unit.age_bottom_ma;
   END IF;
 
   unit.id := left(encode(sha256(convert_to(unit::text, 'UTF8')), 'hex'), 20);

@@ -56,8 +56,10 @@ test.each([
   [0, 4600, 0, 4600],
   [145, null, 145, null],
   [null, 152, null, 152],
+  ['', ' ', null, null],
+  [' 1.17E-2', '2.580000000000000', 0.0117, 2.58],
 ])(
-  'the ages %s and %s are stored as %s and %s',
+  'the ages %j and %j are stored as %s and %s',
   async (top, bottom, expectedTop, expectedBottom) => {
     await importMap(server, [{ age_name: 'Jurassic(?)', age_top_ma: top, age_bottom_ma: bottom }]);
 
@@ -73,7 +75,7 @@ test.each([
   [{ color: 'green' }, `row 2 ('Shale'): color "green" is not hexadecimal`],
   [{ color: '0,0,256' }, `row 2 ('Shale'): color "0,0,256" is not hexadecimal`],
   [{ age_top_ma: -9999 }, "row 2 ('Shale'): age_top_ma -9999 is not between 0 and 4600"],
-  [{ age_bottom_ma: NaN }, "row 2 ('Shale'): age_bottom_ma NaN is not between 0 and 4600"],
+  [{ age_bottom_ma: '~66' }, `row 2 ('Shale'): age_bottom_ma "~66" is not a number`],
 ])('%o is refused with its row number', async (row, expectedMessage) => {
   await expect(importMap(server, [{}, row, {}])).rejects.toThrow(expectedMessage);
 });
