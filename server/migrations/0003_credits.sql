@@ -25,9 +25,15 @@ CREATE TABLE credit_ledger (
   -- now() would be the start of the transaction, before it waited for the profile lock.
   created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
   CHECK ((reason = 'purchase') = (store_transaction_id IS NOT NULL)),
-  CHECK ((reason = 'refund') = (refunded_transaction_id IS NOT NULL)),
-  CHECK (reason <> 'purchase' OR delta > 0),
-  CHECK (reason <> 'deep_used' OR delta = -1)
+  CHECK (reason = 'refund' OR refunded_transaction_id IS NULL),
+  CONSTRAINT delta_matches_reason CHECK (
+    CASE reason
+      WHEN 'purchase' THEN delta > 0
+      WHEN 'deep_used' THEN delta = -1
+      -- A debit needs no transaction, so that an operator can enter a refund that was missed.
+      WHEN 'refund' THEN delta <= 0 OR refunded_transaction_id IS NOT NULL
+    END
+  )
 );
 CREATE INDEX ON credit_ledger (user_id, created_at DESC);
 CREATE INDEX ON credit_ledger (refunded_transaction_id) WHERE refunded_transaction_id IS NOT NULL;
