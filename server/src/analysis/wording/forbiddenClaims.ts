@@ -4,8 +4,14 @@ import { InvalidOutputError } from '../analysisError.js';
 const VALUATION_PATTERN =
   /[$€£]\s?\d[\d,.]*(?![\d,.]| (coin|note|bill|banknote))|\d\s?(dollars|euros|USD|EUR|GBP)\b/i;
 
-const SAFETY_ASSURANCE_PATTERN =
-  /(\b(is|are|be|looks?|seems?|appears?)|['’]s) (\w+ly |quite )?(safe(?! to (assume|say))|harmless|non-?toxic|not (dangerous|harmful|hazardous|toxic))\b/i;
+const LINKING_VERB = /\b(is|are|be|looks?|seems?|appears?)|['’]s/.source;
+const ADVERB = /\w+ly|quite/.source;
+const SAFETY_TERM =
+  /safe(?! to (assume|say))|harmless|non-?toxic|not (dangerous|harmful|hazardous|toxic)/.source;
+const SAFETY_ASSURANCE_PATTERN = new RegExp(
+  `(${LINKING_VERB}) ((${ADVERB}) )?(${SAFETY_TERM})\\b`,
+  'i',
+);
 
 /** One of these earlier in the clause withdraws the assurance: "cannot tell whether it is safe". */
 const QUALIFIER_PATTERN =

@@ -27,7 +27,7 @@ const VOCABULARY_PATTERN = new RegExp(
 );
 /** Before a lower-case "formation", a capital marks a name only in the middle of a sentence. */
 const FORMATION_NAME_PATTERN =
-  /\b[A-Z][a-z]+ (?:Formation|Fm|Group|Supergroup|Member)\b|(?<=[a-z] )[A-Z][a-z]+ formation\b/g;
+  /\b[A-Z]\w+ (?:Formation|Fm|Group|Gp|Supergroup|Member)s?\b|(?<=[a-z] )[A-Z]\w+ (?:formation|member)s?\b/g;
 const NUMERIC_AGE_PATTERN = /\b\d[\d.]*\s?(?:Ma|Ga|ka|[Mm]yr|[Mm]ya|m\.y)\b/g;
 
 /** Returns the terms that interpret rather than describe. It checks wording, not truth. */

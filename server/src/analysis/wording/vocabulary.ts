@@ -16,7 +16,7 @@ export const MATERIAL_TERMS = parseTerms(`
   dolostone, evaporite, flint, grainstone, graywacke, greywacke, gritstone, ironstone, laterite,
   limestone, loess, marl, micrite, mudrock, mudstone, oolite, packstone, peat, phosphorite,
   puddingstone, radiolarite, rock salt, sandstone, shale, siltstone, tillite, travertine, tufa,
-  turbidite, wackestone, iron formation, boulder clay, till,
+  turbidite, wacke, wackestone, iron formation, boulder clay, till,
   amphibolite, blueschist, cataclasite, eclogite, gneiss, granulite, greenschist, greenstone,
   hornfels, marble, metasediment, migmatite, mylonite, pelite, phyllite, psammite,
   quartzite, schist, serpentinite, skarn, slate, soapstone, gossan, ore, slag,
@@ -32,7 +32,8 @@ export const MATERIAL_TERMS = parseTerms(`
   nepheline, olivine, opal, orpiment, orthoclase, plagioclase, pyrite, pyroxene, pyrrhotite, quartz,
   realgar, ruby, rutile, sanidine, sapphire, selenite, sericite, serpentine, siderite, silica,
   sillimanite, sodalite, sphalerite, spinel, staurolite, stibnite, sulfide, sulfur, sulphide,
-  sulphur, talc, topaz, tourmaline, tremolite, uraninite, wollastonite, zeolite, zircon, k spar`);
+  sulphur, talc, topaz, tourmaline, tremolite, uraninite, wollastonite, zeolite, zircon, k spar,
+  almandine, ankerite, clinopyroxene, illite, montmorillonite, smectite, specularite`);
 
 /** Adjectives that assert a rock type or a composition. */
 const COMPOSITION_TERMS = parseTerms(`
@@ -40,7 +41,8 @@ const COMPOSITION_TERMS = parseTerms(`
   dolomitic, feldspathic, felsic, gabbroic, gneissic, granitic, mafic, micaceous, oolitic,
   pegmatitic, pyritic, quartzose, rhyolitic, siliceous, tuffaceous, ultramafic, argillaceous,
   bituminous, calcitic, chloritic, coaly, dacitic, doleritic, ferruginous, glauconitic, graphitic,
-  haematitic, hematitic, limonitic, migmatitic, mylonitic, quartzitic, silicified`);
+  haematitic, hematitic, limonitic, migmatitic, mylonitic, quartzitic, silicified, dolomitised,
+  dolomitized, serpentinised, serpentinized`);
 
 const FOSSIL_TERMS = parseTerms(`
   ammonite, ammonoid, belemnite, bivalve, blastoid, brachiopod, bryozoa, bryozoan, cephalopod,
@@ -48,7 +50,7 @@ const FOSSIL_TERMS = parseTerms(`
   foraminifera, fossil, fossiliferous, fossilised, fossilized, fusulinid, gastropod, graptolite,
   hexagonaria, mollusc, mollusk, nautiloid, nummulite, ostracod, petoskey, petrified, rudist,
   stromatolite, stromatoporoid, trilobite, archaeocyath, calamites, cruziana, lepidodendron,
-  orthoceras, shark teeth, shark tooth, skolithos, thalassinoides`);
+  orthoceras, shark teeth, shark tooth, skolithos, thalassinoides, corallite, plant remains`);
 
 const ORIGIN_TERMS = parseTerms(`
   igneous, sedimentary, metamorphic, metamorphism, metamorphosed, volcanic, plutonic, magma,
@@ -62,7 +64,9 @@ const ORIGIN_TERMS = parseTerms(`
   unconformable, unconformably, disconformity, nonconformity, anticlinal, synclinal, slickenside,
   compression, tectonically, hydrothermally, glacially, glacier, moraine, eroded, erosion,
   erosional, transported, water worn, waterworn, burrow, burrowed, cooled, cooling, melt, melted,
-  molten, injected, injection, fusion crust, regmaglypt`);
+  molten, injected, injection, fusion crust, regmaglypt, sedimentation, mineralisation,
+  mineralization, mineralised, mineralized, leucosome, melanosome, ooid, graben, horst, earthquake,
+  oxidation`);
 
 const AGE_TERMS = parseTerms(`
   hadean, archaean, archean, proterozoic, paleoproterozoic, palaeoproterozoic, mesoproterozoic,
@@ -70,7 +74,9 @@ const AGE_TERMS = parseTerms(`
   silurian, devonian, carboniferous, mississippian, pennsylvanian, permian, mesozoic, triassic,
   jurassic, cretaceous, cenozoic, tertiary, palaeogene, paleogene, palaeocene, paleocene, eocene,
   oligocene, neogene, miocene, pliocene, quaternary, pleistocene, holocene, million year,
-  billion year, years old, ancient, older, oldest, younger, youngest, predate, postdate`);
+  billion year, years old, ancient, older, oldest, younger, youngest, predate, postdate, eoarchean,
+  paleoarchean, mesoarchean, neoarchean, siderian, rhyacian, orosirian, statherian, calymmian,
+  ectasian, stenian, tonian, cryogenian`);
 
 const INFERENCE_TERMS = parseTerms(`
   suggest, suggested, suggesting, suggestive, indicate, indicated, indicating, indicative, imply,
@@ -78,7 +84,7 @@ const INFERENCE_TERMS = parseTerms(`
   probable, probably, likely, possible, possibly, presumably, perhaps, may be, might be, could be,
   appear to be, appears to be, interpreted, formed by, formed from, caused by, produced by,
   result of, resulting from, unlikely, maybe, seem, typically, formed in, formed when,
-  formed during`);
+  formed during, result from, results from, derived from, created by`);
 
 export const INTERPRETIVE_TERMS = [
   ...MATERIAL_TERMS,
