@@ -7,6 +7,7 @@ import {
   readVisionModelConfig,
 } from '../src/analysis/chatCompletionsModel.js';
 import { createApp } from '../src/app.js';
+import { loadStarterChallenges } from '../src/challenges/starterContent.js';
 import { readDatabaseUrl, readImageDirectory, readServerConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { connectPool } from '../src/database/pool.js';
@@ -19,6 +20,7 @@ import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databaseSetup.js
 import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakeVisionModel } from './fakeVisionModel.js';
+import { loadSampleMap } from './sampleMap.js';
 
 const FAKE_MODEL_DELAY_MS = 1200;
 const DEFAULT_IMAGE_DIRECTORY = fileURLToPath(new URL('../.data/images', import.meta.url));
@@ -46,6 +48,8 @@ await runCommand(async () => {
     pool: await connectPool(databaseUrl, logger),
   };
   await migrateDatabase(dependencies.pool, logger);
+  await loadStarterChallenges(dependencies);
+  await loadSampleMap(dependencies.pool);
 
   // The browser preview is served from another origin.
   const corsHandler = cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 3600 });
