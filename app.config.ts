@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.handlens.mobile';
+const BACKGROUND_COLOR = '#000000';
+
+const config: ExpoConfig = {
+  name: 'Handlens',
+  slug: 'handlens',
+  scheme: 'handlens',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+  },
+  plugins: [
+    'expo-router',
+    'expo-apple-authentication',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/logo.png', imageWidth: 140, backgroundColor: BACKGROUND_COLOR },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Handlens uses the camera to photograph rocks and other evidence.',
+        photosPermission: 'Handlens opens the photos that you choose for an investigation.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Handlens uses your location to show the mapped geology around you and to record where you took a photo.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/src/components/EmptyState';
+import { AllowanceCards } from '@/src/components/home/AllowanceCards';
+import { HomeHeader } from '@/src/components/home/HomeHeader';
+import { RecentInvestigations } from '@/src/components/home/RecentInvestigations';
+import { LoadFailure } from '@/src/components/LoadFailure';
+import { NewInvestigationButton } from '@/src/components/NewInvestigationButton';
+import { PullToRefresh } from '@/src/components/PullToRefresh';
+import { Screen } from '@/src/components/Screen';
+import { ScreenContent } from '@/src/components/ScreenContent';
+import { useAccount } from '@/src/context/AccountContext';
+import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
+import { refreshAccount } from '@/src/lib/session/backgroundTasks';
+
+export default function HomeScreen(): ReactElement {
+  const account = useAccount();
+  const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('createdAt');
+  const hasNoEntries = entries.length === 0 && !isSyncing;
+  return (
+    <Screen>
+      <HomeHeader />
+      <ScreenContent refreshControl={<PullToRefresh onRefresh={() => refreshAccount(account)} />}>
+        <AllowanceCards />
+        {hasNoEntries && syncErrorCode === null ? (
+          <EmptyState
+            title="No investigations yet — start one"
+            message="Photograph a rock, an outcrop or a core. Put a coin or a ruler beside it for scale."
+          >
+            <NewInvestigationButton />
+          </EmptyState>
+        ) : (
+          <NewInvestigationButton />
+        )}
+        {hasNoEntries && syncErrorCode !== null && (
+          <LoadFailure
+            title="Your Fieldbook didn’t load"
+            errorCode={syncErrorCode}
+            onRetry={() => refreshAccount(account)}
+          />
+        )}
+        {!hasNoEntries && <RecentInvestigations entries={entries} />}
+      </ScreenContent>
+    </Screen>
+  );
+}

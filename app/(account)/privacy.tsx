@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { AiDisclosure } from '@/src/components/AiDisclosure';
+import { AppText } from '@/src/components/AppText';
+import { Card } from '@/src/components/Card';
+import { ListCard } from '@/src/components/ListCard';
+import { ListRow } from '@/src/components/ListRow';
+import { ConsentCard } from '@/src/components/profile/ConsentCard';
+import { Screen } from '@/src/components/Screen';
+import { ScreenContent } from '@/src/components/ScreenContent';
+import { ScreenHeader } from '@/src/components/ScreenHeader';
+import { Section } from '@/src/components/Section';
+import { useServices } from '@/src/context/ServicesContext';
+
+export default function PrivacyScreen(): ReactElement {
+  const { privacyPolicyUrl } = useServices();
+  return (
+    <Screen>
+      <ScreenHeader title="Privacy and AI" />
+      <ScreenContent>
+        <Section title="AI analysis">
+          <Card>
+            <AiDisclosure />
+          </Card>
+          <ConsentCard />
+        </Section>
+        <Section title="Your data">
+          <Card>
+            <AppText color="textSecondary">
+              Your account holds your name, your e-mail if you shared it, your Fieldbook, your
+              purchases and your challenge scores. Photos are stored without their camera metadata.
+              Deleting your account erases all of it.
+            </AppText>
+          </Card>
+          <ListCard>
+            <ListRow
+              icon="document-text-outline"
+              label="Privacy policy"
+              onPress={() => Linking.openURL(privacyPolicyUrl)}
+            />
+          </ListCard>
+        </Section>
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/src/components/AppText';
+import { Disclaimer } from '@/src/components/Disclaimer';
+import { FeatureRow } from '@/src/components/FeatureRow';
+import { Logo } from '@/src/components/Logo';
+import { Notice } from '@/src/components/Notice';
+import { SignOutNotice } from '@/src/components/profile/SignOutNotice';
+import { useServices } from '@/src/context/ServicesContext';
+import { useSignIn } from '@/src/hooks/useSignIn';
+import { colors, spacing } from '@/src/theme';
+
+export default function SignInScreen(): ReactElement {
+  const { SignInButton } = useServices();
+  const { status, startSignIn } = useSignIn();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.screen}>
+      <View style={[styles.hero, { paddingTop: insets.top + spacing.lg }]}>
+        <Image
+          source={require('@/assets/images/sign-in.jpg')}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient
+          colors={[colors.backdrop, 'transparent', colors.backdrop, colors.page]}
+          locations={[0, 0.25, 0.75, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+        <Logo size={60} />
+        <View>
+          <AppText role="heading" variant="display" style={styles.name}>
+            Handlens
+          </AppText>
+          <AppText color="textSecondary">Your geology field companion</AppText>
+        </View>
+      </View>
+      <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <FeatureRow
+          icon="eye-outline"
+          color="observation"
+          title="Observe"
+          description="What is really in the photo"
+        />
+        <FeatureRow
+          icon="bulb-outline"
+          color="interpretation"
+          title="Interpret"
+          description="What it could be, and how sure we are"
+        />
+        <FeatureRow
+          icon="flask-outline"
+          color="verification"
+          title="Verify"
+          description="The test that tells the options apart"
+        />
+        <View style={styles.actions}>
+          {status === 'idle' && <SignOutNotice />}
+          {status === 'failed' && <Notice tone="error" message="Sign-in failed, try again" />}
+          {status === 'pending' ? (
+            <ActivityIndicator
+              aria-label="Signing in"
+              color={colors.accent}
+              style={styles.spinner}
+            />
+          ) : (
+            <SignInButton onPress={startSignIn} />
+          )}
+        </View>
+        <Disclaimer />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flexGrow: 1 },
+  hero: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md, paddingHorizontal: spacing.xl },
+  name: { fontSize: 40, lineHeight: 46 },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actions: { gap: spacing.md, marginTop: spacing.md },
+  spinner: { height: 52 },
+});

@@ -1,0 +1,24 @@
+import type { LocationPermission, LocationService } from '@/src/services/location';
+
+/** Set this localStorage key to "undetermined", "denied", "disabled" or "no_fix" to simulate it. */
+const SCENARIO_KEY = 'dev/location';
+
+const SAMPLE_MAP_POSITION = { lat: 39.67, lon: -105.2, accuracyMeters: 6 };
+
+async function getPermission(): Promise<LocationPermission> {
+  const scenario = localStorage.getItem(SCENARIO_KEY);
+  return scenario === 'denied' || scenario === 'undetermined' ? scenario : 'granted';
+}
+
+export const sampleLocation: LocationService = {
+  getPermission,
+  async requestPermission() {
+    if ((await getPermission()) === 'undetermined') localStorage.setItem(SCENARIO_KEY, 'granted');
+    return getPermission();
+  },
+  isEnabled: async () => localStorage.getItem(SCENARIO_KEY) !== 'disabled',
+  async getPosition() {
+    if (localStorage.getItem(SCENARIO_KEY) === 'no_fix') throw new Error('Simulated: no fix.');
+    return SAMPLE_MAP_POSITION;
+  },
+};

@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { AppRoot } from '@/src/AppRoot';
+import { systemPhotoPicker } from '@/src/services/photoPicker';
+import type { Services } from '@/src/services/services';
+import { browserConnectivity } from './browser/connectivity';
+import { sampleLocation } from './browser/location';
+import { PhoneFrame } from './browser/PhoneFrame';
+import { createBrowserPhotoStorage } from './browser/photoStorage';
+import { browserTokenStorage } from './browser/tokenStorage';
+import { getDevSettings } from './devSettings';
+import { DevSignInButton } from './DevSignInButton';
+
+const settings = getDevSettings(window.location.hostname);
+
+const services: Services = {
+  ...settings,
+  // The end-to-end tests point the preview at their own server.
+  apiUrl: localStorage.getItem('dev/apiUrl') ?? settings.apiUrl,
+  SignInButton: DevSignInButton,
+  openSettings: () => window.alert('On a phone, this opens the system settings.'),
+  tokenStorage: browserTokenStorage,
+  connectivity: browserConnectivity,
+  location: sampleLocation,
+  photoPicker: systemPhotoPicker,
+  photoStorage: createBrowserPhotoStorage('handlens-documents'),
+  photoCache: createBrowserPhotoStorage('handlens-cache'),
+};
+
+function PreviewApp(): ReactElement {
+  return (
+    <PhoneFrame>
+      <AppRoot services={services} />
+    </PhoneFrame>
+  );
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,27 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { AppRoot } from '@/src/AppRoot';
+import { AppleSignInButton } from '@/src/services/AppleSignInButton';
+import { createGoogleSignInButton } from '@/src/services/GoogleSignInButton';
+import { createPhoneServices } from '@/src/services/phoneServices';
+import { readReleaseConfig } from '@/src/services/releaseConfig';
+import type { Services } from '@/src/services/services';
+
+const config = readReleaseConfig();
+
+const services: Services = {
+  ...createPhoneServices(),
+  apiUrl: config.EXPO_PUBLIC_API_URL,
+  privacyPolicyUrl: config.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+  SignInButton:
+    Platform.OS === 'ios'
+      ? AppleSignInButton
+      : createGoogleSignInButton(config.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
+};
+
+function App(): ReactElement {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(App);

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { navigateBack } from '@/src/lib/navigation';
+import { spacing } from '@/src/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface Props {
+  title?: string;
+  /** Replaces the back button with a close button. */
+  onClose?: () => void;
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, onClose, children }: Props): ReactElement {
+  return (
+    <View style={styles.header}>
+      {onClose ? (
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      ) : (
+        <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
+      )}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  title: { flex: 1 },
+});

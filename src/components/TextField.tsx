@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { countCharacters } from '@/src/lib/textLimits';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/src/theme';
+import { AppText } from './AppText';
+
+interface Props extends Pick<
+  TextInputProps,
+  'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize' | 'editable' | 'onSubmitEditing'
+> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Shown in a counter. Longer text is kept, so that a paste is never cut short. */
+  characterLimit?: number | null;
+  errorMessage?: string;
+}
+
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  characterLimit,
+  errorMessage,
+  ...inputProps
+}: Props): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = errorMessage !== undefined;
+  return (
+    <View style={styles.field}>
+      <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          value={value}
+          // A NUL character is invisible in pasted text, and the server refuses it.
+          onChangeText={(text) => onChangeText(text.replaceAll('\0', ''))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+        {typeof characterLimit === 'number' && value !== '' && (
+          <AppText variant="mono" color={hasError ? 'error' : 'textMuted'} style={styles.counter}>
+            {countCharacters(value).toLocaleString('en')} / {characterLimit.toLocaleString('en')}
+          </AppText>
+        )}
+      </View>
+      {hasError && (
+        <AppText role="alert" variant="caption" color="error">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  box: {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+  input: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 68, maxHeight: 180, textAlignVertical: 'top' },
+  counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useAccount } from '@/src/context/AccountContext';
+import { getErrorCode } from '@/src/lib/appError';
+import { AiDisclosure } from '../AiDisclosure';
+import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
+import { Sheet } from '../Sheet';
+
+interface Props {
+  onConsent: () => void;
+  onKeepDraft: () => void;
+  onClose: () => void;
+}
+
+export function ConsentSheet({ onConsent, onKeepDraft, onClose }: Props): ReactElement {
+  const { profileStore } = useAccount();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: profileStore.grantConsent,
+    onSuccess: onConsent,
+  });
+  return (
+    <Sheet title="Before your first analysis" onClose={onClose}>
+      <AiDisclosure />
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      <Button label="Agree and submit" haptic="medium" isBusy={isPending} onPress={mutate} />
+      <Button label="Keep as a draft" variant="secondary" onPress={onKeepDraft} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import type { PhotoImport } from '@/src/hooks/usePhotoImport';
+import { zNote } from '@/src/lib/api/generated/zod.gen';
+import type { Draft } from '@/src/lib/drafts/draft';
+import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
+import { findTextProblem } from '@/src/lib/textLimits';
+import { TextField } from '../TextField';
+import { EvidenceTypePicker } from './EvidenceTypePicker';
+import { LocationField } from './LocationField';
+import { PhotoSection } from './PhotoSection';
+
+interface Props {
+  draft: Draft;
+  editor: DraftEditor;
+  photoImport: PhotoImport;
+}
+
+export function DraftFields({ draft, editor, photoImport }: Props): ReactElement {
+  function updateFields(fields: Partial<Draft>): void {
+    editor.editDraft((current) => ({ ...current, ...fields }));
+  }
+
+  return (
+    <>
+      <EvidenceTypePicker
+        selectedType={draft.evidenceType}
+        onSelect={(evidenceType) => updateFields({ evidenceType })}
+      />
+      <PhotoSection draft={draft} editor={editor} photoImport={photoImport} />
+      <TextField
+        multiline
+        label="Note"
+        placeholder="Add a note (optional)"
+        value={draft.note}
+        characterLimit={zNote.maxLength}
+        errorMessage={findTextProblem(draft.note, zNote)}
+        onChangeText={(note) => updateFields({ note })}
+      />
+      <LocationField
+        location={draft.location}
+        onChange={(location) => updateFields({ location })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { PHOTO_LIMITS, type DraftPhoto } from '@/src/lib/drafts/draft';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { AppText } from '../AppText';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { Icon } from '../Icon';
+import { PhotoViewer } from '../PhotoViewer';
+import { Touchable } from '../Touchable';
+import { PhotoTile, TILE_SIZE } from './PhotoTile';
+
+interface Props {
+  photos: DraftPhoto[];
+  isImporting: boolean;
+  onAdd: () => void;
+  onRemove: (photoId: string) => void;
+}
+
+export function PhotoGrid({ photos, isImporting, onAdd, onRemove }: Props): ReactElement {
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const [photoIdToRemove, setPhotoIdToRemove] = useState<string | null>(null);
+  return (
+    <View style={styles.grid}>
+      {photos.map((photo, index) => (
+        <PhotoTile
+          key={photo.id}
+          photo={photo}
+          photoNumber={index + 1}
+          label={`View photo ${index + 1}`}
+          onPress={() => setViewedIndex(index)}
+        >
+          <Touchable
+            aria-label={`Remove photo ${index + 1}`}
+            onPress={() => setPhotoIdToRemove(photo.id)}
+            style={styles.removeButton}
+          >
+            <View style={styles.removeIcon}>
+              <Icon name="close" size={16} />
+            </View>
+          </Touchable>
+        </PhotoTile>
+      ))}
+      {photos.length < PHOTO_LIMITS.deep && (
+        <Touchable
+          aria-label="Add a photo"
+          aria-busy={isImporting}
+          disabled={isImporting}
+          onPress={onAdd}
+          style={styles.addTile}
+        >
+          {isImporting ? (
+            <ActivityIndicator color={colors.accent} />
+          ) : (
+            <Icon name="add" size={24} color="accent" />
+          )}
+          <AppText variant="caption" color="accent">
+            {isImporting ? 'Adding' : 'Add'}
+          </AppText>
+        </Touchable>
+      )}
+      {viewedIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+      {photoIdToRemove !== null && (
+        <ConfirmDialog
+          title="Remove this photo?"
+          message="If you took it in Handlens, this is the only copy."
+          confirmLabel="Remove"
+          onConfirm={() => onRemove(photoIdToRemove)}
+          onClose={() => setPhotoIdToRemove(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  removeButton: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeIcon: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.glass,
+  },
+  addTile: {
+    ...TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { PhotoImport } from '@/src/hooks/usePhotoImport';
+import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
+import { colors, spacing } from '@/src/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { CAPTURE_TIPS } from './captureTips';
+
+interface Props {
+  evidenceType: EvidenceType;
+  photoImport: PhotoImport;
+}
+
+/** Shown until the draft has its first photo. */
+export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement {
+  const { title, advice } = CAPTURE_TIPS[evidenceType];
+  const { isImporting, takePhoto, pickPhotos } = photoImport;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.tip}>
+        <View style={styles.icon}>
+          {isImporting ? (
+            <ActivityIndicator aria-label="Adding photos" color={colors.accent} />
+          ) : (
+            <Icon name="scan-outline" size={36} color="accent" />
+          )}
+        </View>
+        <AppText variant="subheading" isCentered>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted" isCentered>
+          {advice}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          label="Camera"
+          icon="camera"
+          isCompact
+          isDisabled={isImporting}
+          onPress={takePhoto}
+          style={styles.button}
+        />
+        <Button
+          label="Library"
+          icon="images-outline"
+          variant="secondary"
+          isCompact
+          isDisabled={isImporting}
+          onPress={pickPhotos}
+          style={styles.button}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderStyle: 'dashed', borderColor: colors.borderStrong },
+  tip: { alignItems: 'center', gap: spacing.xs },
+  icon: { height: 44, justifyContent: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: 120 },
+});

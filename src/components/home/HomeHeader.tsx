@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useProfile } from '@/src/hooks/useProfile';
+import { spacing } from '@/src/theme';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Badge } from '../Badge';
+import { Logo } from '../Logo';
+import { Touchable } from '../Touchable';
+
+export function HomeHeader(): ReactElement {
+  const { displayName } = useProfile();
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.header}>
+      <Logo size={30} />
+      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
+        Handlens
+      </AppText>
+      {!isOnline && <Badge label="Offline" icon="cloud-offline-outline" />}
+      <Touchable aria-label="Profile" onPress={() => router.navigate('/profile')}>
+        <Avatar displayName={displayName} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { formatRelativeDate } from '@/src/lib/formatting';
+import { EntryRow, EntryRowSkeleton } from '../fieldbook/EntryRow';
+import { Section } from '../Section';
+
+const RECENT_COUNT = 3;
+
+interface Props {
+  /** Newest first. Skeletons are shown while it is empty. */
+  entries: FieldbookEntry[];
+}
+
+export function RecentInvestigations({ entries }: Props): ReactElement {
+  return (
+    <Section
+      title="Recent"
+      action={{ label: 'See all', onPress: () => router.navigate('/fieldbook') }}
+    >
+      {entries.length === 0 &&
+        Array.from({ length: RECENT_COUNT }, (_, index) => <EntryRowSkeleton key={index} />)}
+      {entries.slice(0, RECENT_COUNT).map((entry) => (
+        <EntryRow key={entry.id} entry={entry} timeLabel={formatRelativeDate(entry.capturedAt)} />
+      ))}
+    </Section>
+  );
+}

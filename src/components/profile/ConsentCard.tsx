@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useAccount } from '@/src/context/AccountContext';
+import { useProfile } from '@/src/hooks/useProfile';
+import { getErrorCode } from '@/src/lib/appError';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ErrorNotice } from '../ErrorNotice';
+
+export function ConsentCard(): ReactElement {
+  const { grantConsent, sendPendingConsent, withdrawConsent } = useAccount().profileStore;
+  const { hasAiConsent } = useProfile();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => (hasAiConsent ? withdrawConsent() : grantConsent().then(sendPendingConsent)),
+  });
+  return (
+    <Card>
+      <AppText color="textSecondary">
+        {hasAiConsent
+          ? 'You have agreed to this. If you withdraw, nothing more is sent to the model, and your Fieldbook stays as it is.'
+          : 'You have not agreed to this, so nothing is sent to the model. We will ask before your next analysis.'}
+      </AppText>
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      <Button
+        label={hasAiConsent ? 'Withdraw consent' : 'Agree to AI analysis'}
+        variant={hasAiConsent ? 'secondary' : 'primary'}
+        isBusy={isPending}
+        onPress={mutate}
+      />
+    </Card>
+  );
+}

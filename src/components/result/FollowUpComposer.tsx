@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useRecordActions } from '@/src/hooks/useRecordActions';
+import type { Investigation } from '@/src/lib/api/generated/types.gen';
+import { zFollowUpQuestion } from '@/src/lib/api/generated/zod.gen';
+import { getErrorCode } from '@/src/lib/appError';
+import { describeErrorCode } from '@/src/lib/errorMessages';
+import { countRemainingFollowUps, hasPendingFollowUp } from '@/src/lib/investigations/followUps';
+import { findTextProblem } from '@/src/lib/textLimits';
+import { spacing } from '@/src/theme';
+import { AppText } from '../AppText';
+import { ErrorNotice } from '../ErrorNotice';
+import { IconButton } from '../IconButton';
+import { ScreenFooter } from '../ScreenFooter';
+import { TextField } from '../TextField';
+
+interface Props {
+  record: Investigation;
+  onSent: () => void;
+}
+
+export function FollowUpComposer({ record, onSent }: Props): ReactElement {
+  const isOnline = useIsOnline();
+  const [text, setText] = useState('');
+  const { mutate, isPending, error, variables } = useMutation({
+    mutationFn: useRecordActions(record).askFollowUp,
+    onSuccess() {
+      setText('');
+      onSent();
+    },
+  });
+
+  const question = text.trim();
+  const problem = findTextProblem(question, zFollowUpQuestion);
+  const isLimitReached = countRemainingFollowUps(record) === 0;
+  const isEditable = isOnline && !isLimitReached && !isPending;
+  const canSend = isEditable && !problem && !hasPendingFollowUp(record);
+
+  function sendQuestion(): void {
+    if (!canSend) return;
+    // A resent question keeps its ID, in case the first request arrived and only its reply was lost.
+    const isResend = error !== null && variables.question === question;
+    mutate(isResend ? variables : { id: randomUUID(), question });
+  }
+
+  return (
+    <ScreenFooter>
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      {isLimitReached && (
+        <AppText variant="caption" color="textSecondary">
+          {describeErrorCode('follow_up_limit')}
+        </AppText>
+      )}
+      <View style={styles.composer}>
+        <View style={styles.field}>
+          <TextField
+            label="Follow-up question"
+            placeholder={isLimitReached ? 'No follow-ups left' : 'Ask a follow-up'}
+            value={text}
+            editable={isEditable}
+            errorMessage={question === '' ? undefined : problem}
+            onChangeText={setText}
+            onSubmitEditing={sendQuestion}
+          />
+        </View>
+        <IconButton
+          icon="arrow-up"
+          label="Send follow-up"
+          variant="accent"
+          isDisabled={!canSend}
+          onPress={sendQuestion}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+});

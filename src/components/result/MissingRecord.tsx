@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '@/src/context/AccountContext';
+import { navigateBack } from '@/src/lib/navigation';
+import { radius } from '@/src/theme';
+import { Button } from '../Button';
+import { Disclaimer } from '../Disclaimer';
+import { EmptyState } from '../EmptyState';
+import { LoadFailure } from '../LoadFailure';
+import { Screen } from '../Screen';
+import { ScreenContent } from '../ScreenContent';
+import { ScreenHeader } from '../ScreenHeader';
+import { Skeleton } from '../Skeleton';
+
+/** Shown for an ID that the phone does not have: it is not synced yet, or it was deleted. */
+export function MissingRecord(): ReactElement {
+  const { fieldbookSync } = useAccount();
+  const { hasAttempted, errorCode } = useStore(fieldbookSync.state);
+  return (
+    <Screen>
+      <ScreenHeader title="Investigation" />
+      <ScreenContent>
+        {!hasAttempted && (
+          <>
+            <Skeleton height={200} borderRadius={radius.lg} />
+            <Skeleton width="60%" height={28} />
+            <Skeleton height={160} borderRadius={radius.lg} />
+          </>
+        )}
+        {errorCode !== null && (
+          <LoadFailure
+            title="This didn’t load"
+            errorCode={errorCode}
+            onRetry={fieldbookSync.syncRecords}
+          />
+        )}
+        {hasAttempted && errorCode === null && (
+          <EmptyState
+            icon="book-outline"
+            title="Not in your Fieldbook"
+            message="It may have been deleted."
+          >
+            <Button label="Go back" variant="secondary" onPress={navigateBack} />
+          </EmptyState>
+        )}
+        <Disclaimer />
+      </ScreenContent>
+    </Screen>
+  );
+}

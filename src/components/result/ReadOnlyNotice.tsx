@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { Notice } from '../Notice';
+
+export function ReadOnlyNotice(): ReactElement | null {
+  if (useIsOnline()) return null;
+  return (
+    <Notice
+      tone="offline"
+      message="You’re offline. You can read this, but editing needs a connection."
+    />
+  );
+}

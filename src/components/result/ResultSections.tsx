@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Section } from '../Section';
+import { CandidateSections } from './CandidateSections';
+import { LimitationsSection } from './LimitationsSection';
+import { ObservationsSection } from './ObservationsSection';
+import { VerificationSection } from './VerificationSection';
+
+interface Props {
+  record: Investigation;
+  result: AnalysisResult;
+}
+
+export function ResultSections({ record, result }: Props): ReactElement {
+  const photoCount = record.images.length;
+  return (
+    <>
+      <ObservationsSection observations={result.observations} photoCount={photoCount} />
+      <CandidateSections result={result} />
+      <LimitationsSection limitations={result.limitations} />
+      <VerificationSection record={record} result={result} />
+      {result.comparison !== null && (
+        <Section
+          title="Comparison"
+          icon="images-outline"
+          color="interpretation"
+          caption={`Across ${photoCount} photos`}
+        >
+          <Card>
+            <AppText color="textSecondary" selectable>
+              {result.comparison}
+            </AppText>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount } from '@/src/context/AccountContext';
+import { formatCount } from '@/src/lib/formatting';
+import { colors, radius } from '@/src/theme';
+import { EmptyState } from '../EmptyState';
+
+interface Props {
+  photoCount: number;
+}
+
+export function UploadProgress({ photoCount }: Props): ReactElement {
+  const percent = useStore(useAccount().uploadQueue.state, ({ activeUpload }) =>
+    Math.round((activeUpload?.fraction ?? 0) * 100),
+  );
+  return (
+    <EmptyState
+      icon="cloud-upload-outline"
+      color="observation"
+      title={`Uploading ${formatCount(photoCount, 'photo')}`}
+      message="You can leave. If the signal drops, it carries on later."
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Upload"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  fill: { height: '100%', backgroundColor: colors.observation },
+});

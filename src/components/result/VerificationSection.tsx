@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
+import { formatIndexLetter } from '@/src/lib/investigations/labels';
+import { spacing } from '@/src/theme';
+import { AppText } from '../AppText';
+import { ListCard } from '../ListCard';
+import { Notice } from '../Notice';
+import { Section } from '../Section';
+import { TextButton } from '../TextButton';
+import { ItemMarker } from './ItemMarker';
+import { ObservationDialog } from './ObservationDialog';
+import { ObservationNote } from './ObservationNote';
+
+interface Props {
+  record: Investigation;
+  result: AnalysisResult;
+}
+
+export function VerificationSection({ record, result }: Props): ReactElement {
+  const isOnline = useIsOnline();
+  const [openStepIndex, setOpenStepIndex] = useState<number | null>(null);
+  return (
+    <Section title="Suggested verification steps" icon="flask-outline" color="verification">
+      <ListCard>
+        {result.verificationTests.map(({ name, safetyNote }, stepIndex) => {
+          const findings = record.userObservations.filter(
+            ({ verificationStepIndex }) => verificationStepIndex === stepIndex,
+          );
+          return (
+            <View key={stepIndex} style={styles.step}>
+              <ItemMarker label={formatIndexLetter(stepIndex)} color="verification" />
+              <View style={styles.details}>
+                <View>
+                  <AppText variant="subheading">{name}</AppText>
+                  <AppText color="textSecondary">{result.verificationSteps[stepIndex]}</AppText>
+                </View>
+                {safetyNote !== null && <Notice tone="warning" message={safetyNote} />}
+                {findings.map((finding) => (
+                  <ObservationNote key={finding.id} record={record} observation={finding} />
+                ))}
+                {findings.length === 0 && (
+                  <TextButton
+                    label="Record what you found"
+                    accessibilityLabel={`Record what you found: ${name}`}
+                    icon="add-circle-outline"
+                    color="verification"
+                    isDisabled={!isOnline}
+                    onPress={() => setOpenStepIndex(stepIndex)}
+                    style={styles.recordButton}
+                  />
+                )}
+              </View>
+            </View>
+          );
+        })}
+      </ListCard>
+      {openStepIndex !== null && (
+        <ObservationDialog
+          record={record}
+          verificationStepIndex={openStepIndex}
+          onClose={() => setOpenStepIndex(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  details: { flex: 1, gap: spacing.sm },
+  recordButton: { justifyContent: 'flex-start', marginVertical: -spacing.sm },
+});

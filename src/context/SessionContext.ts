@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { SessionStore } from '@/src/lib/session/sessionStore';
+import { useRequiredContext } from './useRequiredContext';
+
+export const SessionContext = createContext<SessionStore | null>(null);
+
+export function useSessionStore(): SessionStore {
+  return useRequiredContext(SessionContext, 'SessionContext');
+}

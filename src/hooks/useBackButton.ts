@@ -1,0 +1,18 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Replaces the action of Android's back button while the caller's screen is in front. */
+export function useBackButton(onPress: () => void): void {
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}

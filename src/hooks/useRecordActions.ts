@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { useAccount } from '@/src/context/AccountContext';
+import type {
+  FollowUpRequest,
+  Investigation,
+  InvestigationUpdate,
+  ObservationRequest,
+} from '@/src/lib/api/generated/types.gen';
+import * as investigationsApi from '@/src/lib/api/investigations';
+import { getErrorCode } from '@/src/lib/appError';
+
+interface RecordActions {
+  updateRecord: (update: InvestigationUpdate) => Promise<void>;
+  retryRun: () => Promise<void>;
+  askFollowUp: (request: FollowUpRequest) => Promise<void>;
+  /** Creates the note, or changes its text if its ID exists. */
+  saveObservation: (request: ObservationRequest) => Promise<void>;
+  deleteObservation: (observationId: string) => Promise<void>;
+  deleteMapContext: (mapContextId: string) => Promise<void>;
+  reportOutput: (reason: string) => Promise<void>;
+  deleteRecord: () => Promise<void>;
+}
+
+/** Each action sends a request and stores the record that the server returns. */
+export function useRecordActions({ id, images }: Investigation): RecordActions {
+  const { api, fieldbookStore, profileStore } = useAccount();
+
+  async function storeReply(reply: Promise<Investigation> | Investigation): Promise<void> {
+    await fieldbookStore.saveRecords([await reply]);
+  }
+
+  return {
+    updateRecord: (update) => storeReply(investigationsApi.updateInvestigation(api, id, update)),
+    async retryRun() {
+      await profileStore.sendPendingConsent();
+      const request = { runId: randomUUID(), imageIds: images.map((image) => image.id) };
+      await storeReply(investigationsApi.submitInvestigation(api, id, request));
+    },
+    async askFollowUp(request) {
+      await profileStore.sendPendingConsent();
+      await storeReply(investigationsApi.createFollowUp(api, id, request));
+    },
+    async saveObservation(request) {
+      // A repeated create changes nothing, so different text needs an update.
+      const record = await investigationsApi.createObservation(api, id, request);
+      const stored = record.userObservations.find((observation) => observation.id === request.id);
+      await storeReply(
+        stored?.text === request.text
+          ? record
+          : investigationsApi.updateObservation(api, id, request.id, request.text),
+      );
+    },
+    deleteObservation: (observationId) =>
+      storeReply(investigationsApi.deleteObservation(api, id, observationId)),
+    deleteMapContext: (mapContextId) =>
+      storeReply(investigationsApi.deleteMapContext(api, id, mapContextId)),
+    reportOutput: (reason) => investigationsApi.createReport(api, id, reason),
+    async deleteRecord() {
+      await investigationsApi.deleteInvestigation(api, id).catch((error: unknown) => {
+        // "not_found" means that an earlier attempt or another phone has deleted it.
+        if (getErrorCode(error) !== 'not_found') throw error;
+      });
+      await fieldbookStore.deleteRecords([id]);
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { UnreachableError } from './apiError';
+import { parseResponseBody, type ApiClient } from './client';
+import type {
+  FollowUpRequest,
+  Investigation,
+  InvestigationDraft,
+  InvestigationUpdate,
+  InvestigationVersion,
+  ObservationRequest,
+  SubmitRequest,
+} from './generated/types.gen';
+import {
+  zInvestigation,
+  zListInvestigationsResponse,
+  zListInvestigationVersionsResponse,
+} from './generated/zod.gen';
+
+export const MAX_BATCH_SIZE = 50;
+
+function requestInvestigation(
+  api: ApiClient,
+  method: 'POST' | 'PATCH' | 'DELETE',
+  path: string,
+  data?: object,
+): Promise<Investigation> {
+  return api.requestJson(zInvestigation, { method, url: `/investigations${path}`, data });
+}
+
+/** Requires 204, because a captive portal answers 200 to any request. */
+async function requestNoContent(
+  api: ApiClient,
+  method: 'POST' | 'DELETE',
+  path: string,
+  data?: object,
+): Promise<void> {
+  const { status } = await api.sendRequest({ method, url: `/investigations${path}`, data });
+  if (status !== 204) throw new UnreachableError(`Expected status 204, received ${status}.`);
+}
+
+export function createInvestigation(
+  api: ApiClient,
+  draft: InvestigationDraft,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', '', draft);
+}
+
+export function submitInvestigation(
+  api: ApiClient,
+  id: string,
+  request: SubmitRequest,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', `/${id}/submit`, request);
+}
+
+export function updateInvestigation(
+  api: ApiClient,
+  id: string,
+  update: InvestigationUpdate,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'PATCH', `/${id}`, update);
+}
+
+export function deleteInvestigation(api: ApiClient, id: string): Promise<void> {
+  return requestNoContent(api, 'DELETE', `/${id}`);
+}
+
+/** Takes up to MAX_BATCH_SIZE IDs, and omits those that no longer exist. */
+export function listInvestigations(api: ApiClient, ids: string[]): Promise<Investigation[]> {
+  const params = { ids: ids.join(',') };
+  return api.requestJson(zListInvestigationsResponse, { url: '/investigations', params });
+}
+
+/** Resolves to null when the list still has the entity tag `knownEtag`. */
+export async function listInvestigationVersions(
+  api: ApiClient,
+  knownEtag: string | undefined,
+): Promise<{ versions: InvestigationVersion[]; etag: string | undefined } | null> {
+  const { status, data, headers } = await api.sendRequest({
+    url: '/investigations/versions',
+    headers: { 'If-None-Match': knownEtag },
+  });
+  if (status === 304) return null;
+  const versions = parseResponseBody(zListInvestigationVersionsResponse, data);
+  return { versions, etag: headers.etag?.toString() };
+}
+
+export function createFollowUp(
+  api: ApiClient,
+  id: string,
+  request: FollowUpRequest,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', `/${id}/followups`, request);
+}
+
+export function createObservation(
+  api: ApiClient,
+  id: string,
+  request: ObservationRequest,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', `/${id}/observations`, request);
+}
+
+export function updateObservation(
+  api: ApiClient,
+  id: string,
+  observationId: string,
+  text: string,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'PATCH', `/${id}/observations/${observationId}`, { text });
+}
+
+export function deleteObservation(
+  api: ApiClient,
+  id: string,
+  observationId: string,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'DELETE', `/${id}/observations/${observationId}`);
+}
+
+export function deleteMapContext(
+  api: ApiClient,
+  id: string,
+  mapContextId: string,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'DELETE', `/${id}/map-contexts/${mapContextId}`);
+}
+
+export function createReport(api: ApiClient, id: string, reason: string): Promise<void> {
+  return requestNoContent(api, 'POST', `/${id}/reports`, { reason });
+}

@@ -1,0 +1,24 @@
+import type { DevicePosition, LocationService } from '@/src/services/location';
+import { AppError } from './appError';
+
+const POSITION_TIMEOUT_MS = 20_000;
+
+/** Asks for permission if needed. Rejects with an AppError whose code names the obstacle. */
+export async function locateDevice(location: LocationService): Promise<DevicePosition> {
+  if (!(await location.isEnabled())) {
+    throw new AppError('location_disabled', 'Location services are disabled.');
+  }
+  if ((await location.requestPermission()) !== 'granted') {
+    throw new AppError('location_denied', 'The location permission is not granted.');
+  }
+  return new Promise((resolve, reject) => {
+    function rejectAsUnavailable(cause?: unknown): void {
+      reject(new AppError('location_unavailable', 'getPosition failed or timed out.', { cause }));
+    }
+    const timer = setTimeout(rejectAsUnavailable, POSITION_TIMEOUT_MS);
+    location
+      .getPosition()
+      .finally(() => clearTimeout(timer))
+      .then(resolve, rejectAsUnavailable);
+  });
+}

@@ -1,0 +1,111 @@
+import type { PhotoStorage } from '@/src/services/photoStorage';
+import { ApiError } from '../api/apiError';
+import type { ApiClient } from '../api/client';
+import type { Investigation } from '../api/generated/types.gen';
+import { uploadImage } from '../api/images';
+import { createInvestigation, submitInvestigation } from '../api/investigations';
+import { AppError, getErrorCode } from '../appError';
+import type { FieldbookStore } from '../fieldbook/fieldbookStore';
+import type { ImageCache } from '../photos/imageCache';
+import type { ProfileStore } from '../session/profileStore';
+import { buildCreateRequest, type Draft, type QueuedDraft } from './draft';
+import { isDraftCurrent, type DraftStore } from './draftStore';
+
+const TEMPORARY_REFUSAL_CODES = ['unauthorized', 'rate_limited', 'balance_reserved'];
+
+export interface SenderDependencies {
+  api: ApiClient;
+  draftStore: DraftStore;
+  fieldbookStore: FieldbookStore;
+  profileStore: ProfileStore;
+  imageCache: ImageCache;
+  photoStorage: PhotoStorage;
+}
+
+type ProgressListener = (fraction: number) => void;
+
+/** A 5xx is not a refusal: the request may have been committed. */
+function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500;
+}
+
+function isPermanentFailure(error: unknown): boolean {
+  if (isRefusal(error)) return !TEMPORARY_REFUSAL_CODES.includes(error.code);
+  return getErrorCode(error) === 'photo_missing';
+}
+
+/** Stops early when the user edits, unqueues or deletes the draft. */
+async function uploadMissingPhotos(
+  { api, draftStore, photoStorage }: SenderDependencies,
+  draft: Draft,
+  storedImageIds: string[],
+  onProgress: ProgressListener,
+): Promise<void> {
+  for (const [index, { id, draftPath }] of draft.photos.entries()) {
+    if (!isDraftCurrent(draftStore.state.getState(), draft)) return;
+    if (storedImageIds.includes(id)) continue;
+    if (!(await photoStorage.findPhotoUri(draftPath))) {
+      throw new AppError('photo_missing', `No file at ${draftPath}.`);
+    }
+    const formData = new FormData();
+    formData.append('id', id);
+    await photoStorage.appendUploadPart(formData, draftPath);
+    await uploadImage(api, draft.id, formData, (fraction) =>
+      onProgress((index + fraction) / draft.photos.length),
+    );
+  }
+}
+
+/** The draft is deleted last, so that an interruption at any step loses nothing. */
+async function replaceDraftWithRecord(
+  { draftStore, fieldbookStore, imageCache }: SenderDependencies,
+  draft: Draft,
+  record: Investigation,
+): Promise<void> {
+  for (const { id, storageKey } of record.images) {
+    const photo = draft.photos.find((draftPhoto) => draftPhoto.id === id);
+    if (photo) await imageCache.storeDraftPhoto(photo.draftPath, storageKey);
+  }
+  await fieldbookStore.saveRecords([record]);
+  await draftStore.deleteSubmittedDraft(draft.id);
+}
+
+/**
+ * Creates, uploads and submits. Every step is idempotent, so an attempt always starts from the
+ * first. A permanent failure unqueues the draft; a rejection means that it should be retried.
+ */
+export async function sendDraft(
+  dependencies: SenderDependencies,
+  queuedDraft: QueuedDraft,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const { api, draftStore, profileStore } = dependencies;
+  const { runId } = queuedDraft.queueEntry;
+  const lockedDraft = { ...queuedDraft, queueEntry: { runId, isSubmitUnanswered: true } };
+  let draft = queuedDraft;
+
+  try {
+    await profileStore.sendPendingConsent();
+    let record = await createInvestigation(api, buildCreateRequest(draft));
+    if (record.status === 'uploading') {
+      const storedImageIds = record.images.map(({ id }) => id);
+      await uploadMissingPhotos(dependencies, draft, storedImageIds, onProgress);
+      if (!(await draftStore.compareAndSwap(draft, lockedDraft))) return;
+      draft = lockedDraft;
+      const imageIds = draft.photos.map(({ id }) => id);
+      record = await submitInvestigation(api, draft.id, { runId, imageIds });
+    }
+    await replaceDraftWithRecord(dependencies, draft, record);
+  } catch (error) {
+    if (isPermanentFailure(error)) {
+      const refusalCode = getErrorCode(error);
+      await draftStore.compareAndSwap(draft, { ...draft, queueEntry: null, refusalCode });
+      return;
+    }
+    if (isRefusal(error) && draft === lockedDraft) {
+      const queueEntry = { runId, isSubmitUnanswered: false };
+      await draftStore.compareAndSwap(draft, { ...draft, queueEntry });
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,38 @@
+import type { AnalysisMode, Confidence, EvidenceType } from '../api/generated/types.gen';
+
+export const DISCLAIMER =
+  'Handlens supports investigation and learning only. It does not replace field verification, laboratory work, regulatory assessment or qualified judgement.';
+
+export const MAP_CONTEXT_BANNER = 'Regional context — not proof of specimen identity';
+
+export const EVIDENCE_LABELS: Record<EvidenceType, string> = {
+  rock: 'Rock',
+  outcrop: 'Outcrop',
+  core: 'Core',
+  structure: 'Structure',
+  map: 'Map',
+  field_note: 'Field note',
+};
+
+export const MODE_LABELS: Record<AnalysisMode, string> = {
+  quick: 'Quick Scan',
+  deep: 'Deep Analysis',
+};
+
+export const SHORT_MODE_LABELS: Record<AnalysisMode, string> = { quick: 'Quick', deep: 'Deep' };
+
+export const NO_CHARGE_LABELS: Record<AnalysisMode, string> = {
+  quick: 'No scan was used',
+  deep: 'No credit was used',
+};
+
+export const CONFIDENCE_LABELS: Record<Confidence, string> = {
+  high: 'High',
+  medium: 'Medium',
+  low: 'Low',
+};
+
+/** Returns "A" for index 0. */
+export function formatIndexLetter(index: number): string {
+  return String.fromCharCode('A'.charCodeAt(0) + index);
+}

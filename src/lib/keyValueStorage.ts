@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+import { throwStorageError } from './appError';
+
+/** "v1" is the format version of every stored value. */
+const KEY_PREFIX = 'handlens/v1/';
+
+function parseValue<Value>(json: string | null, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return json === null ? undefined : schema.safeParse(JSON.parse(json)).data;
+  } catch (error) {
+    if (error instanceof SyntaxError) return undefined;
+    throw error;
+  }
+}
+
+async function listKeys(directory: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(`${KEY_PREFIX}${directory}/`));
+}
+
+/** Resolves to undefined when the value is absent or does not match `schema`. */
+export async function readValue<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  return parseValue(await AsyncStorage.getItem(KEY_PREFIX + key), schema);
+}
+
+/** Reads every key under `directory`. Values that cannot be parsed are counted and left stored. */
+export async function readValues<Value>(
+  directory: string,
+  schema: z.ZodType<Value>,
+): Promise<{ values: Value[]; unreadableCount: number }> {
+  const keys = await listKeys(directory);
+  const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+  const values = entries
+    .map(([, json]) => parseValue(json, schema))
+    .filter((value) => value !== undefined);
+  return { values, unreadableCount: entries.length - values.length };
+}
+
+export function writeValue(key: string, value: unknown): Promise<void> {
+  return AsyncStorage.setItem(KEY_PREFIX + key, JSON.stringify(value)).catch(throwStorageError);
+}
+
+export function deleteValue(key: string): Promise<void> {
+  return AsyncStorage.removeItem(KEY_PREFIX + key);
+}
+
+export async function deleteValues(directory: string): Promise<void> {
+  const keys = await listKeys(directory);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}

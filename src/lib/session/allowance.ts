@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+import type { AnalysisMode, Profile } from '../api/generated/types.gen';
+
+/** Returns the runs that the last known profile pays for. The weekly reset applies offline too. */
+export function countAvailableRuns(profile: Profile, mode: AnalysisMode): number {
+  if (mode === 'deep') return profile.creditBalance;
+  const hasReset = Date.now() >= Date.parse(profile.quickScansResetAt);
+  return hasReset ? profile.quickScanLimit : profile.quickScansRemaining;
+}
+
+/** Returns "Mon 11 Jan". The date is the UTC one, because the quota is counted in UTC. */
+export function formatResetDate(profile: Profile): string {
+  const utcDate = new Date(profile.quickScansResetAt).toISOString().slice(0, 10);
+  return dayjs(utcDate).format('ddd D MMM');
+}
+
+export function chooseDefaultMode(profile: Profile): AnalysisMode {
+  const hasOnlyCredits = countAvailableRuns(profile, 'quick') === 0 && profile.creditBalance > 0;
+  return hasOnlyCredits ? 'deep' : 'quick';
+}

@@ -1,0 +1,49 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { Services } from '@/src/services/services';
+import { logBackgroundError } from '../appError';
+import { watchDeviceStatus } from '../deviceStatus';
+import { startPendingPoller } from '../fieldbook/pendingPoller';
+import { startThumbnailPrefetch } from '../fieldbook/thumbnailPrefetch';
+import type { Account } from './account';
+
+/** Sends queued drafts, and reloads the profile and the Fieldbook. Never rejects. */
+export async function refreshAccount(account: Account): Promise<void> {
+  account.uploadQueue.retryNow();
+  await Promise.all([
+    account.profileStore.refreshProfile().catch(logBackgroundError),
+    account.fieldbookSync.syncRecords(),
+  ]);
+}
+
+function refreshOnResume(account: Account): () => void {
+  return account.deviceStatus.subscribe(({ isOnline, isForeground }, previous) => {
+    onlineManager.setOnline(isOnline);
+    focusManager.setFocused(isForeground);
+    const hasResumed = !previous.isOnline || (isForeground && !previous.isForeground);
+    if (isOnline && hasResumed) void refreshAccount(account);
+  });
+}
+
+/** A run is charged when it completes, so the balance is reloaded then. */
+function refreshProfileOnCharge({ fieldbookStore, profileStore }: Account): () => void {
+  return fieldbookStore.state.subscribe(({ records }, previous) => {
+    const hasNewResult = [...records.values()].some(
+      ({ id, result }) => result && !previous.records.get(id)?.result,
+    );
+    if (hasNewResult) profileStore.refreshProfile().catch(logBackgroundError);
+  });
+}
+
+/** Starts the work that goes on whichever screen is open. Returns a function that stops it. */
+export function startBackgroundTasks(account: Account, services: Services): () => void {
+  const stopFunctions = [
+    refreshOnResume(account),
+    watchDeviceStatus(account.deviceStatus, services.connectivity),
+    refreshProfileOnCharge(account),
+    startPendingPoller(account),
+    startThumbnailPrefetch(account),
+    account.uploadQueue.startQueue(),
+  ];
+  void refreshAccount(account);
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}

@@ -1,0 +1,99 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Credential } from '@/src/services/identity';
+import type { Services } from '@/src/services/services';
+import { deleteSession, requestAccountDeletion } from '../api/accounts';
+import { createApiClient } from '../api/client';
+import { logBackgroundError } from '../appError';
+import { deleteValues } from '../keyValueStorage';
+import { loadAccount, type Account } from './account';
+import { startBackgroundTasks } from './backgroundTasks';
+import {
+  deleteStoredProfile,
+  readStoredProfile,
+  writeStoredProfile,
+  type ProfileState,
+} from './profileStore';
+import { exchangeCredential } from './signIn';
+
+export type SignOutReason = 'requested' | 'expired' | 'deleted' | 'deleted_without_revocation';
+
+interface SessionState {
+  account: Account | null;
+  signOutReason: SignOutReason | null;
+}
+
+export interface SessionStore {
+  state: StoreApi<SessionState>;
+  /** Opens the stored session, if there is one, without a request. */
+  restoreSession(): Promise<void>;
+  signIn(credential: Credential): Promise<void>;
+  /** Clears the token, the cache and cached images. Drafts stay, under their owner's ID. */
+  signOut(): Promise<void>;
+  deleteAccount(account: Account): Promise<void>;
+  /** Ends requests and background tasks, and keeps the stored session. */
+  stopSession(): void;
+}
+
+export function createSessionStore(services: Services): SessionStore {
+  const { apiUrl, tokenStorage, photoStorage } = services;
+  const state = createStore<SessionState>(() => ({ account: null, signOutReason: null }));
+  let sessionController: AbortController | undefined;
+
+  async function openSession(sessionToken: string, profileState: ProfileState): Promise<void> {
+    sessionController = new AbortController();
+    const { signal } = sessionController;
+    const api = createApiClient(apiUrl, {
+      sessionToken,
+      signal,
+      onUnauthorized: () => void closeSession('expired').catch(logBackgroundError),
+    });
+    const account = await loadAccount(services, api, profileState);
+    if (signal.aborted) return;
+    state.setState({ account, signOutReason: null });
+    signal.addEventListener('abort', startBackgroundTasks(account, services));
+    signal.addEventListener('abort', () => account.queryClient.clear());
+  }
+
+  async function closeSession(signOutReason: SignOutReason): Promise<void> {
+    const { account } = state.getState();
+    if (!account) return;
+    await tokenStorage.deleteToken();
+    sessionController?.abort();
+    state.setState({ account: null, signOutReason });
+    await deleteStoredProfile();
+    await deleteValues(`${account.userId}/cache`);
+    await account.imageCache.deleteAllImages();
+  }
+
+  return {
+    state,
+    async restoreSession() {
+      const sessionToken = await tokenStorage.readToken();
+      const profileState = await readStoredProfile();
+      // The iOS keychain outlives an uninstall, so a token alone is not a session.
+      if (sessionToken && profileState) await openSession(sessionToken, profileState);
+    },
+    async signIn(credential) {
+      const { sessionToken, profile } = await exchangeCredential(apiUrl, credential);
+      const profileState = { profile, isConsentPending: false };
+      await tokenStorage.writeToken(sessionToken);
+      await writeStoredProfile(profileState);
+      await openSession(sessionToken, profileState);
+    },
+    async signOut() {
+      const sessionToken = await tokenStorage.readToken();
+      await closeSession('requested');
+      // Signing out works offline; a token that is not revoked expires on the server.
+      if (sessionToken) {
+        deleteSession(createApiClient(apiUrl, { sessionToken })).catch(logBackgroundError);
+      }
+    },
+    async deleteAccount({ api, userId }) {
+      const { requiresManualRevocation } = await requestAccountDeletion(api);
+      await closeSession(requiresManualRevocation ? 'deleted_without_revocation' : 'deleted');
+      await deleteValues(userId);
+      await photoStorage.deleteDirectory(userId);
+    },
+    stopSession: () => sessionController?.abort(),
+  };
+}

@@ -1,0 +1,23 @@
+import { Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import { createPhoneConnectivity } from './connectivity';
+import { phoneLocation } from './location';
+import { systemPhotoPicker } from './photoPicker';
+import { createFilePhotoStorage } from './photoStorage';
+import type { Services } from './services';
+import { secureTokenStorage } from './tokenStorage';
+
+type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButton'>;
+
+/** Returns the services that need no account or key. */
+export function createPhoneServices(): PhoneServices {
+  return {
+    openSettings: () => Linking.openSettings(),
+    tokenStorage: secureTokenStorage,
+    connectivity: createPhoneConnectivity(),
+    location: phoneLocation,
+    photoPicker: systemPhotoPicker,
+    photoStorage: createFilePhotoStorage(Paths.document),
+    photoCache: createFilePhotoStorage(Paths.cache),
+  };
+}

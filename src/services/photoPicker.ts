@@ -1,0 +1,81 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { AppError } from '@/src/lib/appError';
+
+const JPEG_QUALITY = 0.85;
+
+/** `quality: 1` makes the picker return the original file, with its real size and type. */
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: 1,
+  exif: true,
+};
+
+export interface PickedPhoto {
+  uri: string;
+  fileName: string | null;
+  /** A MIME subtype or a file extension, in lower case. */
+  format: string;
+  byteCount: number;
+  exif: Record<string, unknown>;
+}
+
+export interface PhotoPicker {
+  /** These three resolve to an empty list when there is no photo, as after a cancellation. */
+  takePhoto(): Promise<PickedPhoto[]>;
+  pickPhotos(selectionLimit: number): Promise<PickedPhoto[]>;
+  /** Returns what the camera or library delivered after Android had ended the app. */
+  getPendingPhotos(): Promise<PickedPhoto[]>;
+  /** Returns the URI of a temporary upright JPEG, which is never upscaled. */
+  convertToJpeg(uri: string, maxSidePx: number): Promise<string>;
+}
+
+function listPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, exif }) => ({
+    uri,
+    fileName: fileName ?? null,
+    format: (mimeType ?? uri).replace(/^.*[./]/, '').toLowerCase(),
+    byteCount: fileSize ?? new File(uri).size,
+    exif: exif ?? {},
+  }));
+}
+
+export const systemPhotoPicker: PhotoPicker = {
+  async takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) throw new AppError('camera_denied', 'The camera permission is not granted.');
+    return listPickedPhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+  },
+
+  async pickPhotos(selectionLimit) {
+    return listPickedPhotos(
+      await ImagePicker.launchImageLibraryAsync({
+        ...PICKER_OPTIONS,
+        allowsMultipleSelection: selectionLimit > 1,
+        orderedSelection: true,
+        selectionLimit,
+      }),
+    );
+  },
+
+  async getPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && 'code' in result) throw new AppError('invalid_image', result.message);
+    return result ? listPickedPhotos(result) : [];
+  },
+
+  async convertToJpeg(uri, maxSidePx) {
+    const context = ImageManipulator.manipulate(uri);
+    // The picker's dimensions can ignore the EXIF orientation; the decoded image is upright.
+    const original = await context.renderAsync();
+    const { width, height } = original;
+    if (Math.max(width, height) > maxSidePx) {
+      context.resize(width >= height ? { width: maxSidePx } : { height: maxSidePx });
+    }
+    const resized = await context.renderAsync();
+    const jpeg = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    for (const nativeObject of [original, resized, context]) nativeObject.release();
+    return jpeg.uri;
+  },
+};

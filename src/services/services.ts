@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { Connectivity } from './connectivity';
+import type { SignInButtonProps } from './identity';
+import type { LocationService } from './location';
+import type { PhotoPicker } from './photoPicker';
+import type { PhotoStorage } from './photoStorage';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  privacyPolicyUrl: string;
+  SignInButton: ComponentType<SignInButtonProps>;
+  /** Opens the app's page in the system settings. */
+  openSettings: () => void;
+  tokenStorage: TokenStorage;
+  connectivity: Connectivity;
+  location: LocationService;
+  photoPicker: PhotoPicker;
+  /** Permanent: holds draft photos and thumbnails. */
+  photoStorage: PhotoStorage;
+  /** The system may clear it: holds full-size copies of photos that the server has. */
+  photoCache: PhotoStorage;
+}
