@@ -1,0 +1,53 @@
+import { setCreditBalance } from '../support/api';
+import { expect, test } from '../support/fixtures';
+import { addPhotos, getButton, getVisibleText, openForm, signIn } from '../support/pages';
+import { captureScreen, scrollToSection } from '../support/screenshots';
+
+test('from sign-in to a Deep Analysis result', async ({ page, user }) => {
+  await page.goto('/');
+  await expect(getButton(page, 'Use an empty account')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+  await signIn(page);
+  await captureScreen(page, 'home-empty');
+  await getButton(page, 'Profile').click();
+  await captureScreen(page, 'profile');
+  await getButton(page, 'Back').click();
+  await openForm(page);
+  await captureScreen(page, 'capture-empty');
+  await setCreditBalance(user, 2);
+  await page.goto('/');
+  await page.getByRole('radio', { name: 'Outcrop' }).click();
+  await addPhotos(page, ['cross-bedding', 'ripple-marks', 'graded-bed']);
+  await page
+    .getByLabel('Note', { exact: true })
+    .fill(`North wall of the canyon. #timeout ${user.id.slice(0, 4)}`);
+  await getButton(page, 'Add current location').click();
+  await captureScreen(page, 'capture-filled');
+  await getButton(page, 'Submit · 1 credit').click();
+  await captureScreen(page, 'capture-consent');
+  await getButton(page, 'Agree and submit').click();
+  await expect(getVisibleText(page, 'Weighing the evidence…')).toBeVisible();
+  await captureScreen(page, 'result-processing');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'result-failed');
+  await getButton(page, 'Retry').click();
+  await expect(getVisibleText(page, 'Best fit')).toBeVisible();
+  await captureScreen(page, 'result-top');
+  await scrollToSection(page, 'Alternatives');
+  await captureScreen(page, 'result-middle');
+  await page.getByLabel('Follow-up question').fill('What do the glassy grains tell us?');
+  await getButton(page, 'Send follow-up').click();
+  await expect(getVisibleText(page, '4 of 5 left')).toBeVisible();
+  await captureScreen(page, 'result-end');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'result-menu');
+  await getButton(page, 'Rename').click();
+  await page.getByLabel('Title', { exact: true }).fill('Canyon wall, stop 4');
+  await captureScreen(page, 'result-rename');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Open photo 1 of 3').click();
+  await captureScreen(page, 'result-viewer');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'home');
+});

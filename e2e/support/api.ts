@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { queryDatabase } from './database';
+import { expect, type TestUser } from './fixtures';
+import { getPhotoPath } from './photos';
+
+export async function grantConsent(user: TestUser) {
+  await user.api.patch('/account', { data: { hasAiConsent: true } });
+}
+
+/** Buys the pack of 3 and spends the surplus. */
+export async function setCreditBalance(user: TestUser, creditBalance: 1 | 2 | 3) {
+  await user.api.post('/store/verify', {
+    data: { platform: 'ios', packId: 'credits_3', receipt: randomUUID() },
+  });
+  await queryDatabase(
+    `INSERT INTO credit_ledger (user_id, delta, reason)
+     SELECT $1, -1, 'deep_used' FROM generate_series(1, $2::integer)`,
+    [user.id, 3 - creditBalance],
+  );
+}
+
+export async function getInvestigation(user: TestUser, id: string) {
+  return (await user.api.get(`/investigations/${id}`)).json();
+}
+
+/** Creates, uploads and submits. Returns the investigation once it has completed or failed. */
+export async function runInvestigation(
+  user: TestUser,
+  { photoNames = ['granite'], ...fields } = {},
+) {
+  const id = randomUUID();
+  await grantConsent(user);
+  await user.api.post('/investigations', {
+    data: { id, title: 'Quarry block', evidenceType: 'rock', mode: 'quick', ...fields },
+  });
+  const imageIds = [];
+  for (const name of photoNames) {
+    const multipart = { id: randomUUID(), file: createReadStream(getPhotoPath(name)) };
+    await user.api.post(`/investigations/${id}/images`, { multipart });
+    imageIds.push(multipart.id);
+  }
+  await user.api.post(`/investigations/${id}/submit`, { data: { runId: randomUUID(), imageIds } });
+  await expect.poll(async () => (await getInvestigation(user, id)).status).not.toBe('processing');
+  return getInvestigation(user, id);
+}

@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export function findChromium() {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
+    );
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath)
+    throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}

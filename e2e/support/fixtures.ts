@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect, type APIRequestContext } from '@playwright/test';
+import { API_URL } from './environment';
+
+/** Logged by Chromium itself, not by the app: a refused or offline request, and GPU notices. */
+const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
+
+export interface TestUser {
+  id: string;
+  /** Calls the API with the user's session, to arrange and to check state. */
+  api: APIRequestContext;
+}
+
+export const test = base.extend<{ user: TestUser; consoleCheck: void }>({
+  /** A new account for each test, which either sign-in button opens. */
+  user: [
+    async ({ context, playwright, request }, provideFixture) => {
+      const data = {
+        provider: 'apple',
+        identityToken: `user:${randomUUID()}`,
+        authorizationCode: 'e2e',
+        displayName: 'Field Geologist',
+      };
+      const { sessionToken, profile } = await (
+        await request.post(`${API_URL}/auth/session`, { data })
+      ).json();
+      await context.route(`${API_URL}/auth/session`, (route) =>
+        route.fallback(route.request().method() === 'POST' ? { postData: data } : {}),
+      );
+      const api = await playwright.request.newContext({
+        baseURL: API_URL,
+        extraHTTPHeaders: { Authorization: `Bearer ${sessionToken}` },
+        failOnStatusCode: true,
+      });
+      await provideFixture({ id: profile.id, api });
+      await api.dispose();
+    },
+    { auto: true },
+  ],
+  /** Fails a test in which the app logs an error or a warning. */
+  consoleCheck: [
+    async ({ page }, provideFixture) => {
+      const messages: string[] = [];
+      page.on('pageerror', (error) => messages.push(String(error)));
+      page.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) messages.push(message.text());
+      });
+      await provideFixture();
+      expect(messages.filter((text) => !BROWSER_MESSAGE_PATTERN.test(text))).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };

@@ -1,0 +1,28 @@
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/tests'],
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    clearMocks: true,
+    // The preset's list, plus @gorhom, whose worklets need Babel.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation))',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      // expo-router's testing library installs this mock, which breaks the bottom sheet.
+      '^react-native-reanimated/mock$': '<rootDir>/tests/support/realReanimated.ts',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['<rootDir>/tests/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/tests/{screens,services}/**/*.test.{ts,tsx}']),
+  ],
+};

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  AnalysisResult,
+  EvidenceImage,
+  Investigation,
+  Profile,
+} from '@/src/lib/api/generated/types.gen';
+import { createEmptyDraft, type Draft, type DraftPhoto } from '@/src/lib/drafts/draft';
+import type { PickedPhoto } from '@/src/services/photoPicker';
+
+/** A Saturday. Screen tests start their clock here. */
+export const NOW = '2027-01-09T09:38:00.000Z';
+export const USER_ID = '11111111-1111-4111-8111-111111111111';
+
+export function buildProfile(fields: Partial<Profile> = {}): Profile {
+  return {
+    id: USER_ID,
+    authSubject: 'apple:1',
+    provider: 'apple',
+    email: 'mary@example.com',
+    displayName: 'Mary Anning',
+    createdAt: NOW,
+    creditBalance: 2,
+    streak: 0,
+    lastChallengeDate: null,
+    quickScanLimit: 5,
+    quickScansRemaining: 4,
+    quickScansResetAt: '2027-01-11T00:00:00.000Z',
+    hasAiConsent: true,
+    modelProviderName: 'Example Provider',
+    ...fields,
+  };
+}
+
+export function buildImage(fields: Partial<EvidenceImage> = {}): EvidenceImage {
+  return {
+    id: randomUUID(),
+    investigationId: randomUUID(),
+    storageKey: `${randomUUID()}.jpg`,
+    width: 2048,
+    height: 1536,
+    order: 1,
+    ...fields,
+  };
+}
+
+export function buildResult(fields: Partial<AnalysisResult> = {}): AnalysisResult {
+  return {
+    id: randomUUID(),
+    investigationId: randomUUID(),
+    observations: ['Coarse crystals interlock.', 'Grey glassy grains fill the gaps.'],
+    primary: {
+      label: 'Granite',
+      confidence: 'medium',
+      reasoning: 'It cooled slowly.',
+      observationNumbers: [1],
+    },
+    alternatives: [
+      {
+        label: 'Syenite',
+        confidence: 'low',
+        reasoning: 'It may lack quartz.',
+        observationNumbers: [2],
+      },
+    ],
+    limitations: ['Hardness is unknown.'],
+    verificationSteps: ['Scratch a grey grain.'],
+    verificationTests: [{ name: 'Scratch hardness', safetyNote: 'Point the blade away from you.' }],
+    comparison: null,
+    confidenceCapReasons: [{ code: 'single_image', photoNumbers: [1] }],
+    modelName: 'example-vision',
+    createdAt: NOW,
+    ...fields,
+  };
+}
+
+/** A complete Quick Scan. */
+export function buildRecord(fields: Partial<Investigation> = {}): Investigation {
+  return {
+    id: randomUUID(),
+    userId: USER_ID,
+    version: 1,
+    title: 'Quarry block',
+    evidenceType: 'rock',
+    mode: 'quick',
+    status: 'complete',
+    note: null,
+    lat: null,
+    lon: null,
+    tags: [],
+    capturedAt: NOW,
+    createdAt: NOW,
+    updatedAt: NOW,
+    images: [buildImage()],
+    pendingObservations: null,
+    result: buildResult(),
+    failureCode: null,
+    hazardNotices: [],
+    userObservations: [],
+    followUps: [],
+    followUpCount: 0,
+    mapContexts: [],
+    ...fields,
+  };
+}
+
+export function buildDraftPhoto(draftId: string): DraftPhoto {
+  const id = randomUUID();
+  return {
+    id,
+    draftPath: `${USER_ID}/drafts/${draftId}/${id}.jpg`,
+    capturedAt: NOW,
+    position: null,
+  };
+}
+
+/** A Quick Scan draft that is not queued. */
+export function buildDraft({
+  photoCount = 1,
+  ...fields
+}: Partial<Draft> & { photoCount?: number } = {}): Draft {
+  const draft = { ...createEmptyDraft('quick'), title: 'Creek bed boulder', ...fields };
+  return {
+    ...draft,
+    photos: Array.from({ length: photoCount }, () => buildDraftPhoto(draft.id)),
+    ...fields,
+  };
+}
+
+export function buildPickedPhoto(fields: Partial<PickedPhoto> = {}): PickedPhoto {
+  return {
+    uri: 'file:///picker/photo.jpg',
+    fileName: 'photo.jpg',
+    format: 'jpeg',
+    byteCount: 2_000_000,
+    exif: {},
+    ...fields,
+  };
+}

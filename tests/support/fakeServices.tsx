@@ -1,0 +1,84 @@
+import { Button } from 'react-native';
+import type { Credential, SignInButtonProps } from '@/src/services/identity';
+import type { LocationPermission } from '@/src/services/location';
+import type { PickedPhoto } from '@/src/services/photoPicker';
+import { buildPickedPhoto } from './builders';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+function createFakePhotoStorage(rootUri: string) {
+  const paths = new Set<string>();
+  return {
+    paths,
+    copyPhoto: jest.fn(async (_sourceUri: string, path: string) => void paths.add(path)),
+    writePhoto: jest.fn(async (_jpeg: ArrayBuffer, path: string) => void paths.add(path)),
+    findPhotoUri: async (path: string) => (paths.has(path) ? `${rootUri}/${path}` : null),
+    appendUploadPart: async (formData: FormData, path: string) => formData.append('file', path),
+    deletePhoto: async (path: string) => void paths.delete(path),
+    async deleteDirectory(directory: string) {
+      for (const path of paths) if (path.startsWith(`${directory}/`)) paths.delete(path);
+    },
+  };
+}
+
+function createFakeTokenStorage() {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async (sessionToken: string) => void (storedToken = sessionToken),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
+function createFakeConnectivity() {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  return {
+    watchConnection(listener: (isOnline: boolean) => void) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+    setOnline(newIsOnline: boolean) {
+      isOnline = newIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
+
+export function createFakeServices() {
+  const requestCredential = jest.fn(async (): Promise<Credential | null> => ({
+    provider: 'apple',
+    subject: '1',
+    identityToken: 'identity-token',
+  }));
+  return {
+    apiUrl: 'https://api.example.com',
+    privacyPolicyUrl: 'https://example.com/privacy',
+    requestCredential,
+    SignInButton: ({ onPress }: SignInButtonProps) => (
+      <Button
+        title="Sign in"
+        accessibilityLabel="Sign in"
+        onPress={() => onPress(requestCredential)}
+      />
+    ),
+    openSettings: jest.fn(),
+    tokenStorage: createFakeTokenStorage(),
+    connectivity: createFakeConnectivity(),
+    location: {
+      getPermission: jest.fn(async (): Promise<LocationPermission> => 'granted'),
+      requestPermission: jest.fn(async (): Promise<LocationPermission> => 'granted'),
+      isEnabled: jest.fn(async () => true),
+      getPosition: jest.fn(async () => ({ lat: 39.67, lon: -105.2, accuracyMeters: 6 })),
+    },
+    photoPicker: {
+      takePhoto: jest.fn(async () => [buildPickedPhoto()]),
+      pickPhotos: jest.fn(async (_selectionLimit: number) => [buildPickedPhoto()]),
+      getPendingPhotos: jest.fn(async (): Promise<PickedPhoto[]> => []),
+      convertToJpeg: jest.fn(async (uri: string) => uri),
+    },
+    photoStorage: createFakePhotoStorage('file:///documents'),
+    photoCache: createFakePhotoStorage('file:///cache'),
+  };
+}
