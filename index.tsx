@@ -7,6 +7,7 @@ import { createGoogleSignInButton } from '@/src/services/GoogleSignInButton';
 import { createPhoneServices } from '@/src/services/phoneServices';
 import { readReleaseConfig } from '@/src/services/releaseConfig';
 import type { Services } from '@/src/services/services';
+import { createStoreBilling } from '@/src/services/storeBilling';
 
 const config = readReleaseConfig();
 
@@ -14,6 +15,7 @@ const services: Services = {
   ...createPhoneServices(),
   apiUrl: config.EXPO_PUBLIC_API_URL,
   privacyPolicyUrl: config.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+  billing: createStoreBilling(),
   SignInButton:
     Platform.OS === 'ios'
       ? AppleSignInButton

@@ -6,6 +6,7 @@ import { createPhoneServices } from '@/src/services/phoneServices';
 import type { Services } from '@/src/services/services';
 import { getDevSettings } from './devSettings';
 import { DevSignInButton } from './DevSignInButton';
+import { fakeBilling } from './fakeBilling';
 
 const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
 
@@ -13,6 +14,7 @@ const services: Services = {
   ...createPhoneServices(),
   ...getDevSettings(metroUrl.hostname),
   SignInButton: DevSignInButton,
+  billing: fakeBilling,
 };
 
 function DevApp(): ReactElement {

@@ -11,6 +11,7 @@ import { createBrowserPhotoStorage } from './browser/photoStorage';
 import { browserTokenStorage } from './browser/tokenStorage';
 import { getDevSettings } from './devSettings';
 import { DevSignInButton } from './DevSignInButton';
+import { fakeBilling } from './fakeBilling';
 
 const settings = getDevSettings(window.location.hostname);
 
@@ -19,6 +20,7 @@ const services: Services = {
   // The end-to-end tests point the preview at their own server.
   apiUrl: localStorage.getItem('dev/apiUrl') ?? settings.apiUrl,
   SignInButton: DevSignInButton,
+  billing: fakeBilling,
   openSettings: () => window.alert('On a phone, this opens the system settings.'),
   tokenStorage: browserTokenStorage,
   connectivity: browserConnectivity,

@@ -7,7 +7,7 @@ import { createFilePhotoStorage } from './photoStorage';
 import type { Services } from './services';
 import { secureTokenStorage } from './tokenStorage';
 
-type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButton'>;
+type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButton' | 'billing'>;
 
 /** Returns the services that need no account or key. */
 export function createPhoneServices(): PhoneServices {

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { SignInButtonProps } from './identity';
 import type { LocationService } from './location';
@@ -13,6 +14,7 @@ export interface Services {
   SignInButton: ComponentType<SignInButtonProps>;
   /** Opens the app's page in the system settings. */
   openSettings: () => void;
+  billing: Billing;
   tokenStorage: TokenStorage;
   connectivity: Connectivity;
   location: LocationService;

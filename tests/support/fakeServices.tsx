@@ -3,6 +3,7 @@ import type { Credential, SignInButtonProps } from '@/src/services/identity';
 import type { LocationPermission } from '@/src/services/location';
 import type { PickedPhoto } from '@/src/services/photoPicker';
 import { buildPickedPhoto } from './builders';
+import { createFakeBilling } from './fakeBilling';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -64,6 +65,7 @@ export function createFakeServices() {
       />
     ),
     openSettings: jest.fn(),
+    billing: createFakeBilling(),
     tokenStorage: createFakeTokenStorage(),
     connectivity: createFakeConnectivity(),
     location: {
