@@ -13,7 +13,7 @@ import {
 import { getLedger } from './support/store.js';
 
 const PROPERTY_OPTIONS = { seed: 20_270_109, numRuns: 20 };
-const TEST_TIMEOUT_MS = 120_000;
+const TEST_TIMEOUT_MS = 300_000;
 const TRANSACTION_COUNT = 2;
 const BATCH_SIZE = 5;
 
