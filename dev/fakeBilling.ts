@@ -4,19 +4,23 @@ import { z } from 'zod';
 import { zPurchaseRequest } from '@/src/lib/api/generated/zod.gen';
 import { AppError, logBackgroundError } from '@/src/lib/appError';
 import { deleteValue, readValues, writeValue } from '@/src/lib/keyValueStorage';
-import type { Billing, StorePurchase } from '@/src/services/billing';
+import type { Billing, PackPrice, StorePurchase } from '@/src/services/billing';
 
 const SCENARIO_KEY = 'dev/billingScenario';
 const PURCHASES_DIRECTORY = 'dev/purchases';
 const CHECKOUT_DURATION_MS = 600;
 const APPROVAL_DELAY_MS = 15_000;
 
-const PRICES = { credits_3: '£2.99', credits_10: '£7.99', credits_30: '£19.99' };
-const LONG_PRICES = {
-  credits_3: 'Rp 149.000,00',
-  credits_10: 'Rp 449.000,00',
-  credits_30: 'Rp 1.199.000,00',
-};
+const PRICES: PackPrice[] = [
+  { packId: 'credits_3', displayPrice: '£2.99', amount: 2.99, currency: 'GBP' },
+  { packId: 'credits_10', displayPrice: '£7.99', amount: 7.99, currency: 'GBP' },
+  { packId: 'credits_30', displayPrice: '£19.99', amount: 19.99, currency: 'GBP' },
+];
+const LONG_PRICES: PackPrice[] = [
+  { packId: 'credits_3', displayPrice: 'Rp 149.000,00', amount: 149_000, currency: 'IDR' },
+  { packId: 'credits_10', displayPrice: 'Rp 449.000,00', amount: 449_000, currency: 'IDR' },
+  { packId: 'credits_30', displayPrice: 'Rp 1.199.000,00', amount: 1_199_000, currency: 'IDR' },
+];
 
 const scenarioSchema = z
   .enum(['cancelled', 'declined', 'deferred', 'open_sheet', 'unavailable', 'long_prices'])
@@ -51,9 +55,7 @@ async function createPurchase(packId: string, paymentDelayMs: number): Promise<v
 export const fakeBilling: Billing = {
   async listPacks(packIds) {
     const prices = (await readScenario()) === 'long_prices' ? LONG_PRICES : PRICES;
-    return Object.entries(prices)
-      .map(([packId, displayPrice]) => ({ packId, displayPrice }))
-      .filter(({ packId }) => packIds.includes(packId));
+    return prices.filter(({ packId }) => packIds.includes(packId));
   },
   async buy(packId) {
     switch (await readScenario()) {

@@ -4,6 +4,10 @@ export interface PackPrice {
   packId: string;
   /** Formatted by the store, in the user's currency and locale. */
   displayPrice: string;
+  /** In major units of `currency`. Null when the store gives no numeric price. */
+  amount: number | null;
+  /** An ISO 4217 code. */
+  currency: string;
 }
 
 export interface StorePurchase extends PurchaseRequest {

@@ -5,6 +5,7 @@ import {
   getAvailablePurchases,
   getPendingTransactionsIOS,
   initConnection,
+  purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   type Purchase,
@@ -16,13 +17,10 @@ import type { Billing, CheckoutOutcome, StorePurchase } from './billing';
 
 const storeErrorSchema = z.object({ code: z.enum(ErrorCode) });
 
-function throwUnavailableError(cause: unknown): never {
-  throw new AppError('billing_unavailable', `The store call failed: ${String(cause)}`, { cause });
-}
-
 /** expo-iap reports a cancellation and Ask to Buy as errors. */
 function convertCheckoutError(cause: unknown): CheckoutOutcome {
-  switch (storeErrorSchema.safeParse(cause).data?.code) {
+  const code = storeErrorSchema.safeParse(cause).data?.code ?? ErrorCode.Unknown;
+  switch (code) {
     case ErrorCode.UserCancelled:
       return 'cancelled';
     case ErrorCode.DeferredPayment:
@@ -32,8 +30,22 @@ function convertCheckoutError(cause: unknown): CheckoutOutcome {
     case ErrorCode.DuplicatePurchase:
       throw new AppError('pack_unfinished', 'The pack has an unfinished purchase.', { cause });
     default:
-      throw new AppError('checkout_failed', `requestPurchase failed: ${String(cause)}`, { cause });
+      throw new AppError('checkout_failed', `requestPurchase failed with ${code}.`, { cause });
   }
+}
+
+/** A failure arrives as an error event, as a rejection, or as both. */
+function runCheckout(packId: string, userId: string): Promise<CheckoutOutcome> {
+  const request = {
+    apple: { sku: packId, appAccountToken: userId },
+    google: { skus: [packId], obfuscatedAccountId: userId },
+  };
+  return new Promise<CheckoutOutcome>((resolve, reject) => {
+    const subscription = purchaseErrorListener(reject);
+    requestPurchase({ type: 'in-app', request })
+      .finally(() => subscription.remove())
+      .then(() => resolve('completed'), reject);
+  }).catch(convertCheckoutError);
 }
 
 /** Returns the billing of the App Store on iOS, and of Google Play on Android. */
@@ -51,12 +63,15 @@ export function createStoreBilling(): Billing {
     } catch (error) {
       connection = undefined;
       if (error instanceof AppError) throw error;
-      return throwUnavailableError(error);
+      const message = `The store call failed: ${String(error)}`;
+      throw new AppError('billing_unavailable', message, { cause: error });
     }
   }
 
-  function registerPurchase(purchase: Purchase): StorePurchase {
-    const receipt = purchase.purchaseToken ?? '';
+  /** Returns null for a report without a receipt, which the server could not verify. */
+  function registerPurchase(purchase: Purchase): StorePurchase | null {
+    const receipt = purchase.purchaseToken;
+    if (!receipt) return null;
     // Google assigns the order ID only after payment.
     const transactionId = platform === 'ios' ? purchase.id : receipt;
     nativePurchases.set(transactionId, purchase);
@@ -67,33 +82,32 @@ export function createStoreBilling(): Billing {
   return {
     async listPacks(packIds) {
       const products = await callStore(() => fetchProducts({ skus: packIds, type: 'in-app' }));
-      return (products ?? []).map(({ id, displayPrice }) => ({ packId: id, displayPrice }));
+      return (products ?? []).map(({ id, displayPrice, price, currency }) => ({
+        packId: id,
+        displayPrice,
+        amount: price ?? null,
+        currency,
+      }));
     },
-    buy: (packId, userId) =>
-      callStore(() =>
-        requestPurchase({
-          type: 'in-app',
-          request: {
-            apple: { sku: packId, appAccountToken: userId },
-            google: { skus: [packId], obfuscatedAccountId: userId },
-          },
-        }).then((): CheckoutOutcome => 'completed', convertCheckoutError),
-      ),
+    buy: (packId, userId) => callStore(() => runCheckout(packId, userId)),
     async restore() {
       // On iOS, getAvailablePurchases omits consumables.
       const listPurchases = platform === 'ios' ? getPendingTransactionsIOS : getAvailablePurchases;
-      return (await callStore(() => listPurchases())).map(registerPurchase);
+      const purchases = await callStore(() => listPurchases());
+      return purchases.map(registerPurchase).filter((purchase) => purchase !== null);
     },
     async finishPurchase(transactionId) {
       const purchase = nativePurchases.get(transactionId);
-      if (!purchase) return;
+      if (!purchase)
+        throw new AppError('unexpected', 'transactionId matches no reported purchase.');
       await callStore(() => finishTransaction({ purchase, isConsumable: true }));
       nativePurchases.delete(transactionId);
     },
     watchPurchases(listener) {
-      const subscription = purchaseUpdatedListener((purchase) =>
-        listener(registerPurchase(purchase)),
-      );
+      const subscription = purchaseUpdatedListener((nativePurchase) => {
+        const purchase = registerPurchase(nativePurchase);
+        if (purchase) listener(purchase);
+      });
       return () => subscription.remove();
     },
   };

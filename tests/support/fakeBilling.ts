@@ -1,4 +1,4 @@
-import type { CheckoutOutcome, StorePurchase } from '@/src/services/billing';
+import type { CheckoutOutcome, PackPrice, StorePurchase } from '@/src/services/billing';
 
 export function buildPurchase(overrides: Partial<StorePurchase> = {}): StorePurchase {
   return {
@@ -25,10 +25,10 @@ export function createFakeBilling() {
   return {
     unfinishedPurchases,
     emitPurchase,
-    listPacks: jest.fn(async (_packIds: string[]) => [
-      { packId: 'credits_3', displayPrice: '£2.99' },
-      { packId: 'credits_10', displayPrice: '£7.99' },
-      { packId: 'credits_30', displayPrice: '£19.99' },
+    listPacks: jest.fn(async (_packIds: string[]): Promise<PackPrice[]> => [
+      { packId: 'credits_3', displayPrice: '£2.99', amount: 2.99, currency: 'GBP' },
+      { packId: 'credits_10', displayPrice: '£7.99', amount: 7.99, currency: 'GBP' },
+      { packId: 'credits_30', displayPrice: '£19.99', amount: 19.99, currency: 'GBP' },
     ]),
     buy: jest.fn(async (packId: string, _userId: string): Promise<CheckoutOutcome> => {
       purchaseCount += 1;

@@ -7,6 +7,7 @@ import { createUploadQueue, type UploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore, type FieldbookStore } from '../fieldbook/fieldbookStore';
 import { createFieldbookSync, type FieldbookSync } from '../fieldbook/fieldbookSync';
 import { createImageCache, type ImageCache } from '../photos/imageCache';
+import { createPurchaseQueue, type PurchaseQueue } from '../store/purchaseQueue';
 import { createProfileStore, type ProfileState, type ProfileStore } from './profileStore';
 
 /** All the state of one signed-in user. The next user gets a new one, so nothing carries over. */
@@ -21,6 +22,7 @@ export interface Account {
   uploadQueue: UploadQueue;
   fieldbookStore: FieldbookStore;
   fieldbookSync: FieldbookSync;
+  purchaseQueue: PurchaseQueue;
 }
 
 /** Requests fail at once when offline, instead of pausing, so that a screen can say so. */
@@ -35,7 +37,7 @@ function createQueryClient(): QueryClient {
 
 /** Reads the user's stored data. It sends no request, so it works offline. */
 export async function loadAccount(
-  services: Pick<Services, 'photoStorage' | 'photoCache'>,
+  services: Pick<Services, 'photoStorage' | 'photoCache' | 'billing'>,
   api: ApiClient,
   profileState: ProfileState,
 ): Promise<Account> {
@@ -57,5 +59,6 @@ export async function loadAccount(
     queryClient: createQueryClient(),
     uploadQueue: createUploadQueue({ ...stores, photoStorage }, deviceStatus),
     fieldbookSync: createFieldbookSync(api, fieldbookStore),
+    purchaseQueue: createPurchaseQueue(api, services.billing, profileStore),
   };
 }

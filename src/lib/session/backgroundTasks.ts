@@ -4,11 +4,13 @@ import { logBackgroundError } from '../appError';
 import { watchDeviceStatus } from '../deviceStatus';
 import { startPendingPoller } from '../fieldbook/pendingPoller';
 import { startThumbnailPrefetch } from '../fieldbook/thumbnailPrefetch';
+import { LEDGER_QUERY_KEY } from '../store/ledger';
 import type { Account } from './account';
 
-/** Sends queued drafts, and reloads the profile and the Fieldbook. Never rejects. */
+/** Sends queued drafts and purchases, and reloads the profile and the Fieldbook. Never rejects. */
 export async function refreshAccount(account: Account): Promise<void> {
   account.uploadQueue.retryNow();
+  account.purchaseQueue.syncPurchases().catch(logBackgroundError);
   await Promise.all([
     account.profileStore.refreshProfile().catch(logBackgroundError),
     account.fieldbookSync.syncRecords(),
@@ -34,15 +36,24 @@ function refreshProfileOnCharge({ fieldbookStore, profileStore }: Account): () =
   });
 }
 
+function refreshLedgerOnBalanceChange({ profileStore, queryClient }: Account): () => void {
+  return profileStore.state.subscribe(({ profile }, previous) => {
+    if (profile.creditBalance === previous.profile.creditBalance) return;
+    void queryClient.invalidateQueries({ queryKey: LEDGER_QUERY_KEY });
+  });
+}
+
 /** Starts the work that goes on whichever screen is open. Returns a function that stops it. */
 export function startBackgroundTasks(account: Account, services: Services): () => void {
   const stopFunctions = [
     refreshOnResume(account),
     watchDeviceStatus(account.deviceStatus, services.connectivity),
     refreshProfileOnCharge(account),
+    refreshLedgerOnBalanceChange(account),
     startPendingPoller(account),
     startThumbnailPrefetch(account),
     account.uploadQueue.startQueue(),
+    account.purchaseQueue.startQueue(),
   ];
   void refreshAccount(account);
   return () => stopFunctions.forEach((stopTask) => stopTask());

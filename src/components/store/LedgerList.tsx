@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import type { LedgerEntry } from '@/src/lib/api/generated/types.gen';
+import { EmptyState } from '../EmptyState';
+import { ListCard } from '../ListCard';
+import { TextButton } from '../TextButton';
+import { LedgerRow } from './LedgerRow';
+
+const PAGE_SIZE = 20;
+
+interface Props {
+  entries: LedgerEntry[];
+}
+
+export function LedgerList({ entries }: Props): ReactElement {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="receipt-outline"
+        color="textMuted"
+        title="No purchases yet"
+        message="Packs you buy and credits you use will be listed here."
+      />
+    );
+  }
+  return (
+    <ListCard>
+      {entries.slice(0, rowCount).map((entry) => (
+        <LedgerRow key={entry.id} entry={entry} />
+      ))}
+      {entries.length > rowCount && (
+        <TextButton label="Show earlier" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+      )}
+    </ListCard>
+  );
+}
