@@ -3,6 +3,7 @@ import OpenAI, { APIError, RateLimitError } from 'openai';
 import { z } from 'zod';
 import { parseEnvironment, type Environment } from '../config.js';
 import { AnalysisError, InvalidOutputError } from './analysisError.js';
+import { BASE64_PLACEHOLDER, streamJson } from './streamedJson.js';
 import type { ModelRequest, VisionModel } from './visionModel.js';
 
 const DEFAULT_RETRY_DELAY_SECONDS = 1;
@@ -33,9 +34,9 @@ export function readVisionModelConfig(environment: Environment): VisionModelConf
 
 /** The task comes last, so that the requests of one run share a prefix that a server can cache. */
 function buildMessages(request: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
-  const imageParts = request.images.flatMap((image, index): OpenAI.ChatCompletionContentPart[] => [
+  const imageParts = request.images.flatMap((_image, index): OpenAI.ChatCompletionContentPart[] => [
     { type: 'text', text: `Photo ${index + 1}:` },
-    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${image.toString('base64')}` } },
+    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${BASE64_PLACEHOLDER}` } },
   ]);
   return [
     { role: 'system', content: request.systemPrompt },
@@ -74,6 +75,8 @@ export function createChatCompletionsModel(config: VisionModelConfig): VisionMod
     defaultHeaders: config.apiKey ? {} : { Authorization: null },
     // The client's own retry delay ignores the abort signal.
     maxRetries: 0,
+    // To be able to follow a redirect, fetch would keep a copy of each streamed body.
+    fetchOptions: { redirect: 'error' },
   });
 
   async function requestCompletion(
@@ -89,8 +92,10 @@ export function createChatCompletionsModel(config: VisionModelConfig): VisionMod
       },
     };
     while (true) {
+      const { chunks, byteLength } = streamJson(body, request.images);
+      const headers = { 'Content-Type': 'application/json', 'Content-Length': String(byteLength) };
       try {
-        return await client.chat.completions.create(body, { signal });
+        return await client.post('/chat/completions', { body: chunks, headers, signal });
       } catch (error) {
         signal.throwIfAborted();
         await waitBeforeRetry(error, signal);

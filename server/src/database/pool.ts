@@ -3,7 +3,8 @@ import type { Logger } from 'pino';
 import { ConfigurationError } from '../config.js';
 
 const POOL_SIZE = 12;
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** Also bounds the wait for a free connection, so a short value would fail runs in a burst. */
+const CONNECTION_TIMEOUT_MS = 30_000;
 const AUTHORIZATION_ERROR_CLASS = '28';
 
 /** A pool, or a client inside a transaction. */

@@ -75,7 +75,8 @@ async function createThumbnail(source: Bitmap): Promise<{ jpeg: Buffer; isBlurre
 const reencodeImage = limitConcurrency(MAX_CONCURRENT_IMAGES, async (file: Buffer) => {
   const bitmap = await decodeImage(file);
   const [full, { jpeg: thumbnail, isBlurred }] = await Promise.all([
-    openBitmap(bitmap).jpeg({ quality: 85 }).toBuffer(),
+    // Optimized Huffman tables would double the encoding time to save a few percent of the bytes.
+    openBitmap(bitmap).jpeg({ quality: 85, optimiseCoding: false }).toBuffer(),
     createThumbnail(bitmap),
   ]);
   const { width, height } = bitmap.info;

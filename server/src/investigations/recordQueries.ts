@@ -51,9 +51,11 @@ export async function selectInvestigationRows(
   userId: string,
   investigationIds: string[],
 ): Promise<InvestigationRow[]> {
-  const { rows } = await database.query<InvestigationRow>(SELECT_INVESTIGATIONS, [
-    userId,
-    investigationIds,
-  ]);
+  // Prepared, because phones poll this statement and planning it costs more than executing it.
+  const { rows } = await database.query<InvestigationRow>({
+    name: 'select_investigations',
+    text: SELECT_INVESTIGATIONS,
+    values: [userId, investigationIds],
+  });
   return rows;
 }

@@ -1,9 +1,9 @@
 import { Logger as WorkerLogger } from 'graphile-worker';
 import type { Logger } from 'pino';
 
-/** graphile-worker logs every job, so its info level maps to debug. */
-const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
-
+/** graphile-worker logs every job, so only its errors are kept above the debug level. */
 export function createWorkerLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level, message) => logger[LOG_LEVELS[level]](message));
+  return new WorkerLogger(() => (level: string, message: string) => {
+    logger[level === 'error' ? 'error' : 'debug'](message);
+  });
 }
