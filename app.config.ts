@@ -1,4 +1,8 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { privacyManifests } from './config/privacyManifest';
+import { withAsyncStorageSize } from './config/withAsyncStorageSize';
 
 const APPLICATION_ID = 'app.handlens.mobile';
 const BACKGROUND_COLOR = '#000000';
@@ -13,9 +17,25 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    privacyManifests,
+    // Plain HTTP is allowed only on the local network, where a development server runs.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
+    // The system photo picker needs no permission to read media.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
@@ -24,6 +44,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-apple-authentication',
+    'expo-iap',
+    '@rnmapbox/maps',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -44,9 +66,10 @@ const config: ExpoConfig = {
           'Handlens uses your location to show the mapped geology around you and to record where you took a photo.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
   ],
 };
 
-export default config;
+export default withAsyncStorageSize(config);

@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const SOURCE_FILES = ['index.tsx', '{app,src,dev}/**/*.{ts,tsx}'];
+const SOURCE_FILES = ['index.tsx', '{app,src,dev,config}/**/*.{ts,tsx}'];
 const SERVER_IMPORTS = { group: ['**/server/**'], message: 'The app must not import server/.' };
 const DEV_IMPORTS = { group: ['**/dev/**'], message: 'Product code must not import dev/.' };
 

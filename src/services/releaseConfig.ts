@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const httpsUrlSchema = z.string().startsWith('https://');
+const httpsUrlSchema = z.string('must be set to an https:// address').startsWith('https://');
 
 const releaseConfigSchema = z.object({
   EXPO_PUBLIC_API_URL: httpsUrlSchema,
@@ -10,9 +10,11 @@ const releaseConfigSchema = z.object({
 
 export function readReleaseConfig(): z.infer<typeof releaseConfigSchema> {
   // Expo inlines a variable only where it is written out as process.env.NAME.
-  return releaseConfigSchema.parse({
+  const parsed = releaseConfigSchema.safeParse({
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
     EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
   });
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+  return parsed.data;
 }
