@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { AppError } from '@/src/lib/appError';
+import { createErrorResponse } from '../../support/fakeApi';
+import { launchApp, pressButton } from '../../support/renderApp';
+import {
+  buildLedgerEntry,
+  createStoreContext,
+  findBalance,
+  renderStore,
+} from '../../support/storeContext';
+
+test('an empty history says so', async () => {
+  await renderStore();
+
+  expect(await screen.findByText('No purchases yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['purchase', 10, /^Bought 10 credits, .*credits: \+10$/],
+  ['deep_used', -1, /^Deep Analysis, .*credits: −1$/],
+  ['refund', -3, /^Purchase refunded, .*credits: −3$/],
+  ['refund', 0, /^Purchase refunded, .*credits: 0$/],
+  ['refund', 3, /^Refund reversed, .*credits: \+3$/],
+] as const)('describes a %s entry with delta %d', async (reason, delta, expectedLabel) => {
+  const context = await createStoreContext();
+  context.ledger.push(buildLedgerEntry({ reason, delta }));
+
+  await launchApp(context, '/store');
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a long history shows 20 entries at a time', async () => {
+  const context = await createStoreContext();
+  context.ledger.push(...Array.from({ length: 21 }, () => buildLedgerEntry()));
+  await launchApp(context, '/store');
+  expect(await screen.findAllByText('Bought 3 credits')).toHaveLength(20);
+
+  await pressButton('Show earlier');
+
+  expect(screen.getAllByText('Bought 3 credits')).toHaveLength(21);
+  expect(screen.queryByText('Show earlier')).toBeNull();
+});
+
+test('Retry reloads a history that failed', async () => {
+  const context = await createStoreContext();
+  context.api.setHandler('GET /store/history', () => createErrorResponse(500, 'internal_error'));
+  await launchApp(context, '/store');
+  await screen.findByText('Your history could not be loaded');
+  context.api.setHandler('GET /store/history', () => [buildLedgerEntry()]);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Bought 3 credits')).toBeOnTheScreen();
+});
+
+test('Restore reloads the history and the balance', async () => {
+  const { ledger, serverData } = await renderStore();
+  await screen.findByText('No purchases yet');
+  ledger.push(buildLedgerEntry());
+  serverData.profile.creditBalance = 3;
+
+  await pressButton('Restore');
+
+  expect(await screen.findByText('Your balance and history are up to date.')).toBeOnTheScreen();
+  expect(await screen.findByText('Bought 3 credits')).toBeOnTheScreen();
+  expect(await findBalance(3)).toBeOnTheScreen();
+});
+
+test('Restore reports an unavailable store and still reloads the history', async () => {
+  const { billing, ledger } = await renderStore();
+  await screen.findByText('No purchases yet');
+  ledger.push(buildLedgerEntry());
+  billing.restore.mockRejectedValue(new AppError('billing_unavailable', ''));
+
+  await pressButton('Restore');
+
+  expect(await screen.findByText('Restore didn’t finish')).toBeOnTheScreen();
+  expect(await screen.findByText('Bought 3 credits')).toBeOnTheScreen();
+});
