@@ -6,6 +6,7 @@ import { systemPhotoPicker } from '@/src/services/photoPicker';
 import type { Services } from '@/src/services/services';
 import { browserConnectivity } from './browser/connectivity';
 import { sampleLocation } from './browser/location';
+import { MapLibreMap } from './browser/MapLibreMap';
 import { PhoneFrame } from './browser/PhoneFrame';
 import { createBrowserPhotoStorage } from './browser/photoStorage';
 import { browserTokenStorage } from './browser/tokenStorage';
@@ -21,6 +22,8 @@ const services: Services = {
   apiUrl: localStorage.getItem('dev/apiUrl') ?? settings.apiUrl,
   SignInButton: DevSignInButton,
   billing: fakeBilling,
+  // "none" simulates a build without a Mapbox access token.
+  GeologyMap: localStorage.getItem('dev/map') === 'none' ? null : MapLibreMap,
   openSettings: () => window.alert('On a phone, this opens the system settings.'),
   tokenStorage: browserTokenStorage,
   connectivity: browserConnectivity,

@@ -3,7 +3,7 @@ import type { LocationPermission, LocationService } from '@/src/services/locatio
 /** Set this localStorage key to "undetermined", "denied", "disabled" or "no_fix" to simulate it. */
 const SCENARIO_KEY = 'dev/location';
 
-const SAMPLE_MAP_POSITION = { lat: 39.67, lon: -105.2, accuracyMeters: 6 };
+export const SAMPLE_MAP_POSITION = { lat: 39.67, lon: -105.2, accuracyMeters: 6 };
 
 async function getPermission(): Promise<LocationPermission> {
   const scenario = localStorage.getItem(SCENARIO_KEY);

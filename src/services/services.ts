@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { GeologyMapProps } from './geologyMap';
 import type { SignInButtonProps } from './identity';
 import type { LocationService } from './location';
 import type { PhotoPicker } from './photoPicker';
@@ -12,6 +13,8 @@ export interface Services {
   apiUrl: string;
   privacyPolicyUrl: string;
   SignInButton: ComponentType<SignInButtonProps>;
+  /** Null in a build without a map access token, where Explore shows a list instead. */
+  GeologyMap: ComponentType<GeologyMapProps> | null;
   /** Opens the app's page in the system settings. */
   openSettings: () => void;
   billing: Billing;

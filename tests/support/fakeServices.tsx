@@ -4,6 +4,7 @@ import type { LocationPermission } from '@/src/services/location';
 import type { PickedPhoto } from '@/src/services/photoPicker';
 import { buildPickedPhoto } from './builders';
 import { createFakeBilling } from './fakeBilling';
+import { FakeGeologyMap } from './FakeGeologyMap';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -64,6 +65,7 @@ export function createFakeServices() {
         onPress={() => onPress(requestCredential)}
       />
     ),
+    GeologyMap: FakeGeologyMap as typeof FakeGeologyMap | null,
     openSettings: jest.fn(),
     billing: createFakeBilling(),
     tokenStorage: createFakeTokenStorage(),

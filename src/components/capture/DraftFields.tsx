@@ -3,7 +3,11 @@ import type { PhotoImport } from '@/src/hooks/usePhotoImport';
 import { zNote } from '@/src/lib/api/generated/zod.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
+import { removeGeoUnit } from '@/src/lib/drafts/draftEdits';
+import { addGeoUnit } from '@/src/lib/geology/attachments';
 import { findTextProblem } from '@/src/lib/textLimits';
+import { UnitSuggestion } from '../explore/UnitSuggestion';
+import { MapContextSection } from '../result/MapContextSection';
 import { TextField } from '../TextField';
 import { EvidenceTypePicker } from './EvidenceTypePicker';
 import { LocationField } from './LocationField';
@@ -39,6 +43,15 @@ export function DraftFields({ draft, editor, photoImport }: Props): ReactElement
       <LocationField
         location={draft.location}
         onChange={(location) => updateFields({ location })}
+      />
+      <UnitSuggestion
+        draft={draft}
+        onAttach={(unit) => editor.editDraft((current) => addGeoUnit(current, unit))}
+      />
+      <MapContextSection
+        attachments={draft.geoUnits}
+        canRemove
+        onRemove={(id) => editor.editDraft((current) => removeGeoUnit(current, id))}
       />
     </>
   );

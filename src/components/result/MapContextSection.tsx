@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorCode } from '@/src/lib/appError';
 import type { DraftGeoUnit } from '@/src/lib/drafts/draft';
-import { formatAgeRange } from '@/src/lib/geology/ages';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
-import { colors, radius, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ErrorNotice } from '../ErrorNotice';
+import { UnitSummary } from '../explore/UnitSummary';
 import { IconButton } from '../IconButton';
 import { Section } from '../Section';
 
@@ -31,30 +31,22 @@ export function MapContextSection({
     <Section title="Map context" icon="map-outline">
       <Card>
         {attachments.map((attachment) => (
-          <View key={attachment.id} style={styles.attachment}>
-            <View
-              style={[styles.swatch, { backgroundColor: attachment.color ?? colors.textMuted }]}
-            />
-            <View style={styles.texts}>
-              <AppText variant="subheading">{attachment.name}</AppText>
-              <AppText variant="caption" color="textMuted">
-                {[attachment.ageName, formatAgeRange(attachment)].filter(Boolean).join(' · ')}
-              </AppText>
-              {attachment.isAddedAfterAnalysis && (
-                <AppText variant="caption" color="textSecondary">
-                  Added after the analysis
-                </AppText>
-              )}
+          <UnitSummary
+            key={attachment.id}
+            unit={attachment}
+            note={attachment.isAddedAfterAnalysis ? 'Added after the analysis' : undefined}
+          >
+            <View style={styles.removeButton}>
+              <IconButton
+                icon="close-circle"
+                label={`Remove ${attachment.name}`}
+                variant="plain"
+                color="textMuted"
+                isDisabled={!canRemove || isPending}
+                onPress={() => mutate(attachment.id)}
+              />
             </View>
-            <IconButton
-              icon="close-circle"
-              label={`Remove ${attachment.name}`}
-              variant="plain"
-              color="textMuted"
-              isDisabled={!canRemove || isPending}
-              onPress={() => mutate(attachment.id)}
-            />
-          </View>
+          </UnitSummary>
         ))}
         <AppText variant="caption" color="observation">
           {MAP_CONTEXT_BANNER}
@@ -66,12 +58,5 @@ export function MapContextSection({
 }
 
 const styles = StyleSheet.create({
-  attachment: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginRight: -spacing.md,
-  },
-  swatch: { width: 10, height: 36, borderRadius: radius.sm },
-  texts: { flex: 1 },
+  removeButton: { marginRight: -spacing.md },
 });

@@ -1,0 +1,61 @@
+import { getInvestigation, runInvestigation } from '../support/api';
+import { dragMap, openExplore, tapMap, waitForUnits } from '../support/explore';
+import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText } from '../support/pages';
+
+test('check 8: with location denied, Explore explains, links to Settings and still pans', async ({
+  page,
+}) => {
+  await openExplore(page, 'denied');
+  await expect(getVisibleText(page, /uses your location to show the mapped geology/)).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await waitForUnits(page);
+
+  const easternLookup = page.waitForResponse((response) => {
+    const { pathname, searchParams } = new URL(response.url());
+    return pathname === '/geounits' && Number(searchParams.get('lon')) > -105.17;
+  });
+  await dragMap(page, -300);
+
+  expect(await (await easternLookup).json()).toContainEqual(
+    expect.objectContaining({ name: 'Denver Formation' }),
+  );
+});
+
+test('check 9: tapping a unit shows its name, age range and the regional-context banner', async ({
+  page,
+}) => {
+  await openExplore(page);
+  await expect(getButton(page, 'Mapped where you stand: Morrison Formation')).toBeVisible();
+  await waitForUnits(page);
+
+  await tapMap(page, -56);
+
+  const sheet = page.getByTestId('unit-sheet');
+  await expect(sheet.getByRole('heading', { name: 'Lykins Formation' })).toBeInViewport();
+  await expect(sheet.getByText('260–247 Ma')).toBeInViewport();
+  await expect(
+    sheet.getByText('Regional context — not proof of specimen identity'),
+  ).toBeInViewport();
+});
+
+test('a unit that is attached from the map shows on the record and can be removed', async ({
+  page,
+  user,
+}) => {
+  const { id } = await runInvestigation(user);
+  await openExplore(page);
+  await getButton(page, 'Mapped where you stand: Morrison Formation').click();
+  await getButton(page, 'Attach to investigation').click();
+  await getButton(page, /^Quarry block, Rock/).click();
+  await getButton(page, 'View investigation').click();
+  await expect(getVisibleText(page, 'Added after the analysis')).toBeVisible();
+  expect((await getInvestigation(user, id)).mapContexts).toMatchObject([
+    { name: 'Morrison Formation' },
+  ]);
+
+  await getButton(page, 'Remove Morrison Formation').click();
+
+  await expect(getVisibleText(page, 'Added after the analysis')).toBeHidden();
+  expect((await getInvestigation(user, id)).mapContexts).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatAge, formatAgeRange, getNumericSpan, type UnitAge } from '@/src/lib/geology/ages';
+import { spacing } from '@/src/theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { TimeBar } from './TimeBar';
+
+interface Props {
+  unit: UnitAge;
+}
+
+export function AgeCard({ unit }: Props): ReactElement {
+  const span = getNumericSpan(unit);
+  return (
+    <Card accessible style={styles.card}>
+      {span ? (
+        <>
+          <View style={styles.header}>
+            <AppText variant="subheading">{unit.ageName ?? 'Age'}</AppText>
+            <AppText variant="mono">{formatAgeRange(unit)}</AppText>
+          </View>
+          <TimeBar span={span} />
+        </>
+      ) : (
+        <View>
+          <AppText variant="subheading">{formatAge(unit)}</AppText>
+          <AppText variant="caption" color="textMuted">
+            This map gives no age in years.
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

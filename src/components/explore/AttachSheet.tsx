@@ -1,0 +1,81 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useAccount } from '@/src/context/AccountContext';
+import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
+import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
+import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import { getErrorCode } from '@/src/lib/appError';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ErrorNotice } from '../ErrorNotice';
+import { EntryRowSkeleton } from '../fieldbook/EntryRow';
+import { ListCard } from '../ListCard';
+import { LoadFailure } from '../LoadFailure';
+import { Section } from '../Section';
+import { Sheet } from '../Sheet';
+import { TextButton } from '../TextButton';
+import { AttachTargetRow } from './AttachTargetRow';
+
+const PAGE_SIZE = 20;
+
+interface Props {
+  unit: GeoUnit;
+  onAttached: (entry: FieldbookEntry) => void;
+  onDraftCreated: (draftId: string) => void;
+  onClose: () => void;
+}
+
+export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props): ReactElement {
+  const { fieldbookSync } = useAccount();
+  const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('createdAt');
+  const { attachToNewDraft } = useUnitAttachment(unit);
+  const newDraft = useMutation({ mutationFn: attachToNewDraft, onSuccess: onDraftCreated });
+  const [recordLimit, setRecordLimit] = useState(PAGE_SIZE);
+  const drafts = entries.filter(({ kind }) => kind === 'draft');
+  const records = entries.filter(({ kind }) => kind === 'record');
+
+  function renderSection(title: string, sectionEntries: FieldbookEntry[]): ReactElement | null {
+    if (sectionEntries.length === 0) return null;
+    return (
+      <Section title={title}>
+        <ListCard>
+          {sectionEntries.map((entry) => (
+            <AttachTargetRow key={entry.id} entry={entry} unit={unit} onAttached={onAttached} />
+          ))}
+        </ListCard>
+      </Section>
+    );
+  }
+
+  return (
+    <Sheet title="Attach to investigation" onClose={onClose}>
+      <AppText color="textSecondary">
+        {unit.name} is added as regional context. It never decides what your specimen is.
+      </AppText>
+      <Button
+        label="Start a new investigation"
+        icon="add"
+        isBusy={newDraft.isPending}
+        onPress={newDraft.mutate}
+      />
+      {newDraft.error && <ErrorNotice errorCode={getErrorCode(newDraft.error)} />}
+      {renderSection('Drafts', drafts)}
+      {renderSection('Saved investigations', records.slice(0, recordLimit))}
+      {records.length > recordLimit && (
+        <TextButton
+          label="Show older investigations"
+          onPress={() => setRecordLimit(recordLimit + PAGE_SIZE)}
+        />
+      )}
+      {records.length === 0 && isSyncing && <EntryRowSkeleton />}
+      {records.length === 0 && syncErrorCode !== null && (
+        <LoadFailure
+          title="Your Fieldbook didn’t load"
+          errorCode={syncErrorCode}
+          onRetry={() => fieldbookSync.syncRecords()}
+        />
+      )}
+    </Sheet>
+  );
+}

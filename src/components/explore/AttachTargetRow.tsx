@@ -1,0 +1,102 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
+import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import { getErrorCode } from '@/src/lib/appError';
+import { describeError } from '@/src/lib/errorMessages';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { formatDateTime } from '@/src/lib/formatting';
+import {
+  findAttachmentBlocker,
+  MAX_ATTACHMENT_COUNT,
+  type AttachmentBlocker,
+} from '@/src/lib/geology/attachments';
+import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
+import { colors, radius, spacing } from '@/src/theme';
+import { AppText } from '../AppText';
+import { EVIDENCE_ICONS } from '../evidenceIcons';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Photo } from '../Photo';
+import { Touchable } from '../Touchable';
+
+const BLOCKER_LABELS: Record<AttachmentBlocker, string> = {
+  attached: 'Already attached',
+  full: `Already holds ${MAX_ATTACHMENT_COUNT} map units`,
+  locked: 'Being sent',
+  offline: 'Needs a connection',
+};
+
+const REFUSAL_MESSAGES: Record<string, string> = {
+  geo_unit_not_found: 'This map has been updated. Move the map to reload it, then try again.',
+  map_context_limit: `An investigation holds up to ${MAX_ATTACHMENT_COUNT} map units. Remove one first.`,
+};
+
+interface Props {
+  entry: FieldbookEntry;
+  unit: GeoUnit;
+  onAttached: (entry: FieldbookEntry) => void;
+}
+
+export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElement {
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: useUnitAttachment(unit).attachToEntry,
+  });
+  const blocker = findAttachmentBlocker(entry, unit.id, useIsOnline());
+  const [photo] = entry.photos;
+  const caption = blocker
+    ? BLOCKER_LABELS[blocker]
+    : `${EVIDENCE_LABELS[entry.evidenceType]} · ${formatDateTime(entry.capturedAt)}`;
+
+  return (
+    <View style={styles.container}>
+      <Touchable
+        aria-label={`${entry.title}, ${caption}`}
+        disabled={blocker !== null || isPending}
+        onPress={() => mutate(entry, { onSuccess: () => onAttached(entry) })}
+        style={styles.row}
+      >
+        <View style={styles.thumbnail}>
+          <Icon name={EVIDENCE_ICONS[entry.evidenceType]} color="textMuted" />
+          {photo && <Photo photo={photo} variant="thumbnail" style={StyleSheet.absoluteFill} />}
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" color={blocker ? 'textMuted' : 'text'} numberOfLines={2}>
+            {entry.title}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        </View>
+        {isPending && <ActivityIndicator color={colors.accent} />}
+        {!isPending && !blocker && <Icon name="add-circle-outline" size={24} color="accent" />}
+        {!isPending && blocker === 'attached' && (
+          <Icon name="checkmark-circle" size={24} color="success" />
+        )}
+      </Touchable>
+      {error && (
+        <Notice
+          tone="error"
+          message={REFUSAL_MESSAGES[getErrorCode(error)] ?? describeError(error)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.control,
+  },
+  texts: { flex: 1, gap: 2 },
+});

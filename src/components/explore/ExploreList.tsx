@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useNearbyUnits } from '@/src/hooks/useNearbyUnits';
+import type { UserLocation } from '@/src/hooks/useUserLocation';
+import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { ScreenContent } from '../ScreenContent';
+import { TabHeader } from '../TabHeader';
+import { LocationProblemCard } from './LocationProblemCard';
+import { LookupProblemCard } from './LookupProblemCard';
+import { UnderfootCard } from './UnderfootCard';
+import { UnitList } from './UnitList';
+import { UnitOverlays } from './UnitOverlays';
+
+const MAX_SHEET_FRACTION = 0.8;
+
+interface Props {
+  location: UserLocation;
+}
+
+/** Explore in a build that has no map view. */
+export function ExploreList({ location }: Props): ReactElement {
+  const { height } = useWindowDimensions();
+  const nearby = useNearbyUnits(location.position);
+  const [selectedUnit, setSelectedUnit] = useState<GeoUnit | null>(null);
+  return (
+    <Screen>
+      <TabHeader title="Explore" />
+      <ScreenContent>
+        <Notice
+          tone="info"
+          message="This version of Handlens has no map view, so it lists the units around you."
+        />
+        <LocationProblemCard location={location} />
+        <LookupProblemCard nearby={nearby} />
+        <UnderfootCard location={location} onSelect={setSelectedUnit} />
+        {nearby.units.length > 0 && <UnitList nearby={nearby} onSelect={setSelectedUnit} />}
+      </ScreenContent>
+      {selectedUnit && (
+        <UnitOverlays
+          unit={selectedUnit}
+          maxHeight={height * MAX_SHEET_FRACTION}
+          onClose={() => setSelectedUnit(null)}
+        />
+      )}
+    </Screen>
+  );
+}

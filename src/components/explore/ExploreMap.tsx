@@ -1,0 +1,137 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/src/hooks/useBottomInset';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useMapCamera } from '@/src/hooks/useMapCamera';
+import { useNearbyUnits } from '@/src/hooks/useNearbyUnits';
+import type { UserLocation } from '@/src/hooks/useUserLocation';
+import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import type { Coordinates } from '@/src/lib/formatting';
+import { findNearestPoint, findUnitAt } from '@/src/lib/geology/geometry';
+import type { LocationProblem } from '@/src/lib/geology/locationState';
+import { buildUnitFeatures } from '@/src/lib/geology/mapFeatures';
+import { playHaptic } from '@/src/lib/haptics';
+import type { GeologyMapProps } from '@/src/services/geologyMap';
+import { colors, spacing } from '@/src/theme';
+import { Sheet } from '../Sheet';
+import { LocationProblemCard } from './LocationProblemCard';
+import { MapControls } from './MapControls';
+import { UnderfootCard } from './UnderfootCard';
+import { UnitList } from './UnitList';
+import { UnitOverlays } from './UnitOverlays';
+
+const MAX_SHEET_FRACTION = 0.68;
+
+interface Props {
+  GeologyMap: ComponentType<GeologyMapProps>;
+  location: UserLocation;
+}
+
+export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useBottomInset();
+  const [screenSize, handleScreenLayout] = useLayoutSize();
+  const [cardSize, handleCardLayout] = useLayoutSize();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const maxSheetHeight = Math.round(screenSize.height * MAX_SHEET_FRACTION);
+  const cardBottom = tabBarHeight + spacing.md;
+
+  const camera = useMapCamera(location.position);
+  const nearby = useNearbyUnits(camera.searchCenter);
+  const unitFeatures = useMemo(() => buildUnitFeatures(nearby.units), [nearby.units]);
+  const [selectedUnit, setSelectedUnit] = useState<GeoUnit | null>(null);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [dismissedProblem, setDismissedProblem] = useState<LocationProblem | null>(null);
+
+  /** Moves the unit's nearest point to `origin` into the area above the sheet. */
+  function selectUnit(unit: GeoUnit, origin: Coordinates | null): void {
+    setIsListOpen(false);
+    setSelectedUnit(unit);
+    if (!origin) return;
+    camera.moveCamera({ center: findNearestPoint(unit, origin), paddingBottom: maxSheetHeight });
+  }
+
+  function clearSelection(): void {
+    setSelectedUnit(null);
+    camera.moveCamera({ paddingBottom: 0 });
+  }
+
+  function handleMapPress(point: Coordinates): void {
+    const unit = findUnitAt(nearby.units, point);
+    if (unit) {
+      playHaptic('selection');
+      selectUnit(unit, point);
+    } else if (selectedUnit) {
+      clearSelection();
+    }
+  }
+
+  function recenterMap(): void {
+    setDismissedProblem(null);
+    camera.centerOnUser();
+    location.requestLocation();
+  }
+
+  return (
+    <View testID="explore-screen" style={styles.screen} onLayout={handleScreenLayout}>
+      <GeologyMap
+        unitFeatures={unitFeatures}
+        selectedUnitId={selectedUnit?.id ?? null}
+        userPosition={location.position}
+        cameraTarget={camera.cameraTarget}
+        bottomInset={selectedUnit ? sheetHeight : cardBottom + cardSize.height}
+        onViewportChange={camera.handleViewportChange}
+        onPress={handleMapPress}
+      />
+      <LinearGradient
+        colors={[colors.backdrop, 'transparent']}
+        style={[styles.statusBarScrim, { height: insets.top + spacing.xxxl }]}
+      />
+      {!selectedUnit && (
+        <>
+          <View style={[styles.overlay, { top: insets.top + spacing.md }]}>
+            <MapControls
+              nearby={nearby}
+              location={location}
+              onOpenList={() => setIsListOpen(true)}
+              onRecenter={recenterMap}
+            />
+          </View>
+          <View style={[styles.overlay, { bottom: cardBottom }]} onLayout={handleCardLayout}>
+            {location.problem !== dismissedProblem && (
+              <LocationProblemCard
+                location={location}
+                onDismiss={() => setDismissedProblem(location.problem)}
+              />
+            )}
+            <UnderfootCard
+              location={location}
+              onSelect={(unit) => selectUnit(unit, location.position)}
+            />
+          </View>
+        </>
+      )}
+      {isListOpen && (
+        <Sheet title="Map units" onClose={() => setIsListOpen(false)}>
+          <UnitList nearby={nearby} onSelect={(unit) => selectUnit(unit, camera.searchCenter)} />
+        </Sheet>
+      )}
+      {selectedUnit && (
+        <UnitOverlays
+          unit={selectedUnit}
+          maxHeight={maxSheetHeight}
+          onHeightChange={setSheetHeight}
+          onClose={clearSelection}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.input },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,75 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { LookupStatus, NearbyUnits } from '@/src/hooks/useNearbyUnits';
+import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
+import { spacing, type ColorName } from '@/src/theme';
+import { AppText } from '../AppText';
+import { GlassPanel } from '../GlassPanel';
+import { Icon, type IconName } from '../Icon';
+import { TextButton } from '../TextButton';
+
+interface ProblemContent {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  message: string;
+}
+
+const PROBLEM_CONTENT: Partial<Record<LookupStatus, ProblemContent>> = {
+  empty: {
+    icon: 'map-outline',
+    color: 'accent',
+    title: 'No mapped units here',
+    message: `Handlens has no survey map within ${SEARCH_RADIUS_KM} km. Try another area.`,
+  },
+  offline: {
+    icon: 'cloud-offline-outline',
+    color: 'textMuted',
+    title: 'Map data unavailable offline',
+    message: 'Check your connection. You can still capture evidence.',
+  },
+  failed: {
+    icon: 'alert-circle-outline',
+    color: 'error',
+    title: 'The map units didn’t load',
+    message: 'Something went wrong on our side.',
+  },
+};
+
+interface Props {
+  nearby: NearbyUnits;
+}
+
+export function LookupProblemCard({ nearby }: Props): ReactElement | null {
+  const content = PROBLEM_CONTENT[nearby.status];
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (content && isFocused) AccessibilityInfo.announceForAccessibility(content.title);
+  }, [content, isFocused]);
+
+  if (!content) return null;
+  return (
+    <GlassPanel style={styles.card}>
+      <Icon name={content.icon} color={content.color} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {content.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {content.message}
+        </AppText>
+        {nearby.status !== 'empty' && (
+          <TextButton label="Retry" onPress={nearby.retryLookup} style={styles.retry} />
+        )}
+      </View>
+    </GlassPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  retry: { justifyContent: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
+});

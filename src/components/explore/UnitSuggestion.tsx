@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useUnitAt } from '@/src/hooks/useNearbyUnits';
+import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import type { Draft } from '@/src/lib/drafts/draft';
+import { createDraftEntry } from '@/src/lib/fieldbook/entries';
+import { findAttachmentBlocker } from '@/src/lib/geology/attachments';
+import { radius, spacing } from '@/src/theme';
+import { Card } from '../Card';
+import { TextButton } from '../TextButton';
+import { UnitSummary } from './UnitSummary';
+
+interface Props {
+  draft: Draft;
+  onAttach: (unit: GeoUnit) => void;
+}
+
+/** Offers the unit at the draft's location. It is optional, so a failed lookup shows nothing. */
+export function UnitSuggestion({ draft, onAttach }: Props): ReactElement | null {
+  const { unit } = useUnitAt(draft.location);
+  const isOnline = useIsOnline();
+  if (!unit || findAttachmentBlocker(createDraftEntry(draft), unit.id, isOnline)) return null;
+  return (
+    <Card style={styles.card}>
+      <UnitSummary unit={unit} overline="Mapped here">
+        <TextButton
+          label="Attach"
+          icon="link"
+          accessibilityLabel={`Attach ${unit.name}`}
+          onPress={() => onAttach(unit)}
+        />
+      </UnitSummary>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, borderRadius: radius.md },
+});

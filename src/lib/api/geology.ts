@@ -1,0 +1,27 @@
+import type { Coordinates } from '../formatting';
+import type { ApiClient } from './client';
+import type { GeoUnit, Investigation } from './generated/types.gen';
+import { zCreateMapContextResponse, zListGeoUnitsResponse } from './generated/zod.gen';
+
+export const SEARCH_RADIUS_KM = 10;
+
+export function listGeoUnits(
+  api: ApiClient,
+  { lat, lon }: Coordinates,
+  signal: AbortSignal,
+): Promise<GeoUnit[]> {
+  const params = { lat, lon, radiusKm: SEARCH_RADIUS_KM };
+  return api.requestJson(zListGeoUnitsResponse, { url: '/geounits', params, signal });
+}
+
+export function createMapContext(
+  api: ApiClient,
+  investigationId: string,
+  geoUnitId: string,
+): Promise<Investigation> {
+  return api.requestJson(zCreateMapContextResponse, {
+    method: 'POST',
+    url: `/investigations/${investigationId}/map-contexts`,
+    data: { geoUnitId },
+  });
+}

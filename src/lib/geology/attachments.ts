@@ -1,0 +1,34 @@
+import type { GeoUnit } from '../api/generated/types.gen';
+import { isLocked, type Draft } from '../drafts/draft';
+import { removeGeoUnit } from '../drafts/draftEdits';
+import type { FieldbookEntry } from '../fieldbook/entries';
+
+export const MAX_ATTACHMENT_COUNT = 50;
+
+export type AttachmentBlocker = 'attached' | 'full' | 'locked' | 'offline';
+
+/** Stores the unit's summary without its geometry. Adding it again leaves one copy. */
+export function addGeoUnit(draft: Draft, unit: GeoUnit): Draft {
+  const { id, name, ageName, ageTop_Ma, ageBottom_Ma, color } = unit;
+  const { geoUnits } = removeGeoUnit(draft, id);
+  return {
+    ...draft,
+    geoUnits: [...geoUnits, { id, name, ageName, ageTop_Ma, ageBottom_Ma, color }],
+  };
+}
+
+/** Returns why `geoUnitId` cannot be attached to `entry`, or null when it can. */
+export function findAttachmentBlocker(
+  entry: FieldbookEntry,
+  geoUnitId: string,
+  isOnline: boolean,
+): AttachmentBlocker | null {
+  const attachedIds =
+    entry.kind === 'draft'
+      ? entry.draft.geoUnits.map(({ id }) => id)
+      : entry.record.mapContexts.map((mapContext) => mapContext.geoUnitId);
+  if (attachedIds.includes(geoUnitId)) return 'attached';
+  if (attachedIds.length >= MAX_ATTACHMENT_COUNT) return 'full';
+  if (entry.kind === 'draft') return isLocked(entry.draft) ? 'locked' : null;
+  return isOnline ? null : 'offline';
+}

@@ -1,0 +1,118 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildDraft, buildRecord } from '../../support/builders';
+import { createErrorResponse } from '../../support/fakeApi';
+import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
+import { pressButton } from '../../support/renderApp';
+import { flushQueries, renderExplore, tapMap } from '../../support/renderExplore';
+import type { TestOptions } from '../../support/testContext';
+
+const ATTACH_ROUTE = 'POST /investigations/:id/map-contexts';
+
+async function openPicker(options?: TestOptions) {
+  const context = await renderExplore(options);
+  await tapMap(39.65, -105.15);
+  await pressButton('Attach to investigation');
+  await flushQueries();
+  return context;
+}
+
+async function openFormWithLocation() {
+  const context = await renderExplore();
+  await pressButton('Capture evidence');
+  await pressButton('Add current location');
+  await flushQueries();
+  return context;
+}
+
+test('a unit attached to a saved investigation shows on its record', async () => {
+  const record = buildRecord();
+  const { api } = await openPicker({ records: [record] });
+  api.setHandler(ATTACH_ROUTE, () => ({
+    ...record,
+    version: 2,
+    mapContexts: [buildMapContext(DAKOTA_GROUP)],
+  }));
+
+  await pressButton(/^Quarry block/);
+  await pressButton('View investigation');
+
+  expect(api.listRequests(ATTACH_ROUTE)).toMatchObject([
+    { params: { id: record.id }, body: { geoUnitId: 'dakota-group' } },
+  ]);
+  expect(await screen.findByText('Added after the analysis')).toBeOnTheScreen();
+});
+
+test('offline, a draft accepts the unit and a saved investigation does not', async () => {
+  const { setOnline } = await openPicker({ drafts: [buildDraft()], records: [buildRecord()] });
+  act(() => setOnline(false));
+  expect(screen.getByRole('button', { name: 'Quarry block, Needs a connection' })).toBeDisabled();
+
+  await pressButton(/^Creek bed boulder/);
+  await pressButton('View investigation');
+
+  expect(await screen.findByRole('button', { name: 'Remove Dakota Group' })).toBeOnTheScreen();
+});
+
+test('an investigation that has the unit cannot be chosen again', async () => {
+  await openPicker({ records: [buildRecord({ mapContexts: [buildMapContext(DAKOTA_GROUP)] })] });
+
+  expect(screen.getByRole('button', { name: 'Quarry block, Already attached' })).toBeDisabled();
+});
+
+test('a unit that a map reload removed is refused with the reason', async () => {
+  const { api } = await openPicker({ records: [buildRecord()] });
+  api.setHandler(ATTACH_ROUTE, () => createErrorResponse(404, 'geo_unit_not_found'));
+
+  await pressButton(/^Quarry block/);
+
+  expect(await screen.findByText(/^This map has been updated/)).toBeOnTheScreen();
+});
+
+test('older investigations are listed on request', async () => {
+  await openPicker({ records: Array.from({ length: 21 }, () => buildRecord({ images: [] })) });
+  expect(screen.getAllByLabelText(/^Quarry block, Rock/)).toHaveLength(20);
+
+  await pressButton('Show older investigations');
+
+  expect(screen.getAllByLabelText(/^Quarry block, Rock/)).toHaveLength(21);
+});
+
+test('a new investigation opens with the unit attached', async () => {
+  await openPicker();
+
+  await pressButton('Start a new investigation');
+
+  expect(await screen.findByRole('heading', { name: 'New investigation' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Remove Dakota Group' })).toBeOnTheScreen();
+});
+
+test('the unit that the form offers is submitted once it is attached', async () => {
+  const { api } = await openFormWithLocation();
+  await pressButton('Camera');
+
+  await pressButton('Attach Morrison Formation');
+  await pressButton('Submit · free');
+  await flushQueries();
+
+  expect(api.listRequests('POST /investigations')).toMatchObject([
+    { body: { geoUnitIds: ['morrison-formation'] } },
+  ]);
+});
+
+test('a unit that is removed in the form is offered again', async () => {
+  await openFormWithLocation();
+  await pressButton('Attach Morrison Formation');
+  expect(screen.queryByText('Mapped here')).toBeNull();
+
+  await pressButton('Remove Morrison Formation');
+
+  expect(await screen.findByText('Mapped here')).toBeOnTheScreen();
+});
+
+test('removing the location withdraws the offer', async () => {
+  await openFormWithLocation();
+
+  await pressButton('Remove location');
+
+  expect(screen.queryByText('Mapped here')).toBeNull();
+});
