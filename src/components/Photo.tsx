@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { usePhotoUri } from '@/src/hooks/usePhotoUri';
 import type { PhotoReference } from '@/src/lib/photos/imageCache';
 import { colors } from '@/src/theme';
@@ -15,9 +17,15 @@ interface Props {
 
 export function Photo({ photo, variant, style }: Props): ReactElement {
   const { uri, isUnavailable } = usePhotoUri(photo, variant === 'thumbnail' ? 'thumbnail' : 'full');
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const [frameSize, handleLayout] = useLayoutSize();
   const isZoomable = variant === 'zoomable';
+  const isLoaded = aspectRatio !== null;
   return (
-    <View style={[styles.frame, !isZoomable && styles.placeholder, style]}>
+    <View
+      onLayout={isZoomable ? handleLayout : undefined}
+      style={[styles.frame, !isZoomable && styles.placeholder, style]}
+    >
       {isUnavailable && <Icon name="image-outline" size={24} color="textMuted" />}
       {uri !== undefined && (
         <Image
@@ -29,7 +37,11 @@ export function Photo({ photo, variant, style }: Props): ReactElement {
           contentFit={isZoomable ? 'contain' : 'cover'}
           allowDownscaling={!isZoomable}
           draggable={false}
-          style={StyleSheet.absoluteFill}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          style={[
+            isZoomable && isLoaded ? fitContainer(aspectRatio, frameSize) : StyleSheet.absoluteFill,
+            isLoaded && styles.matte,
+          ]}
         />
       )}
     </View>
@@ -39,4 +51,5 @@ export function Photo({ photo, variant, style }: Props): ReactElement {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   placeholder: { backgroundColor: colors.input },
+  matte: { backgroundColor: colors.photoMatte },
 });

@@ -12,6 +12,9 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   exif: true,
 };
 
+/** At quality 1, the camera's photo of a coarse rock can exceed the file size limit. */
+const CAMERA_OPTIONS = { ...PICKER_OPTIONS, quality: JPEG_QUALITY };
+
 export interface PickedPhoto {
   uri: string;
   fileName: string | null;
@@ -27,8 +30,10 @@ export interface PhotoPicker {
   pickPhotos(selectionLimit: number): Promise<PickedPhoto[]>;
   /** Returns what the camera or library delivered after Android had ended the app. */
   getPendingPhotos(): Promise<PickedPhoto[]>;
-  /** Returns the URI of a temporary upright JPEG, which is never upscaled. */
+  readBytes(uri: string): Promise<ArrayBuffer>;
+  /** Both return the URI of a temporary upright image, which is never upscaled. */
   convertToJpeg(uri: string, maxSidePx: number): Promise<string>;
+  convertToPng(uri: string, maxSidePx: number): Promise<string>;
 }
 
 function listPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
@@ -41,11 +46,25 @@ function listPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhot
   }));
 }
 
+async function convertImage(uri: string, maxSidePx: number, format: SaveFormat): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker's dimensions can ignore the EXIF orientation; the decoded image is upright.
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  if (Math.max(width, height) > maxSidePx) {
+    context.resize(width >= height ? { width: maxSidePx } : { height: maxSidePx });
+  }
+  const resized = await context.renderAsync();
+  const output = await resized.saveAsync({ format, compress: JPEG_QUALITY });
+  for (const nativeObject of [original, resized, context]) nativeObject.release();
+  return output.uri;
+}
+
 export const systemPhotoPicker: PhotoPicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new AppError('camera_denied', 'The camera permission is not granted.');
-    return listPickedPhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    return listPickedPhotos(await ImagePicker.launchCameraAsync(CAMERA_OPTIONS));
   },
 
   async pickPhotos(selectionLimit) {
@@ -65,17 +84,7 @@ export const systemPhotoPicker: PhotoPicker = {
     return result ? listPickedPhotos(result) : [];
   },
 
-  async convertToJpeg(uri, maxSidePx) {
-    const context = ImageManipulator.manipulate(uri);
-    // The picker's dimensions can ignore the EXIF orientation; the decoded image is upright.
-    const original = await context.renderAsync();
-    const { width, height } = original;
-    if (Math.max(width, height) > maxSidePx) {
-      context.resize(width >= height ? { width: maxSidePx } : { height: maxSidePx });
-    }
-    const resized = await context.renderAsync();
-    const jpeg = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    for (const nativeObject of [original, resized, context]) nativeObject.release();
-    return jpeg.uri;
-  },
+  readBytes: async (uri) => (await fetch(uri)).arrayBuffer(),
+  convertToJpeg: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.JPEG),
+  convertToPng: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.PNG),
 };

@@ -9,6 +9,8 @@ export const colors = {
   /** Behind text that lies over a photo or the map. */
   glass: 'rgba(16,18,22,0.84)',
   backdrop: 'rgba(0,0,0,0.72)',
+  /** Behind a transparent photo. The server flattens it on the same colour. */
+  photoMatte: '#FFFFFF',
   border: '#2C2C2E',
   borderStrong: '#55555A',
 

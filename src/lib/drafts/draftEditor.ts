@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getErrorCode, logBackgroundError } from '../appError';
+import { getErrorCode, logBackgroundError, throwStorageError } from '../appError';
 import { hasContent, isSubmittable, type Draft } from './draft';
 import { queueDraft, unqueueDraft } from './draftEdits';
 import type { DraftStore } from './draftStore';
@@ -10,13 +10,17 @@ export interface DraftEditorState {
   saveErrorCode: string | null;
 }
 
-/** Each promise resolves to whether the write succeeded; a failure sets `saveErrorCode`. */
 export interface DraftEditor {
   state: StoreApi<DraftEditorState>;
   /** Marks the draft as open. Returns a function that closes it, after which edits are ignored. */
   openEditor(): () => void;
+  isOpen(): boolean;
   /** Stores the edit at once, so that the form survives the end of the process. */
   editDraft(applyEdit: (draft: Draft) => Draft): void;
+  /**
+   * These three resolve to whether the call closed the editor. It is false for a repeated call, and
+   * for a failed save or submit, which sets `saveErrorCode`.
+   */
   saveDraft(): Promise<boolean>;
   submitDraft(): Promise<boolean>;
   discardDraft(): Promise<boolean>;
@@ -24,7 +28,7 @@ export interface DraftEditor {
 
 export function createDraftEditor(draftStore: DraftStore, initialDraft: Draft): DraftEditor {
   const state = createStore<DraftEditorState>(() => ({ draft: initialDraft, saveErrorCode: null }));
-  let isClosed = false;
+  let isOpen = true;
 
   async function trackWrite(write: Promise<void>): Promise<boolean> {
     try {
@@ -37,46 +41,56 @@ export function createDraftEditor(draftStore: DraftStore, initialDraft: Draft): 
     }
   }
 
-  function saveDraft(): Promise<boolean> {
-    const { draft } = state.getState();
-    return trackWrite(
-      hasContent(draft) ? draftStore.saveDraft(draft) : draftStore.discardDraft(draft.id),
-    );
+  /** A draft that cannot be deleted stays listed in the Fieldbook, and does not block the form. */
+  function deleteDraft(): Promise<void> {
+    return draftStore
+      .discardDraft(initialDraft.id)
+      .catch(throwStorageError)
+      .catch(logBackgroundError);
   }
 
   function closeEditor(): void {
-    isClosed = true;
+    isOpen = false;
+    if (!hasContent(state.getState().draft)) void deleteDraft();
     if (draftStore.state.getState().openDraftId !== initialDraft.id) return;
     draftStore.setOpenDraft(null).catch(logBackgroundError);
   }
 
-  /** Ignores edits from the start of `write`, so that a late position cannot overwrite it. */
-  async function closeAfterWrite(write: Promise<void>): Promise<boolean> {
-    isClosed = true;
-    const isWritten = await trackWrite(write);
-    if (isWritten) closeEditor();
-    else isClosed = false;
-    return isWritten;
+  /** Ignores edits from the start of the write, so that a late position cannot overwrite it. */
+  async function closeAfterSaving(draft: Draft): Promise<boolean> {
+    if (!isOpen) return false;
+    isOpen = false;
+    const isSaved = await trackWrite(draftStore.saveDraft(draft));
+    if (isSaved) closeEditor();
+    else isOpen = true;
+    return isSaved;
   }
 
   return {
     state,
-    saveDraft,
+    isOpen: () => isOpen,
     openEditor() {
-      isClosed = false;
+      isOpen = true;
       void trackWrite(draftStore.setOpenDraft(initialDraft.id));
       return closeEditor;
     },
     editDraft(applyEdit) {
-      if (isClosed) return;
+      if (!isOpen) return;
       const { draft } = state.getState();
       const editedDraft = applyEdit(draft);
       // Another mode has another cost, which needs a new tap on Submit.
       const canStayQueued = editedDraft.mode === draft.mode && isSubmittable(editedDraft);
       state.setState({ draft: canStayQueued ? editedDraft : unqueueDraft(editedDraft) });
-      void saveDraft();
+      void trackWrite(draftStore.saveDraft(state.getState().draft));
     },
-    submitDraft: () => closeAfterWrite(draftStore.saveDraft(queueDraft(state.getState().draft))),
-    discardDraft: () => closeAfterWrite(draftStore.discardDraft(initialDraft.id)),
+    saveDraft: () => closeAfterSaving(state.getState().draft),
+    submitDraft: () => closeAfterSaving(queueDraft(state.getState().draft)),
+    async discardDraft() {
+      if (!isOpen) return false;
+      isOpen = false;
+      await deleteDraft();
+      closeEditor();
+      return true;
+    },
   };
 }

@@ -1,7 +1,10 @@
 import dayjs from 'dayjs';
+import { z } from 'zod';
 import type { Coordinates } from '../formatting';
 
 type Exif = Record<string, unknown>;
+
+const dateTimeSchema = z.iso.datetime({ local: true, offset: true });
 
 /** iOS reports a magnitude and a hemisphere; Android reports a signed value and a hemisphere. */
 function readDegrees(value: unknown, isNegativeHemisphere: boolean): number {
@@ -24,6 +27,6 @@ export function readExifTime(exif: Exif): string | null {
   );
   if (!match) return null;
   const [, year, month, day, time, offset = ''] = match;
-  const capturedAt = dayjs(`${year}-${month}-${day}T${time}${offset}`);
-  return capturedAt.isValid() ? capturedAt.toISOString() : null;
+  const dateTime = dateTimeSchema.safeParse(`${year}-${month}-${day}T${time}${offset}`).data;
+  return dateTime ? dayjs(dateTime).toISOString() : null;
 }
