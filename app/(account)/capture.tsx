@@ -14,10 +14,11 @@ import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { TextButton } from '@/src/components/TextButton';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { useDraftEditor } from '@/src/hooks/useDraftEditor';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { usePhotoImport } from '@/src/hooks/usePhotoImport';
 import { useProfile } from '@/src/hooks/useProfile';
 import { hasContent, isQueued } from '@/src/lib/drafts/draft';
-import { navigateBack, type FormIntent } from '@/src/lib/navigation';
+import type { FormIntent } from '@/src/lib/navigation';
 import { spacing } from '@/src/theme';
 
 /** Below this height, in text-scaled points, the mode cards scroll with the form. */
@@ -27,6 +28,7 @@ export default function CaptureScreen(): ReactElement {
   const { draftId, intent } = useLocalSearchParams<{ draftId?: string; intent?: FormIntent }>();
   const { draft, saveErrorCode, editor } = useDraftEditor(draftId);
   const photoImport = usePhotoImport(editor);
+  const navigateBack = useNavigateBack();
   const { hasAiConsent } = useProfile();
   const { height, fontScale } = useWindowDimensions();
   const [overlay, setOverlay] = useState<'consent' | 'leave' | null>(null);
@@ -52,9 +54,8 @@ export default function CaptureScreen(): ReactElement {
   }
 
   function requestLeave(): void {
-    if (photoImport.isImporting) return;
     const needsConfirmation = isEdit ? saveErrorCode !== null : hasContent(draft);
-    if (needsConfirmation) setOverlay('leave');
+    if (needsConfirmation || photoImport.isImporting) setOverlay('leave');
     else navigateBack();
   }
   useBackButton(requestLeave);
@@ -72,6 +73,7 @@ export default function CaptureScreen(): ReactElement {
       </ScreenHeader>
       <KeyboardAwareScrollView
         bottomOffset={spacing.xxxl}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.form}
       >
@@ -98,6 +100,7 @@ export default function CaptureScreen(): ReactElement {
       {overlay === 'leave' && (
         <LeaveFormDialog
           saveErrorCode={saveErrorCode}
+          isImporting={photoImport.isImporting}
           onKeepDraft={saveAndLeave}
           onDiscard={discardAndLeave}
           onClose={() => setOverlay(null)}

@@ -11,6 +11,7 @@ import { ScreenContent } from '@/src/components/ScreenContent';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { Section } from '@/src/components/Section';
 import { useServices } from '@/src/context/ServicesContext';
+import { logBackgroundError } from '@/src/lib/appError';
 
 export default function PrivacyScreen(): ReactElement {
   const { privacyPolicyUrl } = useServices();
@@ -36,7 +37,7 @@ export default function PrivacyScreen(): ReactElement {
             <ListRow
               icon="document-text-outline"
               label="Privacy policy"
-              onPress={() => Linking.openURL(privacyPolicyUrl)}
+              onPress={() => Linking.openURL(privacyPolicyUrl).catch(logBackgroundError)}
             />
           </ListCard>
         </Section>

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { describeError } from '@/src/lib/errorMessages';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -23,12 +23,12 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: Props): ReactElement {
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useExclusiveMutation({
     mutationFn: async () => onConfirm(),
     onSuccess: onClose,
   });
   return (
-    <Dialog title={title} message={message} onClose={onClose}>
+    <Dialog title={title} message={message} onClose={() => !isPending && onClose()}>
       {error && <Notice tone="error" message={describeError(error)} />}
       <Button label={confirmLabel} variant={confirmVariant} isBusy={isPending} onPress={mutate} />
       <Button label="Cancel" variant="secondary" isDisabled={isPending} onPress={onClose} />

@@ -15,8 +15,8 @@ export function ErrorNotice({ errorCode, title }: Props): ReactElement {
   const recoveryActions: Record<string, typeof settingsAction> = {
     camera_denied: settingsAction,
     location_denied: settingsAction,
-    insufficient_credit: { label: 'Go to Store', onPress: () => router.push('/store') },
-    consent_required: { label: 'Privacy and AI', onPress: () => router.push('/privacy') },
+    insufficient_credit: { label: 'Go to Store', onPress: () => router.navigate('/store') },
+    consent_required: { label: 'Privacy and AI', onPress: () => router.navigate('/privacy') },
   };
   return (
     <Notice

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { navigateBack } from '@/src/lib/navigation';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export function ScreenHeader({ title, onClose, children }: Props): ReactElement {
+  const navigateBack = useNavigateBack();
   return (
     <View style={styles.header}>
       {onClose ? (

@@ -50,10 +50,12 @@ export function TextEntryDialog({
   );
 
   function requestClose(): void {
+    if (isSubmitting) return;
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   }
 
+  // Both branches share one native modal: iOS presents nothing while another one is closing.
   if (isConfirmingDiscard) {
     return (
       <Dialog title="Discard what you typed?" onClose={() => setIsConfirmingDiscard(false)}>
@@ -73,7 +75,7 @@ export function TextEntryDialog({
         characterLimit={schema.maxLength}
         errorMessage={fieldState.error?.message}
         onChangeText={field.onChange}
-        onSubmitEditing={isMultiline ? undefined : () => saveText()}
+        onSubmitEditing={isMultiline || isSubmitting ? undefined : () => saveText()}
       />
       {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
       <Button label={saveLabel} isBusy={isSubmitting} onPress={saveText} />

@@ -14,6 +14,8 @@ interface Props extends Pick<
   /** Shown in a counter. Longer text is kept, so that a paste is never cut short. */
   characterLimit?: number | null;
   errorMessage?: string;
+  /** Makes a multiline field one line high while it is empty. */
+  isCompact?: boolean;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   onChangeText,
   characterLimit,
   errorMessage,
+  isCompact,
   ...inputProps
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -32,6 +35,7 @@ export function TextField({
         <TextInput
           {...inputProps}
           aria-label={label}
+          numberOfLines={isCompact && value === '' ? 1 : undefined}
           value={value}
           // A NUL character is invisible in pasted text, and the server refuses it.
           onChangeText={(text) => onChangeText(text.replaceAll('\0', ''))}
@@ -40,7 +44,11 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isCompact && styles.compact,
+          ]}
         />
         {typeof characterLimit === 'number' && value !== '' && (
           <AppText variant="mono" color={hasError ? 'error' : 'textMuted'} style={styles.counter}>
@@ -78,5 +86,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 68, maxHeight: 180, textAlignVertical: 'top' },
+  compact: { minHeight: TOUCH_TARGET_SIZE, maxHeight: 110 },
   counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

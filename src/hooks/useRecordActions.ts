@@ -18,7 +18,8 @@ interface RecordActions {
   deleteObservation: (observationId: string) => Promise<void>;
   deleteMapContext: (mapContextId: string) => Promise<void>;
   reportOutput: (reason: string) => Promise<void>;
-  deleteRecord: () => Promise<void>;
+  /** Calls `onDeleted` once the server has deleted it, before it leaves the phone's cache. */
+  deleteRecord: (onDeleted: () => void) => Promise<void>;
 }
 
 /** Each action sends a request and stores the record that the server returns. */
@@ -55,11 +56,12 @@ export function useRecordActions({ id, images }: Investigation): RecordActions {
     deleteMapContext: (mapContextId) =>
       storeReply(investigationsApi.deleteMapContext(api, id, mapContextId)),
     reportOutput: (reason) => investigationsApi.createReport(api, id, reason),
-    async deleteRecord() {
+    async deleteRecord(onDeleted) {
       await investigationsApi.deleteInvestigation(api, id).catch((error: unknown) => {
         // "not_found" means that an earlier attempt or another phone has deleted it.
         if (getErrorCode(error) !== 'not_found') throw error;
       });
+      onDeleted();
       await fieldbookStore.deleteRecords([id]);
     },
   };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSessionStore } from '@/src/context/SessionContext';
 import type { CredentialRequest } from '@/src/services/identity';
 
@@ -11,8 +11,12 @@ interface SignIn {
 export function useSignIn(): SignIn {
   const sessionStore = useSessionStore();
   const [status, setStatus] = useState<SignIn['status']>('idle');
+  // The button stays on screen until the platform's prompt appears, so it can be tapped again.
+  const isRunningRef = useRef(false);
 
   async function startSignIn(requestCredential: CredentialRequest): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
     setStatus('idle');
     try {
       const credential = await requestCredential();
@@ -22,6 +26,8 @@ export function useSignIn(): SignIn {
     } catch (error) {
       console.info(`Sign-in failed: ${String(error)}`);
       setStatus('failed');
+    } finally {
+      isRunningRef.current = false;
     }
   }
 

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { getErrorCode } from '@/src/lib/appError';
 import { AiDisclosure } from '../AiDisclosure';
 import { Button } from '../Button';
@@ -15,7 +15,7 @@ interface Props {
 
 export function ConsentSheet({ onConsent, onKeepDraft, onClose }: Props): ReactElement {
   const { profileStore } = useAccount();
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useExclusiveMutation({
     mutationFn: profileStore.grantConsent,
     onSuccess: onConsent,
   });

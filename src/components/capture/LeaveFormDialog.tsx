@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { ErrorNotice } from '../ErrorNotice';
+import { Notice } from '../Notice';
 
 interface Props {
   saveErrorCode: string | null;
+  isImporting: boolean;
   onKeepDraft: () => void;
   onDiscard: () => void;
   onClose: () => void;
@@ -12,6 +14,7 @@ interface Props {
 
 export function LeaveFormDialog({
   saveErrorCode,
+  isImporting,
   onKeepDraft,
   onDiscard,
   onClose,
@@ -23,6 +26,12 @@ export function LeaveFormDialog({
       onClose={onClose}
     >
       {saveErrorCode !== null && <ErrorNotice errorCode={saveErrorCode} />}
+      {isImporting && (
+        <Notice
+          tone="warning"
+          message="A photo is still being added. It is left out if you go now."
+        />
+      )}
       <Button label="Keep draft" onPress={onKeepDraft} />
       <Button label="Discard" variant="destructive" onPress={onDiscard} />
       <Button label="Continue editing" variant="secondary" onPress={onClose} />

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useProfile } from '@/src/hooks/useProfile';
 import { getErrorCode } from '@/src/lib/appError';
 import { AppText } from '../AppText';
@@ -11,7 +11,7 @@ import { ErrorNotice } from '../ErrorNotice';
 export function ConsentCard(): ReactElement {
   const { grantConsent, sendPendingConsent, withdrawConsent } = useAccount().profileStore;
   const { hasAiConsent } = useProfile();
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useExclusiveMutation({
     mutationFn: () => (hasAiConsent ? withdrawConsent() : grantConsent().then(sendPendingConsent)),
   });
   return (

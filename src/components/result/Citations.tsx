@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCitationLabel } from '@/src/lib/investigations/labels';
 import { getTint, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -19,7 +20,7 @@ export function Citations({ observationNumbers, observations }: Props): ReactEle
     <>
       <View style={styles.citations}>
         <AppText variant="caption" color="textMuted">
-          Based on {observationNumbers.length > 1 ? 'observations' : 'observation'}
+          {formatCitationLabel(observationNumbers)}
         </AppText>
         {observationNumbers.map((number) => (
           <Touchable

@@ -1,6 +1,14 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
@@ -12,13 +20,18 @@ import { PAGER_HEIGHT, PhotoPager } from './PhotoPager';
 const HEADING_OVERLAP = 52;
 const HEADER_HEIGHT = TOUCH_TARGET_SIZE + 2 * spacing.sm;
 
+export interface DetailLayoutHandle {
+  /** Brings the top of `view` to just below the header. */
+  scrollToView(view: View): void;
+}
+
 interface Props {
   entry: FieldbookEntry;
   headerActions: ReactNode;
   /** Lies over the foot of the photo. */
   heading: ReactNode;
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  ref?: Ref<DetailLayoutHandle>;
   children: ReactNode;
 }
 
@@ -28,10 +41,13 @@ export function DetailLayout({
   headerActions,
   heading,
   footer,
-  scrollRef,
+  ref,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const [photoIndex, setPhotoIndex] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const { photos, title } = entry;
@@ -41,6 +57,16 @@ export function DetailLayout({
     marginTop: photos.length > 0 ? -HEADING_OVERLAP : headingTop,
     paddingBottom: spacing.lg + (footer ? 0 : insets.bottom),
   };
+
+  useImperativeHandle(ref, () => ({
+    scrollToView(view) {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) => {
+        const y = headingTop + top - headerBottom - spacing.sm;
+        scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+      });
+    },
+  }));
 
   return (
     <KeyboardAvoidingView
@@ -69,7 +95,7 @@ export function DetailLayout({
         }
       >
         {photos.length > 0 && <PhotoPager photos={photos} onIndexChange={setPhotoIndex} />}
-        <View style={[styles.content, contentSpacing]}>
+        <View ref={contentRef} style={[styles.content, contentSpacing]}>
           <View>{heading}</View>
           {children}
           <Disclaimer />

@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
@@ -16,21 +16,18 @@ import { ErrorNotice } from '../ErrorNotice';
 import { IconButton } from '../IconButton';
 import { ScreenFooter } from '../ScreenFooter';
 import { TextField } from '../TextField';
+import { UnsentQuestionGuard } from './UnsentQuestionGuard';
 
 interface Props {
   record: Investigation;
-  onSent: () => void;
 }
 
-export function FollowUpComposer({ record, onSent }: Props): ReactElement {
+export function FollowUpComposer({ record }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const { mutate, isPending, error, variables } = useMutation({
+  const { mutate, isPending, error, variables } = useExclusiveMutation({
     mutationFn: useRecordActions(record).askFollowUp,
-    onSuccess() {
-      setText('');
-      onSent();
-    },
+    onSuccess: () => setText(''),
   });
 
   const question = text.trim();
@@ -40,7 +37,7 @@ export function FollowUpComposer({ record, onSent }: Props): ReactElement {
   const canSend = isEditable && !problem && !hasPendingFollowUp(record);
 
   function sendQuestion(): void {
-    if (!canSend) return;
+    Keyboard.dismiss();
     // A resent question keeps its ID, in case the first request arrived and only its reply was lost.
     const isResend = error !== null && variables.question === question;
     mutate(isResend ? variables : { id: randomUUID(), question });
@@ -57,13 +54,14 @@ export function FollowUpComposer({ record, onSent }: Props): ReactElement {
       <View style={styles.composer}>
         <View style={styles.field}>
           <TextField
+            multiline
+            isCompact
             label="Follow-up question"
             placeholder={isLimitReached ? 'No follow-ups left' : 'Ask a follow-up'}
             value={text}
             editable={isEditable}
             errorMessage={question === '' ? undefined : problem}
             onChangeText={setText}
-            onSubmitEditing={sendQuestion}
           />
         </View>
         <IconButton
@@ -74,11 +72,12 @@ export function FollowUpComposer({ record, onSent }: Props): ReactElement {
           onPress={sendQuestion}
         />
       </View>
+      {question !== '' && <UnsentQuestionGuard />}
     </ScreenFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  composer: { flexDirection: 'row', gap: spacing.sm },
+  composer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   field: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
-import { navigateBack } from '@/src/lib/navigation';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { radius } from '@/src/theme';
 import { Button } from '../Button';
 import { Disclaimer } from '../Disclaimer';
@@ -16,6 +16,7 @@ import { Skeleton } from '../Skeleton';
 export function MissingRecord(): ReactElement {
   const { fieldbookSync } = useAccount();
   const { hasAttempted, errorCode } = useStore(fieldbookSync.state);
+  const navigateBack = useNavigateBack();
   return (
     <Screen>
       <ScreenHeader title="Investigation" />

@@ -1,17 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Share, type ScrollView } from 'react-native';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import { useResultFeedback } from '@/src/hooks/useResultFeedback';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
-import { logBackgroundError } from '@/src/lib/appError';
 import { createRecordEntry } from '@/src/lib/fieldbook/entries';
 import { formatDateTime } from '@/src/lib/formatting';
-import { buildShareText } from '@/src/lib/investigations/shareText';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { DeepAnalysisOffer } from './DeepAnalysisOffer';
-import { DetailLayout } from './DetailLayout';
+import { DetailLayout, type DetailLayoutHandle } from './DetailLayout';
 import { EntryTitle } from './EntryTitle';
 import { FollowUpComposer } from './FollowUpComposer';
 import { FollowUpsSection } from './FollowUpsSection';
@@ -22,6 +19,7 @@ import { RecordOverlays, type RecordOverlay } from './RecordOverlays';
 import { ResultSections } from './ResultSections';
 import { RunFailure } from './RunFailure';
 import { RunProgress } from './RunProgress';
+import { ShareButton } from './ShareButton';
 import { StatusLine } from './StatusLine';
 
 interface Props {
@@ -33,7 +31,7 @@ export function RecordDetail({ record }: Props): ReactElement {
   const entry = createRecordEntry(record);
   const isOnline = useIsOnline();
   const { deleteMapContext } = useRecordActions(record);
-  const scrollRef = useRef<ScrollView>(null);
+  const layoutRef = useRef<DetailLayoutHandle>(null);
   const [overlay, setOverlay] = useState<RecordOverlay>(null);
   const acceptsFollowUps = result !== null && record.mode === 'deep';
   useResultFeedback(record);
@@ -42,18 +40,10 @@ export function RecordDetail({ record }: Props): ReactElement {
     <>
       <DetailLayout
         entry={entry}
-        scrollRef={scrollRef}
+        ref={layoutRef}
         headerActions={
           <>
-            {result && (
-              <IconButton
-                icon="share-outline"
-                label="Share"
-                onPress={() =>
-                  Share.share({ message: buildShareText(record, result) }).catch(logBackgroundError)
-                }
-              />
-            )}
+            {result && <ShareButton record={record} result={result} />}
             <IconButton
               icon="ellipsis-horizontal"
               label="More actions"
@@ -78,11 +68,7 @@ export function RecordDetail({ record }: Props): ReactElement {
             )}
           </>
         }
-        footer={
-          acceptsFollowUps && (
-            <FollowUpComposer record={record} onSent={() => scrollRef.current?.scrollToEnd()} />
-          )
-        }
+        footer={acceptsFollowUps && <FollowUpComposer record={record} />}
       >
         {record.hazardNotices.map(({ hazard, title, message }) => (
           <Notice key={hazard} tone="warning" title={title} message={message} />
@@ -97,7 +83,12 @@ export function RecordDetail({ record }: Props): ReactElement {
           onRemove={deleteMapContext}
         />
         <NotesSection record={record} />
-        {acceptsFollowUps && <FollowUpsSection record={record} />}
+        {acceptsFollowUps && (
+          <FollowUpsSection
+            record={record}
+            onScrollRequest={(view) => layoutRef.current?.scrollToView(view)}
+          />
+        )}
         {result && record.mode === 'quick' && <DeepAnalysisOffer record={record} />}
       </DetailLayout>
       <RecordOverlays record={record} overlay={overlay} onChange={setOverlay} />

@@ -88,7 +88,7 @@ export function RecordOverlays({ record, overlay, onChange }: Props): ReactEleme
           title="Delete this investigation?"
           message="Its photos, result and notes will be erased. This can’t be undone."
           confirmLabel="Delete"
-          onConfirm={() => deleteRecord().then(navigateBack)}
+          onConfirm={() => deleteRecord(navigateBack)}
           onClose={closeOverlay}
         />
       )}

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.gen';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function RunFailure({ record, failureCode }: Props): ReactElement {
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useExclusiveMutation({
     mutationFn: useRecordActions(record).retryRun,
   });
   const isOnline = useIsOnline();

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
@@ -22,7 +22,7 @@ export function TagList({ record }: Props): ReactElement {
   const { tags } = record;
   const { updateRecord } = useRecordActions(record);
   const [isAdding, setIsAdding] = useState(false);
-  const removal = useMutation({
+  const removal = useExclusiveMutation({
     mutationFn: (removedTag: string) =>
       updateRecord({ tags: tags.filter((tag) => tag !== removedTag) }),
   });

@@ -1,9 +1,10 @@
 import type { AnalysisResult, Candidate, Investigation } from '../api/generated/types.gen';
-import { formatDateTime } from '../formatting';
+import { formatDateTime, formatList } from '../formatting';
 import {
   CONFIDENCE_LABELS,
   DISCLAIMER,
   EVIDENCE_LABELS,
+  formatCitationLabel,
   formatIndexLetter,
   MODE_LABELS,
 } from './labels';
@@ -13,7 +14,7 @@ function formatSection(heading: string, lines: string[]): string | null {
 }
 
 function formatCandidate({ label, confidence, reasoning, observationNumbers }: Candidate): string {
-  const basis = `Based on observations ${observationNumbers.join(', ')}.`;
+  const basis = `${formatCitationLabel(observationNumbers)} ${formatList(observationNumbers)}.`;
   return `${label} (${CONFIDENCE_LABELS[confidence]} confidence). ${reasoning} ${basis}`;
 }
 

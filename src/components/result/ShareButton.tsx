@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Share } from 'react-native';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
+import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
+import { logBackgroundError } from '@/src/lib/appError';
+import { buildShareText } from '@/src/lib/investigations/shareText';
+import { IconButton } from '../IconButton';
+
+interface Props {
+  record: Investigation;
+  result: AnalysisResult;
+}
+
+export function ShareButton({ record, result }: Props): ReactElement {
+  const { mutate } = useExclusiveMutation({
+    mutationFn: () =>
+      Share.share({ message: buildShareText(record, result) }).catch(logBackgroundError),
+  });
+  return <IconButton icon="share-outline" label="Share" onPress={mutate} />;
+}
