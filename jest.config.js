@@ -1,3 +1,6 @@
+// Expected dates and times are written in this zone.
+process.env.TZ = 'UTC';
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,

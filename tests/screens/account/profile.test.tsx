@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildDraft } from '../../support/builders';
+import { throwNetworkError } from '../../support/fakeApi';
+import { doublePressButton, listRequestBodies, pressDialogButton } from '../../support/flows';
+import { enterText, pressButton, renderApp } from '../../support/renderApp';
+import type { TestOptions } from '../../support/testContext';
+
+async function openProfile(options: TestOptions = {}) {
+  const context = await renderApp('/', options);
+  context.api.setHandler('DELETE /account', () => ({ requiresManualRevocation: false }));
+  await pressButton('Profile');
+  return context;
+}
+
+describe('contact details', () => {
+  test.each([
+    ['mary@example.com', 'mary@example.com'],
+    [null, 'Not shared'],
+  ])('the e-mail %s is shown as "%s"', async (email, expectedText) => {
+    await openProfile({ profile: { email } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('an edited name is saved without its outer spaces', async () => {
+    const context = await openProfile();
+    await pressButton('Name, Mary Anning');
+
+    await enterText('Display name', '  Inge Lehmann ');
+    await pressButton('Save');
+
+    expect(listRequestBodies(context, 'PATCH /account')).toEqual([{ displayName: 'Inge Lehmann' }]);
+    expect(screen.getByRole('button', { name: 'Name, Inge Lehmann' })).toBeOnTheScreen();
+  });
+
+  test('a blank name is refused', async () => {
+    await openProfile();
+    await pressButton('Name, Mary Anning');
+
+    await enterText('Display name', '  ');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('This can’t be empty.');
+  });
+});
+
+describe('privacy and AI', () => {
+  test('consent can be withdrawn', async () => {
+    const context = await openProfile();
+    await pressButton('Privacy and AI');
+
+    await pressButton('Withdraw consent');
+
+    expect(listRequestBodies(context, 'PATCH /account')).toEqual([{ hasAiConsent: false }]);
+    expect(screen.getByText(/nothing is sent to the model/)).toBeOnTheScreen();
+  });
+
+  test('a withdrawal that did not reach the server is reported', async () => {
+    const { api } = await renderApp('/privacy');
+    api.setHandler('PATCH /account', throwNetworkError);
+
+    await pressButton('Withdraw consent');
+
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Withdraw consent' })).toBeEnabled();
+  });
+
+  test('consent can be given again', async () => {
+    const context = await renderApp('/privacy', { profile: { hasAiConsent: false } });
+
+    await pressButton('Agree to AI analysis');
+
+    expect(listRequestBodies(context, 'PATCH /account')).toEqual([{ hasAiConsent: true }]);
+  });
+
+  test('the privacy policy opens in the browser', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderApp('/privacy');
+
+    await pressButton('Privacy policy');
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+  });
+});
+
+describe('signing out', () => {
+  test('it returns to sign-in and deletes the token', async () => {
+    const { services } = await openProfile();
+    await pressButton('Sign out');
+
+    await pressDialogButton('Sign out');
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(await services.tokenStorage.readToken()).toBeNull();
+  });
+
+  test('it revokes the session', async () => {
+    const { api } = await openProfile();
+    await pressButton('Sign out');
+
+    await pressDialogButton('Sign out');
+
+    expect(api.listRequests('DELETE /auth/session')).toHaveLength(1);
+  });
+
+  test('the confirmation counts the drafts that stay', async () => {
+    await openProfile({ drafts: [buildDraft(), buildDraft()] });
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/2 drafts will stay on this phone/)).toBeOnTheScreen();
+  });
+});
+
+describe('deleting the account', () => {
+  test('the confirmation names the drafts and credits that are lost', async () => {
+    await openProfile({ drafts: [buildDraft()] });
+
+    await pressButton('Delete account');
+
+    expect(screen.getByText(/You will also lose 1 draft and 2 credits\./)).toBeOnTheScreen();
+  });
+
+  test('cancelling deletes nothing', async () => {
+    const { api } = await openProfile();
+    await pressButton('Delete account');
+
+    await pressButton('Cancel');
+
+    expect(api.listRequests('DELETE /account')).toEqual([]);
+  });
+
+  test('confirming signs out and erases the photos on the phone', async () => {
+    const { services } = await openProfile({ drafts: [buildDraft()] });
+    await pressButton('Delete account');
+
+    await pressButton('Delete everything');
+
+    expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
+    expect(services.photoStorage.paths.size).toBe(0);
+  });
+
+  test('a double tap sends one request', async () => {
+    const { api } = await openProfile();
+    await pressButton('Delete account');
+
+    await doublePressButton('Delete everything');
+
+    expect(api.listRequests('DELETE /account')).toHaveLength(1);
+  });
+
+  test('it says how to finish when Apple’s token could not be revoked', async () => {
+    const { api } = await openProfile();
+    api.setHandler('DELETE /account', () => ({ requiresManualRevocation: true }));
+    await pressButton('Delete account');
+
+    await pressButton('Delete everything');
+
+    expect(screen.getByText(/To finish, open Settings/)).toBeOnTheScreen();
+  });
+
+  test('a failure keeps the session', async () => {
+    const { api, services } = await openProfile();
+    api.setHandler('DELETE /account', throwNetworkError);
+    await pressButton('Delete account');
+
+    await pressButton('Delete everything');
+
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+    expect(await services.tokenStorage.readToken()).toBe('session-token');
+  });
+});

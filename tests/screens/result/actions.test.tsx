@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+import { throwNetworkError } from '../../support/fakeApi';
+import { doublePressButton, listRequestBodies, openRecord } from '../../support/flows';
+import { buildUserObservation } from '../../support/recordRoutes';
+import { enterText, pressButton } from '../../support/renderApp';
+
+const NOTE_LABEL = 'What you saw or measured';
+
+async function chooseAction(name: string) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+describe('renaming', () => {
+  test('the new title is on Home after going back', async () => {
+    await openRecord();
+    await chooseAction('Rename');
+
+    await enterText('Title', 'Grès d’Annot');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(screen.getByTestId('entry-row')).toHaveTextContent(/Grès d’Annot/);
+  });
+
+  test('a title over 80 characters is refused', async () => {
+    await openRecord();
+    await pressButton('Quarry block. Edit title');
+
+    await enterText('Title', 'a'.repeat(81));
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Too long by 1 character.');
+  });
+});
+
+describe('observation notes', () => {
+  async function typeNewNote() {
+    const context = await openRecord();
+    await pressButton('Add observation note');
+    await enterText(NOTE_LABEL, 'Dips 30° east.');
+    return context;
+  }
+
+  test('a note can be added', async () => {
+    await typeNewNote();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Dips 30° east.')).toBeOnTheScreen();
+  });
+
+  test('a failed save keeps the text', async () => {
+    const { api } = await typeNewNote();
+    api.setHandler('POST /investigations/:id/observations', throwNetworkError);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Dips 30° east.');
+  });
+
+  test('a failed save can be repeated', async () => {
+    const { api } = await typeNewNote();
+    api.isReachable = false;
+    await pressButton('Save');
+    api.isReachable = true;
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Dips 30° east.')).toBeOnTheScreen();
+  });
+
+  test('Cancel asks first, and Keep editing returns to the text', async () => {
+    await typeNewNote();
+
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Dips 30° east.');
+  });
+
+  test('a note can be edited', async () => {
+    await openRecord({ userObservations: [buildUserObservation({ text: 'Gritty.' })] });
+    await pressButton('Edit note');
+
+    await enterText(NOTE_LABEL, 'Smooth.');
+    await pressButton('Save');
+
+    expect(screen.getByText('Smooth.')).toBeOnTheScreen();
+    expect(screen.queryByText('Gritty.')).toBeNull();
+  });
+
+  test('a note can be deleted', async () => {
+    await openRecord({ userObservations: [buildUserObservation({ text: 'Gritty.' })] });
+
+    await pressButton('Delete note');
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Gritty.')).toBeNull();
+  });
+
+  test('a finding is saved under its verification step', async () => {
+    const context = await openRecord();
+    await pressButton('Record what you found: Scratch hardness');
+
+    await enterText(NOTE_LABEL, 'It scratches glass.');
+    await pressButton('Save');
+
+    expect(listRequestBodies(context, 'POST /investigations/:id/observations')).toMatchObject([
+      { text: 'It scratches glass.', verificationStepIndex: 0 },
+    ]);
+    expect(screen.getByText('You found')).toBeOnTheScreen();
+  });
+});
+
+describe('reporting', () => {
+  async function typeReport() {
+    const context = await openRecord();
+    await chooseAction('Report this answer');
+    await enterText('What is wrong or offensive?', 'This is concrete.');
+    return context;
+  }
+
+  test('a report is confirmed', async () => {
+    await typeReport();
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+  });
+
+  test('a double tap sends the reason once', async () => {
+    const context = await typeReport();
+
+    await doublePressButton('Send report');
+
+    expect(listRequestBodies(context, 'POST /investigations/:id/reports')).toEqual([
+      { reason: 'This is concrete.' },
+    ]);
+  });
+});
+
+describe('deleting', () => {
+  test('it returns to a Home without the investigation', async () => {
+    await openRecord();
+    await chooseAction('Delete investigation');
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('No investigations yet — start one')).toBeOnTheScreen();
+  });
+
+  test('a failure keeps the result on screen', async () => {
+    const { api } = await openRecord();
+    api.setHandler('DELETE /investigations/:id', throwNetworkError);
+    await chooseAction('Delete investigation');
+
+    await pressButton('Delete');
+
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+    expect(screen.getByText('Best fit')).toBeOnTheScreen();
+  });
+});
