@@ -32,3 +32,8 @@ export async function addPhotos(page: Page, photoNames: string[]) {
   await (await fileChooser).setFiles(photoNames.map(getPhotoPath));
   await expect(getButton(page, `View photo ${photoNames.length}`)).toBeVisible();
 }
+
+export async function askFollowUp(page: Page, question: string) {
+  await page.getByLabel('Follow-up question').fill(question);
+  await getButton(page, 'Send follow-up').click();
+}
