@@ -8,12 +8,15 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
 import { routes } from './routes.js';
 
+/** Takes a third to two thirds of the default level's time, for replies up to 5% larger. */
+const GZIP_LEVEL = 4;
+
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
-  app.use(compression());
+  app.use(compression({ level: GZIP_LEVEL }));
   app.use(checkContentLength);
   app.use(createRouter(routes, dependencies));
   app.use(handleUnknownRoute);

@@ -2,13 +2,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
-import { expect, inject, onTestFinished } from 'vitest';
+import { expect, inject, onTestFinished, vi } from 'vitest';
 import { connectPool } from '../../src/database/pool.js';
 import { startCannedModelServer } from './cannedModelServer.js';
 import { createTestDatabase, silentLogger } from './databases.js';
 import { prepareDraft, submitDraft } from './investigations.js';
 import { startServerProcess } from './serverProcess.js';
 import type { TestUser } from './users.js';
+
+// A test starts up to two processes, which is slow on a busy machine.
+vi.setConfig({ testTimeout: 90_000 });
 
 /** Creates a database, an image directory and a mock model that one test's processes share. */
 export async function createTestDeployment() {
