@@ -23,7 +23,7 @@ test('loading', async ({ page }) => {
 
 test('no history, then a purchase', async ({ page }) => {
   await openStore(page);
-  await expect(getVisibleText(page, 'No purchases yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No history yet')).toBeVisible();
   await captureScreen(page, 'store-empty');
   await getBuyButton(page, 10).click();
   await expect(getVisibleText(page, 'Bought 10 credits')).toBeVisible();

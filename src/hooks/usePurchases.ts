@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { playHaptic } from '@/src/lib/haptics';
@@ -15,6 +16,11 @@ interface Purchases {
 export function usePurchases(): Purchases {
   const { purchaseQueue } = useAccount();
   const state = useStore(purchaseQueue.state);
+  const notices = listPurchaseNotices(state);
+  // Notice announces a success or an error itself.
+  const progressMessage = notices.find(
+    ({ tone }) => tone === 'info' || tone === 'warning',
+  )?.message;
 
   useEffect(() => purchaseQueue.clearOutcome, [purchaseQueue]);
 
@@ -22,8 +28,12 @@ export function usePurchases(): Purchases {
     if (state.addedCreditCount > 0) playHaptic('success');
   }, [state.addedCreditCount]);
 
+  useEffect(() => {
+    if (progressMessage) AccessibilityInfo.announceForAccessibility(progressMessage);
+  }, [progressMessage]);
+
   return {
-    notices: listPurchaseNotices(state),
+    notices,
     busyPackId: getBusyPackId(state),
     buyPack: purchaseQueue.buyPack,
   };

@@ -18,7 +18,7 @@ export function LedgerList({ entries }: Props): ReactElement {
       <EmptyState
         icon="receipt-outline"
         color="textMuted"
-        title="No purchases yet"
+        title="No history yet"
         message="Packs you buy and credits you use will be listed here."
       />
     );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatCount } from '@/src/lib/formatting';
 import { formatUnitPrice, type PackOffer } from '@/src/lib/store/offers';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
@@ -22,12 +22,22 @@ export function PackCard({ offer, isBusy, isDisabled, onBuy }: Props): ReactElem
   const title = formatCount(offer.creditCount, 'credit');
   const unitPrice = formatUnitPrice(offer);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isBusy && styles.busy]}>
       <View style={styles.summary}>
-        <View aria-hidden style={styles.badge}>
-          <AppText variant="mono" color="accent" maxFontSizeMultiplier={1.4} style={styles.count}>
-            {offer.creditCount}
-          </AppText>
+        <View style={styles.badge}>
+          {isBusy ? (
+            <ActivityIndicator accessible aria-label={`Buying ${title}`} color={colors.accent} />
+          ) : (
+            <AppText
+              aria-hidden
+              variant="mono"
+              color="accent"
+              maxFontSizeMultiplier={1.4}
+              style={styles.count}
+            >
+              {offer.creditCount}
+            </AppText>
+          )}
         </View>
         <View accessible style={styles.texts}>
           <AppText variant="subheading">{title}</AppText>
@@ -42,8 +52,7 @@ export function PackCard({ offer, isBusy, isDisabled, onBuy }: Props): ReactElem
         label={offer.displayPrice}
         accessibilityLabel={`Buy ${title} for ${offer.displayPrice}`}
         isCompact
-        isBusy={isBusy}
-        isDisabled={isDisabled && !isBusy}
+        isDisabled={isDisabled}
         haptic="medium"
         onPress={onBuy}
         style={styles.button}
@@ -69,6 +78,7 @@ export function PackCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 14 },
+  busy: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   // The summary takes the free width, so the button grows only when it wraps to its own line.
   summary: {
     flexGrow: 1000,

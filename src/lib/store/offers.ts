@@ -21,6 +21,6 @@ export async function listOffers(api: ApiClient, billing: Billing): Promise<Pack
 
 /** Returns the price of one credit, or null when the store gave no numeric price. */
 export function formatUnitPrice({ amount, currency, creditCount }: PackOffer): string | null {
-  if (amount === null) return null;
+  if (!amount) return null;
   return (amount / creditCount).toLocaleString(undefined, { style: 'currency', currency });
 }

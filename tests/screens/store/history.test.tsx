@@ -12,7 +12,7 @@ import {
 test('an empty history says so', async () => {
   await renderStore();
 
-  expect(await screen.findByText('No purchases yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No history yet')).toBeOnTheScreen();
 });
 
 test.each([
@@ -56,7 +56,7 @@ test('Retry reloads a history that failed', async () => {
 
 test('Restore reloads the history and the balance', async () => {
   const { ledger, serverData } = await renderStore();
-  await screen.findByText('No purchases yet');
+  await screen.findByText('No history yet');
   ledger.push(buildLedgerEntry());
   serverData.profile.creditBalance = 3;
 
@@ -69,7 +69,7 @@ test('Restore reloads the history and the balance', async () => {
 
 test('Restore reports an unavailable store and still reloads the history', async () => {
   const { billing, ledger } = await renderStore();
-  await screen.findByText('No purchases yet');
+  await screen.findByText('No history yet');
   ledger.push(buildLedgerEntry());
   billing.restore.mockRejectedValue(new AppError('billing_unavailable', ''));
 

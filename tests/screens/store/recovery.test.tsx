@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { AppError } from '@/src/lib/appError';
 import { buildProfile } from '../../support/builders';
 import {
@@ -49,6 +50,14 @@ test.each([
     expect(billing.unfinishedPurchases.size).toBe(0);
   },
 );
+
+test('an unverified purchase is announced to screen readers', async () => {
+  await buyWithFailedVerification();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Your payment is safe/),
+  );
+});
 
 test('killing the app between payment and verification loses nothing', async () => {
   const context = await buyWithFailedVerification(hangRequest);
