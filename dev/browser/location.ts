@@ -3,6 +3,9 @@ import type { LocationPermission, LocationService } from '@/src/services/locatio
 /** Set this localStorage key to "undetermined", "denied", "disabled" or "no_fix" to simulate it. */
 const SCENARIO_KEY = 'dev/location';
 
+/** Set this key to JSON such as {"lat":50.625,"lon":-115.25} to look at another map. */
+const POSITION_KEY = 'dev/position';
+
 export const SAMPLE_MAP_POSITION = { lat: 39.67, lon: -105.2, accuracyMeters: 6 };
 
 async function getPermission(): Promise<LocationPermission> {
@@ -19,6 +22,6 @@ export const sampleLocation: LocationService = {
   isEnabled: async () => localStorage.getItem(SCENARIO_KEY) !== 'disabled',
   async getPosition() {
     if (localStorage.getItem(SCENARIO_KEY) === 'no_fix') throw new Error('Simulated: no fix.');
-    return SAMPLE_MAP_POSITION;
+    return { ...SAMPLE_MAP_POSITION, ...JSON.parse(localStorage.getItem(POSITION_KEY) ?? '{}') };
   },
 };

@@ -99,10 +99,10 @@ test('the form offers the unit at its location', async ({ page }) => {
 });
 
 for (const [scenario, title] of [
-  ['undetermined', 'What are you standing on?'],
+  ['undetermined', 'See what’s underfoot'],
   ['denied', 'Location is off'],
   ['disabled', 'Location services are off'],
-  ['no_fix', 'Your position wasn’t found'],
+  ['no_fix', 'Position not found'],
 ]) {
   test(`location scenario ${scenario}`, async ({ page }) => {
     await openExplore(page, scenario);

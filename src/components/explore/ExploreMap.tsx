@@ -131,7 +131,7 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.input },
+  screen: { flex: 1, backgroundColor: colors.page },
   statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   overlay: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
 });

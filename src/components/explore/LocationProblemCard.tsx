@@ -14,7 +14,7 @@ const PAN_HINT = 'You can still drag the map to look anywhere.';
 
 const PROBLEM_TEXTS: Record<LocationProblem, { title: string; message: string; action: string }> = {
   undetermined: {
-    title: 'What are you standing on?',
+    title: 'See what’s underfoot',
     message: PERMISSION_REASON,
     action: 'Use my location',
   },
@@ -25,7 +25,7 @@ const PROBLEM_TEXTS: Record<LocationProblem, { title: string; message: string; a
     action: 'Try again',
   },
   unavailable: {
-    title: 'Your position wasn’t found',
+    title: 'Position not found',
     message: 'Move into the open, away from cliffs and trees.',
     action: 'Try again',
   },

@@ -2,7 +2,7 @@ import { colors } from '@/src/theme';
 
 /** The values with which every map view draws. */
 export const MAP_STYLE = {
-  backgroundColor: colors.input,
+  backgroundColor: colors.page,
   contact: { color: 'rgba(0,0,0,0.7)', width: 0.8 },
   selection: { color: colors.text, width: 2.5 },
   positionHalo: { color: colors.observation, radius: 24, opacity: 0.35 },

@@ -90,7 +90,7 @@ test('a position that never arrives times out and can be retried', async () => {
   });
   expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
   await advanceTime(20_000);
-  expect(screen.getByText('Your position wasn’t found')).toBeOnTheScreen();
+  expect(screen.getByText('Position not found')).toBeOnTheScreen();
 
   await pressButton('Try again');
 
