@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
+import { setAppState } from './flows';
 import { buildGeoUnit, DAKOTA_GROUP } from './geoUnits';
 import { advanceTime, launchApp } from './renderApp';
 import { createTestContext, type TestContext, type TestOptions } from './testContext';
@@ -54,9 +54,7 @@ export async function panMap(lat: number, lon: number, zoom = 12) {
 }
 
 export async function returnFromSettings() {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  for (const state of ['background', 'active'] as const) {
-    act(() => calls.forEach(([, listener]) => listener(state)));
-  }
+  await setAppState('background');
+  await setAppState('active');
   await flushQueries();
 }
