@@ -94,7 +94,12 @@ export function UnitSheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.lg, backgroundColor: colors.sheet },
+  background: {
+    borderRadius: radius.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
   handle: { height: HANDLE_HEIGHT },
   handleIndicator: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

@@ -2,13 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, hangRequest, throwNetworkError } from '../../support/fakeApi';
 import { buildGeoUnit, DAKOTA_GROUP } from '../../support/geoUnits';
 import { advanceTime, pressButton } from '../../support/renderApp';
-import {
-  flushQueries,
-  getMapProps,
-  listDrawnUnitIds,
-  panMap,
-  renderExplore,
-} from '../../support/renderExplore';
+import { getMapProps, listDrawnUnitIds, panMap, renderExplore } from '../../support/renderExplore';
 
 const STATUS_PATTERN = /^(Loading map|No mapped units|Map data unavailable|The map units didn’t)/;
 
