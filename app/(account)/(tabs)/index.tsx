@@ -3,6 +3,7 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { AllowanceCards } from '@/src/components/home/AllowanceCards';
 import { HomeHeader } from '@/src/components/home/HomeHeader';
 import { RecentInvestigations } from '@/src/components/home/RecentInvestigations';
+import { HomeChallenge } from '@/src/components/learn/HomeChallenge';
 import { LoadFailure } from '@/src/components/LoadFailure';
 import { NewInvestigationButton } from '@/src/components/NewInvestigationButton';
 import { PullToRefresh } from '@/src/components/PullToRefresh';
@@ -10,16 +11,25 @@ import { Screen } from '@/src/components/Screen';
 import { ScreenContent } from '@/src/components/ScreenContent';
 import { useAccount } from '@/src/context/AccountContext';
 import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
+import { TODAY_QUERY_KEY } from '@/src/lib/challenges/challengeCache';
 import { refreshAccount } from '@/src/lib/session/backgroundTasks';
 
 export default function HomeScreen(): ReactElement {
   const account = useAccount();
   const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('createdAt');
   const hasNoEntries = entries.length === 0 && !isSyncing;
+
+  function refreshHome(): Promise<unknown> {
+    return Promise.all([
+      refreshAccount(account),
+      account.queryClient.invalidateQueries({ queryKey: TODAY_QUERY_KEY }),
+    ]);
+  }
+
   return (
     <Screen>
       <HomeHeader />
-      <ScreenContent refreshControl={<PullToRefresh onRefresh={() => refreshAccount(account)} />}>
+      <ScreenContent refreshControl={<PullToRefresh onRefresh={refreshHome} />}>
         <AllowanceCards />
         {hasNoEntries && syncErrorCode === null ? (
           <EmptyState
@@ -31,6 +41,7 @@ export default function HomeScreen(): ReactElement {
         ) : (
           <NewInvestigationButton />
         )}
+        <HomeChallenge size={hasNoEntries ? 'regular' : 'compact'} />
         {hasNoEntries && syncErrorCode !== null && (
           <LoadFailure
             title="Your Fieldbook didn’t load"

@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { QueryFallback } from '@/src/components/learn/QueryFallback';
+import { QuestionListSkeleton, QuestionRow } from '@/src/components/learn/QuestionRow';
+import { TopicProgress } from '@/src/components/learn/TopicProgress';
+import { ListCard } from '@/src/components/ListCard';
+import { Screen } from '@/src/components/Screen';
+import { ScreenContent } from '@/src/components/ScreenContent';
+import { ScreenHeader } from '@/src/components/ScreenHeader';
+import { usePracticeChallenges } from '@/src/hooks/useChallengeQueries';
+import { filterByTopic } from '@/src/lib/challenges/practice';
+
+export default function TopicScreen(): ReactElement {
+  const { name } = useLocalSearchParams<{ name: string }>();
+  const query = usePracticeChallenges();
+  const challenges = filterByTopic(query.data ?? [], name);
+
+  if (challenges.length === 0) {
+    return (
+      <QueryFallback
+        title="Practice"
+        emptyTitle="No questions in this topic"
+        query={query}
+        skeleton={<QuestionListSkeleton />}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={name} />
+      <ScreenContent>
+        <TopicProgress challenges={challenges} />
+        <ListCard>
+          {challenges.map((challenge) => (
+            <QuestionRow key={challenge.id} challenge={challenge} />
+          ))}
+        </ListCard>
+      </ScreenContent>
+    </Screen>
+  );
+}

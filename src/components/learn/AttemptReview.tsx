@@ -1,0 +1,69 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Challenge, ChallengeAttempt } from '@/src/lib/api/generated/types.gen';
+import { formatScore, getScoreCaption } from '@/src/lib/challenges/labels';
+import { navigateBack } from '@/src/lib/navigation';
+import { spacing } from '@/src/theme';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { ScreenContent } from '../ScreenContent';
+import { ScreenFooter } from '../ScreenFooter';
+import { ScreenHeader } from '../ScreenHeader';
+import { StatCard } from '../StatCard';
+import { ChallengeImage } from './ChallengeImage';
+import { StepExplanation } from './StepExplanation';
+
+interface Props {
+  title: string;
+  challenge: Challenge;
+  attempt: ChallengeAttempt;
+  /** The StatCard beside the score. */
+  progressCard: ReactElement;
+  footer: ReactElement;
+}
+
+export function AttemptReview({
+  title,
+  challenge,
+  attempt,
+  progressCard,
+  footer,
+}: Props): ReactElement {
+  const { score, steps, answers, isLate } = attempt;
+  return (
+    <Screen>
+      {/* ChallengeForm disables the gesture, and a route's options outlive the component. */}
+      <Stack.Screen options={{ gestureEnabled: true }} />
+      <ScreenHeader title={title} onClose={navigateBack} />
+      <ScreenContent>
+        <View style={styles.statCards}>
+          <StatCard
+            icon="ribbon"
+            title="Score"
+            value={score}
+            unit={`/ ${steps.length}`}
+            caption={getScoreCaption(attempt)}
+            accessibilityLabel={formatScore(attempt)}
+          />
+          {progressCard}
+        </View>
+        {isLate && (
+          <Notice
+            tone="info"
+            message="This challenge’s day had ended when your answers arrived, so it didn’t count towards your streak."
+          />
+        )}
+        <ChallengeImage challenge={challenge} />
+        {steps.map((step, stepIndex) => (
+          <StepExplanation key={step.stage} step={step} selectedIndex={answers[stepIndex]} />
+        ))}
+      </ScreenContent>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  statCards: { flexDirection: 'row', gap: spacing.md },
+});

@@ -1,0 +1,77 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoUri } from '@/src/hooks/usePhotoUri';
+import type { Challenge } from '@/src/lib/api/generated/types.gen';
+import { colors, radius, spacing } from '@/src/theme';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Photo } from '../Photo';
+import { PhotoViewer } from '../PhotoViewer';
+import { Touchable } from '../Touchable';
+
+/** A taller image is letterboxed, so that the question stays on the screen. */
+const MIN_ASPECT_RATIO = 5 / 4;
+
+interface Props {
+  challenge: Challenge;
+}
+
+/** Never cropped, because the scale bar is part of the evidence. */
+export function ChallengeImage({ challenge }: Props): ReactElement {
+  const { title, imageKey, imageCredit, imageWidth, imageHeight } = challenge;
+  const photo = { storageKey: imageKey };
+  const queryClient = useQueryClient();
+  const { isUnavailable } = usePhotoUri(photo, 'full');
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const aspectRatio = Math.max(imageWidth / imageHeight, MIN_ASPECT_RATIO);
+  return (
+    <>
+      <Touchable
+        aria-label={`Zoom in: ${title}. ${imageCredit}`}
+        disabled={isUnavailable}
+        onPress={() => setIsViewerOpen(true)}
+      >
+        <Photo photo={photo} variant="zoomable" style={[styles.photo, { aspectRatio }]} />
+        <View style={styles.overlay}>
+          <View style={styles.credit}>
+            <Badge label={imageCredit} isOverPhoto />
+          </View>
+          <View style={styles.zoomIcon}>
+            <Icon name="expand-outline" size={16} />
+          </View>
+        </View>
+      </Touchable>
+      {isUnavailable && (
+        <Notice
+          tone="warning"
+          message="The image didn’t load."
+          action={{
+            label: 'Reload image',
+            onPress: () => queryClient.refetchQueries({ queryKey: ['photo', imageKey] }),
+          }}
+        />
+      )}
+      {isViewerOpen && (
+        <PhotoViewer photos={[photo]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', borderRadius: radius.md, backgroundColor: colors.input },
+  overlay: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  credit: { flexShrink: 1 },
+  zoomIcon: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.glass },
+});

@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getErrorCode } from '@/src/lib/appError';
+import { navigateBack } from '@/src/lib/navigation';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { LoadFailure } from '../LoadFailure';
+import { Screen } from '../Screen';
+import { ScreenContent } from '../ScreenContent';
+import { ScreenHeader } from '../ScreenHeader';
+
+interface Props {
+  title: string;
+  emptyTitle: string;
+  query: UseQueryResult;
+  skeleton: ReactElement;
+}
+
+/** The screen shown while `query` is loading, has failed, or lacks the route's content. */
+export function QueryFallback({ title, emptyTitle, query, skeleton }: Props): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenContent>
+        {query.isPending && skeleton}
+        {query.isError && (
+          <LoadFailure
+            title="This didn’t load"
+            errorCode={getErrorCode(query.error)}
+            onRetry={query.refetch}
+          />
+        )}
+        {query.isSuccess && (
+          <EmptyState
+            icon="school-outline"
+            title={emptyTitle}
+            message="New questions appear in Learn when they are published."
+          >
+            <Button label="Go back" variant="secondary" onPress={navigateBack} />
+          </EmptyState>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
