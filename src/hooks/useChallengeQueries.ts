@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '@/src/context/AccountContext';
 import { getTodayChallenge, listPracticeChallenges, submitAttempt } from '@/src/lib/api/challenges';
@@ -21,6 +16,7 @@ import {
 } from '@/src/lib/challenges/challengeCache';
 import { formatScore } from '@/src/lib/challenges/labels';
 import { playHaptic } from '@/src/lib/haptics';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useLocalDate } from './useLocalDate';
 
 const STALE_TIME_MS = 60_000;
@@ -53,7 +49,7 @@ export function usePracticeChallenges(): UseQueryResult<Challenge[]> {
 
 export function useAttemptMutation({ id, date }: Challenge): AttemptMutation {
   const { api, queryClient } = useAccount();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (answers) => submitAttempt(api, id, answers),
     onSuccess: async (result) => {
       if (date === null) await storePracticeAttempt(queryClient, result);

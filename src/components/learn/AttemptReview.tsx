@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge, ChallengeAttempt } from '@/src/lib/api/generated/types.gen';
 import { formatScore, getScoreCaption } from '@/src/lib/challenges/labels';
-import { navigateBack } from '@/src/lib/navigation';
 import { spacing } from '@/src/theme';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
@@ -31,6 +31,7 @@ export function AttemptReview({
   footer,
 }: Props): ReactElement {
   const { score, steps, answers, isLate } = attempt;
+  const navigateBack = useNavigateBack();
   return (
     <Screen>
       {/* ChallengeForm disables the gesture, and a route's options outlive the component. */}

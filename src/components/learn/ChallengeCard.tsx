@@ -40,11 +40,8 @@ export function ChallengeCard({ challenge, size }: Props): ReactElement {
         <Badge label={formatStreak(streak)} icon="flame" color="accent" isOverPhoto />
         {attempt && <Badge label={formatScore(attempt)} icon="ribbon" color="accent" isOverPhoto />}
       </View>
-      <LinearGradient
-        colors={['transparent', colors.glass, colors.sheet]}
-        locations={[0, 0.42, 1]}
-        style={styles.footer}
-      >
+      <LinearGradient colors={['transparent', colors.glass]} style={styles.gradient} />
+      <LinearGradient colors={[colors.glass, colors.sheet]} style={styles.footer}>
         <View style={styles.texts}>
           <AppText variant="overline" color="accent">
             {DAILY_CHALLENGE_TITLE}
@@ -68,7 +65,7 @@ export function ChallengeCardSkeleton({ size }: Pick<Props, 'size'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between', overflow: 'hidden', borderRadius: radius.lg },
+  card: { overflow: 'hidden', borderRadius: radius.lg },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -77,12 +74,12 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingBottom: 0,
   },
+  gradient: { height: 40, marginTop: 'auto' },
   footer: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: 40,
     paddingBottom: 14,
   },
   texts: { flex: 1, gap: 2 },

@@ -4,10 +4,10 @@ import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import type { AttemptMutation } from '@/src/hooks/useChallengeQueries';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { zChallengeAnswers } from '@/src/lib/api/generated/zod.gen';
 import { describeSubmitError, OFFLINE_MESSAGE } from '@/src/lib/challenges/labels';
-import { navigateBack } from '@/src/lib/navigation';
 import { spacing } from '@/src/theme';
 import { AppText } from '../AppText';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -37,6 +37,7 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
   const { steps } = challenge;
   const { mutate, isPending, error } = mutation;
   const isOnline = useIsOnline();
+  const navigateBack = useNavigateBack();
   const scrollViewRef = useRef<ScrollView>(null);
   const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState<(number | undefined)[]>([]);
@@ -71,6 +72,12 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
     onPress: () => mutate(zChallengeAnswers.parse(answers)),
   };
   const primaryAction = stepIndex === steps.length - 1 ? submitAction : nextAction;
+  // The count indicates that more options follow when a small screen shows only some.
+  const disabledAction = {
+    ...primaryAction,
+    label: `Choose 1 of ${step.options.length}`,
+    isDisabled: true,
+  };
   useBackButton(stepIndex > 0 && !isPending ? previousAction.onPress : requestLeave);
 
   return (
@@ -95,7 +102,7 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
         {error && <Notice tone="error" message={describeSubmitError(error)} />}
         <ActionRow
           secondary={stepIndex > 0 ? previousAction : undefined}
-          primary={{ ...primaryAction, isDisabled: answers[stepIndex] === undefined }}
+          primary={answers[stepIndex] === undefined ? disabledAction : primaryAction}
         />
       </ScreenFooter>
       {isLeaveDialogOpen && (

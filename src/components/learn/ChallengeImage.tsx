@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '@/src/hooks/usePhotoUri';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { colors, radius, spacing } from '@/src/theme';
+import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
@@ -13,6 +14,8 @@ import { Touchable } from '../Touchable';
 
 /** A taller image is letterboxed, so that the question stays on the screen. */
 const MIN_ASPECT_RATIO = 5 / 4;
+/** A longer credit goes below the image, where it covers nothing. */
+const MAX_BADGE_CREDIT_LENGTH = 20;
 
 interface Props {
   challenge: Challenge;
@@ -26,6 +29,7 @@ export function ChallengeImage({ challenge }: Props): ReactElement {
   const { isUnavailable } = usePhotoUri(photo, 'full');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const aspectRatio = Math.max(imageWidth / imageHeight, MIN_ASPECT_RATIO);
+  const isCreditShort = imageCredit.length <= MAX_BADGE_CREDIT_LENGTH;
   return (
     <>
       <Touchable
@@ -35,14 +39,17 @@ export function ChallengeImage({ challenge }: Props): ReactElement {
       >
         <Photo photo={photo} variant="zoomable" style={[styles.photo, { aspectRatio }]} />
         <View style={styles.overlay}>
-          <View style={styles.credit}>
-            <Badge label={imageCredit} isOverPhoto />
-          </View>
+          {isCreditShort && <Badge label={imageCredit} isOverPhoto />}
           <View style={styles.zoomIcon}>
             <Icon name="expand-outline" size={16} />
           </View>
         </View>
       </Touchable>
+      {!isCreditShort && (
+        <AppText variant="footnote" color="textMuted" style={styles.credit}>
+          {imageCredit}
+        </AppText>
+      )}
       {isUnavailable && (
         <Notice
           tone="warning"
@@ -69,9 +76,13 @@ const styles = StyleSheet.create({
     right: spacing.sm,
     flexDirection: 'row',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  credit: { flexShrink: 1 },
-  zoomIcon: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.glass },
+  credit: { marginTop: -spacing.sm },
+  zoomIcon: {
+    marginLeft: 'auto',
+    padding: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.glass,
+  },
 });

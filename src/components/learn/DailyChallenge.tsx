@@ -35,7 +35,7 @@ export function DailyChallenge({ challenge }: Props): ReactElement {
           title="Streak"
           value={streak}
           unit={streak === 1 ? 'day' : 'days'}
-          caption={hasDateEnded ? 'Today’s is ready' : 'Back tomorrow'}
+          caption={hasDateEnded ? 'Next one is ready' : 'Back tomorrow'}
           accessibilityLabel={`Streak: ${formatCount(streak, 'day')}`}
         />
       }

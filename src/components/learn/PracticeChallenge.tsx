@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAttemptMutation } from '@/src/hooks/useChallengeQueries';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { formatProgress } from '@/src/lib/challenges/labels';
 import { countCompleted, filterByTopic, findNextChallenge } from '@/src/lib/challenges/practice';
-import { navigateBack } from '@/src/lib/navigation';
 import { StatCard } from '../StatCard';
 import { ActionRow } from './ActionRow';
 import { AttemptReview } from './AttemptReview';
@@ -18,6 +18,7 @@ interface Props {
 export function PracticeChallenge({ challenge, allChallenges }: Props): ReactElement {
   const { topic, attempt } = challenge;
   const mutation = useAttemptMutation(challenge);
+  const navigateBack = useNavigateBack();
   const [isRepeat, setIsRepeat] = useState(false);
 
   function repeatChallenge(): void {

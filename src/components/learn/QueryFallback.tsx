@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { getErrorCode } from '@/src/lib/appError';
-import { navigateBack } from '@/src/lib/navigation';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { LoadFailure } from '../LoadFailure';
@@ -18,6 +18,7 @@ interface Props {
 
 /** The screen shown while `query` is loading, has failed, or lacks the route's content. */
 export function QueryFallback({ title, emptyTitle, query, skeleton }: Props): ReactElement {
+  const navigateBack = useNavigateBack();
   return (
     <Screen>
       <ScreenHeader title={title} />

@@ -11,7 +11,7 @@ import { Photo } from '../Photo';
 import { Skeleton } from '../Skeleton';
 import { Touchable } from '../Touchable';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = { width: 78, height: 52 };
 const SKELETON_COUNT = 4;
 
 interface Props {
@@ -48,7 +48,7 @@ export function QuestionListSkeleton(): ReactElement {
       <ListCard>
         {Array.from({ length: SKELETON_COUNT }, (_, index) => (
           <View key={index} style={styles.row}>
-            <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius={radius.md} />
+            <Skeleton {...THUMBNAIL_SIZE} />
             <Skeleton width="55%" height={16} />
           </View>
         ))}
@@ -59,7 +59,7 @@ export function QuestionListSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.md },
+  thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radius.sm },
   texts: { flex: 1, gap: 2 },
   skeleton: { gap: spacing.md },
 });

@@ -35,7 +35,12 @@ export function StepExplanation({ step, selectedIndex }: Props): ReactElement {
           You chose: {options[selectedIndex]}
         </AppText>
       )}
-      <AppText variant="subheading" aria-label={`Right answer: ${options[correctIndex]}`}>
+      <AppText variant="subheading">
+        {!isCorrect && (
+          <AppText variant="subheading" color="success">
+            Answer:{' '}
+          </AppText>
+        )}
         {options[correctIndex]}
       </AppText>
       <AppText color="textSecondary">{explanation}</AppText>

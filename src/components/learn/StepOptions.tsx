@@ -41,7 +41,7 @@ export function StepOptions({
             </AppText>
             <AppText style={styles.label}>{option}</AppText>
             <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              name={isSelected ? 'radio-button-on' : 'radio-button-off'}
               color={isSelected ? stage : 'borderStrong'}
             />
           </Touchable>

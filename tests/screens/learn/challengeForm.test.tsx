@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   createErrorResponse,
   FakeResponse,
   hangRequest,
   throwNetworkError,
 } from '../../support/fakeApi';
+import { doublePressButton, pressAndroidBackButton } from '../../support/flows';
 import {
   ATTEMPT_ROUTE,
   createLearnContext,
@@ -21,9 +22,9 @@ async function openChallenge() {
   return context;
 }
 
-test('Next is disabled until an option is selected', async () => {
+test('Next is unavailable until an option is selected', async () => {
   await openChallenge();
-  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Choose 1 of 2' })).toBeDisabled();
 
   await pressControl('radio', 'An arch');
   expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
@@ -38,6 +39,14 @@ test('changing an earlier answer keeps the later ones', async () => {
   await pressButton('Check answers');
 
   expect(api.listRequests(ATTEMPT_ROUTE).map(({ body }) => body.answers)).toEqual([[0, 0, 1]]);
+});
+
+test('a double tap sends one attempt', async () => {
+  const { api } = await openChallenge();
+  await selectAnswers();
+  await doublePressButton('Check answers');
+
+  expect(api.listRequests(ATTEMPT_ROUTE)).toHaveLength(1);
 });
 
 test('the answers cannot change while they are being sent', async () => {
@@ -98,19 +107,14 @@ test('discarding leaves without sending an attempt', async () => {
 
 if (Platform.OS === 'android') {
   test('the back button returns to the previous step, then asks before discarding', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    const pressBackButton = () =>
-      act(async () =>
-        addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
-      );
     await openChallenge();
     await pressControl('radio', 'An arch');
     await pressButton('Next');
 
-    await pressBackButton();
+    await pressAndroidBackButton();
     expect(screen.getByRole('radio', { name: 'An arch' })).toBeChecked();
 
-    await pressBackButton();
+    await pressAndroidBackButton();
     expect(screen.getByText('Discard your answers?')).toBeOnTheScreen();
   });
 } else {

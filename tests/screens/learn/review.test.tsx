@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildAttempt, buildTodayChallenge } from '../../support/challengeBuilders';
+import { doublePressButton } from '../../support/flows';
 import { ATTEMPT_ROUTE, renderLearn, submitAnswers } from '../../support/learn';
 import { pressButton } from '../../support/renderApp';
 
@@ -17,7 +18,7 @@ test('a wrong step shows the selected option, the correct one and the explanatio
   const card = within(await screen.findByTestId('verification-explanation'));
   expect(card.getByText('Not quite')).toBeOnTheScreen();
   expect(card.getByText('You chose: Use acid')).toBeOnTheScreen();
-  expect(card.getByLabelText('Right answer: Find the way up')).toBeOnTheScreen();
+  expect(card.getByText('Answer: Find the way up')).toBeOnTheScreen();
   expect(card.getByText('Graded beds show the way up.')).toBeOnTheScreen();
 });
 
@@ -46,7 +47,7 @@ test('Keep practising opens Learn, where today is marked as done', async () => {
   await renderLearn('/');
   await pressButton(/^Today’s challenge/);
   await submitAnswers();
-  await pressButton('Keep practising');
+  await doublePressButton('Keep practising');
 
   expect(await screen.findByLabelText('Saturday, today, done')).toBeOnTheScreen();
 });
