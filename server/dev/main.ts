@@ -21,6 +21,7 @@ import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakeVisionModel } from './fakeVisionModel.js';
 import { loadSampleMap } from './sampleMap.js';
+import { loadSampleProfile } from './sampleProfile.js';
 
 const FAKE_MODEL_DELAY_MS = 1200;
 const DEFAULT_IMAGE_DIRECTORY = fileURLToPath(new URL('../.data/images', import.meta.url));
@@ -50,6 +51,7 @@ await runCommand(async () => {
   await migrateDatabase(dependencies.pool, logger);
   await loadStarterChallenges(dependencies);
   await loadSampleMap(dependencies.pool);
+  await loadSampleProfile(dependencies);
 
   // The browser preview is served from another origin.
   const corsHandler = cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 3600 });
