@@ -14,9 +14,13 @@ function parseValue<Value>(json: string | null, schema: z.ZodType<Value>): Value
   }
 }
 
+function getKeyPrefix(directory: string): string {
+  return `${KEY_PREFIX}${directory}/`;
+}
+
 async function listKeys(directory: string): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(`${KEY_PREFIX}${directory}/`));
+  return keys.filter((key) => key.startsWith(getKeyPrefix(directory)));
 }
 
 /** Resolves to undefined when the value is absent or does not match `schema`. */
@@ -27,17 +31,24 @@ export async function readValue<Value>(
   return parseValue(await AsyncStorage.getItem(KEY_PREFIX + key), schema);
 }
 
-/** Reads every key under `directory`. Values that cannot be parsed are counted and left stored. */
+/**
+ * Reads every key under `directory`. A value that cannot be parsed is left stored, and its key,
+ * relative to `directory`, is in `unreadableKeys`.
+ */
 export async function readValues<Value>(
   directory: string,
   schema: z.ZodType<Value>,
-): Promise<{ values: Value[]; unreadableCount: number }> {
+): Promise<{ values: Value[]; unreadableKeys: string[] }> {
   const keys = await listKeys(directory);
   const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  const values = entries
-    .map(([, json]) => parseValue(json, schema))
-    .filter((value) => value !== undefined);
-  return { values, unreadableCount: entries.length - values.length };
+  const values: Value[] = [];
+  const unreadableKeys: string[] = [];
+  for (const [key, json] of entries) {
+    const value = parseValue(json, schema);
+    if (value === undefined) unreadableKeys.push(key.slice(getKeyPrefix(directory).length));
+    else values.push(value);
+  }
+  return { values, unreadableKeys };
 }
 
 export function writeValue(key: string, value: unknown): Promise<void> {
@@ -45,7 +56,7 @@ export function writeValue(key: string, value: unknown): Promise<void> {
 }
 
 export function deleteValue(key: string): Promise<void> {
-  return AsyncStorage.removeItem(KEY_PREFIX + key);
+  return AsyncStorage.removeItem(KEY_PREFIX + key).catch(throwStorageError);
 }
 
 export async function deleteValues(directory: string): Promise<void> {

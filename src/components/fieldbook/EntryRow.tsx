@@ -42,7 +42,8 @@ function RowLayout({
       style={styles.row}
     >
       {photo ? (
-        <Photo photo={photo} variant="thumbnail" style={styles.thumbnail} />
+        // The key keeps a recycled row from showing the previous entry's photo.
+        <Photo key={entry.id} photo={photo} variant="thumbnail" style={styles.thumbnail} />
       ) : (
         <View style={styles.thumbnail}>
           <Icon name={EVIDENCE_ICONS[entry.evidenceType]} size={24} color="textMuted" />

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatRelativeDate } from '@/src/lib/formatting';
 import { EntryRow, EntryRowSkeleton } from '../fieldbook/EntryRow';
+import { QueueCostNotice } from '../fieldbook/QueueCostNotice';
+import { ServerNotice } from '../fieldbook/ServerNotice';
 import { Section } from '../Section';
 
 const RECENT_COUNT = 3;
@@ -18,6 +20,9 @@ export function RecentInvestigations({ entries }: Props): ReactElement {
       title="Recent"
       action={{ label: 'See all', onPress: () => router.navigate('/fieldbook') }}
     >
+      <ServerNotice />
+      <QueueCostNotice mode="quick" />
+      <QueueCostNotice mode="deep" />
       {entries.length === 0 &&
         Array.from({ length: RECENT_COUNT }, (_, index) => <EntryRowSkeleton key={index} />)}
       {entries.slice(0, RECENT_COUNT).map((entry) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
@@ -8,9 +8,10 @@ import { EmptyState } from '../EmptyState';
 
 interface Props {
   photoCount: number;
+  children: ReactNode;
 }
 
-export function UploadProgress({ photoCount }: Props): ReactElement {
+export function UploadProgress({ photoCount, children }: Props): ReactElement {
   const percent = useStore(useAccount().uploadQueue.state, ({ activeUpload }) =>
     Math.round((activeUpload?.fraction ?? 0) * 100),
   );
@@ -32,6 +33,7 @@ export function UploadProgress({ photoCount }: Props): ReactElement {
       >
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
+      {children}
     </EmptyState>
   );
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { UnreachableError } from './apiError';
 import { parseResponseBody, type ApiClient } from './client';
 import type {
@@ -5,7 +6,6 @@ import type {
   Investigation,
   InvestigationDraft,
   InvestigationUpdate,
-  InvestigationVersion,
   ObservationRequest,
   SubmitRequest,
 } from './generated/types.gen';
@@ -16,6 +16,12 @@ import {
 } from './generated/zod.gen';
 
 export const MAX_BATCH_SIZE = 50;
+
+export const versionListingSchema = z.object({
+  versions: zListInvestigationVersionsResponse,
+  etag: z.string().optional(),
+});
+export type VersionListing = z.infer<typeof versionListingSchema>;
 
 function requestInvestigation(
   api: ApiClient,
@@ -70,16 +76,18 @@ export function listInvestigations(api: ApiClient, ids: string[]): Promise<Inves
   return api.requestJson(zListInvestigationsResponse, { url: '/investigations', params });
 }
 
-/** Resolves to null when the list still has the entity tag `knownEtag`. */
+/** Resolves to `knownListing` itself when the server's list has not changed. */
 export async function listInvestigationVersions(
   api: ApiClient,
-  knownEtag: string | undefined,
-): Promise<{ versions: InvestigationVersion[]; etag: string | undefined } | null> {
+  knownListing: VersionListing | undefined,
+): Promise<VersionListing> {
   const { status, data, headers } = await api.sendRequest({
     url: '/investigations/versions',
-    headers: { 'If-None-Match': knownEtag },
+    // Without a Cache-Control header, the Fetch standard adds "no-cache" to a conditional
+    // request, and Express never answers that with 304.
+    headers: { 'If-None-Match': knownListing?.etag, 'Cache-Control': 'max-age=0' },
   });
-  if (status === 304) return null;
+  if (status === 304 && knownListing) return knownListing;
   const versions = parseResponseBody(zListInvestigationVersionsResponse, data);
   return { versions, etag: headers.etag?.toString() };
 }

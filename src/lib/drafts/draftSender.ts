@@ -4,7 +4,7 @@ import type { ApiClient } from '../api/client';
 import type { Investigation } from '../api/generated/types.gen';
 import { uploadImage } from '../api/images';
 import { createInvestigation, submitInvestigation } from '../api/investigations';
-import { AppError, getErrorCode } from '../appError';
+import { AppError, getErrorCode, logBackgroundError } from '../appError';
 import type { FieldbookStore } from '../fieldbook/fieldbookStore';
 import type { ImageCache } from '../photos/imageCache';
 import type { ProfileStore } from '../session/profileStore';
@@ -64,7 +64,9 @@ async function replaceDraftWithRecord(
 ): Promise<void> {
   for (const { id, storageKey } of record.images) {
     const photo = draft.photos.find((draftPhoto) => draftPhoto.id === id);
-    if (photo) await imageCache.storeDraftPhoto(photo.draftPath, storageKey);
+    if (!photo) continue;
+    // The server has the photo, so a full disk must not keep the draft, whose deletion frees space.
+    await imageCache.storeDraftPhoto(photo.draftPath, storageKey).catch(logBackgroundError);
   }
   await fieldbookStore.saveRecords([record]);
   await draftStore.deleteSubmittedDraft(draft.id);
@@ -100,6 +102,8 @@ export async function sendDraft(
     if (isPermanentFailure(error)) {
       const refusalCode = getErrorCode(error);
       await draftStore.compareAndSwap(draft, { ...draft, queueEntry: null, refusalCode });
+      // The refusal may mean that the cached balance or consent is stale.
+      profileStore.refreshProfile().catch(logBackgroundError);
       return;
     }
     if (isRefusal(error) && draft === lockedDraft) {

@@ -1,4 +1,3 @@
-import { describeErrorCode } from '../errorMessages';
 import type { Draft } from './draft';
 import type { UploadState } from './uploadQueue';
 
@@ -14,14 +13,31 @@ const WAITING_SUMMARIES: Record<string, string> = {
   storage_failed: 'Waiting for free storage',
 };
 
+const REFUSAL_SUMMARIES: Record<string, string> = {
+  quota_exhausted: 'Needs a free scan',
+  insufficient_credit: 'Needs a credit',
+  consent_required: 'Needs your consent',
+  photo_missing: 'A photo is missing',
+  invalid_image: 'A photo can’t be read',
+};
+
+/** Returns the error code of the last failed attempt to send `draft`, while it is queued. */
+export function getSendErrorCode(draft: Draft, { backoffs }: UploadState): string | undefined {
+  return draft.queueEntry ? backoffs.get(draft.queueEntry.runId)?.errorCode : undefined;
+}
+
 export function getDraftStatus(draft: Draft, upload: UploadState, isOnline: boolean): DraftStatus {
-  if (draft.refusalCode) return { kind: 'refused', summary: describeErrorCode(draft.refusalCode) };
+  if (draft.refusalCode) {
+    return { kind: 'refused', summary: REFUSAL_SUMMARIES[draft.refusalCode] ?? 'Not accepted' };
+  }
   if (!draft.queueEntry) return { kind: 'draft', summary: 'Not analysed yet' };
-  if (isOnline && upload.activeUpload?.draftId === draft.id) {
+
+  const errorCode = isOnline ? getSendErrorCode(draft, upload) : 'unreachable';
+  const { activeUpload } = upload;
+  // A retry shows as queued until it makes progress, so the status is steady during an outage.
+  if (isOnline && activeUpload?.draftId === draft.id && (!errorCode || activeUpload.fraction > 0)) {
     return { kind: 'uploading', summary: 'Sending your photos' };
   }
-  const backoff = upload.backoffs.get(draft.queueEntry.runId);
-  const errorCode = isOnline ? backoff?.errorCode : 'unreachable';
   if (!errorCode) return { kind: 'queued', summary: 'Waiting its turn' };
   return { kind: 'queued', summary: WAITING_SUMMARIES[errorCode] ?? 'Waiting to try again' };
 }

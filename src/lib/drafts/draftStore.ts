@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { z } from 'zod';
 import type { PhotoStorage } from '@/src/services/photoStorage';
-import { AppError, throwStorageError } from '../appError';
+import { AppError, logBackgroundError, throwStorageError } from '../appError';
 import { deleteValue, readValue, readValues, writeValue } from '../keyValueStorage';
-import { createMutex } from '../mutex';
+import { createWriteLock } from '../writeLock';
 import { draftSchema, isLocked, type Draft } from './draft';
+import { deleteUnreferencedPhotos, indexPhoto } from './draftPhotoIndex';
 
 interface DraftState {
   /** Changes only after the write has succeeded, so it never shows an unsaved draft as saved. */
@@ -25,7 +26,9 @@ export interface DraftStore {
   discardDraft(draftId: string): Promise<void>;
   /** For the queue. Resolves to false, changing nothing, if `expected` was edited or is open. */
   compareAndSwap(expected: Draft, replacement: Draft): Promise<boolean>;
+  /** Later changes to `draftId` reject with "draft_locked". */
   deleteSubmittedDraft(draftId: string): Promise<void>;
+  closeWrites(): Promise<void>;
 }
 
 export async function loadDraftStore(
@@ -34,20 +37,29 @@ export async function loadDraftStore(
 ): Promise<DraftStore> {
   const directory = `${userId}/drafts`;
   const openDraftKey = `${userId}/open-draft`;
-  const runExclusive = createMutex();
+  const { runWrite, closeWrites } = createWriteLock();
+  const submittedIds = new Set<string>();
 
-  const { values, unreadableCount } = await readValues(directory, draftSchema);
+  const { values, unreadableKeys } = await readValues(directory, draftSchema);
   const openDraftId = (await readValue(openDraftKey, z.string())) ?? null;
   const state = createStore<DraftState>(() => ({
     drafts: new Map(values.map((draft) => [draft.id, draft])),
     openDraftId,
-    unreadableCount,
+    unreadableCount: unreadableKeys.length,
   }));
+
+  await deleteUnreferencedPhotos(
+    userId,
+    photoStorage,
+    ({ draftId, photoId }) =>
+      unreadableKeys.includes(draftId) ||
+      values.some(({ photos }) => photos.some(({ id }) => id === photoId)),
+  ).catch(logBackgroundError);
 
   function requireUnlocked(draftId: string): void {
     const draft = state.getState().drafts.get(draftId);
-    if (draft && isLocked(draft)) {
-      throw new AppError('draft_locked', `Draft ${draftId} has an unanswered submit.`);
+    if (submittedIds.has(draftId) || (draft && isLocked(draft))) {
+      throw new AppError('draft_locked', `Draft ${draftId} has been submitted.`);
     }
   }
 
@@ -57,7 +69,8 @@ export async function loadDraftStore(
     state.setState({ drafts: new Map(drafts).set(draft.id, draft) });
 
     for (const { id, draftPath } of drafts.get(draft.id)?.photos ?? []) {
-      if (!draft.photos.some((photo) => photo.id === id)) await photoStorage.deletePhoto(draftPath);
+      if (draft.photos.some((photo) => photo.id === id)) continue;
+      await photoStorage.deletePhoto(draftPath).catch(throwStorageError).catch(logBackgroundError);
     }
   }
 
@@ -66,45 +79,56 @@ export async function loadDraftStore(
     const drafts = new Map(state.getState().drafts);
     drafts.delete(draftId);
     state.setState({ drafts });
-    await photoStorage.deleteDirectory(`${directory}/${draftId}`);
+    // Files that cannot be deleted now are deleted at the next launch.
+    await photoStorage
+      .deleteDirectory(`${directory}/${draftId}`)
+      .catch(throwStorageError)
+      .catch(logBackgroundError);
   }
 
   return {
     state,
-    async storePhoto(draftId, photoId, sourceUri) {
-      const draftPath = `${directory}/${draftId}/${photoId}.jpg`;
-      await photoStorage.copyPhoto(sourceUri, draftPath).catch(throwStorageError);
-      return draftPath;
-    },
+    storePhoto: (draftId, photoId, sourceUri) =>
+      runWrite(async () => {
+        const draftPath = `${directory}/${draftId}/${photoId}.jpg`;
+        await indexPhoto(userId, { photoId, draftId, draftPath }).catch(logBackgroundError);
+        await photoStorage.copyPhoto(sourceUri, draftPath).catch(throwStorageError);
+        return draftPath;
+      }),
     setOpenDraft: (draftId) =>
-      runExclusive(() => {
+      runWrite(() => {
         state.setState({ openDraftId: draftId });
         return draftId ? writeValue(openDraftKey, draftId) : deleteValue(openDraftKey);
       }),
     saveDraft: (draft) =>
-      runExclusive(() => {
+      runWrite(() => {
         requireUnlocked(draft.id);
         return writeDraft(draft);
       }),
     updateDraft: (draftId, applyEdit) =>
-      runExclusive(() => {
+      runWrite(() => {
         requireUnlocked(draftId);
         const draft = state.getState().drafts.get(draftId);
         if (!draft) throw new AppError('draft_locked', `Draft ${draftId} is no longer stored.`);
         return writeDraft(applyEdit(draft));
       }),
     discardDraft: (draftId) =>
-      runExclusive(() => {
+      runWrite(() => {
         requireUnlocked(draftId);
         return deleteDraft(draftId);
       }),
     compareAndSwap: (expected, replacement) =>
-      runExclusive(async () => {
+      runWrite(async () => {
         if (!isDraftCurrent(state.getState(), expected)) return false;
         await writeDraft(replacement);
         return true;
       }),
-    deleteSubmittedDraft: (draftId) => runExclusive(() => deleteDraft(draftId)),
+    deleteSubmittedDraft: (draftId) =>
+      runWrite(() => {
+        submittedIds.add(draftId);
+        return deleteDraft(draftId);
+      }),
+    closeWrites,
   };
 }
 

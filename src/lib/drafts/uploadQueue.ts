@@ -1,13 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
 import { getErrorCode, logBackgroundError } from '../appError';
+import { getBackoffMs } from '../backoff';
 import type { DeviceStatusStore } from '../deviceStatus';
 import { isQueued, type QueuedDraft } from './draft';
 import { sendDraft, type SenderDependencies } from './draftSender';
 import { isDraftCurrent } from './draftStore';
-
-const INITIAL_BACKOFF_MS = 2000;
-const MAX_BACKOFF_MS = 120_000;
 
 interface Backoff {
   failureCount: number;
@@ -33,7 +31,7 @@ export function createUploadQueue(
   dependencies: SenderDependencies,
   deviceStatus: DeviceStatusStore,
 ): UploadQueue {
-  const { draftStore } = dependencies;
+  const { draftStore, fieldbookStore } = dependencies;
   const state = createStore<UploadState>(() => ({ activeUpload: null, backoffs: new Map() }));
   let isStarted = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -45,7 +43,7 @@ export function createUploadQueue(
   function recordFailure({ queueEntry: { runId } }: QueuedDraft, error: unknown): void {
     const { backoffs } = state.getState();
     const failureCount = (backoffs.get(runId)?.failureCount ?? 0) + 1;
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+    const backoffMs = getBackoffMs(failureCount - 1);
     const delayMs = Math.max(backoffMs, error instanceof ApiError ? error.retryAfterMs : 0);
     const backoff = { failureCount, retryAt: Date.now() + delayMs, errorCode: getErrorCode(error) };
     state.setState({ backoffs: new Map(backoffs).set(runId, backoff) });
@@ -87,16 +85,34 @@ export function createUploadQueue(
     }
   }
 
+  /**
+   * A sync can fetch a record whose submit reply was lost. Its draft must go at once: if the user
+   * deleted the record first, the draft would be submitted and charged again.
+   */
+  function deleteSubmittedDrafts(): void {
+    const { records } = fieldbookStore.state.getState();
+    for (const draftId of draftStore.state.getState().drafts.keys()) {
+      if (!records.has(draftId)) continue;
+      fieldbookStore
+        .flushChanges()
+        .then(() => draftStore.deleteSubmittedDraft(draftId))
+        .catch(logBackgroundError);
+    }
+  }
+
   return {
     state,
     startQueue() {
       isStarted = true;
-      const unsubscribe = draftStore.state.subscribe(sendNextDraft);
+      const unsubscribeDrafts = draftStore.state.subscribe(sendNextDraft);
+      const unsubscribeRecords = fieldbookStore.state.subscribe(deleteSubmittedDrafts);
+      deleteSubmittedDrafts();
       sendNextDraft();
       return () => {
         isStarted = false;
         clearTimeout(retryTimer);
-        unsubscribe();
+        unsubscribeDrafts();
+        unsubscribeRecords();
       };
     },
     retryNow() {

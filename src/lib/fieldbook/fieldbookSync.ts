@@ -20,6 +20,8 @@ export interface FieldbookSync {
   state: StoreApi<SyncState>;
   /** Never rejects: a failure is reported in `state`. */
   syncRecords(): Promise<void>;
+  /** Treats a failed attempt as not made. */
+  clearError(): void;
 }
 
 /** Fetches `ids` into the store, and deletes those that the server no longer has. */
@@ -41,14 +43,15 @@ export async function fetchRecords(
 export function createFieldbookSync(api: ApiClient, fieldbookStore: FieldbookStore): FieldbookSync {
   const state = createStore<SyncState>(() => ({ hasAttempted: false, errorCode: null }));
   const runExclusive = createMutex();
-  let syncedEtag: string | undefined;
 
   async function applyServerChanges(): Promise<void> {
     // Read before the request: a record that is cached meanwhile can be missing from the reply.
     const cachedRecords = fieldbookStore.state.getState().records;
-    const listing = await listInvestigationVersions(api, syncedEtag);
-    if (!listing) return;
+    const knownListing = fieldbookStore.getListing();
+    const listing = await listInvestigationVersions(api, knownListing);
+    if (listing !== knownListing) await fieldbookStore.saveListing(listing);
 
+    // Compared after a 304 too, because the cache can change while the server's list does not.
     const listedIds = new Set(listing.versions.map(({ id }) => id));
     await fieldbookStore.deleteRecords(
       [...cachedRecords.keys()].filter((id) => !listedIds.has(id)),
@@ -57,7 +60,6 @@ export function createFieldbookSync(api: ApiClient, fieldbookStore: FieldbookSto
       .filter(({ id, version }) => version > (cachedRecords.get(id)?.version ?? 0))
       .map(({ id }) => id);
     await fetchRecords(api, fieldbookStore, changedIds);
-    syncedEtag = listing.etag;
   }
 
   async function syncRecords(): Promise<void> {
@@ -70,5 +72,9 @@ export function createFieldbookSync(api: ApiClient, fieldbookStore: FieldbookSto
     }
   }
 
-  return { state, syncRecords };
+  function clearError(): void {
+    if (state.getState().errorCode !== null) state.setState(state.getInitialState());
+  }
+
+  return { state, syncRecords, clearError };
 }

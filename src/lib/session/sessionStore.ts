@@ -3,8 +3,11 @@ import type { Credential } from '@/src/services/identity';
 import type { Services } from '@/src/services/services';
 import { deleteSession, requestAccountDeletion } from '../api/accounts';
 import { createApiClient } from '../api/client';
-import { logBackgroundError } from '../appError';
+import { AppError, logBackgroundError } from '../appError';
+import { startSyncRetry } from '../fieldbook/syncRetry';
 import { deleteValues } from '../keyValueStorage';
+import { createMutex } from '../mutex';
+import { deleteCachedImages } from '../photos/imageCache';
 import { loadAccount, type Account } from './account';
 import { startBackgroundTasks } from './backgroundTasks';
 import {
@@ -37,21 +40,31 @@ export interface SessionStore {
 export function createSessionStore(services: Services): SessionStore {
   const { apiUrl, tokenStorage, photoStorage } = services;
   const state = createStore<SessionState>(() => ({ account: null, signOutReason: null }));
+  // Sessions open and close one at a time, so that a cleanup never erases the next one's data.
+  const runExclusive = createMutex();
   let sessionController: AbortController | undefined;
+
+  function expireSession(): void {
+    runExclusive(() => closeSession('expired')).catch(logBackgroundError);
+  }
 
   async function openSession(sessionToken: string, profileState: ProfileState): Promise<void> {
     sessionController = new AbortController();
     const { signal } = sessionController;
-    const api = createApiClient(apiUrl, {
-      sessionToken,
-      signal,
-      onUnauthorized: () => void closeSession('expired').catch(logBackgroundError),
-    });
+    const api = createApiClient(apiUrl, { sessionToken, signal, onUnauthorized: expireSession });
     const account = await loadAccount(services, api, profileState);
     if (signal.aborted) return;
     state.setState({ account, signOutReason: null });
     signal.addEventListener('abort', startBackgroundTasks(account, services));
+    signal.addEventListener('abort', startSyncRetry(account));
     signal.addEventListener('abort', () => account.queryClient.clear());
+  }
+
+  /** The profile goes last: one without a token marks a cleanup that was interrupted. */
+  async function deleteCachedData(userId: string): Promise<void> {
+    await deleteValues(`${userId}/cache`);
+    await deleteCachedImages(userId, services);
+    await deleteStoredProfile();
   }
 
   async function closeSession(signOutReason: SignOutReason): Promise<void> {
@@ -60,9 +73,10 @@ export function createSessionStore(services: Services): SessionStore {
     await tokenStorage.deleteToken();
     sessionController?.abort();
     state.setState({ account: null, signOutReason });
-    await deleteStoredProfile();
-    await deleteValues(`${account.userId}/cache`);
-    await account.imageCache.deleteAllImages();
+    await account.draftStore.closeWrites();
+    await account.fieldbookStore.closeWrites();
+    await account.imageCache.closeWrites();
+    await deleteCachedData(account.userId);
   }
 
   return {
@@ -71,28 +85,40 @@ export function createSessionStore(services: Services): SessionStore {
       const sessionToken = await tokenStorage.readToken();
       const profileState = await readStoredProfile();
       // The iOS keychain outlives an uninstall, so a token alone is not a session.
-      if (sessionToken && profileState) await openSession(sessionToken, profileState);
+      if (!profileState) return;
+      if (sessionToken) await openSession(sessionToken, profileState);
+      else await deleteCachedData(profileState.profile.id).catch(logBackgroundError);
     },
     async signIn(credential) {
       const { sessionToken, profile } = await exchangeCredential(apiUrl, credential);
       const profileState = { profile, isConsentPending: false };
-      await tokenStorage.writeToken(sessionToken);
-      await writeStoredProfile(profileState);
-      await openSession(sessionToken, profileState);
+      await runExclusive(async () => {
+        await tokenStorage.writeToken(sessionToken);
+        await writeStoredProfile(profileState);
+        await openSession(sessionToken, profileState);
+      });
     },
     async signOut() {
       const sessionToken = await tokenStorage.readToken();
-      await closeSession('requested');
+      await runExclusive(() => closeSession('requested'));
       // Signing out works offline; a token that is not revoked expires on the server.
       if (sessionToken) {
         deleteSession(createApiClient(apiUrl, { sessionToken })).catch(logBackgroundError);
       }
     },
-    async deleteAccount({ api, userId }) {
+    async deleteAccount({ userId }) {
+      const sessionToken = await tokenStorage.readToken();
+      if (!sessionToken) throw new AppError('session_closed', 'No sessionToken is stored.');
+      // The deletion gives concurrent requests a 401, which must not abort this request.
+      const api = createApiClient(apiUrl, { sessionToken, onUnauthorized: expireSession });
       const { requiresManualRevocation } = await requestAccountDeletion(api);
-      await closeSession(requiresManualRevocation ? 'deleted_without_revocation' : 'deleted');
-      await deleteValues(userId);
-      await photoStorage.deleteDirectory(userId);
+      const signOutReason = requiresManualRevocation ? 'deleted_without_revocation' : 'deleted';
+      await runExclusive(async () => {
+        if (state.getState().account) await closeSession(signOutReason);
+        else state.setState({ signOutReason });
+        await deleteValues(userId);
+        await photoStorage.deleteDirectory(userId);
+      });
     },
     stopSession: () => sessionController?.abort(),
   };

@@ -1,0 +1,69 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { Badge } from '@/src/components/Badge';
+import { EntryList } from '@/src/components/fieldbook/EntryList';
+import { FieldbookPlaceholder } from '@/src/components/fieldbook/FieldbookPlaceholder';
+import { FilterBar } from '@/src/components/fieldbook/FilterBar';
+import { NoMatches } from '@/src/components/fieldbook/NoMatches';
+import { QueueCostNotice } from '@/src/components/fieldbook/QueueCostNotice';
+import { SearchField } from '@/src/components/fieldbook/SearchField';
+import { ServerNotice } from '@/src/components/fieldbook/ServerNotice';
+import { StorageNotices } from '@/src/components/fieldbook/StorageNotices';
+import { Screen } from '@/src/components/Screen';
+import { TabHeader } from '@/src/components/TabHeader';
+import { useAccount } from '@/src/context/AccountContext';
+import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
+import { useFieldbookSearch } from '@/src/hooks/useFieldbookSearch';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useSyncOnFocus } from '@/src/hooks/useSyncOnFocus';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { EMPTY_FILTER, type FieldbookFilter } from '@/src/lib/fieldbook/search';
+import { refreshAccount } from '@/src/lib/session/backgroundTasks';
+
+export default function FieldbookScreen(): ReactElement {
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('capturedAt');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const matches = useFieldbookSearch(entries, filter);
+  const listRef = useRef<FlashListRef<FieldbookEntry>>(null);
+  const hasEntries = entries.length > 0;
+  const hasControls = hasEntries || isSyncing;
+  useSyncOnFocus();
+
+  function changeFilter(newFilter: FieldbookFilter): void {
+    listRef.current?.scrollToTop({ animated: false });
+    setFilter(newFilter);
+  }
+
+  return (
+    <Screen>
+      <TabHeader title="Fieldbook">
+        {!isOnline && <Badge label="Offline · read-only" icon="cloud-offline-outline" />}
+      </TabHeader>
+      {hasControls && (
+        <SearchField
+          query={filter.query}
+          onChange={(query) => changeFilter({ ...filter, query })}
+        />
+      )}
+      <EntryList ref={listRef} entries={matches} onRefresh={() => refreshAccount(account)}>
+        {hasControls && <FilterBar filter={filter} onChange={changeFilter} />}
+        {hasEntries && matches.length === 0 && (
+          <NoMatches onClear={() => changeFilter(EMPTY_FILTER)} />
+        )}
+        {hasEntries && <ServerNotice />}
+        <QueueCostNotice mode="quick" />
+        <QueueCostNotice mode="deep" />
+        <StorageNotices />
+        {!hasEntries && (
+          <FieldbookPlaceholder
+            isSyncing={isSyncing}
+            syncErrorCode={syncErrorCode}
+            onRetry={() => refreshAccount(account)}
+          />
+        )}
+      </EntryList>
+    </Screen>
+  );
+}

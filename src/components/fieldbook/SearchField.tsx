@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/src/theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+interface Props {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ query, onChange }: Props): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, isFocused && styles.focused]}>
+      <Icon name="search" size={18} color="textMuted" />
+      <TextInput
+        role="searchbox"
+        aria-label="Search the Fieldbook"
+        placeholder="Search titles, notes and tags"
+        value={query}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          variant="plain"
+          color="textMuted"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    paddingLeft: 14,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.accent },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: spacing.sm,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '@/src/context/AccountContext';
+import { formatCount } from '@/src/lib/formatting';
+import { Notice } from '../Notice';
+
+export function StorageNotices(): ReactElement {
+  const { draftStore, fieldbookStore } = useAccount();
+  const unreadableCount = useStore(draftStore.state, (state) => state.unreadableCount);
+  const hasFailedWrite = useStore(fieldbookStore.state, (state) => state.hasFailedWrite);
+  return (
+    <>
+      {unreadableCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(unreadableCount, 'draft')} can’t be opened. Nothing has been deleted: keep Handlens installed and look for an update.`}
+        />
+      )}
+      {hasFailedWrite && (
+        <Notice
+          tone="warning"
+          message="Your latest changes are in your account, but not on this phone. Free up some storage to read them offline."
+        />
+      )}
+    </>
+  );
+}
