@@ -1,0 +1,159 @@
+import { deleteInvestigation } from '@/src/lib/api/investigations';
+import {
+  createErrorResponse,
+  FakeResponse,
+  hangRequest,
+  throwNetworkError,
+} from '../../support/fakeApi';
+import {
+  buildQueuedDraft,
+  buildQueuedStops,
+  createFieldContext,
+  launchSession,
+} from '../../support/fieldSession';
+import { UPLOAD_ROUTES } from '../../support/uploadServer';
+
+function loseReply(commitRequest: () => unknown) {
+  commitRequest();
+  throwNetworkError();
+}
+
+test('twelve drafts survive a kill during a hung upload, and are sent afterwards', async () => {
+  const context = await createFieldContext({
+    drafts: buildQueuedStops(12).map((draft) => ({ ...draft, mode: 'deep' })),
+    profile: { creditBalance: 12 },
+  });
+  context.server.interceptStepOnce('upload', hangRequest);
+  await launchSession(context);
+  context.setOnline(false);
+
+  const { listDrafts, listRecords } = await launchSession(context);
+  expect(listDrafts()).toHaveLength(12);
+
+  context.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listRecords()).toHaveLength(12);
+});
+
+test('a hung upload times out after two minutes, and is resumed after the next draft', async () => {
+  const context = await createFieldContext({ drafts: buildQueuedStops(2) });
+  context.server.interceptStepOnce('upload', hangRequest);
+  await launchSession(context);
+
+  await jest.advanceTimersByTimeAsync(122_000);
+
+  expect(context.serverData.records).toMatchObject([{ title: 'Stop 2' }, { title: 'Stop 1' }]);
+});
+
+test.each(['create', 'upload', 'submit'] as const)(
+  'a lost %s reply gives one investigation, one upload of each image and one charge',
+  async (step) => {
+    const context = await createFieldContext({
+      drafts: [buildQueuedDraft({ mode: 'deep', photoCount: 2 })],
+      profile: { creditBalance: 2 },
+    });
+    context.server.interceptStepOnce(step, loseReply);
+    const { listDrafts } = await launchSession(context);
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(context.server.investigations.size).toBe(1);
+    expect(context.api.listRequests(UPLOAD_ROUTES.upload)).toHaveLength(2);
+    expect(context.serverData.profile.creditBalance).toBe(1);
+    expect(listDrafts()).toEqual([]);
+  },
+);
+
+test('after a 500 on image 2 of 3, only the missing images are sent before the submit', async () => {
+  const draft = buildQueuedDraft({ mode: 'deep', photoCount: 3 });
+  const context = await createFieldContext({ drafts: [draft] });
+  let uploadCount = 0;
+  context.server.interceptStep('upload', (commitRequest) =>
+    ++uploadCount === 2 ? createErrorResponse(500, 'internal_error') : commitRequest(),
+  );
+  await launchSession(context);
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  const [first, second, third] = draft.photos.map(({ id }) => id);
+  const steps = context.api
+    .listRequests('POST /investigations/:id/:action')
+    .map(({ route, body }) => (route.endsWith('/submit') ? 'submit' : body.getAll('id')[0]));
+  expect(steps).toEqual([first, second, second, third, 'submit']);
+});
+
+test('a draft that the server refuses stays with its reason, and the next is sent', async () => {
+  const context = await createFieldContext({ drafts: buildQueuedStops(2) });
+  context.server.interceptStepOnce('upload', () => createErrorResponse(400, 'invalid_image'));
+
+  const { listDrafts, listRecords } = await launchSession(context);
+
+  expect(listDrafts()).toMatchObject([
+    { title: 'Stop 1', queueEntry: null, refusalCode: 'invalid_image' },
+  ]);
+  expect(listRecords()).toMatchObject([{ title: 'Stop 2' }]);
+});
+
+test('a draft whose photo file is gone is unqueued with that reason', async () => {
+  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  context.services.photoStorage.paths.clear();
+
+  const { listDrafts } = await launchSession(context);
+
+  expect(listDrafts()).toMatchObject([{ queueEntry: null, refusalCode: 'photo_missing' }]);
+});
+
+test.each([
+  ['balance_reserved', createErrorResponse(402, 'balance_reserved')],
+  ['a 503', createErrorResponse(503, 'internal_error')],
+  ['a captive portal’s 200', new FakeResponse(200, '<html>Log in</html>')],
+  ['a captive portal’s 403', new FakeResponse(403, '<html>Log in</html>')],
+])('a submit answered with %s is tried again', async (_name, response) => {
+  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  context.server.interceptStepOnce('submit', () => response);
+  const { listRecords } = await launchSession(context);
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(listRecords()).toHaveLength(1);
+});
+
+test('a 429 is tried again only after its Retry-After', async () => {
+  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const body = { code: 'rate_limited', message: 'Limit reached.' };
+  context.server.interceptStepOnce(
+    'submit',
+    () => new FakeResponse(429, body, { 'retry-after': '600' }),
+  );
+  const { listRecords } = await launchSession(context);
+
+  await jest.advanceTimersByTimeAsync(599_000);
+  expect(listRecords()).toHaveLength(0);
+
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(listRecords()).toHaveLength(1);
+});
+
+test('a record deleted after its submit reply was lost is not submitted again', async () => {
+  const draft = buildQueuedDraft();
+  const context = await createFieldContext({ drafts: [draft] });
+  context.server.interceptStepOnce('submit', loseReply);
+  const { api, fieldbookStore, fieldbookSync } = await launchSession(context);
+  await fieldbookSync.syncRecords();
+
+  await deleteInvestigation(api, draft.id);
+  await fieldbookStore.deleteRecords([draft.id]);
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(context.server.investigations.size).toBe(0);
+});
+
+test('an accepted draft is deleted although the disk has no room to cache its photo', async () => {
+  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  context.services.photoCache.copyPhoto.mockRejectedValue(new Error('ENOSPC'));
+
+  const { listDrafts, listRecords } = await launchSession(context);
+
+  expect(listDrafts()).toEqual([]);
+  expect(listRecords()).toHaveLength(1);
+});

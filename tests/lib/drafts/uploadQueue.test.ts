@@ -1,0 +1,129 @@
+import { unqueueDraft } from '@/src/lib/drafts/draftEdits';
+import { buildDraft } from '../../support/builders';
+import {
+  buildQueuedDraft,
+  buildQueuedStops,
+  createDeferred,
+  createFieldContext,
+  launchSession,
+} from '../../support/fieldSession';
+import { UPLOAD_ROUTES, type UploadStep } from '../../support/uploadServer';
+
+/** Launches with one queued draft, whose request for `step` is held until `resumeStep`. */
+async function launchWithPausedStep(step: UploadStep) {
+  const draft = buildQueuedDraft({ title: 'Stop 1' });
+  const context = await createFieldContext({ drafts: [draft] });
+  const deferred = createDeferred();
+  context.server.interceptStepOnce(step, (commitRequest) => deferred.promise.then(commitRequest));
+  async function resumeStep() {
+    deferred.resolve();
+    await jest.advanceTimersByTimeAsync(0);
+  }
+  return { draft, context, session: await launchSession(context), resumeStep };
+}
+
+test('drafts are sent oldest first', async () => {
+  const context = await createFieldContext({ drafts: buildQueuedStops(3).reverse() });
+
+  await launchSession(context);
+
+  expect(context.serverData.records.map(({ title }) => title)).toEqual([
+    'Stop 1',
+    'Stop 2',
+    'Stop 3',
+  ]);
+});
+
+test('when 25 drafts meet 5 scans, the other 20 stay with their reason and photos', async () => {
+  const context = await createFieldContext({
+    drafts: buildQueuedStops(25),
+    profile: { quickScansRemaining: 5 },
+  });
+  await launchSession(context);
+
+  const { listDrafts, listRecords } = await launchSession(context);
+
+  expect(listRecords()).toHaveLength(5);
+  expect(listDrafts().map(({ refusalCode }) => refusalCode)).toEqual(
+    Array(20).fill('quota_exhausted'),
+  );
+  expect(
+    [...context.services.photoStorage.paths].filter((path) => path.includes('/drafts/')),
+  ).toHaveLength(20);
+});
+
+test('a credit bought after a refusal is not spent without a tap', async () => {
+  const context = await createFieldContext({
+    drafts: [buildQueuedDraft({ mode: 'deep' })],
+    profile: { creditBalance: 0 },
+  });
+  await launchSession(context);
+
+  context.serverData.profile.creditBalance = 3;
+  await launchSession(context);
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(context.serverData.profile.creditBalance).toBe(3);
+});
+
+test('a draft saved while the queue is sending is kept, and the other is sent', async () => {
+  const { context, session, resumeStep } = await launchWithPausedStep('upload');
+
+  await Promise.all([session.draftStore.saveDraft(buildDraft({ title: 'Stop 2' })), resumeStep()]);
+
+  const { listDrafts, listRecords } = await launchSession(context);
+  expect(listRecords()).toMatchObject([{ title: 'Stop 1' }]);
+  expect(listDrafts()).toMatchObject([{ title: 'Stop 2' }]);
+});
+
+test('a draft edited during its upload is submitted with the edit', async () => {
+  const { draft, context, session, resumeStep } = await launchWithPausedStep('upload');
+
+  await session.draftStore.saveDraft({ ...draft, note: 'Dips 40° east.' });
+  await resumeStep();
+
+  expect(context.serverData.records).toMatchObject([{ note: 'Dips 40° east.' }]);
+});
+
+test('a draft unqueued during its upload is not submitted', async () => {
+  const { draft, context, session, resumeStep } = await launchWithPausedStep('upload');
+
+  await session.draftStore.updateDraft(draft.id, unqueueDraft);
+  await resumeStep();
+
+  expect(context.api.listRequests(UPLOAD_ROUTES.submit)).toEqual([]);
+});
+
+test('a draft deleted during its upload is not submitted', async () => {
+  const { draft, context, session, resumeStep } = await launchWithPausedStep('upload');
+
+  await session.draftStore.discardDraft(draft.id);
+  await resumeStep();
+
+  expect(context.api.listRequests(UPLOAD_ROUTES.submit)).toEqual([]);
+});
+
+test('a draft cannot be edited while its submit is unanswered', async () => {
+  const { draft, session } = await launchWithPausedStep('submit');
+
+  await expect(session.draftStore.saveDraft(draft)).rejects.toMatchObject({ code: 'draft_locked' });
+});
+
+test('a form that is still open cannot save a draft that has been accepted', async () => {
+  const { draft, session, resumeStep } = await launchWithPausedStep('submit');
+  await resumeStep();
+
+  await expect(session.draftStore.saveDraft(draft)).rejects.toMatchObject({ code: 'draft_locked' });
+});
+
+test('a queued draft is not sent while it is open in the form', async () => {
+  const draft = buildQueuedDraft();
+  const context = await createFieldContext({ drafts: [draft], isOnline: false });
+  const { draftStore } = await launchSession(context);
+  await draftStore.setOpenDraft(draft.id);
+
+  context.setOnline(true);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(context.api.listRequests(UPLOAD_ROUTES.create)).toEqual([]);
+});

@@ -1,0 +1,145 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { buildRecord, USER_ID } from '../../support/builders';
+import { createDeferred, createFieldContext, launchSession } from '../../support/fieldSession';
+import { restoreWrites, simulateFullDisk } from '../../support/storageFaults';
+
+async function launchWithRecords(recordCount: number) {
+  const records = Array.from({ length: recordCount }, () => buildRecord());
+  const context = await createFieldContext({ records });
+  return { ...(await launchSession(context)), context, records };
+}
+
+test('a new phone gets 120 records in three batches', async () => {
+  const { context, listRecords } = await launchWithRecords(120);
+
+  expect(listRecords()).toHaveLength(120);
+  expect(context.api.listRequests('GET /investigations')).toHaveLength(3);
+});
+
+test('a sync with no change is one conditional request, also after a cold start', async () => {
+  const { context } = await launchWithRecords(3);
+  const earlierCount = context.api.listRequests('GET /(investigations|images).*').length;
+
+  await launchSession(context);
+
+  expect(
+    context.api.listRequests('GET /(investigations|images).*').slice(earlierCount),
+  ).toMatchObject([
+    {
+      route: 'GET /investigations/versions',
+      headers: { 'If-None-Match': expect.any(String), 'Cache-Control': 'max-age=0' },
+    },
+  ]);
+});
+
+test('an edit on another phone fetches that record alone', async () => {
+  const { context, records, fieldbookSync, listRecords } = await launchWithRecords(3);
+  Object.assign(records[1], { version: 2, title: 'Renamed' });
+
+  await fieldbookSync.syncRecords();
+
+  expect(context.api.listRequests('GET /investigations').slice(1)).toMatchObject([
+    { query: { ids: records[1].id } },
+  ]);
+  expect(listRecords()[1].title).toBe('Renamed');
+});
+
+test('a deletion on another phone removes the record and its thumbnail', async () => {
+  const { context, fieldbookSync } = await launchWithRecords(1);
+  context.serverData.records = [];
+
+  await fieldbookSync.syncRecords();
+
+  context.setOnline(false);
+  expect((await launchSession(context)).listRecords()).toEqual([]);
+  expect(context.services.photoStorage.paths.size).toBe(0);
+});
+
+test('a record added here and deleted elsewhere between two syncs goes despite the 304', async () => {
+  const { fieldbookStore, fieldbookSync, listRecords } = await launchWithRecords(0);
+  await fieldbookStore.saveRecords([buildRecord()]);
+
+  await fieldbookSync.syncRecords();
+
+  expect(listRecords()).toEqual([]);
+});
+
+test('a record submitted while the version list is in flight is kept', async () => {
+  const { context, fieldbookStore, fieldbookSync, listRecords } = await launchWithRecords(0);
+  context.api.setHandler('GET /investigations/versions', async () => {
+    await fieldbookStore.saveRecords([buildRecord()]);
+    return [];
+  });
+
+  await fieldbookSync.syncRecords();
+
+  expect(listRecords()).toHaveLength(1);
+});
+
+test('an older version never replaces a newer one', async () => {
+  const { records, fieldbookStore, listRecords } = await launchWithRecords(1);
+
+  await fieldbookStore.saveRecords([{ ...records[0], version: 3, title: 'Newer' }]);
+  await fieldbookStore.saveRecords([{ ...records[0], version: 2, title: 'Older' }]);
+
+  expect(listRecords()).toMatchObject([{ title: 'Newer' }]);
+});
+
+test('a record deleted while a poll for it is in flight stays deleted', async () => {
+  const record = buildRecord({ status: 'processing', result: null });
+  const context = await createFieldContext({ records: [record] });
+  const { fieldbookStore, listRecords } = await launchSession(context);
+  const pollReply = createDeferred<unknown>();
+  context.api.setHandler('GET /investigations', () => pollReply.promise);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(context.api.listRequests('GET /investigations')).toHaveLength(2);
+
+  await fieldbookStore.deleteRecords([record.id]);
+  pollReply.resolve([buildRecord({ id: record.id, version: 2 })]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listRecords()).toEqual([]);
+});
+
+test('a failed sync is tried again without a tap', async () => {
+  const context = await createFieldContext({ records: [buildRecord()] });
+  context.api.isReachable = false;
+  const { listRecords } = await launchSession(context);
+  await jest.advanceTimersByTimeAsync(3_600_000);
+
+  context.api.isReachable = true;
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(listRecords()).toHaveLength(1);
+});
+
+test('sync retries back off: 2, 4, 8 and 16 seconds apart in the first minute', async () => {
+  const context = await createFieldContext();
+  context.api.setHandler('GET /investigations/versions', () => '<html>Log in</html>');
+  await launchSession(context);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(context.api.listRequests('GET /investigations/versions')).toHaveLength(5);
+});
+
+test('a record that could not be cached is written once there is room, even offline', async () => {
+  const context = await createFieldContext({ records: [buildRecord()] });
+  simulateFullDisk();
+  await launchSession(context);
+  context.setOnline(false);
+
+  restoreWrites();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect((await launchSession(context)).listRecords()).toHaveLength(1);
+});
+
+test('a cached record that cannot be parsed is fetched again', async () => {
+  const { context, records } = await launchWithRecords(1);
+  await AsyncStorage.setItem(`handlens/v1/${USER_ID}/cache/records/${records[0].id}`, '{"id":');
+
+  const { listRecords } = await launchSession(context);
+
+  expect(listRecords()).toHaveLength(1);
+});

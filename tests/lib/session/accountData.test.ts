@@ -1,0 +1,124 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { buildDraft, buildRecord, USER_ID } from '../../support/builders';
+import { createErrorResponse, FakeResponse } from '../../support/fakeApi';
+import {
+  buildQueuedDraft,
+  createDeferred,
+  createFieldContext,
+  launchSession,
+  type FieldContext,
+} from '../../support/fieldSession';
+
+const CREDENTIAL = { provider: 'apple', subject: '1', identityToken: 'identity-token' } as const;
+
+/** Returns every storage key and file path on the phone. */
+async function listStoredData({ services }: FieldContext) {
+  return [
+    ...(await AsyncStorage.getAllKeys()),
+    ...services.photoStorage.paths,
+    ...services.photoCache.paths,
+  ];
+}
+
+test('sign-out leaves only the drafts', async () => {
+  const draft = buildDraft();
+  const context = await createFieldContext({ drafts: [draft], records: [buildRecord()] });
+  const { sessionStore } = await launchSession(context);
+
+  await sessionStore.signOut();
+
+  expect(await listStoredData(context)).toEqual([
+    `handlens/v1/${USER_ID}/drafts/${draft.id}`,
+    draft.photos[0].draftPath,
+  ]);
+});
+
+test('a sign-out while an accepted draft is being cached leaves no record or cached image', async () => {
+  const draft = buildQueuedDraft();
+  const context = await createFieldContext({ drafts: [draft] });
+  const { photoCache } = context.services;
+  const copy = createDeferred();
+  photoCache.copyPhoto.mockImplementation((_uri, path) =>
+    copy.promise.then(() => void photoCache.paths.add(path)),
+  );
+  const { sessionStore } = await launchSession(context);
+
+  const signOut = sessionStore.signOut();
+  await jest.advanceTimersByTimeAsync(0);
+  copy.resolve();
+  await signOut;
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(await listStoredData(context)).toEqual([
+    `handlens/v1/${USER_ID}/drafts/${draft.id}`,
+    draft.photos[0].draftPath,
+  ]);
+});
+
+test('a sign-out that was interrupted is finished at the next launch', async () => {
+  const context = await createFieldContext({ records: [buildRecord()] });
+  await launchSession(context);
+  await context.services.tokenStorage.deleteToken();
+
+  await launchSession(context);
+
+  expect(await listStoredData(context)).toEqual([]);
+});
+
+test('nothing can be written for an account after its deletion', async () => {
+  const context = await createFieldContext({ drafts: [buildDraft()], records: [buildRecord()] });
+  context.api.setHandler('DELETE /account', () => ({ requiresManualRevocation: false }));
+  const session = await launchSession(context);
+
+  await session.sessionStore.deleteAccount(session);
+  await Promise.allSettled([
+    session.draftStore.saveDraft(buildDraft()),
+    session.draftStore.storePhoto('draft-1', 'photo-1', 'file:///picked.jpg'),
+    session.fieldbookStore.saveRecords([buildRecord()]),
+    session.imageCache.storeThumbnail('a.jpg'),
+    session.profileStore.refreshProfile(),
+  ]);
+
+  expect(await listStoredData(context)).toEqual([]);
+});
+
+test('deletion erases the drafts although a 401 to another request arrives first', async () => {
+  const context = await createFieldContext({ drafts: [buildDraft()] });
+  const session = await launchSession(context);
+  const reply = createDeferred<object>();
+  context.api.setHandler('DELETE /account', () => reply.promise);
+  context.api.setHandler('GET /investigations/versions', () =>
+    createErrorResponse(401, 'unauthorized'),
+  );
+
+  const deletion = session.sessionStore.deleteAccount(session);
+  await session.fieldbookSync.syncRecords();
+  await jest.advanceTimersByTimeAsync(0);
+  reply.resolve({ requiresManualRevocation: false });
+  await deletion;
+
+  expect(session.sessionStore.state.getState().signOutReason).toBe('deleted');
+  expect(await listStoredData(context)).toEqual([]);
+});
+
+test('a 401 pauses the queue, and signing in again resumes it', async () => {
+  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  context.server.interceptStepOnce('submit', () => createErrorResponse(401, 'unauthorized'));
+  const { sessionStore } = await launchSession(context);
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(context.serverData.records).toHaveLength(0);
+
+  await sessionStore.signIn(CREDENTIAL);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(context.serverData.records).toHaveLength(1);
+});
+
+test('a captive portal’s 401 does not end the session', async () => {
+  const context = await createFieldContext();
+  context.api.setHandler('GET /account', () => new FakeResponse(401, '<html>Log in</html>'));
+
+  const { sessionStore } = await launchSession(context);
+
+  expect(sessionStore.state.getState().account?.userId).toBe(USER_ID);
+});
