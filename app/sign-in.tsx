@@ -11,7 +11,7 @@ import { Notice } from '@/src/components/Notice';
 import { SignOutNotice } from '@/src/components/profile/SignOutNotice';
 import { useServices } from '@/src/context/ServicesContext';
 import { useSignIn } from '@/src/hooks/useSignIn';
-import { colors, spacing } from '@/src/theme';
+import { colors, radius, spacing } from '@/src/theme';
 
 export default function SignInScreen(): ReactElement {
   const { SignInButton } = useServices();
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   name: { fontSize: 40, lineHeight: 46 },
   content: { gap: spacing.md, padding: spacing.xl },
   actions: { gap: spacing.md, marginTop: spacing.md },
-  spinner: { height: 52 },
+  spinner: { height: 52, borderRadius: radius.md, backgroundColor: colors.control },
 });

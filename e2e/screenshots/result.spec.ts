@@ -127,6 +127,15 @@ test('the overlays of a result', async ({ page, user }) => {
   await getButton(page, 'Open photo 1 of 3').click();
   await expect(page.getByTestId('photo-viewer')).toBeVisible();
   await captureScreen(page, 'result-viewer');
+
+  const photo = page.getByTestId('photo-viewer').locator('img').first();
+  const fittedWidth = page.viewportSize()?.width ?? 0;
+  // On a busy machine, two clicks can be too far apart to count as a double tap.
+  await expect(async () => {
+    await page.getByTestId('photo-viewer').dblclick();
+    await captureScreen(page, 'result-viewer-zoomed');
+    expect((await photo.boundingBox())?.width).toBeGreaterThan(2 * fittedWidth);
+  }).toPass({ timeout: 30_000 });
   await getButton(page, 'Close').click();
 
   await getButton(page, 'More actions').click();

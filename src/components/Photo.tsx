@@ -17,10 +17,9 @@ interface Props {
 
 export function Photo({ photo, variant, style }: Props): ReactElement {
   const { uri, isUnavailable } = usePhotoUri(photo, variant === 'thumbnail' ? 'thumbnail' : 'full');
-  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const [loadedImage, setLoadedImage] = useState<{ uri: string; aspectRatio: number }>();
   const [frameSize, handleLayout] = useLayoutSize();
   const isZoomable = variant === 'zoomable';
-  const isLoaded = aspectRatio !== null;
   return (
     <View
       onLayout={isZoomable ? handleLayout : undefined}
@@ -37,10 +36,14 @@ export function Photo({ photo, variant, style }: Props): ReactElement {
           contentFit={isZoomable ? 'contain' : 'cover'}
           allowDownscaling={!isZoomable}
           draggable={false}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onLoad={({ source }) =>
+            setLoadedImage({ uri, aspectRatio: source.width / source.height })
+          }
           style={[
-            isZoomable && isLoaded ? fitContainer(aspectRatio, frameSize) : StyleSheet.absoluteFill,
-            isLoaded && styles.matte,
+            isZoomable && loadedImage
+              ? fitContainer(loadedImage.aspectRatio, frameSize)
+              : StyleSheet.absoluteFill,
+            loadedImage?.uri === uri && styles.matte,
           ]}
         />
       )}

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 interface Props {
   title?: string;
@@ -14,6 +16,8 @@ interface Props {
 
 export function ScreenHeader({ title, onClose, children }: Props): ReactElement {
   const navigateBack = useNavigateBack();
+  const titleVariant =
+    useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE ? 'subheading' : 'heading';
   return (
     <View style={styles.header}>
       {onClose ? (
@@ -23,7 +27,7 @@ export function ScreenHeader({ title, onClose, children }: Props): ReactElement 
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText role="heading" variant={titleVariant} numberOfLines={1}>
             {title}
           </AppText>
         )}

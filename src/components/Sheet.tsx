@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { colors, FADE_DURATION_MS, radius, spacing } from '@/src/theme';
@@ -39,6 +39,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
     Keyboard.dismiss();
     sheetRef.current?.present();
   }, []);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   function handleDismiss(): void {
     // The library also reports a dismissal after unmounting, when another overlay may be open.

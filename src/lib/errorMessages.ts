@@ -13,7 +13,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   insufficient_credit: 'A Deep Analysis needs 1 credit, and you had none.',
   balance_reserved: 'Your last scan or credit is in use. Try again when that analysis ends.',
   consent_required: 'AI analysis is turned off for your account.',
-  follow_up_limit: 'You have reached the limit of 5 follow-ups for this investigation.',
+  follow_up_limit: 'You have reached the limit of 5 follow-ups.',
   follow_up_pending: 'Wait for the answer to your last question.',
   draft_locked: 'This has been sent, so it can’t be changed until Handlens confirms it.',
 
@@ -21,7 +21,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   image_too_large: 'This photo is larger than 15 MB. Choose a smaller one.',
   unsupported_image_format: 'This format is not supported. Choose a JPEG, PNG or HEIC photo.',
   invalid_image: 'This photo could not be read. Choose another one.',
-  conversion_failed: 'This photo could not be prepared. It may be damaged, or your storage full.',
+  conversion_failed:
+    'This photo could not be prepared. Try another copy as a JPEG, or free up some storage.',
   too_many_photos: 'An investigation holds up to 6 photos, so this one was not added.',
   photo_missing: 'A photo is no longer on this phone. Remove it, or add it again.',
 

@@ -55,6 +55,7 @@ export function LocationField({ location, onChange }: Props): ReactElement {
   const label = isPending ? 'Finding your position…' : 'Add current location';
   return (
     <>
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
       <Touchable aria-label={label} disabled={isPending} onPress={mutate} style={styles.field}>
         <Icon name="location-outline" color="textMuted" />
         <AppText color="textSecondary" style={styles.texts}>
@@ -66,7 +67,6 @@ export function LocationField({ location, onChange }: Props): ReactElement {
           <Icon name="add" color="accent" />
         )}
       </Touchable>
-      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
     </>
   );
 }

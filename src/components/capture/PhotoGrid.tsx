@@ -7,7 +7,8 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { Icon } from '../Icon';
 import { PhotoViewer } from '../PhotoViewer';
 import { Touchable } from '../Touchable';
-import { PhotoTile, TILE_SIZE } from './PhotoTile';
+import { PhotoTile, TILE_HEIGHT } from './PhotoTile';
+import { TileGrid } from './TileGrid';
 
 interface Props {
   photos: DraftPhoto[];
@@ -20,44 +21,46 @@ export function PhotoGrid({ photos, isImporting, onAdd, onRemove }: Props): Reac
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const [photoIdToRemove, setPhotoIdToRemove] = useState<string | null>(null);
   return (
-    <View style={styles.grid}>
-      {photos.map((photo, index) => (
-        <PhotoTile
-          key={photo.id}
-          photo={photo}
-          photoNumber={index + 1}
-          label={`View photo ${index + 1}`}
-          onPress={() => setViewedIndex(index)}
-        >
-          <Touchable
-            aria-label={`Remove photo ${index + 1}`}
-            onPress={() => setPhotoIdToRemove(photo.id)}
-            style={styles.removeButton}
+    <View>
+      <TileGrid>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            photoNumber={index + 1}
+            label={`View photo ${index + 1}`}
+            onPress={() => setViewedIndex(index)}
           >
-            <View style={styles.removeIcon}>
-              <Icon name="close" size={16} />
-            </View>
+            <Touchable
+              aria-label={`Remove photo ${index + 1}`}
+              onPress={() => setPhotoIdToRemove(photo.id)}
+              style={styles.removeButton}
+            >
+              <View style={styles.removeIcon}>
+                <Icon name="close" size={16} />
+              </View>
+            </Touchable>
+          </PhotoTile>
+        ))}
+        {photos.length < PHOTO_LIMITS.deep && (
+          <Touchable
+            aria-label="Add a photo"
+            aria-busy={isImporting}
+            disabled={isImporting}
+            onPress={onAdd}
+            style={styles.addTile}
+          >
+            {isImporting ? (
+              <ActivityIndicator color={colors.accent} />
+            ) : (
+              <Icon name="add" size={24} color="accent" />
+            )}
+            <AppText variant="caption" color="accent">
+              {isImporting ? 'Adding' : 'Add'}
+            </AppText>
           </Touchable>
-        </PhotoTile>
-      ))}
-      {photos.length < PHOTO_LIMITS.deep && (
-        <Touchable
-          aria-label="Add a photo"
-          aria-busy={isImporting}
-          disabled={isImporting}
-          onPress={onAdd}
-          style={styles.addTile}
-        >
-          {isImporting ? (
-            <ActivityIndicator color={colors.accent} />
-          ) : (
-            <Icon name="add" size={24} color="accent" />
-          )}
-          <AppText variant="caption" color="accent">
-            {isImporting ? 'Adding' : 'Add'}
-          </AppText>
-        </Touchable>
-      )}
+        )}
+      </TileGrid>
       {viewedIndex !== null && (
         <PhotoViewer
           photos={photos}
@@ -79,7 +82,6 @@ export function PhotoGrid({ photos, isImporting, onAdd, onRemove }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   removeButton: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
@@ -95,7 +97,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.glass,
   },
   addTile: {
-    ...TILE_SIZE,
+    height: TILE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

@@ -6,7 +6,7 @@ import { Badge } from '../Badge';
 import { Photo } from '../Photo';
 import { Touchable } from '../Touchable';
 
-export const TILE_SIZE = { width: 83, height: 96 };
+export const TILE_HEIGHT = 96;
 
 interface Props {
   photo: DraftPhoto;
@@ -32,7 +32,7 @@ export function PhotoTile({ photo, photoNumber, label, onPress, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  photo: { ...TILE_SIZE, borderRadius: radius.md },
+  photo: { height: TILE_HEIGHT, borderRadius: radius.md },
   number: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
   corner: { position: 'absolute', top: 0, right: 0 },
 });

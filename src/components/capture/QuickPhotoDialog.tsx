@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto } from '@/src/lib/drafts/draft';
-import { spacing } from '@/src/theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { PhotoTile } from './PhotoTile';
+import { TileGrid } from './TileGrid';
 
 interface Props {
   photos: DraftPhoto[];
@@ -19,7 +18,7 @@ export function QuickPhotoDialog({ photos, onSelect, onClose }: Props): ReactEle
       message="A Quick Scan takes one photo. The others will be removed from this investigation."
       onClose={onClose}
     >
-      <View style={styles.photos}>
+      <TileGrid>
         {photos.map((photo, index) => (
           <PhotoTile
             key={photo.id}
@@ -29,12 +28,8 @@ export function QuickPhotoDialog({ photos, onSelect, onClose }: Props): ReactEle
             onPress={() => onSelect(photo.id)}
           />
         ))}
-      </View>
+      </TileGrid>
       <Button label="Keep all photos" variant="secondary" onPress={onClose} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },
-});

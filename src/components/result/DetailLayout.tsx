@@ -6,7 +6,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,8 +15,9 @@ import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { Badge } from '../Badge';
 import { Disclaimer } from '../Disclaimer';
 import { ScreenHeader } from '../ScreenHeader';
-import { PAGER_HEIGHT, PhotoPager } from './PhotoPager';
+import { PhotoPager } from './PhotoPager';
 
+const PAGER_HEIGHT_FRACTION = 0.36;
 const HEADING_OVERLAP = 52;
 const HEADER_HEIGHT = TOUCH_TARGET_SIZE + 2 * spacing.sm;
 
@@ -51,8 +52,9 @@ export function DetailLayout({
   const [photoIndex, setPhotoIndex] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const { photos, title } = entry;
+  const pagerHeight = Math.round(useWindowDimensions().height * PAGER_HEIGHT_FRACTION);
   const headerBottom = insets.top + HEADER_HEIGHT;
-  const headingTop = photos.length > 0 ? PAGER_HEIGHT - HEADING_OVERLAP : headerBottom + spacing.lg;
+  const headingTop = photos.length > 0 ? pagerHeight - HEADING_OVERLAP : headerBottom + spacing.lg;
   const contentSpacing = {
     marginTop: photos.length > 0 ? -HEADING_OVERLAP : headingTop,
     paddingBottom: spacing.lg + (footer ? 0 : insets.bottom),
@@ -94,7 +96,9 @@ export function DetailLayout({
           setIsCollapsed(nativeEvent.contentOffset.y > headingTop - headerBottom)
         }
       >
-        {photos.length > 0 && <PhotoPager photos={photos} onIndexChange={setPhotoIndex} />}
+        {photos.length > 0 && (
+          <PhotoPager photos={photos} height={pagerHeight} onIndexChange={setPhotoIndex} />
+        )}
         <View ref={contentRef} style={[styles.content, contentSpacing]}>
           <View>{heading}</View>
           {children}

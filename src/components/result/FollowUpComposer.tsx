@@ -67,7 +67,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
         <IconButton
           icon="arrow-up"
           label="Send follow-up"
-          variant="accent"
+          variant={canSend ? 'accent' : 'filled'}
           isDisabled={!canSend}
           onPress={sendQuestion}
         />

@@ -18,6 +18,9 @@ export function NotesSection({ record }: Props): ReactElement {
   const { note, lat, lon, userObservations } = record;
   const isOnline = useIsOnline();
   const [isAdding, setIsAdding] = useState(false);
+  const observationNotes = userObservations.filter(
+    ({ verificationStepIndex }) => verificationStepIndex === null,
+  );
   return (
     <Section title="Your notes" icon="create-outline">
       <Card>
@@ -26,12 +29,13 @@ export function NotesSection({ record }: Props): ReactElement {
             {note}
           </AppText>
         )}
+        {note === null && observationNotes.length === 0 && (
+          <AppText color="textMuted">No notes yet. Add what a photo can’t show.</AppText>
+        )}
         {lat !== null && lon !== null && <LocationLine coordinates={{ lat, lon }} />}
-        {userObservations
-          .filter(({ verificationStepIndex }) => verificationStepIndex === null)
-          .map((observation) => (
-            <ObservationNote key={observation.id} record={record} observation={observation} />
-          ))}
+        {observationNotes.map((observation) => (
+          <ObservationNote key={observation.id} record={record} observation={observation} />
+        ))}
         <TagList record={record} />
       </Card>
       <Button

@@ -8,14 +8,13 @@ import { Photo } from '../Photo';
 import { PhotoViewer } from '../PhotoViewer';
 import { Touchable } from '../Touchable';
 
-export const PAGER_HEIGHT = 300;
-
 interface Props {
   photos: PhotoReference[];
+  height: number;
   onIndexChange: (photoIndex: number) => void;
 }
 
-export function PhotoPager({ photos, onIndexChange }: Props): ReactElement {
+export function PhotoPager({ photos, height, onIndexChange }: Props): ReactElement {
   const [{ width }, handleLayout] = useLayoutSize();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
@@ -25,7 +24,7 @@ export function PhotoPager({ photos, onIndexChange }: Props): ReactElement {
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.pager}>
+    <View onLayout={handleLayout} style={{ height }}>
       <ScrollView
         testID="photo-pager"
         horizontal
@@ -41,14 +40,18 @@ export function PhotoPager({ photos, onIndexChange }: Props): ReactElement {
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => setViewedIndex(index)}
           >
-            <Photo photo={photo} variant="cover" style={{ width, height: PAGER_HEIGHT }} />
+            <Photo photo={photo} variant="cover" style={{ width, height }} />
           </Touchable>
         ))}
       </ScrollView>
       <LinearGradient
-        colors={[colors.backdrop, 'transparent', 'transparent', colors.backdrop, colors.page]}
-        locations={[0, 0.28, 0.55, 0.83, 1]}
-        style={[StyleSheet.absoluteFill, styles.shade]}
+        colors={[colors.backdrop, 'transparent']}
+        style={[styles.shade, styles.topShade]}
+      />
+      <LinearGradient
+        colors={['transparent', colors.backdrop, colors.page]}
+        locations={[0, 0.6, 1]}
+        style={[styles.shade, styles.bottomShade]}
       />
       {viewedIndex !== null && (
         <PhotoViewer
@@ -62,6 +65,7 @@ export function PhotoPager({ photos, onIndexChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pager: { height: PAGER_HEIGHT },
-  shade: { pointerEvents: 'none' },
+  shade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  topShade: { top: 0, height: 84 },
+  bottomShade: { bottom: 0, height: 128 },
 });

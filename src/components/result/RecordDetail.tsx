@@ -54,17 +54,19 @@ export function RecordDetail({ record }: Props): ReactElement {
         heading={
           <>
             <EntryTitle entry={entry} canRename={isOnline} onRename={() => setOverlay('rename')} />
-            <StatusLine
-              icon="checkmark-circle"
-              color="success"
-              text={`Saved to Fieldbook · ${formatDateTime(record.capturedAt)}`}
-            />
             {result && (
-              <StatusLine
-                icon="sparkles-outline"
-                color="textMuted"
-                text={`AI model: ${result.modelName}`}
-              />
+              <>
+                <StatusLine
+                  icon="checkmark-circle"
+                  color="success"
+                  text={`Saved to Fieldbook · ${formatDateTime(record.capturedAt)}`}
+                />
+                <StatusLine
+                  icon="sparkles-outline"
+                  color="textMuted"
+                  text={`AI model: ${result.modelName}`}
+                />
+              </>
             )}
           </>
         }
@@ -82,7 +84,7 @@ export function RecordDetail({ record }: Props): ReactElement {
           canRemove={isOnline}
           onRemove={deleteMapContext}
         />
-        <NotesSection record={record} />
+        {record.status !== 'processing' && <NotesSection record={record} />}
         {acceptsFollowUps && (
           <FollowUpsSection
             record={record}

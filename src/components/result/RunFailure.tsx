@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -40,6 +41,14 @@ export function RunFailure({ record, failureCode }: Props): ReactElement {
         isBusy={isPending}
         onPress={mutate}
       />
+      {failureCode === 'unusable_evidence' && !isAdviceUnsafe && (
+        <Button
+          label="Take a new photo"
+          icon="camera-outline"
+          variant="secondary"
+          onPress={() => router.navigate('/capture')}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -13,6 +13,15 @@ async function openProfile(options: TestOptions = {}) {
   return context;
 }
 
+test('a double tap on Back leaves one screen', async () => {
+  await openProfile();
+  await pressButton('Privacy and AI');
+
+  await doublePressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+});
+
 describe('contact details', () => {
   test.each([
     ['mary@example.com', 'mary@example.com'],

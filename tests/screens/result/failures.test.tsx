@@ -48,13 +48,21 @@ test('unusable evidence comes with advice for a new photo', async () => {
   expect(screen.getByText(/For a new photo/)).toBeOnTheScreen();
 });
 
+test('unusable evidence leads to a new form', async () => {
+  await openFailedRecord('unusable_evidence');
+
+  await pressButton('Take a new photo');
+
+  expect(screen.getByRole('heading', { name: 'New investigation' })).toBeOnTheScreen();
+});
+
 test('a hazard replaces the advice for a new photo', async () => {
   await openFailedRecord('unusable_evidence', {
     hazardNotices: [{ hazard: 'possible_ordnance', title: 'Ordnance', message: 'Move away.' }],
   });
 
   expect(screen.getByText('Move away.')).toBeOnTheScreen();
-  expect(screen.queryByText(/For a new photo/)).toBeNull();
+  expect(screen.queryByText(/a new photo/)).toBeNull();
 });
 
 test('Retry runs the stored photos again', async () => {

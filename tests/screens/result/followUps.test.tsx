@@ -161,7 +161,8 @@ describe('scrolling', () => {
     await deliverAnswer(context, 'That favours limestone.');
     reportLayout('That favours limestone.');
 
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2180, animated: true });
+    // 2000 in the content, plus 428 of photo above it, less 68 for the header and a margin.
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2360, animated: true });
   });
 
   test('an earlier answer does not move the screen', async () => {
