@@ -1,8 +1,19 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { ServicesContext } from '@/src/context/ServicesContext';
 import { NOW } from './builders';
 import { createTestContext, type TestContext, type TestOptions } from './testContext';
+
+const ROUTE_LOADING_TIMEOUT_MS = 900_000;
+
+// With an empty Babel cache this takes minutes, which would time out the first test.
+beforeAll(() => {
+  for (const filePath of readdirSync('app', { recursive: true, encoding: 'utf8' })) {
+    if (filePath.endsWith('.tsx')) jest.requireActual(path.resolve('app', filePath));
+  }
+}, ROUTE_LOADING_TIMEOUT_MS);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW) });
