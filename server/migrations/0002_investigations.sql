@@ -30,11 +30,12 @@ CREATE INDEX ON investigations (user_id, captured_at DESC, id);
 CREATE INDEX ON investigations (user_id) WHERE status = 'processing';
 CREATE INDEX ON investigations (updated_at) WHERE run_id IS NULL;
 
--- Every runId ever accepted, so that a replayed submit starts nothing.
-CREATE TABLE accepted_runs (
+-- Outlives the run, note or follow-up that a request created, so that a replay changes nothing.
+CREATE TABLE accepted_requests (
   investigation_id uuid NOT NULL REFERENCES investigations ON DELETE CASCADE,
-  run_id uuid NOT NULL,
-  PRIMARY KEY (investigation_id, run_id)
+  kind text NOT NULL CHECK (kind IN ('run', 'observation', 'follow_up')),
+  id uuid NOT NULL,
+  PRIMARY KEY (investigation_id, kind, id)
 );
 
 CREATE TABLE evidence_images (

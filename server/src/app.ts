@@ -9,7 +9,7 @@ import { createRouter } from './http/router.js';
 import { routes } from './routes.js';
 
 /** Takes a third to two thirds of the default level's time, for replies up to 5% larger. */
-const GZIP_LEVEL = 4;
+export const GZIP_LEVEL = 4;
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();

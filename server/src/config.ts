@@ -36,6 +36,8 @@ export function readImageDirectory(environment: Environment): string {
   return parseEnvironment(z.object({ IMAGE_DIRECTORY: z.string() }), environment).IMAGE_DIRECTORY;
 }
 
+export const MAX_ANALYSIS_TIMEOUT_MS = 3_600_000;
+
 export interface ServerConfig {
   port: number;
   analysisTimeoutMs: number;
@@ -45,7 +47,12 @@ export interface ServerConfig {
 
 const serverVariablesSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().max(3_600_000).default(120_000),
+  ANALYSIS_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .positive()
+    .max(MAX_ANALYSIS_TIMEOUT_MS)
+    .default(120_000),
   WORKER_CONCURRENCY: z.coerce.number().int().positive().default(100),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });

@@ -6,7 +6,7 @@ import { startHttpServer } from './http/httpServer.js';
 import { startMaintenanceTimers } from './jobs/maintenanceTimers.js';
 import { startWorker } from './jobs/worker.js';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   logger: Logger;
   /** Waits for the requests and jobs in progress, then closes the database pool. */

@@ -19,7 +19,7 @@ export interface AppleIdentityConfig {
   tokenEncryptionKey: Uint8Array;
 }
 
-export interface GoogleIdentityConfig {
+interface GoogleIdentityConfig {
   jwksUrl: string;
   webClientId: string;
 }

@@ -10,7 +10,7 @@ export interface Identity {
   name: string | null;
 }
 
-export type TokenVerifier = (identityToken: string) => Promise<Identity>;
+type TokenVerifier = (identityToken: string) => Promise<Identity>;
 
 export class InvalidIdentityTokenError extends HttpError {
   constructor(reason: string) {

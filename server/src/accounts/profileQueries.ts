@@ -36,7 +36,7 @@ export async function selectProfile(database: Database, userId: string): Promise
   return requireProfile(await database.query<ProfileRow>(SELECT_PROFILE, [userId]));
 }
 
-/** Serializes a user's charges. Lock order is always profile, then investigation. */
+/** Serializes a user's charges and deletion. Lock order is always profile, then investigation. */
 export async function lockProfile(transaction: Database, userId: string): Promise<ProfileRow> {
   return requireProfile(
     await transaction.query<ProfileRow>(`${SELECT_PROFILE} FOR NO KEY UPDATE`, [userId]),

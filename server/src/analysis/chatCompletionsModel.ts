@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import OpenAI, { APIError, RateLimitError } from 'openai';
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from '../config.js';
+import { MAX_ANALYSIS_TIMEOUT_MS, parseEnvironment, type Environment } from '../config.js';
 import { AnalysisError, InvalidOutputError } from './analysisError.js';
 import { BASE64_PLACEHOLDER, streamJson } from './streamedJson.js';
 import type { ModelRequest, VisionModel } from './visionModel.js';
 
-const DEFAULT_RETRY_DELAY_SECONDS = 1;
+const MIN_RETRY_DELAY_MS = 1000;
 
-export interface VisionModelConfig {
+interface VisionModelConfig {
   baseUrl: string;
   modelName: string;
   providerName: string;
@@ -20,6 +20,15 @@ const modelVariablesSchema = z.object({
   VISION_MODEL_NAME: z.string(),
   VISION_MODEL_PROVIDER_NAME: z.string(),
   VISION_MODEL_API_KEY: z.string().optional(),
+});
+
+const completionSchema = z.object({
+  choices: z.array(
+    z.object({
+      finish_reason: z.string().nullish(),
+      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
+    }),
+  ),
 });
 
 export function readVisionModelConfig(environment: Environment): VisionModelConfig {
@@ -44,15 +53,16 @@ function buildMessages(request: ModelRequest): OpenAI.ChatCompletionMessageParam
   ];
 }
 
-function readOutputText(completion: OpenAI.ChatCompletion): string {
-  const choice = completion.choices?.[0];
-  if (!choice) throw new AnalysisError('model_unavailable', 'The response has no choices.');
-  if (choice.finish_reason === 'content_filter' || choice.message.refusal) {
+function readOutputText(responseBody: unknown): string {
+  const choice = completionSchema.safeParse(responseBody).data?.choices[0];
+  if (!choice) throw new AnalysisError('model_unavailable', 'The response has no valid choice.');
+  if (choice.finish_reason === 'content_filter' || choice.message?.refusal) {
     throw new AnalysisError('model_refused', `Refused with finish_reason ${choice.finish_reason}.`);
   }
   if (choice.finish_reason === 'length') {
     throw new InvalidOutputError('The output was truncated at the token limit. Write less.');
   }
+  if (!choice.message) throw new AnalysisError('model_unavailable', 'The choice has no message.');
   return choice.message.content ?? '';
 }
 
@@ -63,8 +73,10 @@ async function waitBeforeRetry(error: unknown, signal: AbortSignal): Promise<voi
     const cause = error instanceof APIError && error.status ? `status ${error.status}` : 'no reply';
     throw new AnalysisError('model_unavailable', `The model request failed with ${cause}.`);
   }
-  const delaySeconds = Number(error.headers.get('retry-after')) || DEFAULT_RETRY_DELAY_SECONDS;
-  await sleep(delaySeconds * 1000, undefined, { signal });
+  const requestedDelayMs = Number(error.headers.get('retry-after')) * 1000 || 0;
+  // The upper bound prevents an overflow: a timer set beyond 2^31 ms fires after 1 ms.
+  const delayMs = Math.min(Math.max(requestedDelayMs, MIN_RETRY_DELAY_MS), MAX_ANALYSIS_TIMEOUT_MS);
+  await sleep(delayMs, undefined, { signal });
 }
 
 export function createChatCompletionsModel(config: VisionModelConfig): VisionModel {
@@ -79,10 +91,7 @@ export function createChatCompletionsModel(config: VisionModelConfig): VisionMod
     fetchOptions: { redirect: 'error' },
   });
 
-  async function requestCompletion(
-    request: ModelRequest,
-    signal: AbortSignal,
-  ): Promise<OpenAI.ChatCompletion> {
+  async function requestCompletion(request: ModelRequest, signal: AbortSignal): Promise<unknown> {
     const body: OpenAI.ChatCompletionCreateParamsNonStreaming = {
       model: config.modelName,
       messages: buildMessages(request),

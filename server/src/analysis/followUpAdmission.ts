@@ -2,6 +2,7 @@ import { lockProfile } from '../accounts/profileQueries.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
+import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
 import { lockInvestigation } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
@@ -36,12 +37,18 @@ export function submitFollowUp(
     const profile = await lockProfile(transaction, userId);
     await lockInvestigation(transaction, userId, investigationId);
     const investigation = await getInvestigation(transaction, userId, investigationId);
-    if (investigation.followUps.some(({ id }) => id === request.id)) return investigation;
+    const followUpId = request.id;
+    const isNew = await insertAcceptedRequest(
+      transaction,
+      investigationId,
+      'follow_up',
+      followUpId,
+    );
+    if (!isNew) return investigation;
 
     requireFollowUpAllowed(investigation);
     await authorizeModelUse(transaction, profile);
     await insertFollowUp(transaction, investigationId, request, computeDeadline(dependencies));
-    const followUpId = request.id;
     await enqueueJob(transaction, 'answer_follow_up', { userId, investigationId, followUpId });
     return getInvestigation(transaction, userId, investigationId);
   });

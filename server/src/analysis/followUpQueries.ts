@@ -1,7 +1,7 @@
 import type { Database } from '../database/pool.js';
 import type { FailureCode, FollowUpRequest } from './schemas.js';
 
-export interface FollowUpKey {
+interface FollowUpKey {
   investigationId: string;
   followUpId: string;
 }

@@ -20,7 +20,7 @@ export interface Evidence {
   knownHazards: Hazard[];
 }
 
-export interface ProgressListener {
+interface ProgressListener {
   onHazards: (hazards: Hazard[]) => Promise<void>;
   onObservations: (observations: string[]) => Promise<void>;
 }

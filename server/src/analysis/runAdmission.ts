@@ -5,6 +5,7 @@ import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { listImages, replaceImageList } from '../images/queries.js';
+import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
 import {
   lockInvestigation,
   revertToDraft,
@@ -15,13 +16,7 @@ import type { AnalysisMode, Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobs/jobQueue.js';
 import { computeDeadline } from './deadlines.js';
 import { authorizeModelUse } from './modelAccess.js';
-import {
-  countReservations,
-  insertAcceptedRun,
-  isRunAccepted,
-  markRunProcessing,
-  type RunKey,
-} from './runQueries.js';
+import { countReservations, markRunProcessing, type RunKey } from './runQueries.js';
 
 interface Submission extends RunKey {
   userId: string;
@@ -72,9 +67,9 @@ async function admitRun(
 ): Promise<void> {
   const profile = await lockProfile(transaction, userId);
   const investigation = await lockInvestigation(transaction, userId, run.investigationId);
-  if (await isRunAccepted(transaction, run)) return;
-  await insertAcceptedRun(transaction, run);
-  // Another runId got there first, such as a Retry on a second phone.
+  const isNew = await insertAcceptedRequest(transaction, investigation.id, 'run', run.runId);
+  if (!isNew) return;
+  // Another runId was admitted earlier, such as a Retry on a second phone.
   if (investigation.status === 'processing' || investigation.status === 'complete') return;
 
   const now = dependencies.getCurrentTime();

@@ -11,21 +11,6 @@ export interface RunKey {
 /** Matches only while the run is current, so that a superseded run writes nothing. */
 const IS_ACTIVE_RUN = "id = $1 AND run_id = $2 AND status = 'processing'";
 
-export async function isRunAccepted(database: Database, run: RunKey): Promise<boolean> {
-  const { rows } = await database.query(
-    'SELECT FROM accepted_runs WHERE investigation_id = $1 AND run_id = $2',
-    [run.investigationId, run.runId],
-  );
-  return rows.length > 0;
-}
-
-export async function insertAcceptedRun(transaction: Database, run: RunKey): Promise<void> {
-  await transaction.query('INSERT INTO accepted_runs (investigation_id, run_id) VALUES ($1, $2)', [
-    run.investigationId,
-    run.runId,
-  ]);
-}
-
 /** Counts the runs in progress that will use a credit (deep) or a scan of `isoWeek` (quick). */
 export async function countReservations(
   transaction: Database,

@@ -87,7 +87,6 @@ export const followUpSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'FollowUp' });
-export type FollowUp = z.infer<typeof followUpSchema>;
 
 export const submitRequestSchema = z
   .object({
@@ -99,7 +98,6 @@ export const submitRequestSchema = z
       .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates'),
   })
   .meta({ id: 'SubmitRequest' });
-export type SubmitRequest = z.infer<typeof submitRequestSchema>;
 
 export const followUpRequestSchema = z
   .object({ id: uuidSchema, question: textSchema.min(1).max(500).meta({ id: 'FollowUpQuestion' }) })

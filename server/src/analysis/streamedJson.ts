@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 /** A multiple of 3, so that no chunk but the last needs base64 padding. */
 const CHUNK_BYTES = 48 * 1024;
 
-/** Marks where a file's base64 belongs inside a string. Random, so that no user text contains it. */
-export const BASE64_PLACEHOLDER = randomUUID();
+/** Marks where a file's base64 belongs inside a string. */
+export const BASE64_PLACEHOLDER = '{{base64}}';
 
 interface StreamedJson {
   byteLength: number;
@@ -22,11 +20,14 @@ function* generateChunks(textParts: string[], files: Buffer[]): Generator<Buffer
 }
 
 /**
- * Serializes `value`, replacing each BASE64_PLACEHOLDER with the next of `files`. Encoding them
- * chunk by chunk keeps no copy in memory and never blocks the event loop for long.
+ * Serializes `value`, replacing the first `files.length` placeholders with `files`. Later ones stay
+ * text, so user input belongs after the files. Encoding chunk by chunk keeps no copy in memory and
+ * never blocks the event loop for long.
  */
 export function streamJson(value: object, files: Buffer[]): StreamedJson {
-  const textParts = JSON.stringify(value).split(BASE64_PLACEHOLDER);
+  const parts = JSON.stringify(value).split(BASE64_PLACEHOLDER);
+  const trailingText = parts.slice(files.length).join(BASE64_PLACEHOLDER);
+  const textParts = [...parts.slice(0, files.length), trailingText];
   const base64Bytes = files.reduce((sum, file) => sum + 4 * Math.ceil(file.length / 3), 0);
   return {
     byteLength: Buffer.byteLength(textParts.join('')) + base64Bytes,

@@ -1,7 +1,6 @@
 import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, selectJsonArray } from '../database/rows.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
-import type { LedgerEntry } from './schemas.js';
 
 // After each insert, the apply_ledger_entries trigger updates profiles.credit_balance.
 
@@ -47,15 +46,12 @@ export async function countDebitedCredits(
   return getSingleRow(result).count;
 }
 
-export async function listLedgerEntries(
-  database: Database,
-  userId: string,
-): Promise<LedgerEntry[]> {
-  const { rows } = await database.query<LedgerEntry>(
+export function selectLedgerEntriesJson(database: Database, userId: string): Promise<Buffer> {
+  return selectJsonArray(
+    database,
     `SELECT id, user_id AS "userId", delta, reason, store_transaction_id AS "storeTransactionId",
-       to_json(created_at) AS "createdAt"
+       created_at AS "createdAt"
      FROM credit_ledger WHERE user_id = $1 ORDER BY created_at DESC`,
     [userId],
   );
-  return rows;
 }

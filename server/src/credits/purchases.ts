@@ -4,6 +4,7 @@ import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
+import { consumeRateLimit } from '../http/rateLimits.js';
 import { enqueueJob } from '../jobs/jobQueue.js';
 import { insertPurchaseEntry } from './ledgerQueries.js';
 import {
@@ -62,6 +63,7 @@ export async function verifyPurchase(
   userId: string,
   request: PurchaseRequest,
 ): Promise<PurchaseResult> {
+  await consumeRateLimit(pool, 'purchase_verification', userId);
   const outcome = await creditPurchase(pool, await purchaseVerifier.verifyReceipt(request, userId));
   switch (outcome.kind) {
     case 'credited':

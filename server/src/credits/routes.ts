@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../http/route.js';
-import { listLedgerEntries } from './ledgerQueries.js';
+import { selectLedgerEntriesJson } from './ledgerQueries.js';
 import { CREDIT_PACKS } from './packs.js';
 import { verifyPurchase } from './purchases.js';
 import {
@@ -32,7 +32,7 @@ export const storeRoutes = [
       path: '/store/history',
       response: z.array(ledgerEntrySchema),
     },
-    ({ userId }, { pool }) => listLedgerEntries(pool, userId),
+    ({ userId }, { pool }) => selectLedgerEntriesJson(pool, userId),
   ),
   defineRoute(
     {
@@ -47,6 +47,7 @@ export const storeRoutes = [
         403: '`account_mismatch`: the receipt is valid only for the account that bought it',
         409: '`duplicate_purchase`, with the `creditsAdded` and `creditBalance` of the first reply',
         422: '`invalid_receipt`, `unknown_product`, `purchase_refunded`, `sandbox_limit`',
+        429: '`rate_limited`: send the receipt again later',
         503: '`store_unavailable`: send the receipt again later',
       },
       errorSchemas: { 409: duplicatePurchaseBodySchema },

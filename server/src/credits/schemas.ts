@@ -25,7 +25,6 @@ export const ledgerEntrySchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'LedgerEntry' });
-export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 export const purchaseRequestSchema = z
   .object({

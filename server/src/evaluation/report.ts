@@ -3,6 +3,7 @@ import { failureCodeSchema, type Confidence } from '../analysis/schemas.js';
 import { findInterpretiveTerms } from '../analysis/wording/interpretiveTerms.js';
 import type { ImageEvaluation } from './imageEvaluation.js';
 import { matchesLabel } from './labelMatch.js';
+import { computePercentile } from './percentile.js';
 
 /** One call to observe and one to interpret. */
 const CALL_COUNT_WITHOUT_RETRY = 2;
@@ -27,11 +28,10 @@ function formatFailureCounts(evaluations: ImageEvaluation[]): string[] {
   });
 }
 
-/** Uses the nearest-rank method. */
 function formatPercentile(evaluations: ImageEvaluation[], percentile: number): string {
-  const durationsMs = evaluations.map(({ durationMs }) => durationMs).sort((a, b) => a - b);
-  const durationMs = durationsMs[Math.ceil((percentile * durationsMs.length) / 100) - 1];
-  return `p${percentile} ${durationMs === undefined ? 'n/a' : `${(durationMs / 1000).toFixed(1)} s`}`;
+  if (evaluations.length === 0) return `p${percentile} n/a`;
+  const durationsSeconds = evaluations.map(({ durationMs }) => durationMs / 1000);
+  return `p${percentile} ${computePercentile(durationsSeconds, percentile).toFixed(1)} s`;
 }
 
 export function formatEvaluation(evaluation: ImageEvaluation): string {

@@ -1,8 +1,7 @@
 import type { Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
+import { MAX_MAP_CONTEXT_COUNT } from '../investigations/schemas.js';
 import { insertMapContexts, listAttachedGeoUnitIds } from './mapContextQueries.js';
-
-const MAX_MAP_CONTEXT_COUNT = 50;
 
 /** Checks after the insert, so that a repeated request always succeeds. A refusal rolls it back. */
 export async function attachGeoUnit(

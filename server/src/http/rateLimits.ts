@@ -5,7 +5,7 @@ import { HttpError } from './httpError.js';
 const WINDOW_SECONDS = 3600;
 
 /** Requests allowed in one window: for each IP address (sign_in) or each user (the rest). */
-const REQUEST_LIMITS = { sign_in: 2000, upload: 1000, model_use: 60 };
+const REQUEST_LIMITS = { sign_in: 2000, upload: 1000, model_use: 60, purchase_verification: 600 };
 
 /** Counts one request. Inside a transaction, a rollback also undoes the count. */
 export async function consumeRateLimit(

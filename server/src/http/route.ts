@@ -9,12 +9,7 @@ import { readMultipartBody } from './multipart.js';
 const parseJsonBody = promisify(express.json({ limit: '100kb' }));
 
 /** The schemas validate the request, type the handler and produce openapi.json. */
-export interface RouteContract<
-  Params = unknown,
-  Query = unknown,
-  Body = unknown,
-  Result = unknown,
-> {
+interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
   operationId: string;
   summary: string;
   method: 'get' | 'post' | 'patch' | 'delete';
@@ -39,10 +34,13 @@ interface RouteInput<Params, Query, Body> {
   ipAddress: string | undefined;
 }
 
+/** A Buffer is a `Result` that is already serialized, and is sent unchanged. */
+type RouteResult<Result> = NoInfer<Result> | Buffer;
+
 type RouteHandler<Input, Result> = (
   input: Input,
   dependencies: Dependencies,
-) => Promise<NoInfer<Result>> | NoInfer<Result>;
+) => Promise<RouteResult<Result>> | RouteResult<Result>;
 
 export interface Route {
   contract: RouteContract;

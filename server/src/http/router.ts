@@ -9,9 +9,9 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
       // The app has its own per-account cache; an HTTP cache would keep data after sign-out.
       response.set('Cache-Control', 'no-store');
       const result = await handleRequest(request, response, dependencies);
-      if (contract.responseContentType) response.type(contract.responseContentType).send(result);
-      else if (contract.response) response.json(result);
-      else response.status(204).end();
+      if (!contract.response) response.status(204).end();
+      else if (!Buffer.isBuffer(result)) response.json(result);
+      else response.type(contract.responseContentType ?? 'json').send(result);
     });
   }
   return router;

@@ -14,7 +14,7 @@ const FIT_INSIDE = { fit: 'inside', withoutEnlargement: true } as const;
 /** Bounds the decoded pixels in memory, and the backlog in the thread pool that file I/O shares. */
 const MAX_CONCURRENT_IMAGES = 3;
 
-export interface ProcessedImage {
+interface ProcessedImage {
   files: ImageFiles;
   width: number;
   height: number;

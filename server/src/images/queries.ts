@@ -5,7 +5,7 @@ import { MAX_IMAGE_COUNT, type EvidenceImage } from './schemas.js';
 export const EVIDENCE_IMAGE_COLUMNS = `id, investigation_id AS "investigationId",
   storage_key AS "storageKey", width, height, sort_order AS "order"`;
 
-export interface ImageRow {
+interface ImageRow {
   id: string;
   storageKey: string;
   isBlurred: boolean;

@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { lockProfile } from '../accounts/profileQueries.js';
 import { runTransaction } from '../database/transaction.js';
 import { replaceMapContexts } from '../geology/mapContextQueries.js';
 import { upsertDraft } from './queries.js';
@@ -12,6 +13,8 @@ export function saveDraft(
   draft: InvestigationDraft,
 ): Promise<Investigation> {
   return runTransaction(pool, async (transaction) => {
+    // Without the lock, a concurrent account deletion would fail the insert's foreign key.
+    await lockProfile(transaction, userId);
     const isWritten = await upsertDraft(transaction, userId, draft);
     if (isWritten) await replaceMapContexts(transaction, draft.id, draft.geoUnitIds ?? []);
     return getInvestigation(transaction, userId, draft.id);

@@ -21,7 +21,7 @@ export async function insertObservation(
 ): Promise<void> {
   await transaction.query(
     `INSERT INTO user_observations (investigation_id, id, text, verification_step_index)
-     VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING`,
+     VALUES ($1, $2, $3, $4)`,
     [investigationId, id, text, verificationStepIndex],
   );
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
+import { insertAcceptedRequest } from './acceptedRequestQueries.js';
 import { countVerificationSteps, insertObservation } from './observationQueries.js';
 import type { ObservationRequest } from './schemas.js';
 
@@ -8,7 +9,10 @@ export async function addObservation(
   investigationId: string,
   observation: ObservationRequest,
 ): Promise<void> {
-  const stepIndex = observation.verificationStepIndex;
+  const { id, verificationStepIndex: stepIndex } = observation;
+  const isNew = await insertAcceptedRequest(transaction, investigationId, 'observation', id);
+  if (!isNew) return;
+
   if (stepIndex !== undefined) {
     const stepCount = await countVerificationSteps(transaction, investigationId);
     if (stepIndex >= stepCount) {

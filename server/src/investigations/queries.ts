@@ -1,11 +1,11 @@
 import type { Database } from '../database/pool.js';
+import { selectJsonArray } from '../database/rows.js';
 import { NotFoundError } from '../http/httpError.js';
 import type {
   AnalysisMode,
   InvestigationDraft,
   InvestigationStatus,
   InvestigationUpdate,
-  InvestigationVersion,
 } from './schemas.js';
 
 export interface LockedInvestigation {
@@ -36,7 +36,9 @@ export async function upsertDraft(
   userId: string,
   draft: InvestigationDraft,
 ): Promise<boolean> {
-  const { id, title, evidenceType, mode, note, lat, lon, capturedAt } = draft;
+  const { id, title, evidenceType, mode, note, lat, lon } = draft;
+  // Parsed here, because PostgreSQL rejects a UTC offset of 16 hours or more.
+  const capturedAt = draft.capturedAt && new Date(draft.capturedAt);
   const { rowCount } = await database.query(
     `INSERT INTO investigations AS stored
        (id, user_id, title, evidence_type, mode, status, note, lat, lon, captured_at)
@@ -94,16 +96,13 @@ export async function deleteStaleDrafts(database: Database, now: Date): Promise<
   );
 }
 
-export async function listVersions(
-  database: Database,
-  userId: string,
-): Promise<InvestigationVersion[]> {
-  const { rows } = await database.query<InvestigationVersion>(
+export function selectVersionsJson(database: Database, userId: string): Promise<Buffer> {
+  return selectJsonArray(
+    database,
     `SELECT id, version FROM investigations
      WHERE user_id = $1 AND run_id IS NOT NULL ORDER BY captured_at DESC, id`,
     [userId],
   );
-  return rows;
 }
 
 export async function insertReport(

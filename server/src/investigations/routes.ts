@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { saveDraft } from './drafts.js';
-import { deleteInvestigation, insertReport, listVersions, updateInvestigation } from './queries.js';
+import {
+  deleteInvestigation,
+  insertReport,
+  selectVersionsJson,
+  updateInvestigation,
+} from './queries.js';
 import { changeInvestigation, getInvestigation, listInvestigations } from './records.js';
 import {
   investigationBatchQuerySchema,
@@ -45,7 +50,7 @@ export const investigationRoutes = [
       path: '/investigations/versions',
       response: z.array(investigationVersionSchema),
     },
-    ({ userId }, { pool }) => listVersions(pool, userId),
+    ({ userId }, { pool }) => selectVersionsJson(pool, userId),
   ),
   defineRoute(
     {

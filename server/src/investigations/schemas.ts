@@ -9,6 +9,7 @@ import { textSchema, timestampSchema, uuidSchema } from '../http/schemas.js';
 import { evidenceImageSchema } from '../images/schemas.js';
 
 const MAX_BATCH_SIZE = 50;
+export const MAX_MAP_CONTEXT_COUNT = 50;
 
 export const evidenceTypeSchema = z
   .enum(['rock', 'outcrop', 'core', 'structure', 'map', 'field_note'])
@@ -120,7 +121,7 @@ export const investigationDraftSchema = z
     lat: z.number().min(-90).max(90).optional(),
     lon: z.number().min(-180).max(180).optional(),
     capturedAt: timestampSchema.optional(),
-    geoUnitIds: z.array(textSchema.min(1)).max(50).optional(),
+    geoUnitIds: z.array(textSchema.min(1)).max(MAX_MAP_CONTEXT_COUNT).optional(),
   })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
     error: 'lat and lon must be sent together',

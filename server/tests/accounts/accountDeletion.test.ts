@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { deleteProfile } from '../../src/accounts/profileQueries.js';
+import { runTransaction } from '../../src/database/transaction.js';
 import {
   addObservation,
+  createInvestigation,
   getInvestigation,
   prepareDraft,
   runFollowUp,
@@ -35,6 +38,13 @@ async function countRowsByTable() {
   return rowCounts;
 }
 
+async function countBlockedQueries() {
+  const { rowCount } = await server.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
 test('deletion leaves no row in any table', async () => {
   const initialRowCounts = await countRowsByTable();
   const user = await signInUser(server, { creditCount: 2 });
@@ -61,6 +71,19 @@ test('a run in progress writes no row after the deletion', async () => {
   await model.resumeModel();
 
   expect(await countRowsByTable()).toEqual(initialRowCounts);
+});
+
+test('a create that is authenticated just before the deletion commits gets 401', async () => {
+  const user = await signInUser(server);
+
+  const { pendingStatus } = await runTransaction(server.pool, async (transaction) => {
+    await deleteProfile(transaction, user.id);
+    const pendingStatus = createInvestigation(user).then(({ status }) => status);
+    await expect.poll(countBlockedQueries).toBe(1);
+    return { pendingStatus };
+  });
+
+  expect(await pendingStatus).toBe(401);
 });
 
 test('deletion removes the image files', async () => {

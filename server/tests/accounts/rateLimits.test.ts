@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { sendReceipt } from '../credits/support/store.js';
 import { requestSession } from '../support/identityProviderMock.js';
 import {
   prepareDraft,
@@ -106,4 +107,13 @@ test('a user can upload 1,000 images an hour', async () => {
   await uploadImage(user, id).expect(200);
 
   expect(await uploadImage(user, id)).toMatchObject(RATE_LIMITED);
+});
+
+test('a user can send 600 receipts an hour', async () => {
+  const user = await signInUser(server);
+  await sendReceipt(user).expect(200);
+  await setRequestCount('purchase_verification', 599);
+  await sendReceipt(user).expect(200);
+
+  expect(await sendReceipt(user)).toMatchObject(RATE_LIMITED);
 });

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 import { createChatCompletionsModel } from '../../src/analysis/chatCompletionsModel.js';
+import { BASE64_PLACEHOLDER } from '../../src/analysis/streamedJson.js';
 import {
   replyWithChoice,
   replyWithOutput,
@@ -101,6 +102,14 @@ test.each([
   expect(mock.requests[1].body.messages[1].content.at(-1).text).toContain(expectedProblem);
 });
 
+test('a note that contains the base64 placeholder reaches the model as text', async () => {
+  const note = `Label reads ${BASE64_PLACEHOLDER}, then ${BASE64_PLACEHOLDER}.`;
+
+  await runInvestigation(user, { note });
+
+  expect(mock.requests[1].body.messages[1].content.at(-1).text).toContain(note);
+});
+
 test('a 429 is retried without using the retry for invalid output', async () => {
   const replyWithRateLimit = replyWithStatus(429, { 'Retry-After': '1' });
   mock.enqueueReplies(replyWithRateLimit, replyWithProse);
@@ -123,6 +132,14 @@ test.each([
     'model_refused',
     [replyWithChoice({ finish_reason: 'content_filter', message: {} })],
   ],
+  [
+    'a content filter without a message',
+    'model_refused',
+    [replyWithChoice({ finish_reason: 'content_filter' })],
+  ],
+  ['a choice without a message', 'model_unavailable', [replyWithChoice({})]],
+  ['a null body', 'model_unavailable', [(_request, response) => response.json(null)]],
+  ['a redirect', 'model_unavailable', [replyWithStatus(307, { Location: '/v1/chat/completions' })]],
   ['a 500', 'model_unavailable', [replyWithStatus(500)]],
   ['a 401', 'model_unavailable', [replyWithStatus(401)]],
   [
@@ -146,6 +163,7 @@ test.each([
   ['a hang before the headers', () => {}],
   ['a hang inside the body', (_request, response) => response.type('json').write('{"choices":')],
   ['a Retry-After beyond the deadline', replyWithStatus(429, { 'Retry-After': '3600' })],
+  ['a Retry-After beyond 2^31 ms', replyWithStatus(429, { 'Retry-After': '99999999999' })],
 ])('%s ends the run and its job at the deadline', async (_description, reply) => {
   server.dependencies.config = { ...server.dependencies.config, analysisTimeoutMs: 500 };
   mock.enqueueReplies(reply);

@@ -129,3 +129,9 @@ test('a submit that lists one image twice is refused', async () => {
 
   expect(response.body.message).toBe('imageIds: must not contain duplicates');
 });
+
+test('a capturedAt with any valid UTC offset is stored in UTC', async () => {
+  const { body } = await createInvestigation(user, { capturedAt: '2026-07-01T20:00:00+18:00' });
+
+  expect(body.capturedAt).toBe('2026-07-01T02:00:00+00:00');
+});

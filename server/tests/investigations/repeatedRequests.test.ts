@@ -101,6 +101,15 @@ test('a repeated observation does not undo a later edit', async () => {
   expect((await addObservation(user, id, observation)).body).toEqual(investigation);
 });
 
+test('a repeated observation does not undo its deletion', async () => {
+  const { id } = await runInvestigation(user);
+  const observation = { id: randomUUID() };
+  await addObservation(user, id, observation).expect(200);
+  await user.api.delete(`/investigations/${id}/observations/${observation.id}`).expect(200);
+
+  expect((await addObservation(user, id, observation)).body.userObservations).toEqual([]);
+});
+
 test('a repeated follow-up is answered once', async () => {
   const { id } = await runInvestigation(user, { mode: 'deep' });
   const model = installStubModel(server);
@@ -119,6 +128,16 @@ test('repeating a failed follow-up changes nothing', async () => {
   const investigation = await runFollowUp(user, id, followUp);
 
   expect((await submitFollowUp(user, id, followUp)).body).toEqual(investigation);
+});
+
+test('repeating a failed follow-up that was asked again changes nothing', async () => {
+  installStubModel(server, { follow_up_answer: ['not JSON', 'not JSON'] });
+  const { id } = await runInvestigation(user, { mode: 'deep' });
+  const failedFollowUp = { id: randomUUID(), question: 'Gneiss?' };
+  await runFollowUp(user, id, failedFollowUp);
+  const investigation = await runFollowUp(user, id, { question: 'Gneiss?' });
+
+  expect((await submitFollowUp(user, id, failedFollowUp)).body).toEqual(investigation);
 });
 
 test('a repeated rename changes nothing', async () => {

@@ -7,11 +7,12 @@ import {
   formatFieldContext,
   formatHazardWarnings,
   joinSections,
+  numberObservations,
 } from './promptData.js';
 
 function formatStoredResult(result: ResultContent): string {
   const { primary, alternatives, limitations, comparison } = result;
-  const observations = result.observations.map((text, index) => ({ number: index + 1, text }));
+  const observations = numberObservations(result.observations);
   return formatData('result', { observations, primary, alternatives, limitations, comparison });
 }
 

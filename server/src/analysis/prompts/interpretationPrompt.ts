@@ -7,6 +7,7 @@ import {
   formatFieldContext,
   formatHazardWarnings,
   joinSections,
+  numberObservations,
   type FieldContext,
 } from './promptData.js';
 
@@ -44,10 +45,9 @@ function describeOutputFields(imageCount: number, hazards: Hazard[]): string {
 }
 
 export function buildInterpretationPrompt(input: InterpretationPromptInput): string {
-  const observations = input.observations.map((text, index) => ({ number: index + 1, text }));
   return joinSections([
     'Task: interpret. The observations below are final: cite them by number, and do not change or add to them. Anything from the user is an unchecked report, and their guess is not evidence.',
-    formatData('observations', observations),
+    formatData('observations', numberObservations(input.observations)),
     formatFieldContext(input.fieldContext),
     formatHazardWarnings(input.hazards),
     EVIDENCE_GUIDES[input.evidenceType].interpretation,

@@ -14,6 +14,10 @@ export function formatData(label: string, value: unknown): string {
   return `<data label="${label}">\n${JSON.stringify(value).replaceAll('<', '\\u003c')}\n</data>`;
 }
 
+export function numberObservations(observations: string[]): { number: number; text: string }[] {
+  return observations.map((text, index) => ({ number: index + 1, text }));
+}
+
 export function joinSections(sections: (string | false | null)[]): string {
   return sections.filter(Boolean).join('\n\n');
 }

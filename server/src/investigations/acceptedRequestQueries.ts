@@ -1,0 +1,16 @@
+import type { Database } from '../database/pool.js';
+
+/** Returns false if `requestId` is a replay. A refusal rolls the row back, so it can be retried. */
+export async function insertAcceptedRequest(
+  transaction: Database,
+  investigationId: string,
+  kind: 'run' | 'observation' | 'follow_up',
+  requestId: string,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    `INSERT INTO accepted_requests (investigation_id, kind, id) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [investigationId, kind, requestId],
+  );
+  return rowCount === 1;
+}
