@@ -4,7 +4,7 @@ import { sampleJpeg } from '../support/images.js';
 import { startTestServer } from '../support/testServer.js';
 import type { TestUser } from '../support/users.js';
 
-export const CORRECT_ANSWERS = [0, 1, 2];
+const CORRECT_ANSWERS = [0, 1, 2];
 
 export const VALID_STEPS = ['observation', 'interpretation', 'verification'].map(
   (stage, stepIndex) => ({

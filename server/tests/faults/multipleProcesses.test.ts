@@ -50,13 +50,14 @@ test('one draft submitted to two processes at once runs once and is charged once
 });
 
 test('a run whose process is killed fails uncharged, and Retry completes it', async () => {
-  const { startProcess, startSuspendedRun } = await createTestDeployment();
-  const killedServer = await startProcess({ ANALYSIS_TIMEOUT_MS: '4000' });
+  const { pool, startProcess, startSuspendedRun } = await createTestDeployment();
+  const killedServer = await startProcess();
   const initialUser = await signInUser(killedServer, { creditCount: 1 });
   const { draft, resumeReplies } = await startSuspendedRun(initialUser, { mode: 'deep' });
 
   await killedServer.stopProcess('SIGKILL');
   resumeReplies();
+  await pool.query('UPDATE investigations SET run_deadline_at = $1', [new Date()]);
 
   const user = connectUser(initialUser, await startProcess());
   expect(await waitForRun(user, draft.id)).toMatchObject({

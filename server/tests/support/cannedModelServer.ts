@@ -1,40 +1,48 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import { buildCannedOutput } from '../../dev/fakeVisionModel.js';
+import { startLoopbackServer } from './loopback.js';
 
-function buildCompletion(requestBody: Buffer) {
-  const { messages, response_format: format } = JSON.parse(requestBody.toString('latin1'));
+export function buildCompletion(choice: object) {
+  return { choices: [{ finish_reason: 'stop', ...choice }] };
+}
+
+/** Builds a completion that holds the canned output for the request, with `fields` replaced. */
+export function buildCannedCompletion({ body }: Request, fields = {}) {
+  const [systemMessage, userMessage] = body.messages;
   const output = buildCannedOutput({
-    systemPrompt: messages[0].content,
-    images: messages[1].content.filter((part: { type: string }) => part.type === 'image_url'),
-    taskPrompt: messages[1].content.at(-1).text,
-    outputName: format.json_schema.name,
-    outputJsonSchema: format.json_schema.schema,
+    systemPrompt: systemMessage.content,
+    images: userMessage.content.filter((part: { type: string }) => part.type === 'image_url'),
+    taskPrompt: userMessage.content.at(-1).text,
+    outputName: body.response_format.json_schema.name,
+    outputJsonSchema: body.response_format.json_schema.schema,
   });
-  return { choices: [{ finish_reason: 'stop', message: { content: JSON.stringify(output) } }] };
+  return buildCompletion({ message: { content: JSON.stringify({ ...output, ...fields }) } });
 }
 
 export type CannedModelServer = Awaited<ReturnType<typeof startCannedModelServer>>;
 
-/** Starts a loopback Chat Completions server that answers every request with valid output. */
-export async function startCannedModelServer() {
-  async function handleRequest(request: IncomingMessage, response: ServerResponse) {
-    const chunks = await request.toArray();
+/** Starts a loopback Chat Completions server. It sends valid output unless `middleware` replies. */
+export async function startCannedModelServer(...middleware: RequestHandler[]) {
+  async function sendCannedCompletion(request: Request, response: Response) {
     model.requestCount += 1;
-    const replyPermission = model.waitBeforeReply();
-    const completion = buildCompletion(Buffer.concat(chunks.splice(0)));
-    await replyPermission;
-    response.setHeader('Content-Type', 'application/json').end(JSON.stringify(completion));
+    const completion = buildCannedCompletion(request);
+    // Frees the images, because a load benchmark has 100 requests waiting at once.
+    request.body = undefined;
+    await model.waitBeforeReply();
+    response.json(completion);
   }
 
-  const server = createServer((request, response) => {
-    handleRequest(request, response).catch((error) => response.destroy(error));
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const app = express().use(express.json({ limit: '100mb' }));
+  app.post('/v1/chat/completions', ...middleware, sendCannedCompletion);
+  const { url, stopServer } = await startLoopbackServer(app);
 
   const model = {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    environment: {
+      VISION_MODEL_URL: `${url}/v1`,
+      VISION_MODEL_NAME: 'mock-vision-1',
+      VISION_MODEL_PROVIDER_NAME: 'Mock Provider',
+    },
     requestCount: 0,
     waitBeforeReply: () => Promise.resolve(),
     /** Holds every reply until the returned function is called. */
@@ -44,7 +52,7 @@ export async function startCannedModelServer() {
       model.waitBeforeReply = async () => void (await resumption);
       return () => controller.abort();
     },
-    stopServer: () => server.close().closeAllConnections(),
+    stopServer,
   };
   return model;
 }

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from './loopback.js';
 
 /** Starts a TCP proxy to `databaseUrl`, which lets one test simulate an outage. */
 export async function startDatabaseProxy(databaseUrl: string) {
@@ -12,11 +12,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
     const upstream = connect(Number(target.port || 5432), target.hostname).setNoDelay();
     pipeline(socket, upstream, socket, () => sockets.delete(socket));
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void proxy.close());
 
   const url = new URL(databaseUrl);
-  url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  url.host = await listenOnLoopback(proxy);
   const destroySocket = (socket: Socket) => socket.destroy();
   return {
     url: url.href,

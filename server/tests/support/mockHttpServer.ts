@@ -1,14 +1,10 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { afterAll } from 'vitest';
+import { startLoopbackServer } from './loopback.js';
 
 /** Serves `app` on a free loopback port until the test file ends, and returns its URL. */
 export async function startMockHttpServer(app: Express) {
-  const httpServer = app.listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  afterAll(() => {
-    httpServer.close().closeAllConnections();
-  });
-  return `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const { url, stopServer } = await startLoopbackServer(app);
+  afterAll(stopServer);
+  return url;
 }

@@ -4,8 +4,6 @@ import { fileURLToPath } from 'node:url';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** The child inherits no variable, so it reaches only the servers that `environment` names. */
 export function spawnServerProcess(
   environment: Record<string, string>,
@@ -13,12 +11,7 @@ export function spawnServerProcess(
 ) {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: SERVER_DIRECTORY,
-    env: {
-      PORT: '0',
-      VISION_MODEL_NAME: 'mock',
-      VISION_MODEL_PROVIDER_NAME: 'Mock',
-      ...environment,
-    },
+    env: { PORT: '0', ...environment },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

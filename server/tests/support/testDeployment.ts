@@ -21,7 +21,7 @@ export async function createTestDeployment() {
   const environment = {
     DATABASE_URL: database.url,
     IMAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'handlens-test-')),
-    VISION_MODEL_URL: model.url,
+    ...model.environment,
     WORKER_CONCURRENCY: '4',
   };
   // These hooks run in reverse order, so the processes end first.
