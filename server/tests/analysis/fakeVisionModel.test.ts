@@ -28,8 +28,12 @@ test('a note with #timeout hangs the first attempt only', async () => {
   const evidence = {
     fieldContext: { note: 'Try #timeout', userObservations: [], mapContexts: [] },
   };
+  const controller = new AbortController();
 
-  await expect(runPipeline(model, evidence, AbortSignal.timeout(500))).rejects.toThrow('aborted');
+  const firstAttempt = runPipeline(model, evidence, controller.signal);
+  const secondResult = await runPipeline(model, evidence);
+  controller.abort();
 
-  expect((await runPipeline(model, evidence)).primary.label).toBe('Granite');
+  await expect(firstAttempt).rejects.toThrow('aborted');
+  expect(secondResult.primary.label).toBe('Granite');
 });
