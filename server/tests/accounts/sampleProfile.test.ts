@@ -9,10 +9,10 @@ import { loadSampleProfile } from '../../dev/sampleProfile.js';
 import { signInUser } from '../../src/accounts/signIn.js';
 import { loadStarterChallenges } from '../../src/challenges/starterContent.js';
 import { readServerConfig } from '../../src/config.js';
-import { listLedgerEntries } from '../../src/credits/ledgerQueries.js';
+import { selectLedgerEntriesJson } from '../../src/credits/ledgerQueries.js';
 import { connectPool } from '../../src/database/pool.js';
 import { createFileImageStore } from '../../src/images/imageStore.js';
-import { listVersions } from '../../src/investigations/queries.js';
+import { selectVersionsJson } from '../../src/investigations/queries.js';
 import { listInvestigations } from '../../src/investigations/records.js';
 import { createTestDatabase, silentLogger } from '../support/databases.js';
 
@@ -47,7 +47,8 @@ const { profile } = await signInUser(dependencies, {
 });
 
 async function listRecords() {
-  const ids = (await listVersions(pool, profile.id)).map(({ id }) => id);
+  const versions = JSON.parse(String(await selectVersionsJson(pool, profile.id)));
+  const ids = versions.map(({ id }) => id);
   return listInvestigations(pool, profile.id, ids);
 }
 
@@ -61,7 +62,9 @@ test('the sample profile has 2 credits, 4 scans and a 3-day streak that ended ye
 });
 
 test('its history is a purchase of 3 credits and one Deep run', async () => {
-  expect(await listLedgerEntries(pool, profile.id)).toMatchObject([
+  const entries = JSON.parse(String(await selectLedgerEntriesJson(pool, profile.id)));
+
+  expect(entries).toMatchObject([
     { reason: 'deep_used', delta: -1 },
     { reason: 'purchase', delta: 3 },
   ]);
