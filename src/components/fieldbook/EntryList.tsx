@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
-import { useToday } from '@/src/hooks/useToday';
+import { useLocalDate } from '@/src/hooks/useLocalDate';
 import { getDayHeading } from '@/src/lib/fieldbook/dayGroups';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatTime } from '@/src/lib/formatting';
@@ -43,7 +43,7 @@ const ListItem = memo(function ListItem({ entry, dayHeading }: ItemProps): React
 
 export function EntryList({ entries, onRefresh, ref, children }: Props): ReactElement {
   const paddingBottom = useBottomInset() + spacing.xs;
-  const today = useToday();
+  const today = useLocalDate();
   return (
     <FlashList
       ref={ref}
