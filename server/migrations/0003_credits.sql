@@ -35,7 +35,8 @@ CREATE TABLE credit_ledger (
     END
   )
 );
-CREATE INDEX ON credit_ledger (user_id, created_at DESC);
+CREATE INDEX ON credit_ledger (user_id, created_at DESC)
+  INCLUDE (id, delta, reason, store_transaction_id);
 CREATE INDEX ON credit_ledger (refunded_transaction_id) WHERE refunded_transaction_id IS NOT NULL;
 
 -- The triggers below keep profiles.credit_balance equal to the sum of the profile's ledger rows.

@@ -8,15 +8,15 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { createRouter } from './http/router.js';
 import { routes } from './routes.js';
 
-/** Takes a third to two thirds of the default level's time, for replies up to 5% larger. */
-export const GZIP_LEVEL = 4;
+/** A low level trades a little size for time. Each chunk is a round trip to the thread pool. */
+export const GZIP_OPTIONS = { level: 2, chunkSize: 128 * 1024 };
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.trustedProxyCount);
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
-  app.use(compression({ level: GZIP_LEVEL }));
+  app.use(compression(GZIP_OPTIONS));
   app.use(checkContentLength);
   app.use(createRouter(routes, dependencies));
   app.use(handleUnknownRoute);
