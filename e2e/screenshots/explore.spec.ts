@@ -100,7 +100,7 @@ test('the form offers the unit at its location', async ({ page }) => {
 
 for (const [scenario, title] of [
   ['undetermined', 'See what’s underfoot'],
-  ['denied', 'Location is off'],
+  ['denied', 'Location access is off'],
   ['disabled', 'Location services are off'],
   ['no_fix', 'Position not found'],
 ]) {

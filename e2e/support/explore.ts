@@ -4,14 +4,10 @@ import { getButton, openTab, signIn } from './pages';
 
 export const GEO_UNITS_URL = '**/geounits?*';
 
-/** Selects one of the scenarios in dev/browser/location.ts. */
-export async function setLocationScenario(page: Page, scenario: string) {
-  await page.evaluate((value) => localStorage.setItem('dev/location', value), scenario);
-}
-
+/** `locationScenario` is one of those in dev/browser/location.ts. */
 export async function openExplore(page: Page, locationScenario = 'granted') {
   await signIn(page);
-  await setLocationScenario(page, locationScenario);
+  await page.evaluate((value) => localStorage.setItem('dev/location', value), locationScenario);
   await openTab(page, 'Explore');
 }
 

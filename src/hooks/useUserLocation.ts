@@ -1,10 +1,16 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { logBackgroundError } from '@/src/lib/appError';
 import { readLocationState, type LocationState } from '@/src/lib/geology/locationState';
 
+const QUERY_KEY = ['user-location'];
 const POLL_INTERVAL_MS = 15_000;
+/** Exceeds a poll interval plus a position timeout, so it elapses only while polling is paused. */
+const MAX_POSITION_AGE_MS = 60_000;
 
 export interface UserLocation extends LocationState {
   /** True for the first reading and for one that the user requested, not for a poll. */
@@ -13,14 +19,28 @@ export interface UserLocation extends LocationState {
   requestLocation: () => void;
 }
 
+/**
+ * Cancels a reading in progress, which would time out in the background. Also clears a problem,
+ * so that one resolved in Settings is not shown while the first fix is awaited.
+ */
+function pauseLocationQuery(queryClient: QueryClient): Promise<void> {
+  return queryClient.getQueryData<LocationState>(QUERY_KEY)?.problem
+    ? queryClient.resetQueries({ queryKey: QUERY_KEY })
+    : queryClient.cancelQueries({ queryKey: QUERY_KEY });
+}
+
 /** Follows the user while the screen is in front, and reads again on return from Settings. */
 export function useUserLocation(): UserLocation {
   const { location } = useServices();
-  const { data, isPending, refetch } = useQuery({
-    queryKey: ['user-location'],
+  const { deviceStatus, queryClient } = useAccount();
+  const isForeground = useStore(deviceStatus, (status) => status.isForeground);
+  const isVisible = useIsFocused() && isForeground;
+  const { data, isPending, isStale, refetch } = useQuery({
+    queryKey: QUERY_KEY,
     queryFn: () => readLocationState(location),
-    enabled: useIsFocused(),
+    enabled: isVisible,
     refetchInterval: POLL_INTERVAL_MS,
+    staleTime: ({ state }) => (state.data?.position ? MAX_POSITION_AGE_MS : 0),
   });
   const request = useMutation({
     async mutationFn() {
@@ -29,8 +49,14 @@ export function useUserLocation(): UserLocation {
     },
     onError: logBackgroundError,
   });
+
+  useEffect(() => {
+    if (isVisible) void refetch({ cancelRefetch: false });
+    else void pauseLocationQuery(queryClient);
+  }, [isVisible, queryClient, refetch]);
+
   return {
-    position: data?.position ?? null,
+    position: data && !isStale ? data.position : null,
     problem: data?.problem ?? null,
     isLocating: isPending || request.isPending,
     requestLocation: request.mutate,

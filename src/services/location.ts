@@ -21,7 +21,11 @@ export const phoneLocation: LocationService = {
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   isEnabled: () => Location.hasServicesEnabledAsync(),
   async getPosition() {
-    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    const { coords } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // With network location off, Android would show a dialog on every poll. GPS is sufficient.
+      mayShowUserSettingsDialog: false,
+    });
     return { lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy };
   },
 };

@@ -27,6 +27,15 @@ test('reading the permission shows no prompt', async () => {
   expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('reading the position shows no Android settings dialog', async () => {
+  await phoneLocation.getPosition();
+
+  expect(nativeLocation.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+    accuracy: 4,
+    mayShowUserSettingsDialog: false,
+  });
+});
+
 test('a denied prompt rejects with location_denied', async () => {
   nativeLocation.requestForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
 

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
 import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
@@ -30,7 +30,10 @@ export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props
   const { fieldbookSync } = useAccount();
   const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('createdAt');
   const { attachToNewDraft } = useUnitAttachment(unit);
-  const newDraft = useMutation({ mutationFn: attachToNewDraft, onSuccess: onDraftCreated });
+  const draftCreation = useExclusiveMutation({
+    mutationFn: attachToNewDraft,
+    onSuccess: onDraftCreated,
+  });
   const [recordLimit, setRecordLimit] = useState(PAGE_SIZE);
   const drafts = entries.filter(({ kind }) => kind === 'draft');
   const records = entries.filter(({ kind }) => kind === 'record');
@@ -56,10 +59,10 @@ export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props
       <Button
         label="Start a new investigation"
         icon="add"
-        isBusy={newDraft.isPending}
-        onPress={newDraft.mutate}
+        isBusy={draftCreation.isPending}
+        onPress={draftCreation.mutate}
       />
-      {newDraft.error && <ErrorNotice errorCode={getErrorCode(newDraft.error)} />}
+      {draftCreation.error && <ErrorNotice errorCode={getErrorCode(draftCreation.error)} />}
       {renderSection('Drafts', drafts)}
       {renderSection('Saved investigations', records.slice(0, recordLimit))}
       {records.length > recordLimit && (

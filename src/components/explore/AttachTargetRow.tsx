@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
@@ -41,7 +41,7 @@ interface Props {
 }
 
 export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElement {
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useExclusiveMutation({
     mutationFn: useUnitAttachment(unit).attachToEntry,
   });
   const blocker = findAttachmentBlocker(entry, unit.id, useIsOnline());

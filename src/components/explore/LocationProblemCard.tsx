@@ -18,7 +18,7 @@ const PROBLEM_TEXTS: Record<LocationProblem, { title: string; message: string; a
     message: PERMISSION_REASON,
     action: 'Use my location',
   },
-  denied: { title: 'Location is off', message: PERMISSION_REASON, action: 'Open Settings' },
+  denied: { title: 'Location access is off', message: PERMISSION_REASON, action: 'Open Settings' },
   disabled: {
     title: 'Location services are off',
     message: 'Turn them on in your phone’s settings to see the geology around you.',

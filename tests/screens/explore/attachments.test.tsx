@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildDraft, buildRecord } from '../../support/builders';
+import { loadDraftStore } from '@/src/lib/drafts/draftStore';
+import { buildDraft, buildRecord, USER_ID } from '../../support/builders';
 import { createErrorResponse } from '../../support/fakeApi';
+import { doublePressButton } from '../../support/flows';
 import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
 import { pressButton } from '../../support/renderApp';
 import { flushQueries, renderExplore, tapMap } from '../../support/renderExplore';
@@ -84,6 +86,15 @@ test('a new investigation opens with the unit attached', async () => {
 
   expect(await screen.findByRole('heading', { name: 'New investigation' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Remove Dakota Group' })).toBeOnTheScreen();
+});
+
+test('a double tap starts one investigation', async () => {
+  const { services } = await openPicker();
+
+  await doublePressButton('Start a new investigation');
+
+  const draftStore = await loadDraftStore(USER_ID, services.photoStorage);
+  expect(draftStore.state.getState().drafts.size).toBe(1);
 });
 
 test('the unit that the form offers is submitted once it is attached', async () => {

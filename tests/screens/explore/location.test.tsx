@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { LocationPermission } from '@/src/services/location';
+import { setAppState } from '../../support/flows';
 import { advanceTime, pressButton, pressControl } from '../../support/renderApp';
 import {
   flushQueries,
@@ -60,19 +61,30 @@ test('a permission granted in Settings takes effect on return, without a request
 
   await returnFromSettings();
 
-  expect(screen.queryByText('Location is off')).toBeNull();
+  expect(screen.queryByText('Location access is off')).toBeNull();
   expect(getMapProps().cameraTarget).toMatchObject(USER_CAMERA_TARGET);
   expect(services.location.requestPermission).not.toHaveBeenCalled();
+});
+
+test('after a grant in Settings, the denial is not shown while the fix is pending', async () => {
+  const { location } = (await renderWithPermission('denied')).services;
+  location.getPermission.mockResolvedValue('granted');
+  location.getPosition.mockReturnValue(new Promise(() => {}));
+
+  await returnFromSettings();
+
+  expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+  expect(screen.queryByText('Location access is off')).toBeNull();
 });
 
 test('a dismissed explanation returns when the user tries to recentre', async () => {
   await renderWithPermission('denied');
   await pressButton('Dismiss');
-  expect(screen.queryByText('Location is off')).toBeNull();
+  expect(screen.queryByText('Location access is off')).toBeNull();
 
   await pressButton('Centre on my location');
 
-  expect(screen.getByText('Location is off')).toBeOnTheScreen();
+  expect(screen.getByText('Location access is off')).toBeOnTheScreen();
 });
 
 test('disabled location services have their own explanation', async () => {
@@ -145,4 +157,44 @@ test('the position is not read while another tab is in front', async () => {
   await advanceTime(60_000);
 
   expect(services.location.getPosition).toHaveBeenCalledTimes(1);
+});
+
+test('the position is not read while the app is in the background', async () => {
+  const { services } = await renderExplore();
+  await setAppState('background');
+
+  await advanceTime(60_000);
+
+  expect(services.location.getPosition).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['in the background', () => setAppState('background'), () => setAppState('active')],
+  ['on another tab', () => pressControl('tab', 'Home'), () => pressControl('tab', 'Explore')],
+])(
+  'after an hour %s, the expired position names no unit underfoot',
+  async (_description, leaveScreen, returnToScreen) => {
+    const { services } = await renderExplore();
+    await leaveScreen();
+    await advanceTime(3_600_000);
+    services.location.getPosition.mockReturnValue(new Promise(() => {}));
+
+    await returnToScreen();
+
+    expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+    expect(screen.queryByText('Mapped where you stand')).toBeNull();
+  },
+);
+
+test('a reading that times out in the background shows no failure on return', async () => {
+  const { services } = await renderExplore();
+  services.location.getPosition.mockReturnValue(new Promise(() => {}));
+  await advanceTime(15_000);
+  await setAppState('background');
+  await advanceTime(30_000);
+
+  await setAppState('active');
+
+  expect(screen.getByText('Mapped where you stand')).toBeOnTheScreen();
+  expect(screen.queryByText('Position not found')).toBeNull();
 });
