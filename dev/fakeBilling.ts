@@ -25,7 +25,7 @@ const LONG_PRICES: PackPrice[] = [
 const scenarioSchema = z
   .enum(['cancelled', 'declined', 'deferred', 'open_sheet', 'unavailable', 'long_prices'])
   .nullable();
-export type BillingScenario = z.infer<typeof scenarioSchema>;
+type BillingScenario = z.infer<typeof scenarioSchema>;
 
 const storedPurchaseSchema = zPurchaseRequest.extend({ paidAtMs: z.number() });
 type StoredPurchase = z.infer<typeof storedPurchaseSchema>;

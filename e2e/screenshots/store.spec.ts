@@ -42,8 +42,10 @@ test('history, then Restore after a refund', async ({ page, user }) => {
   );
   await getButton(page, 'Restore').click();
   await expect(getVisibleText(page, 'Purchase refunded')).toBeVisible();
-  await scrollToSection(page, 'Purchase history');
+  await expect(getVisibleText(page, 'Restore finished')).toBeInViewport();
   await captureScreen(page, 'store-restored');
+  await scrollToSection(page, 'Purchase history');
+  await captureScreen(page, 'store-history');
 });
 
 test('a cancelled checkout, then an open one', async ({ page }) => {
@@ -62,11 +64,12 @@ for (const { scenario, title } of [
   { scenario: 'deferred', title: 'Waiting for approval' },
   { scenario: 'declined', title: 'The purchase didn’t go through' },
 ]) {
-  test(`a ${scenario} checkout`, async ({ page }) => {
+  test(`a ${scenario} checkout on a scrolled screen`, async ({ page }) => {
     await setBillingScenario(page, scenario);
     await openStore(page);
-    await getBuyButton(page, 10).click();
-    await expect(getVisibleText(page, title)).toBeVisible();
+    await getVisibleText(page, 'No history yet').scrollIntoViewIfNeeded();
+    await getBuyButton(page, 30).click();
+    await expect(getVisibleText(page, title)).toBeInViewport();
     await captureScreen(page, `store-${scenario}`);
   });
 }
@@ -104,7 +107,7 @@ test('store unavailable', async ({ page }) => {
 test('server unreachable', async ({ page }) => {
   await page.route(`${API_URL}/store/*`, (route) => route.abort());
   await openStore(page);
-  await expect(getVisibleText(page, 'Your history could not be loaded')).toBeVisible();
+  await expect(getVisibleText(page, 'Your history didn’t load')).toBeVisible();
   await captureScreen(page, 'store-failed');
 });
 

@@ -5,18 +5,22 @@ import { useAccount } from '@/src/context/AccountContext';
 import { playHaptic } from '@/src/lib/haptics';
 import { listPurchaseNotices, type PurchaseNotice } from '@/src/lib/store/purchaseNotices';
 import { getBusyPackId } from '@/src/lib/store/purchaseState';
+import { useRestore } from './useStoreQueries';
 
 interface Purchases {
   notices: PurchaseNotice[];
   busyPackId: string | undefined;
+  isRestoring: boolean;
   buyPack: (packId: string) => void;
+  restorePurchases: () => void;
 }
 
 /** Follows the purchase queue. Its outcome counts as seen when the caller unmounts. */
 export function usePurchases(): Purchases {
   const { purchaseQueue } = useAccount();
   const state = useStore(purchaseQueue.state);
-  const notices = listPurchaseNotices(state);
+  const restore = useRestore();
+  const notices = listPurchaseNotices(state, restore);
   // Notice announces a success or an error itself.
   const progressMessage = notices.find(
     ({ tone }) => tone === 'info' || tone === 'warning',
@@ -35,6 +39,11 @@ export function usePurchases(): Purchases {
   return {
     notices,
     busyPackId: getBusyPackId(state),
-    buyPack: purchaseQueue.buyPack,
+    isRestoring: restore.isPending,
+    buyPack(packId) {
+      restore.reset();
+      void purchaseQueue.buyPack(packId);
+    },
+    restorePurchases: restore.mutate,
   };
 }

@@ -36,7 +36,7 @@ export function useRestore(): UseMutationResult<unknown, Error, void> {
     mutationFn: () =>
       Promise.all([
         purchaseQueue.syncPurchases(),
-        queryClient.invalidateQueries({ queryKey: LEDGER_QUERY_KEY }),
+        queryClient.invalidateQueries({ queryKey: LEDGER_QUERY_KEY }, { throwOnError: true }),
       ]),
   });
 }

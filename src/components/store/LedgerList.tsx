@@ -29,7 +29,7 @@ export function LedgerList({ entries }: Props): ReactElement {
         <LedgerRow key={entry.id} entry={entry} />
       ))}
       {entries.length > rowCount && (
-        <TextButton label="Show earlier" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        <TextButton label="Show older entries" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
       )}
     </ListCard>
   );

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { getErrorCode } from '../appError';
 import { describeErrorCode } from '../errorMessages';
 import { formatCount } from '../formatting';
 import type { PurchaseState, TrackedPurchase } from './purchaseState';
@@ -7,6 +8,11 @@ export interface PurchaseNotice {
   tone: 'info' | 'success' | 'warning' | 'error';
   title: string;
   message: string;
+}
+
+interface RestoreOutcome {
+  isSuccess: boolean;
+  error: Error | null;
 }
 
 const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
@@ -44,6 +50,12 @@ const UNVERIFIED_NOTICE: PurchaseNotice = {
   message: 'Your payment is safe. Handlens keeps trying to add your credits, so don’t buy again.',
 };
 
+const RESTORED_NOTICE: PurchaseNotice = {
+  tone: 'success',
+  title: 'Restore finished',
+  message: 'Your balance and history are up to date.',
+};
+
 export function describeStoreError(errorCode: string): string {
   return STORE_ERROR_MESSAGES[errorCode] ?? describeErrorCode(errorCode);
 }
@@ -59,6 +71,13 @@ function getCheckoutNotice({ checkout }: PurchaseState): PurchaseNotice | null {
   if (checkout?.status !== 'failed') return null;
   const message = describeStoreError(checkout.errorCode);
   return { tone: 'error', title: 'The purchase didn’t go through', message };
+}
+
+function getRestoreNotice({ isSuccess, error }: RestoreOutcome): PurchaseNotice | null {
+  if (isSuccess) return RESTORED_NOTICE;
+  if (!error) return null;
+  const message = describeStoreError(getErrorCode(error));
+  return { tone: 'error', title: 'Restore didn’t finish', message };
 }
 
 function getStatusNotice({
@@ -81,11 +100,15 @@ function getStatusNotice({
 }
 
 /** Purchases with the same status share one notice. */
-export function listPurchaseNotices(state: PurchaseState): PurchaseNotice[] {
+export function listPurchaseNotices(
+  state: PurchaseState,
+  restoreOutcome: RestoreOutcome,
+): PurchaseNotice[] {
   const notices = [
     getSuccessNotice(state),
     getCheckoutNotice(state),
     ...[...state.purchases.values()].map(getStatusNotice),
+    getRestoreNotice(restoreOutcome),
   ].filter((notice) => notice !== null);
   return [...new Map(notices.map((notice) => [notice.message, notice])).values()];
 }

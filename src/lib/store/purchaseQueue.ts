@@ -3,6 +3,7 @@ import type { Billing } from '@/src/services/billing';
 import type { ApiClient } from '../api/client';
 import { verifyPurchase } from '../api/store';
 import { getErrorCode, logBackgroundError } from '../appError';
+import { getBackoffMs } from '../backoff';
 import { createMutex } from '../mutex';
 import type { ProfileStore } from '../session/profileStore';
 import {
@@ -14,9 +15,6 @@ import {
   type PurchaseState,
   type TrackedPurchase,
 } from './purchaseState';
-
-const INITIAL_BACKOFF_MS = 5000;
-const MAX_BACKOFF_MS = 300_000;
 
 export interface PurchaseQueue {
   state: StoreApi<PurchaseState>;
@@ -43,7 +41,7 @@ export function createPurchaseQueue(
   }));
   const runExclusive = createMutex();
   let isStarted = false;
-  let backoffMs = INITIAL_BACKOFF_MS;
+  let retryCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updatePurchase(purchase: TrackedPurchase): void {
@@ -91,11 +89,11 @@ export function createPurchaseQueue(
       await settlePurchase(purchase).catch((error: unknown) => errors.push(error));
     }
     if (errors.length === 0) {
-      backoffMs = INITIAL_BACKOFF_MS;
+      retryCount = 0;
       return;
     }
-    if (isStarted) retryTimer = setTimeout(syncInBackground, backoffMs);
-    backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
+    if (isStarted) retryTimer = setTimeout(syncInBackground, getBackoffMs(retryCount));
+    retryCount += 1;
     throw errors[0];
   }
 

@@ -8,8 +8,7 @@ import { ApiError } from '../api/apiError';
  * - rejected: the server refused the receipt.
  * - credited: in the server's ledger, but still unfinished in the store.
  */
-export type PurchaseStatus =
-  'pending' | 'verifying' | 'unverified' | 'rejected' | 'credited' | 'finished';
+type PurchaseStatus = 'pending' | 'verifying' | 'unverified' | 'rejected' | 'credited' | 'finished';
 
 export interface TrackedPurchase extends StorePurchase {
   status: PurchaseStatus;

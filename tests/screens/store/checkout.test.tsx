@@ -3,6 +3,7 @@ import { AppError } from '@/src/lib/appError';
 import { USER_ID } from '../../support/builders';
 import { createErrorResponse, hangRequest } from '../../support/fakeApi';
 import { buildPurchase } from '../../support/fakeBilling';
+import { doublePressButton } from '../../support/flows';
 import { advanceTime, enterText, pressButton, pressControl } from '../../support/renderApp';
 import { BUY_LABEL, findBalance, renderStore, VERIFY_ROUTE } from '../../support/storeContext';
 
@@ -54,6 +55,25 @@ test('the success notice is gone on the next visit', async () => {
 
   expect(await findBalance(10)).toBeOnTheScreen();
   expect(screen.queryByText(/credits added/)).toBeNull();
+});
+
+test('a double tap opens one checkout', async () => {
+  const { billing } = await renderStore();
+  billing.buy.mockImplementation(hangRequest);
+
+  await doublePressButton(BUY_LABEL);
+
+  expect(billing.buy).toHaveBeenCalledTimes(1);
+});
+
+test('a session that expires during verification leaves the purchase unfinished', async () => {
+  const { api, billing } = await renderStore();
+  api.setHandler(VERIFY_ROUTE, () => createErrorResponse(401, 'unauthorized'));
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(billing.unfinishedPurchases.size).toBe(1);
 });
 
 test('no other pack can be bought while the payment sheet is open', async () => {

@@ -4,6 +4,7 @@ import { createErrorResponse } from '../../support/fakeApi';
 import { launchApp, pressButton } from '../../support/renderApp';
 import {
   buildLedgerEntry,
+  BUY_LABEL,
   createStoreContext,
   findBalance,
   renderStore,
@@ -36,17 +37,17 @@ test('a long history shows 20 entries at a time', async () => {
   await launchApp(context, '/store');
   expect(await screen.findAllByText('Bought 3 credits')).toHaveLength(20);
 
-  await pressButton('Show earlier');
+  await pressButton('Show older entries');
 
   expect(screen.getAllByText('Bought 3 credits')).toHaveLength(21);
-  expect(screen.queryByText('Show earlier')).toBeNull();
+  expect(screen.queryByText('Show older entries')).toBeNull();
 });
 
 test('Retry reloads a history that failed', async () => {
   const context = await createStoreContext();
   context.api.setHandler('GET /store/history', () => createErrorResponse(500, 'internal_error'));
   await launchApp(context, '/store');
-  await screen.findByText('Your history could not be loaded');
+  await screen.findByText('Your history didn’t load');
   context.api.setHandler('GET /store/history', () => [buildLedgerEntry()]);
 
   await pressButton('Retry');
@@ -77,4 +78,24 @@ test('Restore reports an unavailable store and still reloads the history', async
 
   expect(await screen.findByText('Restore didn’t finish')).toBeOnTheScreen();
   expect(await screen.findByText('Bought 3 credits')).toBeOnTheScreen();
+});
+
+test('Restore reports a history that failed to reload', async () => {
+  const { api } = await renderStore();
+  await screen.findByText('No history yet');
+  api.setHandler('GET /store/history', () => createErrorResponse(500, 'internal_error'));
+
+  await pressButton('Restore');
+
+  expect(await screen.findByText('Restore didn’t finish')).toBeOnTheScreen();
+});
+
+test('a checkout clears the notice of an earlier Restore', async () => {
+  await renderStore();
+  await pressButton('Restore');
+  await screen.findByText('Restore finished');
+
+  await pressButton(BUY_LABEL);
+
+  expect(screen.queryByText('Restore finished')).toBeNull();
 });

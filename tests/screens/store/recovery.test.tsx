@@ -34,6 +34,7 @@ function findHomeBalance(creditBalance: number) {
 test.each([
   ['a network error', throwNetworkError, 'Paid, not yet confirmed'],
   ['a 503', () => createErrorResponse(503, 'store_unavailable'), 'Paid, not yet confirmed'],
+  ['a 429', () => createErrorResponse(429, 'rate_limited'), 'Paid, not yet confirmed'],
   ['a captive portal’s 200', () => '<html>', 'Paid, not yet confirmed'],
   ['a proxy’s 409', () => new FakeResponse(409, '<html>'), 'Paid, not yet confirmed'],
   ['a 402', () => createErrorResponse(402, 'purchase_pending'), 'Waiting for approval'],
@@ -44,7 +45,7 @@ test.each([
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(billing.unfinishedPurchases.size).toBe(1);
 
-    await advanceTime(5000);
+    await advanceTime(2000);
 
     expect(screen.getByText(/^10 credits added/)).toBeOnTheScreen();
     expect(billing.unfinishedPurchases.size).toBe(0);
@@ -91,7 +92,7 @@ test('Restore resends the purchase at once', async () => {
   expect(await screen.findByText('Bought 10 credits')).toBeOnTheScreen();
 });
 
-test('the retry delay doubles from 5 seconds up to 5 minutes', async () => {
+test('the retry delay doubles from 2 seconds up to 2 minutes', async () => {
   const { api } = await renderStore();
   const requestTimes: number[] = [];
   api.setHandler(VERIFY_ROUTE, () => {
@@ -100,10 +101,10 @@ test('the retry delay doubles from 5 seconds up to 5 minutes', async () => {
   });
 
   await pressButton(BUY_LABEL);
-  await advanceTime(920_000);
+  await advanceTime(370_000);
 
   const offsetSeconds = requestTimes.map((time) => (time - Math.min(...requestTimes)) / 1000);
-  expect(offsetSeconds).toEqual([0, 5, 15, 35, 75, 155, 315, 615, 915]);
+  expect(offsetSeconds).toEqual([0, 2, 6, 14, 30, 62, 126, 246, 366]);
 });
 
 test('the retry timer stops with the session', async () => {
@@ -151,7 +152,7 @@ test('a failed finishPurchase is retried without another verification', async ()
   billing.finishPurchase.mockRejectedValueOnce(new AppError('billing_unavailable', ''));
 
   await pressButton(BUY_LABEL);
-  await advanceTime(5000);
+  await advanceTime(2000);
 
   expect(billing.unfinishedPurchases.size).toBe(0);
   expect(api.listRequests(VERIFY_ROUTE)).toHaveLength(1);
