@@ -11,7 +11,7 @@ import { getErrorCode } from '@/src/lib/appError';
 
 interface RecordActions {
   updateRecord: (update: InvestigationUpdate) => Promise<void>;
-  retryRun: () => Promise<void>;
+  retryRun: (imageIds: string[]) => Promise<void>;
   askFollowUp: (request: FollowUpRequest) => Promise<void>;
   /** Creates the note, or changes its text if its ID exists. */
   saveObservation: (request: ObservationRequest) => Promise<void>;
@@ -23,7 +23,7 @@ interface RecordActions {
 }
 
 /** Each action sends a request and stores the record that the server returns. */
-export function useRecordActions({ id, images }: Investigation): RecordActions {
+export function useRecordActions(id: string): RecordActions {
   const { api, fieldbookStore, profileStore } = useAccount();
 
   async function storeReply(reply: Promise<Investigation> | Investigation): Promise<void> {
@@ -32,9 +32,9 @@ export function useRecordActions({ id, images }: Investigation): RecordActions {
 
   return {
     updateRecord: (update) => storeReply(investigationsApi.updateInvestigation(api, id, update)),
-    async retryRun() {
+    async retryRun(imageIds) {
       await profileStore.sendPendingConsent();
-      const request = { runId: randomUUID(), imageIds: images.map((image) => image.id) };
+      const request = { runId: randomUUID(), imageIds };
       await storeReply(investigationsApi.submitInvestigation(api, id, request));
     },
     async askFollowUp(request) {

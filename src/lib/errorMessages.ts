@@ -7,6 +7,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   internal_error: 'Something went wrong on our side. Please try again.',
   rate_limited: 'You have reached the limit for this hour. Try again later.',
   not_found: 'This no longer exists. It may have been deleted on another phone.',
+  observation_deleted:
+    'This note was deleted on another phone. Save again to add it as a new note.',
   storage_failed: 'This could not be saved on your phone. Free up some storage and try again.',
 
   quota_exhausted: 'You have no free Quick Scans left this week.',

@@ -29,7 +29,7 @@ export interface DetailLayoutHandle {
 interface Props {
   entry: FieldbookEntry;
   headerActions: ReactNode;
-  /** Lies over the foot of the photo. */
+  /** Overlaps the bottom of the photo. */
   heading: ReactNode;
   footer?: ReactNode;
   ref?: Ref<DetailLayoutHandle>;

@@ -26,7 +26,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const { mutate, isPending, error, variables } = useExclusiveMutation({
-    mutationFn: useRecordActions(record).askFollowUp,
+    mutationFn: useRecordActions(record.id).askFollowUp,
     onSuccess: () => setText(''),
   });
 

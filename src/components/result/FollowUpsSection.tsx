@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function FollowUpsSection({ record, onScrollRequest }: Props): ReactElement {
-  const retry = useExclusiveMutation({ mutationFn: useRecordActions(record).askFollowUp });
+  const retry = useExclusiveMutation({ mutationFn: useRecordActions(record.id).askFollowUp });
   const isOnline = useIsOnline();
   const remainingCount = countRemainingFollowUps(record);
   const canRetry =

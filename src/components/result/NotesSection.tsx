@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { AppText } from '../AppText';
@@ -6,18 +6,18 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Section } from '../Section';
 import { LocationLine } from './LocationLine';
-import { ObservationDialog } from './ObservationDialog';
+import type { EditedObservation } from './ObservationDialog';
 import { ObservationNote } from './ObservationNote';
 import { TagList } from './TagList';
 
 interface Props {
   record: Investigation;
+  onEditObservation: (observation: EditedObservation) => void;
 }
 
-export function NotesSection({ record }: Props): ReactElement {
+export function NotesSection({ record, onEditObservation }: Props): ReactElement {
   const { note, lat, lon, userObservations } = record;
   const isOnline = useIsOnline();
-  const [isAdding, setIsAdding] = useState(false);
   const observationNotes = userObservations.filter(
     ({ verificationStepIndex }) => verificationStepIndex === null,
   );
@@ -34,7 +34,12 @@ export function NotesSection({ record }: Props): ReactElement {
         )}
         {lat !== null && lon !== null && <LocationLine coordinates={{ lat, lon }} />}
         {observationNotes.map((observation) => (
-          <ObservationNote key={observation.id} record={record} observation={observation} />
+          <ObservationNote
+            key={observation.id}
+            recordId={record.id}
+            observation={observation}
+            onEdit={onEditObservation}
+          />
         ))}
         <TagList record={record} />
       </Card>
@@ -43,9 +48,8 @@ export function NotesSection({ record }: Props): ReactElement {
         icon="add"
         variant="secondary"
         isDisabled={!isOnline}
-        onPress={() => setIsAdding(true)}
+        onPress={() => onEditObservation({ verificationStepIndex: null })}
       />
-      {isAdding && <ObservationDialog record={record} onClose={() => setIsAdding(false)} />}
     </Section>
   );
 }

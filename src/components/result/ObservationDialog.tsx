@@ -3,26 +3,35 @@ import { useState, type ReactElement } from 'react';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation, UserObservation } from '@/src/lib/api/generated/types.gen';
 import { zObservationText } from '@/src/lib/api/generated/zod.gen';
+import { AppError, getErrorCode } from '@/src/lib/appError';
 import { TextEntryDialog } from '../TextEntryDialog';
+
+/** A stored note, or a new one, which has only its `verificationStepIndex`. */
+export type EditedObservation = Partial<UserObservation>;
 
 interface Props {
   record: Investigation;
-  /** The note to edit. Without it, the dialog adds one. */
-  observation?: UserObservation;
-  verificationStepIndex?: number;
+  observation: EditedObservation;
   onClose: () => void;
 }
 
-export function ObservationDialog({
-  record,
-  observation,
-  verificationStepIndex,
-  onClose,
-}: Props): ReactElement {
-  const { saveObservation } = useRecordActions(record);
+export function ObservationDialog({ record, observation, onClose }: Props): ReactElement {
+  const { saveObservation } = useRecordActions(record.id);
   // One ID for every attempt, so that saving again after a lost reply adds no second note.
-  const [id] = useState(() => observation?.id ?? randomUUID());
+  const [id, setId] = useState(() => observation.id ?? randomUUID());
+  const verificationStepIndex = observation.verificationStepIndex ?? undefined;
   const isFinding = verificationStepIndex !== undefined;
+
+  async function saveText(text: string): Promise<void> {
+    try {
+      await saveObservation({ id, text, verificationStepIndex });
+    } catch (error) {
+      if (getErrorCode(error) !== 'not_found' || id !== observation.id) throw error;
+      // The server never accepts a deleted note's ID again.
+      setId(randomUUID());
+      throw new AppError('observation_deleted', `Observation ${id} no longer exists.`);
+    }
+  }
   return (
     <TextEntryDialog
       isMultiline
@@ -30,8 +39,8 @@ export function ObservationDialog({
       message={isFinding ? record.result?.verificationSteps[verificationStepIndex] : undefined}
       label="What you saw or measured"
       schema={zObservationText}
-      initialText={observation?.text}
-      onSave={(text) => saveObservation({ id, text, verificationStepIndex })}
+      initialText={observation.text}
+      onSave={saveText}
       onClose={onClose}
     />
   );

@@ -2,24 +2,25 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
-import type { Investigation, UserObservation } from '@/src/lib/api/generated/types.gen';
+import type { UserObservation } from '@/src/lib/api/generated/types.gen';
 import { formatDateTime } from '@/src/lib/formatting';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../AppText';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
-import { ObservationDialog } from './ObservationDialog';
 
 interface Props {
-  record: Investigation;
+  recordId: string;
   observation: UserObservation;
+  /** The screen owns the dialog, which must outlive a note that another phone deletes. */
+  onEdit: (observation: UserObservation) => void;
 }
 
-export function ObservationNote({ record, observation }: Props): ReactElement {
+export function ObservationNote({ recordId, observation, onEdit }: Props): ReactElement {
   const { id, text, createdAt, verificationStepIndex } = observation;
-  const { deleteObservation } = useRecordActions(record);
+  const { deleteObservation } = useRecordActions(recordId);
   const isOnline = useIsOnline();
-  const [overlay, setOverlay] = useState<'edit' | 'delete' | null>(null);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
     <View style={styles.note}>
       <View style={styles.header}>
@@ -32,7 +33,7 @@ export function ObservationNote({ record, observation }: Props): ReactElement {
           variant="plain"
           color="textMuted"
           isDisabled={!isOnline}
-          onPress={() => setOverlay('edit')}
+          onPress={() => onEdit(observation)}
         />
         <IconButton
           icon="trash-outline"
@@ -40,27 +41,19 @@ export function ObservationNote({ record, observation }: Props): ReactElement {
           variant="plain"
           color="textMuted"
           isDisabled={!isOnline}
-          onPress={() => setOverlay('delete')}
+          onPress={() => setIsConfirmingDeletion(true)}
         />
       </View>
       <AppText selectable style={styles.text}>
         {text}
       </AppText>
-      {overlay === 'edit' && (
-        <ObservationDialog
-          record={record}
-          observation={observation}
-          verificationStepIndex={verificationStepIndex ?? undefined}
-          onClose={() => setOverlay(null)}
-        />
-      )}
-      {overlay === 'delete' && (
+      {isConfirmingDeletion && (
         <ConfirmDialog
           title="Delete this note?"
           message="This can’t be undone."
           confirmLabel="Delete"
           onConfirm={() => deleteObservation(id)}
-          onClose={() => setOverlay(null)}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
     </View>

@@ -5,22 +5,24 @@ import { Card } from '../Card';
 import { Section } from '../Section';
 import { CandidateSections } from './CandidateSections';
 import { LimitationsSection } from './LimitationsSection';
+import type { EditedObservation } from './ObservationDialog';
 import { ObservationsSection } from './ObservationsSection';
 import { VerificationSection } from './VerificationSection';
 
 interface Props {
   record: Investigation;
   result: AnalysisResult;
+  onEditObservation: (observation: EditedObservation) => void;
 }
 
-export function ResultSections({ record, result }: Props): ReactElement {
+export function ResultSections({ record, result, onEditObservation }: Props): ReactElement {
   const photoCount = record.images.length;
   return (
     <>
       <ObservationsSection observations={result.observations} photoCount={photoCount} />
       <CandidateSections result={result} />
       <LimitationsSection limitations={result.limitations} />
-      <VerificationSection record={record} result={result} />
+      <VerificationSection record={record} result={result} onEditObservation={onEditObservation} />
       {result.comparison !== null && (
         <Section
           title="Comparison"

@@ -17,8 +17,9 @@ interface Props {
 }
 
 export function RunFailure({ record, failureCode }: Props): ReactElement {
+  const { retryRun } = useRecordActions(record.id);
   const { mutate, isPending, error } = useExclusiveMutation({
-    mutationFn: useRecordActions(record).retryRun,
+    mutationFn: () => retryRun(record.images.map(({ id }) => id)),
   });
   const isOnline = useIsOnline();
   const { title, advice } = FAILURE_TEXTS[failureCode];

@@ -20,7 +20,7 @@ interface Props {
 
 export function TagList({ record }: Props): ReactElement {
   const { tags } = record;
-  const { updateRecord } = useRecordActions(record);
+  const { updateRecord } = useRecordActions(record.id);
   const [isAdding, setIsAdding] = useState(false);
   const removal = useExclusiveMutation({
     mutationFn: (removedTag: string) =>

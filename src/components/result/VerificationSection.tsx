@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
@@ -10,17 +10,17 @@ import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { TextButton } from '../TextButton';
 import { ItemMarker } from './ItemMarker';
-import { ObservationDialog } from './ObservationDialog';
+import type { EditedObservation } from './ObservationDialog';
 import { ObservationNote } from './ObservationNote';
 
 interface Props {
   record: Investigation;
   result: AnalysisResult;
+  onEditObservation: (observation: EditedObservation) => void;
 }
 
-export function VerificationSection({ record, result }: Props): ReactElement {
+export function VerificationSection({ record, result, onEditObservation }: Props): ReactElement {
   const isOnline = useIsOnline();
-  const [openStepIndex, setOpenStepIndex] = useState<number | null>(null);
   return (
     <Section title="Suggested verification steps" icon="flask-outline" color="verification">
       <ListCard>
@@ -38,7 +38,12 @@ export function VerificationSection({ record, result }: Props): ReactElement {
                 </View>
                 {safetyNote !== null && <Notice tone="warning" message={safetyNote} />}
                 {findings.map((finding) => (
-                  <ObservationNote key={finding.id} record={record} observation={finding} />
+                  <ObservationNote
+                    key={finding.id}
+                    recordId={record.id}
+                    observation={finding}
+                    onEdit={onEditObservation}
+                  />
                 ))}
                 {findings.length === 0 && (
                   <TextButton
@@ -47,7 +52,7 @@ export function VerificationSection({ record, result }: Props): ReactElement {
                     icon="add-circle-outline"
                     color="verification"
                     isDisabled={!isOnline}
-                    onPress={() => setOpenStepIndex(stepIndex)}
+                    onPress={() => onEditObservation({ verificationStepIndex: stepIndex })}
                     style={styles.recordButton}
                   />
                 )}
@@ -56,13 +61,6 @@ export function VerificationSection({ record, result }: Props): ReactElement {
           );
         })}
       </ListCard>
-      {openStepIndex !== null && (
-        <ObservationDialog
-          record={record}
-          verificationStepIndex={openStepIndex}
-          onClose={() => setOpenStepIndex(null)}
-        />
-      )}
     </Section>
   );
 }

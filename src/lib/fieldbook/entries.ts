@@ -12,18 +12,20 @@ interface EntryFields {
   photos: PhotoReference[];
 }
 
-/** A line of the Fieldbook: a draft on this phone, or a submitted record. */
-export type FieldbookEntry = EntryFields &
-  ({ kind: 'draft'; draft: Draft } | { kind: 'record'; record: Investigation });
+export type DraftEntry = EntryFields & { kind: 'draft'; draft: Draft };
+export type RecordEntry = EntryFields & { kind: 'record'; record: Investigation };
 
-export function createDraftEntry(draft: Draft): FieldbookEntry {
+/** A row of the Fieldbook: a draft on this phone, or a submitted record. */
+export type FieldbookEntry = DraftEntry | RecordEntry;
+
+export function createDraftEntry(draft: Draft): DraftEntry {
   const { id, evidenceType, mode, createdAt, photos } = draft;
   const title = getDraftTitle(draft);
   const capturedAt = getCaptureTime(draft);
   return { kind: 'draft', draft, id, title, evidenceType, mode, capturedAt, createdAt, photos };
 }
 
-export function createRecordEntry(record: Investigation): FieldbookEntry {
+export function createRecordEntry(record: Investigation): RecordEntry {
   const { id, title, evidenceType, mode, capturedAt, createdAt, images: photos } = record;
   return { kind: 'record', record, id, title, evidenceType, mode, capturedAt, createdAt, photos };
 }

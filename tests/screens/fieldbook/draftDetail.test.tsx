@@ -3,7 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { buildDraft } from '../../support/builders';
 import { hangRequest, throwNetworkError } from '../../support/fakeApi';
-import { buildQueuedDraft, createFieldContext } from '../../support/fieldSession';
+import { buildQueuedDraft, createDeferred, createFieldContext } from '../../support/fieldSession';
+import { setAppState } from '../../support/flows';
 import { advanceTime, enterText, launchApp, pressButton } from '../../support/renderApp';
 import { simulateFullDisk } from '../../support/storageFaults';
 
@@ -33,6 +34,23 @@ test('a queued draft that is renamed offline is sent with the new title', async 
   await advanceTime(0);
 
   expect(serverData.records).toMatchObject([{ title: 'Stop 7' }]);
+});
+
+test('a title that is typed while the upload finishes renames the record', async () => {
+  const { api, serverData, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
+  api.setHandler('PATCH /investigations/:id', ({ body }) => ({
+    ...serverData.records[0],
+    ...body,
+    version: 3,
+  }));
+  await pressButton(/Edit title/);
+  await enterText('Title', 'Stop 7');
+  act(() => setOnline(true));
+  await screen.findByText('Best fit');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Stop 7. Edit title' })).toBeOnTheScreen();
 });
 
 test('a rename on a full disk says so and keeps what was typed', async () => {
@@ -96,6 +114,23 @@ test('"Try now" sends a draft without waiting for its backoff', async () => {
   await advanceTime(0);
 
   await pressButton('Try now');
+
+  expect(serverData.records).toHaveLength(1);
+});
+
+test('an upload that fails in the background is resumed on return to the app', async () => {
+  const { server, serverData, setOnline } = await openDraft(buildQueuedDraft(), {
+    isOnline: false,
+  });
+  const disconnection = createDeferred();
+  server.interceptStepOnce('upload', () => disconnection.promise.then(throwNetworkError));
+  act(() => setOnline(true));
+  await setAppState('background');
+  disconnection.resolve();
+  await advanceTime(0);
+  expect(serverData.records).toHaveLength(0);
+
+  await setAppState('active');
 
   expect(serverData.records).toHaveLength(1);
 });

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { throwNetworkError } from '../../support/fakeApi';
-import { doublePressButton, listRequestBodies, openRecord } from '../../support/flows';
-import { buildUserObservation } from '../../support/recordRoutes';
+import { createErrorResponse, throwNetworkError } from '../../support/fakeApi';
+import { doublePressButton, listRequestBodies, openRecord, setAppState } from '../../support/flows';
+import {
+  buildUserObservation,
+  installRecordRoutes,
+  updateServerRecord,
+} from '../../support/recordRoutes';
 import { enterText, pressButton } from '../../support/renderApp';
 
 const NOTE_LABEL = 'What you saw or measured';
@@ -111,6 +115,53 @@ describe('observation notes', () => {
       { text: 'It scratches glass.', verificationStepIndex: 0 },
     ]);
     expect(screen.getByText('You found')).toBeOnTheScreen();
+  });
+});
+
+describe('a note that another phone deletes while it is edited', () => {
+  async function editDeletedNote() {
+    const context = await openRecord({
+      userObservations: [buildUserObservation({ text: 'Gritty.' })],
+    });
+    await pressButton('Edit note');
+    await enterText(NOTE_LABEL, 'Smooth.');
+    const record = updateServerRecord(context, { userObservations: [] });
+    context.api.setHandler('POST /investigations/:id/observations', () => record);
+    context.api.setHandler('PATCH /investigations/:id/observations/:noteId', () =>
+      createErrorResponse(404, 'not_found'),
+    );
+    return context;
+  }
+
+  test('saving says so and keeps the text', async () => {
+    await editDeletedNote();
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^This note was deleted on another phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Smooth.');
+  });
+
+  test('saving again adds the text under a new ID', async () => {
+    const context = await editDeletedNote();
+    await pressButton('Save');
+    installRecordRoutes(context);
+
+    await pressButton('Save');
+
+    const [first, second] = listRequestBodies(context, 'POST /investigations/:id/observations');
+    expect(second.id).not.toBe(first.id);
+    expect(screen.getByText('Smooth.')).toBeOnTheScreen();
+  });
+
+  test('the sync that removes the note keeps the text', async () => {
+    await editDeletedNote();
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(screen.queryByText('Gritty.')).toBeNull();
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Smooth.');
   });
 });
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useEntryActions } from '@/src/hooks/useEntryActions';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
-import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zReportReason, zTitle } from '@/src/lib/api/generated/zod.gen';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { navigateBack } from '@/src/lib/navigation';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -13,19 +13,33 @@ import { Sheet } from '../Sheet';
 import { TextEntryDialog } from '../TextEntryDialog';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 
-export type RecordOverlay = 'menu' | 'rename' | 'report' | 'delete' | null;
+const DELETION_TEXTS = {
+  draft: {
+    label: 'Delete draft',
+    title: 'Delete this draft?',
+    message: 'It is on this phone only, so its photos and note will be gone for good.',
+  },
+  record: {
+    label: 'Delete investigation',
+    title: 'Delete this investigation?',
+    message: 'Its photos, result and notes will be erased. This can’t be undone.',
+  },
+};
+
+export type EntryOverlay = 'menu' | 'rename' | 'report' | 'delete';
 
 interface Props {
-  record: Investigation;
-  overlay: RecordOverlay;
-  onChange: (overlay: RecordOverlay) => void;
+  entry: FieldbookEntry;
+  overlay: EntryOverlay | null;
+  onChange: (overlay: EntryOverlay | null) => void;
 }
 
-/** The record's menu, and the dialogs that it opens. */
-export function RecordOverlays({ record, overlay, onChange }: Props): ReactElement {
-  const { updateRecord, reportOutput, deleteRecord } = useRecordActions(record);
-  const isOnline = useIsOnline();
+/** The entry's menu and its dialogs. They stay mounted when a draft becomes a record. */
+export function EntryOverlays({ entry, overlay, onChange }: Props): ReactElement {
+  const { canEdit, renameEntry, deleteEntry } = useEntryActions(entry);
+  const { reportOutput } = useRecordActions(entry.id);
   const [isReportSent, setIsReportSent] = useState(false);
+  const deletionTexts = DELETION_TEXTS[entry.kind];
 
   function closeOverlay(): void {
     onChange(null);
@@ -34,28 +48,28 @@ export function RecordOverlays({ record, overlay, onChange }: Props): ReactEleme
   return (
     <>
       {overlay === 'menu' && (
-        <Sheet title={record.title} onClose={closeOverlay}>
-          <ReadOnlyNotice />
+        <Sheet title={entry.title} onClose={closeOverlay}>
+          {entry.kind === 'record' && <ReadOnlyNotice />}
           <ListCard>
             <ListRow
               icon="create-outline"
               label="Rename"
-              isDisabled={!isOnline}
+              isDisabled={!canEdit}
               onPress={() => onChange('rename')}
             />
-            {record.result && (
+            {entry.kind === 'record' && entry.record.result && (
               <ListRow
                 icon="flag-outline"
                 label="Report this answer"
-                isDisabled={!isOnline}
+                isDisabled={!canEdit}
                 onPress={() => onChange('report')}
               />
             )}
             <ListRow
               icon="trash-outline"
-              label="Delete investigation"
+              label={deletionTexts.label}
               isDestructive
-              isDisabled={!isOnline}
+              isDisabled={!canEdit}
               onPress={() => onChange('delete')}
             />
           </ListCard>
@@ -66,8 +80,8 @@ export function RecordOverlays({ record, overlay, onChange }: Props): ReactEleme
           title="Rename"
           label="Title"
           schema={zTitle}
-          initialText={record.title}
-          onSave={(title) => updateRecord({ title })}
+          initialText={entry.title}
+          onSave={renameEntry}
           onClose={closeOverlay}
         />
       )}
@@ -85,10 +99,10 @@ export function RecordOverlays({ record, overlay, onChange }: Props): ReactEleme
       )}
       {overlay === 'delete' && (
         <ConfirmDialog
-          title="Delete this investigation?"
-          message="Its photos, result and notes will be erased. This can’t be undone."
+          title={deletionTexts.title}
+          message={deletionTexts.message}
           confirmLabel="Delete"
-          onConfirm={() => deleteRecord(navigateBack)}
+          onConfirm={() => deleteEntry(navigateBack)}
           onClose={closeOverlay}
         />
       )}
