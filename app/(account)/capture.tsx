@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ConsentSheet } from '@/src/components/capture/ConsentSheet';
@@ -14,9 +14,8 @@ import { ScreenHeader } from '@/src/components/ScreenHeader';
 import { TextButton } from '@/src/components/TextButton';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { useDraftEditor } from '@/src/hooks/useDraftEditor';
-import { useNavigateBack } from '@/src/hooks/useNavigateBack';
+import { useFormExit } from '@/src/hooks/useFormExit';
 import { usePhotoImport } from '@/src/hooks/usePhotoImport';
-import { useProfile } from '@/src/hooks/useProfile';
 import { hasContent, isQueued } from '@/src/lib/drafts/draft';
 import type { FormIntent } from '@/src/lib/navigation';
 import { spacing } from '@/src/theme';
@@ -28,46 +27,23 @@ export default function CaptureScreen(): ReactElement {
   const { draftId, intent } = useLocalSearchParams<{ draftId?: string; intent?: FormIntent }>();
   const { draft, saveErrorCode, editor } = useDraftEditor(draftId);
   const photoImport = usePhotoImport(editor);
-  const navigateBack = useNavigateBack();
-  const { hasAiConsent } = useProfile();
-  const { height, fontScale } = useWindowDimensions();
-  const [overlay, setOverlay] = useState<'consent' | 'leave' | null>(null);
-  const areModesPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_MODES;
   const isEdit = intent === 'edit';
-
-  async function submitDraft(): Promise<void> {
-    setOverlay(null);
-    if (!(await editor.submitDraft())) return;
-    if (isEdit) navigateBack();
-    else router.replace(`/investigation/${draft.id}`);
-  }
-
-  async function saveAndLeave(): Promise<void> {
-    setOverlay(null);
-    if (await editor.saveDraft()) navigateBack();
-  }
-
-  /** For an edit, this discards only the changes that could not be stored. */
-  async function discardAndLeave(): Promise<void> {
-    setOverlay(null);
-    if (isEdit || (await editor.discardDraft())) navigateBack();
-  }
-
-  function requestLeave(): void {
-    const needsConfirmation = isEdit ? saveErrorCode !== null : hasContent(draft);
-    if (needsConfirmation || photoImport.isImporting) setOverlay('leave');
-    else navigateBack();
-  }
-  useBackButton(requestLeave);
+  const formExit = useFormExit(editor, { isEdit, isImporting: photoImport.isImporting });
+  const { height, fontScale } = useWindowDimensions();
+  const areModesPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_MODES;
+  useBackButton(formExit.requestLeave);
 
   return (
     <Screen>
-      <ScreenHeader title={isEdit ? 'Edit draft' : 'New investigation'} onClose={requestLeave}>
+      <ScreenHeader
+        title={isEdit ? 'Edit draft' : 'New investigation'}
+        onClose={formExit.requestLeave}
+      >
         {hasContent(draft) && (
           <TextButton
             label={isQueued(draft) ? 'Done' : 'Save draft'}
             isDisabled={photoImport.isImporting}
-            onPress={saveAndLeave}
+            onPress={formExit.saveAndLeave}
           />
         )}
       </ScreenHeader>
@@ -86,24 +62,24 @@ export default function CaptureScreen(): ReactElement {
         <SubmitButton
           draft={draft}
           isImporting={photoImport.isImporting}
-          onSubmit={hasAiConsent ? submitDraft : () => setOverlay('consent')}
-          onSaveDraft={saveAndLeave}
+          onSubmit={formExit.requestSubmit}
+          onSaveDraft={formExit.saveAndLeave}
         />
       </ScreenFooter>
-      {overlay === 'consent' && (
+      {formExit.overlay === 'consent' && (
         <ConsentSheet
-          onConsent={submitDraft}
-          onKeepDraft={saveAndLeave}
-          onClose={() => setOverlay(null)}
+          onConsent={formExit.submitAndLeave}
+          onKeepDraft={formExit.saveAndLeave}
+          onClose={formExit.closeOverlay}
         />
       )}
-      {overlay === 'leave' && (
+      {formExit.overlay === 'leave' && (
         <LeaveFormDialog
           saveErrorCode={saveErrorCode}
           isImporting={photoImport.isImporting}
-          onKeepDraft={saveAndLeave}
-          onDiscard={discardAndLeave}
-          onClose={() => setOverlay(null)}
+          onKeepDraft={formExit.saveAndLeave}
+          onDiscard={formExit.discardAndLeave}
+          onClose={formExit.closeOverlay}
         />
       )}
     </Screen>

@@ -1,24 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/src/context/AccountContext';
 import type { ImageSize } from '@/src/lib/api/images';
-import type { PhotoReference } from '@/src/lib/photos/imageCache';
+import { getPhotoQueryKey, type PhotoReference } from '@/src/lib/photos/imageCache';
 
 interface PhotoUri {
   uri: string | undefined;
   isUnavailable: boolean;
 }
 
-/** Returns a local URI. The thumbnail stands in while the full size is loading or unavailable. */
+/** Returns a local URI. The thumbnail is the fallback until the full size has loaded. */
 export function usePhotoUri(photo: PhotoReference, size: ImageSize): PhotoUri {
   const { imageCache } = useAccount();
-  const photoKey = 'draftPath' in photo ? photo.draftPath : photo.storageKey;
   const thumbnail = useQuery({
-    queryKey: ['photo', photoKey, 'thumbnail'],
+    queryKey: getPhotoQueryKey(photo, 'thumbnail'),
     queryFn: () => imageCache.getPhotoUri(photo, 'thumbnail'),
     staleTime: Infinity,
   });
   const full = useQuery({
-    queryKey: ['photo', photoKey, 'full'],
+    queryKey: getPhotoQueryKey(photo, 'full'),
     queryFn: () => imageCache.getPhotoUri(photo, 'full'),
     staleTime: Infinity,
     enabled: size === 'full',

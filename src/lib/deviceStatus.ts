@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Connectivity } from '@/src/services/connectivity';
 
-export interface DeviceStatus {
+interface DeviceStatus {
   isOnline: boolean;
   isForeground: boolean;
 }

@@ -84,6 +84,7 @@ export const systemPhotoPicker: PhotoPicker = {
     return result ? listPickedPhotos(result) : [];
   },
 
+  // Expo's fetch reads file: URIs. Android decodes no percent-escapes; picker paths have none.
   readBytes: async (uri) => (await fetch(uri)).arrayBuffer(),
   convertToJpeg: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.JPEG),
   convertToPng: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.PNG),

@@ -24,19 +24,11 @@ function buildPng(colorType: number, extraChunk: number[] = []) {
 async function importPng(bytes: number[]) {
   const { photoStorage, photoPicker } = createFakeServices();
   const draftStore = await loadDraftStore(USER_ID, photoStorage);
-  const problems = await importPhotos(
-    {
-      draftStore,
-      editor: createDraftEditor(draftStore, createEmptyDraft('quick')),
-      photoPicker: {
-        ...photoPicker,
-        readBytes: async () => Uint8Array.from(bytes).buffer,
-        convertToJpeg: async () => 'resized.jpg',
-        convertToPng: async () => 'resized.png',
-      },
-    },
-    [buildPickedPhoto({ format: 'png', fileName: 'map.png' })],
-  );
+  const editor = createDraftEditor(draftStore, createEmptyDraft('quick'));
+  photoPicker.readBytes.mockResolvedValue(Uint8Array.from(bytes).buffer);
+  const problems = await importPhotos({ draftStore, editor, photoPicker }, [
+    buildPickedPhoto({ format: 'png', fileName: 'map.png' }),
+  ]);
   return { problems, storedUri: photoStorage.copyPhoto.mock.lastCall?.[0] };
 }
 
@@ -45,7 +37,7 @@ test.each([
   ['grey with alpha', buildPng(COLOR_TYPES.greyAlpha)],
   ['a palette with tRNS', buildPng(COLOR_TYPES.palette, buildChunk('tRNS', [0]))],
 ])('a transparent PNG (%s) stays a PNG', async (_description, bytes) => {
-  expect((await importPng(bytes)).storedUri).toBe('resized.png');
+  expect((await importPng(bytes)).storedUri).toBe('file:///cache/resized.png');
 });
 
 test.each([
@@ -53,7 +45,7 @@ test.each([
   ['a palette', buildPng(COLOR_TYPES.palette)],
   ['"tRNS" as pixel data', buildPng(COLOR_TYPES.grey, buildChunk('IDAT', encodeAscii('tRNS')))],
 ])('an opaque PNG (%s) becomes a JPEG', async (_description, bytes) => {
-  expect((await importPng(bytes)).storedUri).toBe('resized.jpg');
+  expect((await importPng(bytes)).storedUri).toBe('file:///cache/resized.jpg');
 });
 
 test('a truncated PNG is reported as a problem', async () => {

@@ -104,7 +104,7 @@ export function buildRecord(fields: Partial<Investigation> = {}): Investigation 
   };
 }
 
-export function buildDraftPhoto(draftId: string): DraftPhoto {
+function buildDraftPhoto(draftId: string): DraftPhoto {
   const id = randomUUID();
   return {
     id,

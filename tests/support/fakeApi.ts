@@ -19,8 +19,6 @@ export class FakeResponse {
 
 type RouteHandler = (request: FakeRequest) => unknown;
 
-export type FakeApi = ReturnType<typeof installFakeApi>;
-
 export function createErrorResponse(status: number, code: string) {
   return new FakeResponse(status, { code, message: code });
 }

@@ -6,8 +6,6 @@ import { buildPickedPhoto } from './builders';
 import { createFakeBilling } from './fakeBilling';
 import { FakeGeologyMap } from './FakeGeologyMap';
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
-
 function createFakePhotoStorage(rootUri: string) {
   const paths = new Set<string>();
   return {
@@ -80,7 +78,9 @@ export function createFakeServices() {
       takePhoto: jest.fn(async () => [buildPickedPhoto()]),
       pickPhotos: jest.fn(async (_selectionLimit: number) => [buildPickedPhoto()]),
       getPendingPhotos: jest.fn(async (): Promise<PickedPhoto[]> => []),
-      convertToJpeg: jest.fn(async (uri: string) => uri),
+      readBytes: jest.fn(async () => new ArrayBuffer(0)),
+      convertToJpeg: jest.fn(async () => 'file:///cache/resized.jpg'),
+      convertToPng: jest.fn(async () => 'file:///cache/resized.png'),
     },
     photoStorage: createFakePhotoStorage('file:///documents'),
     photoCache: createFakePhotoStorage('file:///cache'),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useProfile } from '@/src/hooks/useProfile';
 import { hasContent, isSubmittable, type Draft } from '@/src/lib/drafts/draft';
+import { COST_LABELS } from '@/src/lib/investigations/labels';
 import { countAvailableRuns } from '@/src/lib/session/allowance';
 import { Button } from '../Button';
 
@@ -27,10 +28,9 @@ export function SubmitButton({ draft, isImporting, onSubmit, onSaveDraft }: Prop
     );
   }
   const action = isOnline ? 'Submit' : 'Submit when online';
-  const cost = draft.mode === 'deep' ? '1 credit' : 'free';
   return (
     <Button
-      label={`${action} · ${cost}`}
+      label={`${action} · ${COST_LABELS[draft.mode]}`}
       haptic="medium"
       isDisabled={isImporting || !isSubmittable(draft)}
       onPress={onSubmit}

@@ -17,7 +17,7 @@ interface DraftState {
 
 export interface DraftStore {
   state: StoreApi<DraftState>;
-  /** Copies a JPEG into the draft's directory, and returns its draftPath. */
+  /** Copies the image at `sourceUri` into the draft's directory, and returns its draftPath. */
   storePhoto(draftId: string, photoId: string, sourceUri: string): Promise<string>;
   setOpenDraft(draftId: string | null): Promise<void>;
   /** The user's changes. Each rejects with "draft_locked" while a submit is unanswered. */

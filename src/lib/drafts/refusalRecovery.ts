@@ -1,6 +1,6 @@
 import type { Profile } from '../api/generated/types.gen';
 import { describeErrorCode } from '../errorMessages';
-import { NO_CHARGE_LABELS } from '../investigations/labels';
+import { COST_LABELS, NO_CHARGE_LABELS } from '../investigations/labels';
 import { countAvailableRuns, formatResetDate } from '../session/allowance';
 import { isSubmittable, type Draft } from './draft';
 
@@ -31,7 +31,7 @@ export function getRefusalRecovery(
     return {
       message: `You now have a ${isDeep ? 'credit' : 'free scan'} for it. Nothing is used until you submit.`,
       action: 'submit',
-      actionLabel: `Submit · ${isDeep ? '1 credit' : 'free'}`,
+      actionLabel: `Submit · ${COST_LABELS[draft.mode]}`,
     };
   }
   if (isDeep) return { message, action: 'store', actionLabel: 'Go to Store' };

@@ -1,5 +1,6 @@
 import { logBackgroundError } from '../appError';
 import { getBackoffMs } from '../backoff';
+import { getPhotoQueryKey } from '../photos/imageCache';
 import type { Account } from '../session/account';
 import { startTaskLoop } from './taskLoop';
 
@@ -32,7 +33,7 @@ export function startThumbnailPrefetch({
       const uri = await imageCache.storeThumbnail(storageKey);
       storedKeys.add(storageKey);
       // A row whose own download failed shows a placeholder until it is given the URI.
-      const queryKey = ['photo', storageKey, 'thumbnail'];
+      const queryKey = getPhotoQueryKey({ storageKey }, 'thumbnail');
       if (queryClient.getQueryState(queryKey)?.error) queryClient.setQueryData(queryKey, uri);
     } catch (error) {
       failureCounts.set(storageKey, getFailureCount(storageKey) + 1);

@@ -21,6 +21,8 @@ export const MODE_LABELS: Record<AnalysisMode, string> = {
 
 export const SHORT_MODE_LABELS: Record<AnalysisMode, string> = { quick: 'Quick', deep: 'Deep' };
 
+export const COST_LABELS: Record<AnalysisMode, string> = { quick: 'free', deep: '1 credit' };
+
 export const NO_CHARGE_LABELS: Record<AnalysisMode, string> = {
   quick: 'No scan was used',
   deep: 'No credit was used',

@@ -3,6 +3,7 @@ import type { Services } from '@/src/services/services';
 import { logBackgroundError } from '../appError';
 import { watchDeviceStatus } from '../deviceStatus';
 import { startPendingPoller } from '../fieldbook/pendingPoller';
+import { startSyncRetry } from '../fieldbook/syncRetry';
 import { startThumbnailPrefetch } from '../fieldbook/thumbnailPrefetch';
 import { LEDGER_QUERY_KEY } from '../store/ledger';
 import type { Account } from './account';
@@ -51,6 +52,7 @@ export function startBackgroundTasks(account: Account, services: Services): () =
     refreshProfileOnCharge(account),
     refreshLedgerOnBalanceChange(account),
     startPendingPoller(account),
+    startSyncRetry(account),
     startThumbnailPrefetch(account),
     account.uploadQueue.startQueue(),
     account.purchaseQueue.startQueue(),

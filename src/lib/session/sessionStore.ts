@@ -4,7 +4,6 @@ import type { Services } from '@/src/services/services';
 import { deleteSession, requestAccountDeletion } from '../api/accounts';
 import { createApiClient } from '../api/client';
 import { AppError, logBackgroundError } from '../appError';
-import { startSyncRetry } from '../fieldbook/syncRetry';
 import { deleteValues } from '../keyValueStorage';
 import { createMutex } from '../mutex';
 import { deleteCachedImages } from '../photos/imageCache';
@@ -56,7 +55,6 @@ export function createSessionStore(services: Services): SessionStore {
     if (signal.aborted) return;
     state.setState({ account, signOutReason: null });
     signal.addEventListener('abort', startBackgroundTasks(account, services));
-    signal.addEventListener('abort', startSyncRetry(account));
     signal.addEventListener('abort', () => account.queryClient.clear());
   }
 

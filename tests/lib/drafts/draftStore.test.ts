@@ -98,7 +98,7 @@ test('photos that could not be deleted with their draft are deleted at the next 
   expect(listPaths()).toEqual([]);
 });
 
-test('a Deep draft made from a Quick Scan has its photo, note, place and time', async () => {
+test('a Deep draft made from a Quick Scan has its photo, note, location and capture time', async () => {
   const capturedAt = '2026-12-20T14:05:00.000Z';
   const record = buildRecord({ note: 'Fresh face.', lat: -33.9, lon: 18.4, capturedAt });
   const { draftStore, imageCache, listDrafts } = await launchSession(

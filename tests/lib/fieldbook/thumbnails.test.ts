@@ -89,7 +89,7 @@ test('a thumbnail that arrives after its record was deleted is not stored', asyn
   expect(listStoredKeys()).toEqual([]);
 });
 
-test('the uploaded photo stands in when the signal drops before its thumbnail arrives', async () => {
+test('the uploaded photo is the fallback when the signal drops before its thumbnail arrives', async () => {
   const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
   context.api.setHandler(IMAGE_ROUTE, throwNetworkError);
   const { imageCache, listRecords } = await launchSession(context);

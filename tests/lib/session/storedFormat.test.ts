@@ -24,7 +24,7 @@ test('version 1 drafts open', async () => {
   ]);
 });
 
-test('a version 1 queued draft is sent with its photo, place and time', async () => {
+test('a version 1 queued draft is sent with its photo, location and time', async () => {
   const { context } = await launchFromFixture();
 
   context.setOnline(true);
