@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/src/components/AppText';
 import { Disclaimer } from '@/src/components/Disclaimer';
@@ -9,6 +9,7 @@ import { FeatureRow } from '@/src/components/FeatureRow';
 import { Logo } from '@/src/components/Logo';
 import { Notice } from '@/src/components/Notice';
 import { SignOutNotice } from '@/src/components/profile/SignOutNotice';
+import { Spinner } from '@/src/components/Spinner';
 import { useServices } from '@/src/context/ServicesContext';
 import { useSignIn } from '@/src/hooks/useSignIn';
 import { colors, radius, spacing } from '@/src/theme';
@@ -61,11 +62,7 @@ export default function SignInScreen(): ReactElement {
           {status === 'idle' && <SignOutNotice />}
           {status === 'failed' && <Notice tone="error" message="Sign-in failed, try again" />}
           {status === 'pending' ? (
-            <ActivityIndicator
-              aria-label="Signing in"
-              color={colors.accent}
-              style={styles.spinner}
-            />
+            <Spinner label="Signing in" style={styles.spinner} />
           ) : (
             <SignInButton onPress={startSignIn} />
           )}

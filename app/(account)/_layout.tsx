@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { SheetProvider } from '@/src/components/SheetProvider';
 import { AccountContext } from '@/src/context/AccountContext';
 import { useSessionStore } from '@/src/context/SessionContext';
 import { STACK_OPTIONS } from '@/src/theme/navigation';
@@ -13,12 +13,12 @@ export default function AccountLayout(): ReactElement | null {
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="capture" options={{ gestureEnabled: false }} />
           </Stack>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </QueryClientProvider>
     </AccountContext>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatInitials } from '@/src/lib/formatting';
-import { colors, radius, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { colors, getCircleStyle, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from './AppText';
 
 interface Props {
@@ -21,11 +21,7 @@ export function Avatar({ displayName, isLarge }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   avatar: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...getCircleStyle(TOUCH_TARGET_SIZE),
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.control,

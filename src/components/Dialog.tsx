@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 interface Props {
   title: string;
   message?: string;
-  /** Called by Android's back button. */
+  /** Called by Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -33,7 +33,7 @@ export function Dialog({ title, message, onClose, children }: Props): ReactEleme
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, safePadding]}
         >
-          <View testID="dialog" style={styles.dialog}>
+          <View testID="dialog" onAccessibilityEscape={onClose} style={styles.dialog}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getTint, radius, spacing, type ColorName } from '@/src/theme';
+import { getCircleStyle, getTint, spacing, type ColorName } from '@/src/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -49,11 +49,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   card: { padding: 20 },
   summary: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  iconCircle: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  iconCircle: getCircleStyle(56),
 });

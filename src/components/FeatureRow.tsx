@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, type ColorName } from '@/src/theme';
+import { colors, getCircleStyle, spacing, type ColorName } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -30,11 +30,7 @@ export function FeatureRow({ icon, color = 'accent', title, description }: Props
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   iconCircle: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...getCircleStyle(44),
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.control,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, TOUCH_TARGET_SIZE, type ColorName } from '@/src/theme';
+import { colors, getCircleStyle, TOUCH_TARGET_SIZE, type ColorName } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -34,13 +34,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  button: getCircleStyle(TOUCH_TARGET_SIZE),
   filled: { backgroundColor: colors.control, borderWidth: 1, borderColor: colors.border },
   accent: { backgroundColor: colors.accent },
   disabled: { opacity: 0.4 },

@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { getTint, radius, spacing, type ColorName } from '@/src/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,9 +24,7 @@ interface Props {
 export function Notice({ tone, title, message, action }: Props): ReactElement {
   const { color, icon } = TONES[tone];
 
-  useEffect(() => {
-    if (tone === 'error' || tone === 'success') AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  useAnnouncement(tone === 'error' || tone === 'success' ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: getTint(color) }]}>

@@ -6,9 +6,9 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { PhotoReference } from '@/src/lib/photos/imageCache';
 import { colors } from '@/src/theme';
+import { Badge } from './Badge';
 import { Photo } from './Photo';
 import { ScreenHeader } from './ScreenHeader';
-import { Badge } from './Badge';
 
 interface Props {
   photos: PhotoReference[];

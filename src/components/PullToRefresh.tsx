@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, type ViewProps } from 'react-native';
 import { colors } from '@/src/theme';
 
@@ -10,12 +9,19 @@ interface Props extends Pick<ViewProps, 'children' | 'style'> {
 }
 
 export function PullToRefresh({ onRefresh, ...viewProps }: Props): ReactElement {
-  const { mutate, isPending } = useMutation({ mutationFn: () => onRefresh() });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  // RefreshControl stops the native spinner unless `refreshing` is true in the very next render.
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
   return (
     <RefreshControl
       {...viewProps}
-      refreshing={isPending}
-      onRefresh={mutate}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.control}

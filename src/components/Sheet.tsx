@@ -5,8 +5,10 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegisterSheet } from '@/src/context/SheetContext';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { colors, FADE_DURATION_MS, radius, spacing } from '@/src/theme';
 import { AppText } from './AppText';
@@ -33,14 +35,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const registerSheet = useRegisterSheet();
   useBackButton(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
   }, []);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => registerSheet(), [registerSheet]);
 
   function handleDismiss(): void {
     // The library also reports a dismissal after unmounting, when another overlay may be open.

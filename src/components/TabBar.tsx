@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '@/src/theme';
+import { colors, getCircleStyle, radius, spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { GlassPanel } from './GlassPanel';
 import { Icon } from './Icon';
@@ -73,12 +73,8 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, height: '100%', alignItems: 'center', justifyContent: 'center' },
   captureButton: {
-    width: 50,
-    height: 50,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...getCircleStyle(50),
     marginHorizontal: spacing.xs,
-    borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
 });

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { countCharacters } from '@/src/lib/textLimits';
-import { colors, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/src/theme';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 
 interface Props extends Pick<
   TextInputProps,
-  'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize' | 'editable' | 'onSubmitEditing'
+  'placeholder' | 'multiline' | 'autoFocus' | 'editable' | 'onSubmitEditing'
 > {
   label: string;
   value: string;
@@ -14,7 +16,7 @@ interface Props extends Pick<
   /** Shown in a counter. Longer text is kept, so that a paste is never cut short. */
   characterLimit?: number | null;
   errorMessage?: string;
-  /** Makes a multiline field one line high while it is empty. */
+  /** Makes a multiline field start one line high. It grows with its text. */
   isCompact?: boolean;
 }
 
@@ -29,21 +31,18 @@ export function TextField({
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
-        <TextInput
+        <AppTextInput
           {...inputProps}
           aria-label={label}
-          numberOfLines={isCompact && value === '' ? 1 : undefined}
           value={value}
           // A NUL character is invisible in pasted text, and the server refuses it.
           onChangeText={(text) => onChangeText(text.replaceAll('\0', ''))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
@@ -75,17 +74,8 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
-  input: {
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { paddingHorizontal: 14, paddingVertical: spacing.md },
   multiline: { minHeight: 68, maxHeight: 180, textAlignVertical: 'top' },
-  compact: { minHeight: TOUCH_TARGET_SIZE, maxHeight: 110 },
+  compact: { minHeight: TOUCH_TARGET_SIZE, maxHeight: 124 },
   counter: { alignSelf: 'flex-end', paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

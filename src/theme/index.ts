@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export const colors = {
   page: '#000000',
@@ -43,6 +43,17 @@ export const radius = { sm: 8, md: 14, lg: 22, pill: 999 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;
 export const FADE_DURATION_MS = 200;
+
+/** Returns the style of a circle that centres its content. */
+export function getCircleStyle(diameter: number): ViewStyle {
+  return {
+    width: diameter,
+    height: diameter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  };
+}
 
 export const fonts = {
   regular: 'Geist',

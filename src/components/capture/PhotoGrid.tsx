@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PHOTO_LIMITS, type DraftPhoto } from '@/src/lib/drafts/draft';
-import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { colors, getCircleStyle, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../AppText';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Icon } from '../Icon';
@@ -89,11 +89,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   removeIcon: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...getCircleStyle(24),
     backgroundColor: colors.glass,
   },
   addTile: {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PhotoImport } from '@/src/hooks/usePhotoImport';
 import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
 import { colors, spacing } from '@/src/theme';
@@ -7,6 +7,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { CAPTURE_TIPS } from './captureTips';
 
 interface Props {
@@ -23,7 +24,7 @@ export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement 
       <View style={styles.tip}>
         <View style={styles.icon}>
           {isImporting ? (
-            <ActivityIndicator aria-label="Adding photos" color={colors.accent} />
+            <Spinner label="Adding photos" />
           ) : (
             <Icon name="scan-outline" size={36} color="accent" />
           )}

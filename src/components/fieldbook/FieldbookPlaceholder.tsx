@@ -15,7 +15,7 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Stands in for the list while the phone has no draft and no record. */
+/** Replaces the list while the phone has no draft and no record. */
 export function FieldbookPlaceholder({ isSyncing, syncErrorCode, onRetry }: Props): ReactElement {
   if (isSyncing) {
     return (

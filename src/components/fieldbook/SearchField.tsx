@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/src/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '@/src/theme';
+import { AppTextInput } from '../AppTextInput';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -14,7 +15,7 @@ export function SearchField({ query, onChange }: Props): ReactElement {
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" size={18} color="textMuted" />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label="Search the Fieldbook"
         placeholder="Search titles, notes and tags"
@@ -25,9 +26,6 @@ export function SearchField({ query, onChange }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
         style={styles.input}
       />
       {query !== '' && (
@@ -56,15 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   focused: { borderColor: colors.accent },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET_SIZE,
-    padding: spacing.sm,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { flex: 1, minWidth: 0, padding: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { formatCitationLabel } from '@/src/lib/investigations/labels';
 import { getTint, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../AppText';
@@ -16,6 +17,8 @@ interface Props {
 /** Tapping a number shows that observation below it. */
 export function Citations({ observationNumbers, observations }: Props): ReactElement {
   const [openNumber, setOpenNumber] = useState<number | null>(null);
+  const openObservation = openNumber === null ? undefined : observations[openNumber - 1];
+  useAnnouncement(openObservation);
   return (
     <>
       <View style={styles.citations}>
@@ -36,9 +39,9 @@ export function Citations({ observationNumbers, observations }: Props): ReactEle
           </Touchable>
         ))}
       </View>
-      {openNumber !== null && (
-        <View testID="cited-observation" aria-live="polite" style={styles.observation}>
-          <AppText variant="caption">{observations[openNumber - 1]}</AppText>
+      {openObservation !== undefined && (
+        <View testID="cited-observation" style={styles.observation}>
+          <AppText variant="caption">{openObservation}</AppText>
         </View>
       )}
     </>

@@ -132,10 +132,20 @@ test('pulling down fetches a record from another phone', async () => {
   const { serverData } = await renderApp('/fieldbook');
   serverData.records.push(buildRecord({ title: 'From the tablet' }));
 
-  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await advanceTime(0);
 
   expect(listRowTitles()).toEqual(['From the tablet']);
+});
+
+test('the refresh indicator is active from the first render after the pull', async () => {
+  await renderApp('/fieldbook');
+
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+
+  await advanceTime(0);
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });
 
 test('opening the tab fetches a record from another phone', async () => {

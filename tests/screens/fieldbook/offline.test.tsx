@@ -79,7 +79,7 @@ test('a sync that failed offline does not report an outage when the signal retur
   expect(screen.queryByText(SERVER_NOTICE)).toBeNull();
 });
 
-test('when the signal returns far away on another tab, the draft goes with its own place and time', async () => {
+test('when the signal returns far away on another tab, the draft goes with its own location and time', async () => {
   const context = await createFieldContext({ isOnline: false });
   await launchApp(context, '/fieldbook');
   await pressButton('Capture evidence');

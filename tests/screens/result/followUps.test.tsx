@@ -27,6 +27,14 @@ async function deliverAnswer(context: TestContext, answer: string) {
   await advanceTime(1000);
 }
 
+test('the question field is multiline and sets no line limit', async () => {
+  await openDeepRecord();
+
+  expect(screen.getByLabelText(QUESTION_LABEL)).toHaveProp('multiline', true);
+  // Android resets a removed numberOfLines to 1, so the prop must never be set.
+  expect(screen.getByLabelText(QUESTION_LABEL).props.numberOfLines).toBeUndefined();
+});
+
 test('a sent question is shown as pending, and the box is cleared', async () => {
   await openDeepRecord();
 
