@@ -138,7 +138,9 @@ test('a server error', async ({ page }) => {
     route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Failed.' } }),
   );
   await signIn(page);
-  await getButton(page, 'Reload today’s challenge').evaluate((button) => button.scrollIntoView());
+  await getButton(page, 'Retry loading today’s challenge').evaluate((button) =>
+    button.scrollIntoView(),
+  );
   await captureScreen(page, 'home-challenge-failed');
   await openTab(page, 'Learn');
   await expect(getVisibleText(page, 'Challenges didn’t load')).toBeVisible();

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { playHaptic } from '@/src/lib/haptics';
 import { listPurchaseNotices, type PurchaseNotice } from '@/src/lib/store/purchaseNotices';
 import { getBusyPackId } from '@/src/lib/store/purchaseState';
+import { useAnnouncement } from './useAnnouncement';
 import { useRestore } from './useStoreQueries';
 
 interface Purchases {
@@ -22,19 +22,13 @@ export function usePurchases(): Purchases {
   const restore = useRestore();
   const notices = listPurchaseNotices(state, restore);
   // Notice announces a success or an error itself.
-  const progressMessage = notices.find(
-    ({ tone }) => tone === 'info' || tone === 'warning',
-  )?.message;
+  useAnnouncement(notices.find(({ tone }) => tone === 'info' || tone === 'warning')?.message);
 
   useEffect(() => purchaseQueue.clearOutcome, [purchaseQueue]);
 
   useEffect(() => {
     if (state.addedCreditCount > 0) playHaptic('success');
   }, [state.addedCreditCount]);
-
-  useEffect(() => {
-    if (progressMessage) AccessibilityInfo.announceForAccessibility(progressMessage);
-  }, [progressMessage]);
 
   return {
     notices,

@@ -22,12 +22,12 @@ const PROBLEM_TEXTS: Record<LocationProblem, { title: string; message: string; a
   disabled: {
     title: 'Location services are off',
     message: 'Turn them on in your phone’s settings to see the geology around you.',
-    action: 'Try again',
+    action: 'Retry',
   },
   unavailable: {
     title: 'Position not found',
     message: 'Move into the open, away from cliffs and trees.',
-    action: 'Try again',
+    action: 'Retry',
   },
 };
 
@@ -78,6 +78,6 @@ export function LocationProblemCard({ location, onDismiss }: Props): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   // With large text it scrolls, instead of pushing the dismiss button off the screen.
-  summaryOverMap: { maxHeight: 180, marginRight: spacing.lg },
+  summaryOverMap: { maxHeight: 180, marginRight: spacing.xl },
   dismissButton: { position: 'absolute', top: spacing.xs, right: 0 },
 });

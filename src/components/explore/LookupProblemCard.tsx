@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { LookupStatus, NearbyUnits } from '@/src/hooks/useNearbyUnits';
 import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
 import { spacing, type ColorName } from '@/src/theme';
@@ -43,11 +44,7 @@ interface Props {
 
 export function LookupProblemCard({ nearby }: Props): ReactElement | null {
   const content = PROBLEM_CONTENT[nearby.status];
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (content && isFocused) AccessibilityInfo.announceForAccessibility(content.title);
-  }, [content, isFocused]);
+  useAnnouncement(useIsFocused() ? content?.title : undefined);
 
   if (!content) return null;
   return (

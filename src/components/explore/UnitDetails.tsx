@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
@@ -25,10 +26,7 @@ function capitalizeText(text: string): string {
 
 export function UnitDetails({ unit, onClose, children }: Props): ReactElement {
   const { name, lithology, description, sourceCitation } = unit;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(name);
-  }, [name]);
+  useAnnouncement(name);
 
   return (
     <>

@@ -12,7 +12,7 @@ interface Props {
   /** Defaults to the unit's age. */
   caption?: string;
   note?: string;
-  /** Truncates the name to two lines and the caption to one. */
+  /** Truncates the name and the caption to two lines each. */
   isCompact?: boolean;
   /** A trailing icon or control. */
   children: ReactNode;
@@ -27,6 +27,7 @@ export function UnitSummary({
   isCompact,
   children,
 }: Props): ReactElement {
+  const maxLineCount = isCompact ? 2 : undefined;
   return (
     <View style={styles.row}>
       <View style={[styles.swatch, { backgroundColor: getUnitColor(unit) }]} />
@@ -36,10 +37,10 @@ export function UnitSummary({
             {overline}
           </AppText>
         )}
-        <AppText variant="subheading" numberOfLines={isCompact ? 2 : undefined}>
+        <AppText variant="subheading" numberOfLines={maxLineCount}>
           {unit.name}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={isCompact ? 1 : undefined}>
+        <AppText variant="caption" color="textMuted" numberOfLines={maxLineCount}>
           {caption}
         </AppText>
         {note !== undefined && (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TodayChallenge } from '@/src/lib/api/generated/types.gen';
 import { DAILY_CHALLENGE_TITLE, formatScore, formatStreak } from '@/src/lib/challenges/labels';
-import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { colors, getCircleStyle, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -84,11 +84,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   indicator: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...getCircleStyle(TOUCH_TARGET_SIZE),
     backgroundColor: colors.text,
   },
   completedIndicator: { backgroundColor: colors.accent },

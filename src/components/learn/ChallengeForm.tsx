@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import type { AttemptMutation } from '@/src/hooks/useChallengeQueries';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -44,11 +45,11 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
   const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
   const step = steps[stepIndex] ?? steps[0];
   const hasAnswers = answers.length > 0;
+  useAnnouncement(`Step ${stepIndex + 1}. ${step.prompt}`);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(`Step ${stepIndex + 1}. ${step.prompt}`);
-  }, [stepIndex, step.prompt]);
+  }, [stepIndex]);
 
   function selectOption(optionIndex: number): void {
     setAnswers(steps.map((_, index) => (index === stepIndex ? optionIndex : answers[index])));

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '@/src/hooks/usePhotoUri';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
+import { getPhotoQueryKey } from '@/src/lib/photos/imageCache';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -30,6 +31,12 @@ export function ChallengeImage({ challenge }: Props): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const aspectRatio = Math.max(imageWidth / imageHeight, MIN_ASPECT_RATIO);
   const isCreditShort = imageCredit.length <= MAX_BADGE_CREDIT_LENGTH;
+
+  function reloadImage(): void {
+    void queryClient.refetchQueries({ queryKey: getPhotoQueryKey(photo, 'thumbnail') });
+    void queryClient.refetchQueries({ queryKey: getPhotoQueryKey(photo, 'full') });
+  }
+
   return (
     <>
       <Touchable
@@ -40,9 +47,11 @@ export function ChallengeImage({ challenge }: Props): ReactElement {
         <Photo photo={photo} variant="zoomable" style={[styles.photo, { aspectRatio }]} />
         <View style={styles.overlay}>
           {isCreditShort && <Badge label={imageCredit} isOverPhoto />}
-          <View style={styles.zoomIcon}>
-            <Icon name="expand-outline" size={16} />
-          </View>
+          {!isUnavailable && (
+            <View style={styles.zoomIcon}>
+              <Icon name="expand-outline" size={16} />
+            </View>
+          )}
         </View>
       </Touchable>
       {!isCreditShort && (
@@ -54,10 +63,7 @@ export function ChallengeImage({ challenge }: Props): ReactElement {
         <Notice
           tone="warning"
           message="The image didn’t load."
-          action={{
-            label: 'Reload image',
-            onPress: () => queryClient.refetchQueries({ queryKey: ['photo', imageKey] }),
-          }}
+          action={{ label: 'Retry', onPress: reloadImage }}
         />
       )}
       {isViewerOpen && (

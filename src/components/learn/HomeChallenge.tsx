@@ -22,9 +22,13 @@ export function HomeChallenge({ size }: Props): ReactElement | null {
     <Card style={styles.failure}>
       <Icon name="school-outline" color="textMuted" />
       <AppText variant="caption" color="textMuted" style={styles.message}>
-        Today’s challenge isn’t available
+        Today’s challenge didn’t load
       </AppText>
-      <TextButton label="Reload" accessibilityLabel="Reload today’s challenge" onPress={refetch} />
+      <TextButton
+        label="Retry"
+        accessibilityLabel="Retry loading today’s challenge"
+        onPress={refetch}
+      />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WeekDay } from '@/src/lib/challenges/week';
-import { colors, radius, spacing } from '@/src/theme';
+import { colors, getCircleStyle, spacing } from '@/src/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -41,11 +41,7 @@ const styles = StyleSheet.create({
   },
   day: { alignItems: 'center', gap: spacing.xs },
   marker: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...getCircleStyle(32),
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.control,

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/src/lib/formatting';
 import { formatUnitPrice, type PackOffer } from '@/src/lib/store/offers';
-import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { colors, getCircleStyle, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Skeleton } from '../Skeleton';
+import { Spinner } from '../Spinner';
 
 const BADGE_SIZE = 44;
 const BUTTON_MIN_WIDTH = 92;
@@ -26,7 +27,7 @@ export function PackCard({ offer, isBusy, isDisabled, onBuy }: Props): ReactElem
       <View style={styles.summary}>
         <View style={styles.badge}>
           {isBusy ? (
-            <ActivityIndicator accessible aria-label={`Buying ${title}`} color={colors.accent} />
+            <Spinner label={`Buying ${title}`} />
           ) : (
             <AppText
               aria-hidden
@@ -89,11 +90,7 @@ const styles = StyleSheet.create({
   },
   button: { flexGrow: 1, minWidth: BUTTON_MIN_WIDTH },
   badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...getCircleStyle(BADGE_SIZE),
     borderWidth: 1,
     borderColor: colors.accentBorder,
   },

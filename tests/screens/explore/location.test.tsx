@@ -104,7 +104,7 @@ test('a position that never arrives times out and can be retried', async () => {
   await advanceTime(20_000);
   expect(screen.getByText('Position not found')).toBeOnTheScreen();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Mapped where you stand')).toBeOnTheScreen();
 });

@@ -148,7 +148,7 @@ test('an image that failed to load can be reloaded', async () => {
     'GET /images/:storageKey',
     () => new FakeResponse(200, new ArrayBuffer(1), { 'content-type': 'image/jpeg' }),
   );
-  await pressButton('Reload image');
+  await pressButton('Retry');
 
   expect(await screen.findByTestId('photo')).toBeOnTheScreen();
 });

@@ -27,9 +27,9 @@ test('a card that failed to load can be reloaded', async () => {
   const context = await createLearnContext();
   context.api.isReachable = false;
   await launchApp(context);
-  await screen.findByText('Today’s challenge isn’t available');
+  await screen.findByText('Today’s challenge didn’t load');
   context.api.isReachable = true;
-  await pressButton('Reload today’s challenge');
+  await pressButton('Retry loading today’s challenge');
 
   expect(await findChallengeCard('Read this road cut, 3-day streak')).toBeOnTheScreen();
 });
