@@ -50,7 +50,7 @@ export default function SignInScreen(): ReactElement {
           icon="bulb-outline"
           color="interpretation"
           title="Interpret"
-          description="What it could be, and how sure we are"
+          description="What it could be, and how likely"
         />
         <FeatureRow
           icon="flask-outline"

@@ -5,6 +5,7 @@ import { colors } from '@/src/theme';
 const FRAME_CSS = `
   html { background: ${colors.page}; color-scheme: dark; }
   * { scrollbar-width: none; }
+  /* A multiline field grows with its text, as on a phone. */
   textarea { field-sizing: content; }
   @media (min-width: 600px) {
     html { display: grid; place-items: center; background: ${colors.control}; }

@@ -30,7 +30,12 @@ export function StatCard({
     <Card style={styles.card}>
       <View style={styles.title}>
         <Icon name={icon} size={14} color="accent" />
-        <AppText variant="overline" color="textMuted" style={styles.titleText}>
+        <AppText
+          variant="overline"
+          color="textMuted"
+          maxFontSizeMultiplier={1.4}
+          style={styles.titleText}
+        >
           {title}
         </AppText>
       </View>

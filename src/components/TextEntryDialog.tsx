@@ -59,7 +59,7 @@ export function TextEntryDialog({
   if (isConfirmingDiscard) {
     return (
       <Dialog title="Discard what you typed?" onClose={() => setIsConfirmingDiscard(false)}>
-        <Button label="Keep editing" onPress={() => setIsConfirmingDiscard(false)} />
+        <Button label="Continue editing" onPress={() => setIsConfirmingDiscard(false)} />
         <Button label="Discard" variant="destructive" onPress={onClose} />
       </Dialog>
     );

@@ -24,7 +24,7 @@ export function ConsentSheet({ onConsent, onKeepDraft, onClose }: Props): ReactE
       <AiDisclosure />
       {error && <ErrorNotice errorCode={getErrorCode(error)} />}
       <Button label="Agree and submit" haptic="medium" isBusy={isPending} onPress={mutate} />
-      <Button label="Keep as a draft" variant="secondary" onPress={onKeepDraft} />
+      <Button label="Keep draft" variant="secondary" onPress={onKeepDraft} />
     </Sheet>
   );
 }

@@ -8,7 +8,6 @@ import { filterPhotos } from '@/src/lib/drafts/draftEdits';
 import { MODE_LABELS } from '@/src/lib/investigations/labels';
 import { countAvailableRuns, formatResetDate } from '@/src/lib/session/allowance';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
 import { ModeCard } from './ModeCard';
 import { QuickPhotoDialog } from './QuickPhotoDialog';
 
@@ -60,11 +59,6 @@ export function ModePicker({ draft, editor }: Props): ReactElement {
         isAvailable={creditCount > 0}
         onSelect={() => editor.editDraft((current) => ({ ...current, mode: 'deep' }))}
       />
-      {draft.mode === 'deep' && creditCount === 0 && scanCount > 0 && (
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
-          You have no credit for a Deep Analysis. Choose Quick Scan to send one photo for free.
-        </AppText>
-      )}
       {isChoosingPhoto && (
         <QuickPhotoDialog
           photos={draft.photos}
@@ -78,5 +72,4 @@ export function ModePicker({ draft, editor }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   modes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  hint: { width: '100%' },
 });

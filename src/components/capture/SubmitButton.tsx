@@ -4,6 +4,7 @@ import { useProfile } from '@/src/hooks/useProfile';
 import { hasContent, isSubmittable, type Draft } from '@/src/lib/drafts/draft';
 import { COST_LABELS } from '@/src/lib/investigations/labels';
 import { countAvailableRuns } from '@/src/lib/session/allowance';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 
 interface Props {
@@ -19,12 +20,19 @@ export function SubmitButton({ draft, isImporting, onSubmit, onSaveDraft }: Prop
   const isOnline = useIsOnline();
   if (countAvailableRuns(profile, draft.mode) === 0) {
     return (
-      <Button
-        label="Save draft"
-        variant="secondary"
-        isDisabled={isImporting || !hasContent(draft)}
-        onPress={onSaveDraft}
-      />
+      <>
+        {countAvailableRuns(profile, 'quick') > 0 && (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            You have no credit for a Deep Analysis. Choose Quick Scan to send one photo for free.
+          </AppText>
+        )}
+        <Button
+          label="Save draft"
+          variant="secondary"
+          isDisabled={isImporting || !hasContent(draft)}
+          onPress={onSaveDraft}
+        />
+      </>
     );
   }
   const action = isOnline ? 'Submit' : 'Submit when online';

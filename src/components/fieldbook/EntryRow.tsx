@@ -54,7 +54,7 @@ function RowLayout({
           {entry.title}
         </AppText>
         <View style={styles.summaryLine}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {summary}
           </AppText>
           <View style={styles.status}>{children}</View>

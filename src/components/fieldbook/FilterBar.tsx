@@ -36,7 +36,7 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
           ))}
         </View>
         <Chip
-          label={evidenceLabel}
+          label={filter.evidenceType ? evidenceLabel : 'Type'}
           accessibilityLabel={`Evidence type: ${evidenceLabel}`}
           trailingIcon="chevron-down"
           onPress={() => setIsSheetOpen(true)}

@@ -47,13 +47,14 @@ export function DraftDetail({ entry, onOpenOverlay }: Props): ReactElement {
             canRename={!isLocked(draft)}
             onRename={() => onOpenOverlay('rename')}
           />
-          <StatusLine
-            icon="phone-portrait-outline"
-            color="textMuted"
-            text={`On this phone only · ${formatDateTime(entry.capturedAt)}`}
-          >
+          <StatusLine icon="phone-portrait-outline" color="textMuted" text="On this phone only">
             <DraftBadge kind={status.kind} />
           </StatusLine>
+          <StatusLine
+            icon="time-outline"
+            color="textMuted"
+            text={formatDateTime(entry.capturedAt)}
+          />
         </>
       }
     >

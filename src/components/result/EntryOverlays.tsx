@@ -17,7 +17,8 @@ const DELETION_TEXTS = {
   draft: {
     label: 'Delete draft',
     title: 'Delete this draft?',
-    message: 'It is on this phone only, so its photos and note will be gone for good.',
+    message:
+      'Its photos and note are on this phone only, and will be erased. This can’t be undone.',
   },
   record: {
     label: 'Delete investigation',

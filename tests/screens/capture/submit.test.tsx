@@ -172,7 +172,7 @@ describe('consent', () => {
   test('declining keeps a draft and sends nothing', async () => {
     const { api } = await submitWithoutConsent();
 
-    await pressButton('Keep as a draft');
+    await pressButton('Keep draft');
 
     expect(screen.getByText('Draft')).toBeOnTheScreen();
     expect(api.listRequests('(PATCH|POST) .*')).toEqual([]);

@@ -75,11 +75,11 @@ describe('observation notes', () => {
     expect(screen.getByText('Dips 30° east.')).toBeOnTheScreen();
   });
 
-  test('Cancel asks first, and Keep editing returns to the text', async () => {
+  test('Cancel asks first, and Continue editing returns to the text', async () => {
     await typeNewNote();
 
     await pressButton('Cancel');
-    await pressButton('Keep editing');
+    await pressButton('Continue editing');
 
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Dips 30° east.');
   });
