@@ -24,6 +24,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest kills a worker that takes over 500 ms to exit, as one with a heap of 1 GB can.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createProject('ios', ['<rootDir>/tests/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/tests/{screens,services}/**/*.test.{ts,tsx}']),
