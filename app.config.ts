@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { privacyManifests } from './config/privacyManifest';
 import { withAsyncStorageSize } from './config/withAsyncStorageSize';
+import { withIosSourceMap } from './config/withIosSourceMap';
 
 const APPLICATION_ID = 'app.handlens.mobile';
 const BACKGROUND_COLOR = '#000000';
@@ -72,4 +73,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAsyncStorageSize(config);
+export default withIosSourceMap(withAsyncStorageSize(config));
