@@ -108,9 +108,13 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
       </ScreenFooter>
       {isLeaveDialogOpen && (
         <ConfirmDialog
-          title="Discard your answers?"
-          message="They haven’t been checked yet. If you leave now, you will start again from the first step."
-          confirmLabel="Discard"
+          title={isPending ? 'Leave before your score?' : 'Discard your answers?'}
+          message={
+            isPending
+              ? 'They are being checked, and may still count if you leave now.'
+              : 'They haven’t been checked yet. If you leave now, you will start again from the first step.'
+          }
+          confirmLabel={isPending ? 'Leave' : 'Discard'}
           onConfirm={navigateBack}
           onClose={() => setIsLeaveDialogOpen(false)}
         />

@@ -59,6 +59,17 @@ test('the answers cannot change while they are being sent', async () => {
   expect(screen.getByRole('radio', { name: 'Find the way up' })).toBeDisabled();
 });
 
+test('closing while the answers are being sent says that they may still count', async () => {
+  const { api } = await openChallenge();
+  api.setHandler(ATTEMPT_ROUTE, hangRequest);
+  await submitAnswers();
+  await screen.findByRole('button', { name: 'Checking' });
+
+  await pressButton('Close');
+
+  expect(screen.getByText(/may still count/)).toBeOnTheScreen();
+});
+
 test('the same answers can be sent again after a failure', async () => {
   const { api, handleAttempt } = await openChallenge();
   api.setHandler(ATTEMPT_ROUTE, throwNetworkError);
