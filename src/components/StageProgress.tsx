@@ -1,38 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { STAGE_LABELS } from '@/src/lib/challenges/labels';
 import { colors, radius } from '@/src/theme';
 import { AppText } from './AppText';
 
-const STAGES = [
-  { label: 'Observation', color: 'observation' },
-  { label: 'Interpretation', color: 'interpretation' },
-  { label: 'Verification', color: 'verification' },
-] as const;
+const STAGES = ['observation', 'interpretation', 'verification'] as const;
 
 interface Props {
   currentStageIndex: number;
 }
 
 export function StageProgress({ currentStageIndex }: Props): ReactElement {
+  const labels = STAGES.map((stage) => STAGE_LABELS[stage]);
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={`Step ${currentStageIndex + 1} of ${STAGES.length}: ${STAGES[currentStageIndex]?.label}`}
+      aria-label={`Step ${currentStageIndex + 1} of ${STAGES.length}: ${labels[currentStageIndex]}`}
       style={styles.stages}
     >
-      {STAGES.map(({ label, color }, index) => {
+      {STAGES.map((stage, index) => {
         const isReached = index <= currentStageIndex;
         return (
-          <View key={label} style={styles.stage}>
-            <View style={[styles.bar, { backgroundColor: colors[isReached ? color : 'border'] }]} />
+          <View key={stage} style={styles.stage}>
+            <View style={[styles.bar, { backgroundColor: colors[isReached ? stage : 'border'] }]} />
             <AppText
               variant="caption"
-              color={isReached ? color : 'textMuted'}
+              color={isReached ? stage : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
-              {label}
+              {labels[index]}
             </AppText>
           </View>
         );

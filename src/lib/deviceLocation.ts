@@ -3,14 +3,8 @@ import { AppError } from './appError';
 
 const POSITION_TIMEOUT_MS = 20_000;
 
-/** Asks for permission if needed. Rejects with an AppError whose code names the obstacle. */
-export async function locateDevice(location: LocationService): Promise<DevicePosition> {
-  if (!(await location.isEnabled())) {
-    throw new AppError('location_disabled', 'Location services are disabled.');
-  }
-  if ((await location.requestPermission()) !== 'granted') {
-    throw new AppError('location_denied', 'The location permission is not granted.');
-  }
+/** Reads the position with a timeout. The permission must already be granted. */
+export function readPosition(location: LocationService): Promise<DevicePosition> {
   return new Promise((resolve, reject) => {
     function rejectAsUnavailable(cause?: unknown): void {
       reject(new AppError('location_unavailable', 'getPosition failed or timed out.', { cause }));
@@ -21,4 +15,15 @@ export async function locateDevice(location: LocationService): Promise<DevicePos
       .finally(() => clearTimeout(timer))
       .then(resolve, rejectAsUnavailable);
   });
+}
+
+/** Asks for permission if needed. Rejects with an AppError whose code names the obstacle. */
+export async function locateDevice(location: LocationService): Promise<DevicePosition> {
+  if (!(await location.isEnabled())) {
+    throw new AppError('location_disabled', 'Location services are disabled.');
+  }
+  if ((await location.requestPermission()) !== 'granted') {
+    throw new AppError('location_denied', 'The location permission is not granted.');
+  }
+  return readPosition(location);
 }

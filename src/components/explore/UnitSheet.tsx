@@ -1,6 +1,5 @@
 import {
   BottomSheetFooter,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
@@ -9,12 +8,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '@/src/hooks/useBackButton';
-import { colors, FADE_DURATION_MS, radius, spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 import { Button } from '../Button';
-
-const ANIMATION_CONFIG = { duration: FADE_DURATION_MS };
-const HANDLE_HEIGHT = 24;
+import { SHEET_HANDLE_HEIGHT, SheetModal } from '../SheetModal';
 
 interface Props {
   unitId: string;
@@ -36,14 +32,8 @@ export function UnitSheet({
   children,
 }: Props): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const sheetRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  useBackButton(onClose);
-
-  useEffect(() => {
-    sheetRef.current?.present();
-  }, []);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -66,42 +56,22 @@ export function UnitSheet({
   );
 
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      accessible={false}
-      stackBehavior="push"
-      maxDynamicContentSize={maxHeight}
-      animationConfigs={ANIMATION_CONFIG}
-      footerComponent={renderFooter}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
-      // The ref is null for the dismissal that the library reports after unmounting.
-      onDismiss={() => sheetRef.current && onClose()}
-    >
+    <SheetModal maxDynamicContentSize={maxHeight} footerComponent={renderFooter} onClose={onClose}>
       <BottomSheetScrollView
         ref={scrollRef}
         testID="unit-sheet"
         onAccessibilityEscape={onClose}
         onContentSizeChange={(_width, height) =>
-          onHeightChange?.(Math.min(height + HANDLE_HEIGHT, maxHeight))
+          onHeightChange?.(Math.min(height + SHEET_HANDLE_HEIGHT, maxHeight))
         }
       >
         <View style={[styles.content, { paddingBottom: footerHeight }]}>{children}</View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </SheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: radius.lg,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
-  handle: { height: HANDLE_HEIGHT },
-  handleIndicator: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

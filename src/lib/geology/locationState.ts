@@ -1,6 +1,6 @@
 import type { DevicePosition, LocationService } from '@/src/services/location';
-import { getErrorCode, logBackgroundError } from '../appError';
-import { locateDevice } from '../deviceLocation';
+import { logBackgroundError } from '../appError';
+import { readPosition } from '../deviceLocation';
 
 export type LocationProblem = 'undetermined' | 'denied' | 'disabled' | 'unavailable';
 
@@ -17,12 +17,10 @@ export async function readLocationState(location: LocationService): Promise<Loca
   try {
     const permission = await location.getPermission();
     if (permission === 'undetermined') return { position: null, problem: 'undetermined' };
-    const position = await locateDevice({ ...location, requestPermission: async () => permission });
-    return { position, problem: null };
+    if (!(await location.isEnabled())) return { position: null, problem: 'disabled' };
+    if (permission === 'denied') return { position: null, problem: 'denied' };
+    return { position: await readPosition(location), problem: null };
   } catch (error) {
-    const errorCode = getErrorCode(error);
-    if (errorCode === 'location_denied') return { position: null, problem: 'denied' };
-    if (errorCode === 'location_disabled') return { position: null, problem: 'disabled' };
     logBackgroundError(error);
     return { position: null, problem: 'unavailable' };
   }
