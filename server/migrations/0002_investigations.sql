@@ -26,7 +26,7 @@ CREATE TABLE investigations (
   CHECK ((run_id IS NULL) = (status IN ('draft', 'uploading'))),
   CHECK ((failure_code IS NOT NULL) = (status = 'failed'))
 );
-CREATE INDEX ON investigations (user_id, captured_at DESC, id);
+CREATE INDEX ON investigations (user_id, captured_at DESC, id) INCLUDE (version, run_id);
 CREATE INDEX ON investigations (user_id) WHERE status = 'processing';
 CREATE INDEX ON investigations (updated_at) WHERE run_id IS NULL;
 
