@@ -30,6 +30,14 @@ CREATE INDEX ON investigations (user_id, captured_at DESC, id) INCLUDE (version,
 CREATE INDEX ON investigations (user_id) WHERE status = 'processing';
 CREATE INDEX ON investigations (updated_at) WHERE run_id IS NULL;
 
+-- The IDs of submitted investigations that were deleted. Without them, a phone that never received
+-- the reply to its submit would create the investigation again, and be charged again.
+CREATE TABLE investigation_tombstones (
+  user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  id uuid NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
 -- Outlives the run, note or follow-up that a request created, so that a replay changes nothing.
 CREATE TABLE accepted_requests (
   investigation_id uuid NOT NULL REFERENCES investigations ON DELETE CASCADE,

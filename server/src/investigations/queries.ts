@@ -76,16 +76,34 @@ export async function updateInvestigation(
   );
 }
 
-export async function deleteInvestigation(
-  database: Database,
+export async function deleteInvestigationRow(
+  transaction: Database,
+  investigationId: string,
+): Promise<void> {
+  await transaction.query('DELETE FROM investigations WHERE id = $1', [investigationId]);
+}
+
+export async function insertTombstone(
+  transaction: Database,
   userId: string,
   investigationId: string,
 ): Promise<void> {
-  const { rowCount } = await database.query(
-    'DELETE FROM investigations WHERE id = $1 AND user_id = $2',
-    [investigationId, userId],
+  await transaction.query('INSERT INTO investigation_tombstones (user_id, id) VALUES ($1, $2)', [
+    userId,
+    investigationId,
+  ]);
+}
+
+export async function hasTombstone(
+  database: Database,
+  userId: string,
+  investigationId: string,
+): Promise<boolean> {
+  const { rows } = await database.query(
+    'SELECT FROM investigation_tombstones WHERE user_id = $1 AND id = $2',
+    [userId, investigationId],
   );
-  if (rowCount === 0) throw new NotFoundError('Investigation', investigationId);
+  return rows.length > 0;
 }
 
 export async function deleteStaleDrafts(database: Database, now: Date): Promise<void> {

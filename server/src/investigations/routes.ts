@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { deleteInvestigation } from './deletion.js';
 import { saveDraft } from './drafts.js';
-import {
-  deleteInvestigation,
-  insertReport,
-  selectVersionsJson,
-  updateInvestigation,
-} from './queries.js';
+import { insertReport, selectVersionsJson, updateInvestigation } from './queries.js';
 import { changeInvestigation, getInvestigation, listInvestigations } from './records.js';
 import {
   investigationBatchQuerySchema,
@@ -27,7 +23,7 @@ export const investigationRoutes = [
       path: '/investigations',
       body: investigationDraftSchema,
       response: investigationSchema,
-      errors: { 404: '`not_found`' },
+      errors: { 404: '`not_found`', 410: '`investigation_deleted`' },
     },
     ({ userId, body }, { pool }) => saveDraft(pool, userId, body),
   ),

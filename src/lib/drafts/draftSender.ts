@@ -99,6 +99,10 @@ export async function sendDraft(
     }
     await replaceDraftWithRecord(dependencies, draft, record);
   } catch (error) {
+    if (getErrorCode(error) === 'investigation_deleted') {
+      await draftStore.deleteSubmittedDraft(draft.id);
+      return;
+    }
     if (isPermanentFailure(error)) {
       const refusalCode = getErrorCode(error);
       await draftStore.compareAndSwap(draft, { ...draft, queueEntry: null, refusalCode });

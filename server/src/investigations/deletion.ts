@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import { lockProfile } from '../accounts/profileQueries.js';
+import { runTransaction } from '../database/transaction.js';
+import { deleteInvestigationRow, insertTombstone, lockInvestigation } from './queries.js';
+
+export function deleteInvestigation(
+  pool: Pool,
+  userId: string,
+  investigationId: string,
+): Promise<void> {
+  return runTransaction(pool, async (transaction) => {
+    await lockProfile(transaction, userId);
+    const { isSubmitted } = await lockInvestigation(transaction, userId, investigationId);
+    if (isSubmitted) await insertTombstone(transaction, userId, investigationId);
+    await deleteInvestigationRow(transaction, investigationId);
+  });
+}
