@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { playHaptic } from '@/src/lib/haptics';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Signals a result that arrives while its screen is open. */
 export function useResultFeedback({ status }: Investigation): void {
@@ -9,8 +9,7 @@ export function useResultFeedback({ status }: Investigation): void {
   const hasJustCompleted = status === 'complete' && initialStatus !== 'complete';
 
   useEffect(() => {
-    if (!hasJustCompleted) return;
-    playHaptic('success');
-    AccessibilityInfo.announceForAccessibility('Your result is ready.');
+    if (hasJustCompleted) playHaptic('success');
   }, [hasJustCompleted]);
+  useAnnouncement(hasJustCompleted ? 'Your result is ready.' : undefined);
 }
