@@ -10,9 +10,9 @@ function createProject(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     clearMocks: true,
-    // The preset's list, plus @gorhom, whose worklets need Babel.
+    // The preset's list, plus @gorhom, whose worklets need Babel, and the ESM-only packages.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation))',
+      '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation|p-limit|yocto-queue))',
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
