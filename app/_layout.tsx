@@ -9,7 +9,7 @@ import { SessionContext, useSessionStore } from '@/src/context/SessionContext';
 import { useAppStartup } from '@/src/hooks/useAppStartup';
 import { STACK_OPTIONS } from '@/src/theme/navigation';
 
-export { CrashScreen as ErrorBoundary } from '@/src/components/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/src/components/ui/CrashScreen';
 
 void preventAutoHideAsync();
 

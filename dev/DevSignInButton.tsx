@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/src/components/Button';
-import { TextButton } from '@/src/components/TextButton';
+import { Button } from '@/src/components/ui/Button';
+import { TextButton } from '@/src/components/ui/TextButton';
 import type { Credential, SignInButtonProps } from '@/src/services/identity';
 
 /** The dev server accepts any token: `user:<name>` is a profile of its own, others the sample. */

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { SheetProvider } from '@/src/components/SheetProvider';
+import { SheetProvider } from '@/src/components/ui/SheetProvider';
 import { AccountContext } from '@/src/context/AccountContext';
 import { useSessionStore } from '@/src/context/SessionContext';
 import { STACK_OPTIONS } from '@/src/theme/navigation';

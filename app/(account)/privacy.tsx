@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { AiDisclosure } from '@/src/components/AiDisclosure';
-import { AppText } from '@/src/components/AppText';
-import { Card } from '@/src/components/Card';
-import { ListCard } from '@/src/components/ListCard';
-import { ListRow } from '@/src/components/ListRow';
+import { AiDisclosure } from '@/src/components/profile/AiDisclosure';
+import { AppText } from '@/src/components/ui/AppText';
+import { Card } from '@/src/components/ui/Card';
+import { ListCard } from '@/src/components/ui/ListCard';
+import { ListRow } from '@/src/components/ui/ListRow';
 import { ConsentCard } from '@/src/components/profile/ConsentCard';
-import { Screen } from '@/src/components/Screen';
-import { ScreenContent } from '@/src/components/ScreenContent';
-import { ScreenHeader } from '@/src/components/ScreenHeader';
-import { Section } from '@/src/components/Section';
+import { Screen } from '@/src/components/ui/Screen';
+import { ScreenContent } from '@/src/components/ui/ScreenContent';
+import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
+import { Section } from '@/src/components/ui/Section';
 import { useServices } from '@/src/context/ServicesContext';
 import { logBackgroundError } from '@/src/lib/appError';
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { QueryFallback } from '@/src/components/learn/QueryFallback';
 import { QuestionListSkeleton, QuestionRow } from '@/src/components/learn/QuestionRow';
 import { TopicProgress } from '@/src/components/learn/TopicProgress';
-import { ListCard } from '@/src/components/ListCard';
-import { Screen } from '@/src/components/Screen';
-import { ScreenContent } from '@/src/components/ScreenContent';
-import { ScreenHeader } from '@/src/components/ScreenHeader';
+import { ListCard } from '@/src/components/ui/ListCard';
+import { Screen } from '@/src/components/ui/Screen';
+import { ScreenContent } from '@/src/components/ui/ScreenContent';
+import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { usePracticeChallenges } from '@/src/hooks/useChallengeQueries';
 import { filterByTopic } from '@/src/lib/challenges/practice';
 

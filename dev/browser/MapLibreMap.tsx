@@ -2,7 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as MapLibre, type MapLibreEvent, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/src/components/Badge';
+import { Badge } from '@/src/components/ui/Badge';
 import { MAP_STYLE } from '@/src/lib/geology/mapStyle';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
 import { spacing } from '@/src/theme';

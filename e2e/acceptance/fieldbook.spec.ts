@@ -61,7 +61,7 @@ test('after a restart, a sync with no change is answered 304', async ({ page, us
   expect((await response).status()).toBe(304);
 });
 
-test('a submit whose reply is lost is charged once', async ({ page, context, user }) => {
+test('a submit whose response is lost is charged once', async ({ page, context, user }) => {
   await grantConsent(user);
   await signIn(page);
   await context.setOffline(true);

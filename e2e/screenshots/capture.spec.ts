@@ -60,7 +60,7 @@ test('six photos without a credit, and a note that is too long', async ({ page }
   await captureScreen(page, 'capture-long-note');
 });
 
-test('a refused file and a denied location', async ({ page }) => {
+test('a rejected file and a denied location', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('dev/location', 'denied'));
   await signIn(page);
   await openForm(page);
@@ -73,7 +73,7 @@ test('a refused file and a denied location', async ({ page }) => {
   const file = { name: 'landslide.gif', mimeType: 'image/gif', buffer: Buffer.from('GIF89a') };
   await (await fileChooser).setFiles(file);
   await getVisibleText(page, /^This format is not supported/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'capture-refused-file');
+  await captureScreen(page, 'capture-rejected-file');
 });
 
 test('uploading', async ({ page, user }) => {

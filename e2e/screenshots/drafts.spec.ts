@@ -55,40 +55,40 @@ test('uploading, then a submit without an answer', async ({ page, context }) => 
   await captureScreen(page, 'draft-unanswered');
 });
 
-test('refused for lack of credit, then with a credit', async ({ page, context, user }) => {
+test('rejected for lack of credit, then with a credit', async ({ page, context, user }) => {
   await queueInvestigation(page, ['dike', 'xenolith']);
   await runInvestigation(user, { mode: 'deep' });
 
   await context.setOffline(false);
   await expect(getVisibleText(page, /A Deep Analysis needs 1 credit/)).toBeVisible();
-  await captureScreen(page, 'draft-refused-credit');
+  await captureScreen(page, 'draft-rejected-credit');
 
   await setCreditBalance(user, 3);
   await page.reload();
   await expect(getButton(page, 'Submit · 1 credit')).toBeVisible();
-  await captureScreen(page, 'draft-refused-ready');
+  await captureScreen(page, 'draft-rejected-ready');
 });
 
-test('refused for lack of scans', async ({ page, context, user }) => {
+test('rejected for lack of scans', async ({ page, context, user }) => {
   await queueInvestigation(page, ['oolite']);
   await Promise.all(Array.from({ length: 5 }, () => runInvestigation(user)));
 
   await context.setOffline(false);
   await expect(getVisibleText(page, /or make it a Deep Analysis/)).toBeVisible();
-  await captureScreen(page, 'draft-refused-scans');
+  await captureScreen(page, 'draft-rejected-scans');
 
   await getButton(page, 'Back').click();
   await openTab(page, 'Fieldbook');
   await getEntryRows(page).filter({ hasText: 'Needs a free scan' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'fieldbook-refused');
+  await captureScreen(page, 'fieldbook-rejected');
 });
 
-test('refused for lack of consent', async ({ page, context, user }) => {
+test('rejected for lack of consent', async ({ page, context, user }) => {
   await queueInvestigation(page, ['porphyry']);
   await user.api.patch('/account', { data: { hasAiConsent: false } });
 
   await context.setOffline(false);
 
   await expect(getButton(page, 'Review and submit')).toBeVisible();
-  await captureScreen(page, 'draft-refused-consent');
+  await captureScreen(page, 'draft-rejected-consent');
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, type APIRequestContext } from '@playwright/test';
 import { API_URL } from './environment';
 
-/** Logged by Chromium itself, not by the app: a refused or offline request, and GPU notices. */
+/** Logged by Chromium itself, not by the app: a rejected or offline request, and GPU notices. */
 const BROWSER_MESSAGE_PATTERN = /^Failed to load resource|GL Driver Message/;
 
 export interface TestUser {

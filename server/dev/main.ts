@@ -5,7 +5,7 @@ import createPrettyStream from 'pino-pretty';
 import {
   createChatCompletionsModel,
   readVisionModelConfig,
-} from '../src/analysis/chatCompletionsModel.js';
+} from '../src/model/chatCompletionsModel.js';
 import { createApp } from '../src/app.js';
 import { loadStarterChallenges } from '../src/challenges/starterContent.js';
 import { readDatabaseUrl, readImageDirectory, readServerConfig } from '../src/config.js';

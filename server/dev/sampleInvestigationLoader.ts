@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { AnalysisError } from '../src/analysis/analysisError.js';
-import { submitFollowUp } from '../src/analysis/followUpAdmission.js';
-import { executeFollowUp } from '../src/analysis/followUpExecution.js';
-import { submitInvestigation } from '../src/analysis/runAdmission.js';
-import { executeRun } from '../src/analysis/runExecution.js';
-import type { VisionModel } from '../src/analysis/visionModel.js';
+import { submitFollowUp } from '../src/runs/followUpAdmission.js';
+import { executeFollowUp } from '../src/runs/followUpExecution.js';
+import { submitInvestigation } from '../src/runs/runAdmission.js';
+import { executeRun } from '../src/runs/runExecution.js';
+import type { VisionModel } from '../src/model/visionModel.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { listGeoUnits } from '../src/geology/geoUnitQueries.js';
 import { storeUploadedImage } from '../src/images/imageUpload.js';

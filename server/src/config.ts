@@ -14,12 +14,12 @@ export function parseEnvironment<Schema extends z.ZodType>(
   const parsed = schema.safeParse(variables);
   if (parsed.success) return parsed.data;
 
-  const problems = parsed.error.issues.map((issue) => {
+  const issueMessages = parsed.error.issues.map((issue) => {
     const name = String(issue.path[0]);
     return name in variables ? `${name} is invalid (${issue.message})` : `${name} is not set`;
   });
   throw new ConfigurationError(
-    `${problems.join('; ')}. Correct the environment or .env, as docs/operations.md describes.`,
+    `${issueMessages.join('; ')}. Correct the environment or .env, as docs/operations.md describes.`,
   );
 }
 

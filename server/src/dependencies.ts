@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { IdentityVerifier } from './accounts/identityVerifier.js';
-import type { VisionModel } from './analysis/visionModel.js';
+import type { VisionModel } from './model/visionModel.js';
 import type { ServerConfig } from './config.js';
 import type { PurchaseVerifier } from './credits/purchaseVerifier.js';
 import type { ImageStore } from './images/imageStore.js';

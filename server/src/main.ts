@@ -1,9 +1,6 @@
 import { readIdentityConfig } from './accounts/identityConfig.js';
 import { createIdentityVerifier } from './accounts/identityVerifier.js';
-import {
-  createChatCompletionsModel,
-  readVisionModelConfig,
-} from './analysis/chatCompletionsModel.js';
+import { createChatCompletionsModel, readVisionModelConfig } from './model/chatCompletionsModel.js';
 import { createApp } from './app.js';
 import { readDatabaseUrl, readImageDirectory, readServerConfig } from './config.js';
 import { readStoreConfig } from './credits/stores/storeConfig.js';

@@ -1,5 +1,5 @@
 import { accountRoutes } from './accounts/routes.js';
-import { analysisRoutes } from './analysis/routes.js';
+import { analysisRoutes } from './runs/routes.js';
 import { challengeRoutes } from './challenges/routes.js';
 import { storeRoutes } from './credits/routes.js';
 import { geologyRoutes } from './geology/routes.js';

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces the action of Android's back button while the caller's screen is in front. */
+/** Replaces the action of Android's back button while the caller's screen has focus. */
 export function useBackButton(onPress: () => void): void {
   const isFocused = useIsFocused();
   const handlePress = useEffectEvent(onPress);

@@ -9,13 +9,13 @@ import { findUnitAt, wrapLongitude } from '@/src/lib/geology/geometry';
 import { useIsOnline } from './useIsOnline';
 
 const STALE_TIME_MS = 10 * 60_000;
-/** Short, because each pan leaves a reply with all its geometry in the cache. */
+/** Short, because each pan leaves a response with all its geometry in the cache. */
 const CACHE_TIME_MS = 30_000;
 
 export type LookupStatus = 'idle' | 'loading' | 'loaded' | 'empty' | 'offline' | 'failed';
 
 export interface NearbyUnits {
-  /** The last reply, which stays while the next area loads or fails to. */
+  /** The last response, which stays while the next area loads or fails to. */
   units: GeoUnit[];
   status: LookupStatus;
   retryLookup: () => void;
@@ -26,7 +26,7 @@ function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(3)), lon: Number(wrapLongitude(lon).toFixed(3)) };
 }
 
-/** Each `center` has its own query, so a late reply for an earlier one is never shown. */
+/** Each `center` has its own query, so a late response for an earlier one is never shown. */
 export function useNearbyUnits(center: Coordinates | null): NearbyUnits {
   const { api } = useAccount();
   const isOnline = useIsOnline();

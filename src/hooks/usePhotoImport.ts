@@ -3,13 +3,17 @@ import { useAccount } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { getErrorCode } from '@/src/lib/appError';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
-import { countFreePhotoSlots, importPhotos, type PhotoProblem } from '@/src/lib/drafts/photoImport';
+import {
+  countFreePhotoSlots,
+  importPhotos,
+  type PhotoImportError,
+} from '@/src/lib/drafts/photoImport';
 import type { PickedPhoto } from '@/src/services/photoPicker';
 import { useExclusiveMutation } from './useExclusiveMutation';
 
 export interface PhotoImport {
   isImporting: boolean;
-  problems: PhotoProblem[];
+  errors: PhotoImportError[];
   takePhoto: () => void;
   pickPhotos: () => void;
 }
@@ -27,7 +31,7 @@ export function usePhotoImport(editor: DraftEditor): PhotoImport {
 
   return {
     isImporting: isPending,
-    problems: error ? [{ fileName: null, errorCode: getErrorCode(error) }] : (data ?? []),
+    errors: error ? [{ fileName: null, errorCode: getErrorCode(error) }] : (data ?? []),
     takePhoto: () => mutate(photoPicker.takePhoto),
     pickPhotos: () => mutate(() => photoPicker.pickPhotos(countFreePhotoSlots(editor))),
   };

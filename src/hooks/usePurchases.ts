@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { playHaptic } from '@/src/lib/haptics';
-import { listPurchaseNotices, type PurchaseNotice } from '@/src/lib/store/purchaseNotices';
-import { getBusyPackId } from '@/src/lib/store/purchaseState';
+import { listPurchaseNotices, type PurchaseNotice } from '@/src/lib/purchases/purchaseNotices';
+import { getBusyPackId } from '@/src/lib/purchases/purchaseState';
 import { useAnnouncement } from './useAnnouncement';
 import { useRestore } from './useStoreQueries';
 

@@ -26,35 +26,35 @@ interface RecordActions {
 export function useRecordActions(id: string): RecordActions {
   const { api, fieldbookStore, profileStore } = useAccount();
 
-  async function storeReply(reply: Promise<Investigation> | Investigation): Promise<void> {
-    await fieldbookStore.saveRecords([await reply]);
+  async function storeResponse(response: Promise<Investigation> | Investigation): Promise<void> {
+    await fieldbookStore.saveRecords([await response]);
   }
 
   return {
-    updateRecord: (update) => storeReply(investigationsApi.updateInvestigation(api, id, update)),
+    updateRecord: (update) => storeResponse(investigationsApi.updateInvestigation(api, id, update)),
     async retryRun(imageIds) {
       await profileStore.sendPendingConsent();
       const request = { runId: randomUUID(), imageIds };
-      await storeReply(investigationsApi.submitInvestigation(api, id, request));
+      await storeResponse(investigationsApi.submitInvestigation(api, id, request));
     },
     async askFollowUp(request) {
       await profileStore.sendPendingConsent();
-      await storeReply(investigationsApi.createFollowUp(api, id, request));
+      await storeResponse(investigationsApi.createFollowUp(api, id, request));
     },
     async saveObservation(request) {
       // A repeated create changes nothing, so different text needs an update.
       const record = await investigationsApi.createObservation(api, id, request);
       const stored = record.userObservations.find((observation) => observation.id === request.id);
-      await storeReply(
+      await storeResponse(
         stored?.text === request.text
           ? record
           : investigationsApi.updateObservation(api, id, request.id, request.text),
       );
     },
     deleteObservation: (observationId) =>
-      storeReply(investigationsApi.deleteObservation(api, id, observationId)),
+      storeResponse(investigationsApi.deleteObservation(api, id, observationId)),
     deleteMapContext: (mapContextId) =>
-      storeReply(investigationsApi.deleteMapContext(api, id, mapContextId)),
+      storeResponse(investigationsApi.deleteMapContext(api, id, mapContextId)),
     reportOutput: (reason) => investigationsApi.createReport(api, id, reason),
     async deleteRecord(onDeleted) {
       await investigationsApi.deleteInvestigation(api, id).catch((error: unknown) => {

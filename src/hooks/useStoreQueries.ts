@@ -8,8 +8,8 @@ import { useAccount } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import type { LedgerEntry } from '@/src/lib/api/generated/types.gen';
 import { listLedgerEntries } from '@/src/lib/api/store';
-import { LEDGER_QUERY_KEY } from '@/src/lib/store/ledger';
-import { listOffers, type PackOffer } from '@/src/lib/store/offers';
+import { LEDGER_QUERY_KEY } from '@/src/lib/purchases/ledger';
+import { listOffers, type PackOffer } from '@/src/lib/purchases/offers';
 
 export function useOffers(): UseQueryResult<PackOffer[]> {
   const { api } = useAccount();

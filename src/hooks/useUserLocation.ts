@@ -20,16 +20,16 @@ export interface UserLocation extends LocationState {
 }
 
 /**
- * Cancels a reading in progress, which would time out in the background. Also clears a problem,
+ * Cancels a reading in progress, which would time out in the background. Also clears an error,
  * so that one resolved in Settings is not shown while the first fix is awaited.
  */
 function pauseLocationQuery(queryClient: QueryClient): Promise<void> {
-  return queryClient.getQueryData<LocationState>(QUERY_KEY)?.problem
+  return queryClient.getQueryData<LocationState>(QUERY_KEY)?.errorCode
     ? queryClient.resetQueries({ queryKey: QUERY_KEY })
     : queryClient.cancelQueries({ queryKey: QUERY_KEY });
 }
 
-/** Follows the user while the screen is in front, and reads again on return from Settings. */
+/** Follows the user while the screen has focus, and reads again on return from Settings. */
 export function useUserLocation(): UserLocation {
   const { location } = useServices();
   const { deviceStatus, queryClient } = useAccount();
@@ -57,7 +57,7 @@ export function useUserLocation(): UserLocation {
 
   return {
     position: data && !isStale ? data.position : null,
-    problem: data?.problem ?? null,
+    errorCode: data?.errorCode ?? null,
     isLocating: isPending || request.isPending,
     requestLocation: request.mutate,
   };

@@ -7,7 +7,7 @@ export function countCharacters(text: string): number {
 }
 
 /** Checks `text` against a schema generated from the API. Returns a message for the user. */
-export function findTextProblem(text: string, schema: z.ZodString): string | undefined {
+export function findTextError(text: string, schema: z.ZodString): string | undefined {
   const issue = schema.safeParse(text.trim()).error?.issues[0];
   if (!issue) return undefined;
   if (issue.code !== 'too_big') return 'This can’t be empty.';

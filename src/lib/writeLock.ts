@@ -14,7 +14,8 @@ export function createWriteLock(): WriteLock {
   return {
     runWrite: (operation) =>
       runExclusive(() => {
-        if (isClosed) throw new AppError('session_closed', 'Write refused: the session has ended.');
+        if (isClosed)
+          throw new AppError('session_closed', 'Write rejected: the session has ended.');
         return operation();
       }),
     closeWrites: () =>

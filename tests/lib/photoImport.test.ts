@@ -26,10 +26,10 @@ async function importPng(bytes: number[]) {
   const draftStore = await loadDraftStore(USER_ID, photoStorage);
   const editor = createDraftEditor(draftStore, createEmptyDraft('quick'));
   photoPicker.readBytes.mockResolvedValue(Uint8Array.from(bytes).buffer);
-  const problems = await importPhotos({ draftStore, editor, photoPicker }, [
+  const errors = await importPhotos({ draftStore, editor, photoPicker }, [
     buildPickedPhoto({ format: 'png', fileName: 'map.png' }),
   ]);
-  return { problems, storedUri: photoStorage.copyPhoto.mock.lastCall?.[0] };
+  return { errors, storedUri: photoStorage.copyPhoto.mock.lastCall?.[0] };
 }
 
 test.each([
@@ -48,8 +48,8 @@ test.each([
   expect((await importPng(bytes)).storedUri).toBe('file:///cache/resized.jpg');
 });
 
-test('a truncated PNG is reported as a problem', async () => {
-  expect((await importPng(PNG_SIGNATURE)).problems).toEqual([
+test('a truncated PNG is reported as an error', async () => {
+  expect((await importPng(PNG_SIGNATURE)).errors).toEqual([
     { fileName: 'map.png', errorCode: 'conversion_failed' },
   ]);
 });

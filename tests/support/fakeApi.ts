@@ -36,10 +36,10 @@ function matchRoute(pattern: string, route: string) {
   return new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(route);
 }
 
-function applyTimeout(reply: unknown, timeoutMs?: number) {
+function applyTimeout(response: unknown, timeoutMs?: number) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new AxiosError('timeout', 'ECONNABORTED')), timeoutMs);
-    Promise.resolve(reply)
+    Promise.resolve(response)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -65,8 +65,8 @@ export function installFakeApi() {
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     requests.push(request);
-    const reply = await applyTimeout(handler(request), config.timeout);
-    const response = reply instanceof FakeResponse ? reply : new FakeResponse(200, reply);
+    const result = await applyTimeout(handler(request), config.timeout);
+    const response = result instanceof FakeResponse ? result : new FakeResponse(200, result);
     return { ...response, statusText: '', config };
   };
 

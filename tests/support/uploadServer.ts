@@ -5,7 +5,7 @@ import type { TestContext } from './testContext';
 
 export type UploadStep = 'create' | 'upload' | 'submit';
 
-/** Calls `commitRequest` to let the request take effect, and returns or throws the reply. */
+/** Calls `commitRequest` to let the request take effect, and returns or throws the response. */
 type Interceptor = (commitRequest: () => unknown, request: FakeRequest) => unknown;
 
 export const UPLOAD_ROUTES = {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { Badge } from '@/src/components/Badge';
+import { Badge } from '@/src/components/ui/Badge';
 import { EntryList } from '@/src/components/fieldbook/EntryList';
 import { FieldbookPlaceholder } from '@/src/components/fieldbook/FieldbookPlaceholder';
 import { FilterBar } from '@/src/components/fieldbook/FilterBar';
@@ -9,8 +9,8 @@ import { QueueCostNotice } from '@/src/components/fieldbook/QueueCostNotice';
 import { SearchField } from '@/src/components/fieldbook/SearchField';
 import { ServerNotice } from '@/src/components/fieldbook/ServerNotice';
 import { StorageNotices } from '@/src/components/fieldbook/StorageNotices';
-import { Screen } from '@/src/components/Screen';
-import { TabHeader } from '@/src/components/TabHeader';
+import { Screen } from '@/src/components/ui/Screen';
+import { TabHeader } from '@/src/components/ui/TabHeader';
 import { useAccount } from '@/src/context/AccountContext';
 import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
 import { useFieldbookSearch } from '@/src/hooks/useFieldbookSearch';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { PracticeSection } from '@/src/components/learn/PracticeSection';
 import { TodaySection } from '@/src/components/learn/TodaySection';
-import { LoadFailure } from '@/src/components/LoadFailure';
-import { Notice } from '@/src/components/Notice';
-import { PullToRefresh } from '@/src/components/PullToRefresh';
-import { Screen } from '@/src/components/Screen';
-import { ScreenContent } from '@/src/components/ScreenContent';
-import { TabHeader } from '@/src/components/TabHeader';
+import { LoadFailure } from '@/src/components/ui/LoadFailure';
+import { Notice } from '@/src/components/ui/Notice';
+import { PullToRefresh } from '@/src/components/ui/PullToRefresh';
+import { Screen } from '@/src/components/ui/Screen';
+import { ScreenContent } from '@/src/components/ui/ScreenContent';
+import { TabHeader } from '@/src/components/ui/TabHeader';
 import { usePracticeChallenges, useTodayChallenge } from '@/src/hooks/useChallengeQueries';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { getErrorCode } from '@/src/lib/appError';

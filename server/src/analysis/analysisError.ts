@@ -12,8 +12,8 @@ export class AnalysisError extends Error {
 
 /** The message is sent to the model with the retry. */
 export class InvalidOutputError extends AnalysisError {
-  constructor(problem: string) {
-    super('invalid_output', problem);
+  constructor(message: string) {
+    super('invalid_output', message);
   }
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { InvalidOutputError } from './analysisError.js';
-import type { ModelRequest, VisionModel } from './visionModel.js';
+import type { ModelRequest, VisionModel } from '../model/visionModel.js';
 
 /** What all the calls of one run or follow-up share. */
 export interface ModelContext {
@@ -39,7 +39,7 @@ export function parseOutput<Output>(text: string, schema: z.ZodType<Output>): Ou
   return parsed.data;
 }
 
-/** Calls the model, and retries once, naming the problem, when the output is invalid. */
+/** Calls the model, and retries once, naming the error, when the output is invalid. */
 export async function callModel<Output, Result>(
   { model, systemPrompt, images, signal }: ModelContext,
   { outputName, outputSchema, taskPrompt, acceptOutput }: ModelCall<Output, Result>,

@@ -4,7 +4,7 @@ import { callModel, type ModelContext } from './modelCall.js';
 import { observationOutputSchema, type ImageAssessment } from './outputSchemas.js';
 import { buildObservationPrompt } from './prompts/observationPrompt.js';
 import type { Hazard } from './schemas.js';
-import { findInterpretiveTerms } from './wording/interpretiveTerms.js';
+import { findInterpretiveTerms } from './rules/interpretiveTerms.js';
 
 interface ObservationStageResult {
   observations: string[];

@@ -2,7 +2,7 @@
 // servers disagree on which bounds they accept. Property order is the order of generation.
 import { z } from 'zod';
 import { textSchema } from '../http/schemas.js';
-import { FIELD_TESTS } from './fieldTests.js';
+import { FIELD_TESTS } from './rules/fieldTests.js';
 import { confidenceSchema, hazardSchema } from './schemas.js';
 
 const MAX_ALTERNATIVE_COUNT = 3;

@@ -5,10 +5,10 @@ import { createInterpretationOutputSchema, type InterpretationOutput } from './o
 import { buildInterpretationPrompt } from './prompts/interpretationPrompt.js';
 import type { FieldContext } from './prompts/promptData.js';
 import { buildSystemPrompt } from './prompts/systemPrompt.js';
-import { buildResult } from './resultRules.js';
+import { buildResult } from './rules/resultRules.js';
 import type { Hazard, ResultContent } from './schemas.js';
-import type { VisionModel } from './visionModel.js';
-import { rejectForbiddenClaims } from './wording/forbiddenClaims.js';
+import type { VisionModel } from '../model/visionModel.js';
+import { rejectForbiddenClaims } from './rules/forbiddenClaims.js';
 
 export interface Evidence {
   evidenceType: EvidenceType;

@@ -2,7 +2,7 @@ import path from 'node:path';
 import {
   createChatCompletionsModel,
   readVisionModelConfig,
-} from '../analysis/chatCompletionsModel.js';
+} from '../model/chatCompletionsModel.js';
 import { ConfigurationError, readServerConfig } from '../config.js';
 import {
   evaluateImage,

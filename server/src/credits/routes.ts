@@ -45,7 +45,7 @@ export const storeRoutes = [
       errors: {
         402: '`purchase_pending`: send the receipt again when the payment completes',
         403: '`account_mismatch`: the receipt is valid only for the account that bought it',
-        409: '`duplicate_purchase`, with the `creditsAdded` and `creditBalance` of the first reply',
+        409: '`duplicate_purchase`, with the `creditsAdded` and `creditBalance` of the first response',
         422: '`invalid_receipt`, `unknown_product`, `purchase_refunded`, `sandbox_limit`',
         429: '`rate_limited`: send the receipt again later',
         503: '`store_unavailable`: send the receipt again later',

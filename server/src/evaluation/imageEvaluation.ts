@@ -4,7 +4,7 @@ import { parseOutput } from '../analysis/modelCall.js';
 import { observationOutputSchema } from '../analysis/outputSchemas.js';
 import { analyzeEvidence, type Evidence } from '../analysis/pipeline.js';
 import type { Candidate, FailureCode } from '../analysis/schemas.js';
-import type { VisionModel } from '../analysis/visionModel.js';
+import type { VisionModel } from '../model/visionModel.js';
 import { ConfigurationError } from '../config.js';
 import { processImage } from '../images/imageProcessing.js';
 import type { LabeledImage } from './labelsFile.js';

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { failureCodeSchema, type Confidence } from '../analysis/schemas.js';
-import { findInterpretiveTerms } from '../analysis/wording/interpretiveTerms.js';
+import { findInterpretiveTerms } from '../analysis/rules/interpretiveTerms.js';
 import type { ImageEvaluation } from './imageEvaluation.js';
 import { matchesLabel } from './labelMatch.js';
 import { computePercentile } from './percentile.js';

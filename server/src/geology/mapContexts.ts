@@ -3,7 +3,7 @@ import { HttpError } from '../http/httpError.js';
 import { MAX_MAP_CONTEXT_COUNT } from '../investigations/schemas.js';
 import { insertMapContexts, listAttachedGeoUnitIds } from './mapContextQueries.js';
 
-/** Checks after the insert, so that a repeated request always succeeds. A refusal rolls it back. */
+/** Checks after the insert, so that a repeated request always succeeds. A rejection rolls it back. */
 export async function attachGeoUnit(
   transaction: Database,
   investigationId: string,

@@ -10,7 +10,7 @@ export class FileTooLargeError extends HttpError {
   }
 }
 
-/** Refuses at once a body that no route accepts. The body parsers would first read all of it. */
+/** Rejects at once a body that no route accepts. The body parsers would first read all of it. */
 export function checkContentLength(
   request: Request,
   _response: Response,

@@ -4,7 +4,7 @@ export const errorBodySchema = z
   .object({ code: z.string(), message: z.string() })
   .meta({ id: 'ErrorBody' });
 
-/** A refusal that the client receives as `{code, message}`. */
+/** A rejection that the client receives as `{code, message}`. */
 export class HttpError extends Error {
   constructor(
     readonly status: number,

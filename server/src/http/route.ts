@@ -21,9 +21,9 @@ interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Resul
   /** Omitted for a 204 response. */
   response?: z.ZodType<Result>;
   responseContentType?: 'image/jpeg';
-  /** Descriptions of the route's own refusals, by status. */
+  /** Descriptions of the route's own rejections, by status. */
   errors?: Record<number, string>;
-  /** Schemas of the refusals whose body has more than `code` and `message`, by status. */
+  /** Schemas of the rejections whose body has more than `code` and `message`, by status. */
   errorSchemas?: Record<number, z.ZodType>;
 }
 
@@ -57,10 +57,10 @@ function parseInput<Value>(schema: z.ZodType<Value> | undefined, value: unknown)
   if (!schema) return undefined as Value;
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
-  const problems = parsed.error.issues.map(
+  const issueMessages = parsed.error.issues.map(
     (issue) => `${issue.path.join('.') || 'body'}: ${issue.message}`,
   );
-  throw new HttpError(400, 'invalid_request', problems.join('; '));
+  throw new HttpError(400, 'invalid_request', issueMessages.join('; '));
 }
 
 async function readJsonBody(request: Request, response: Response): Promise<unknown> {

@@ -39,7 +39,7 @@ function validateSignature(file: Buffer): void {
   }
 }
 
-/** Reads only the header, so that a huge image is refused before any decoding. */
+/** Reads only the header, so that a huge image is rejected before any decoding. */
 async function validateDimensions(file: Buffer): Promise<void> {
   const { width, height } = await sharp(file, { limitInputPixels: false })
     .metadata()
@@ -59,7 +59,7 @@ function openBitmap({ data, info: { width, height, channels } }: Bitmap): Sharp 
 }
 
 function decodeImage(file: Buffer): Promise<Bitmap> {
-  // Many cameras write JPEGs that raise decoder warnings, which the default failOn would refuse.
+  // Many cameras write JPEGs that raise decoder warnings, which the default failOn would reject.
   const image = sharp(file, { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
   return resizeToBitmap(image, MAX_SIDE_PX).catch(throwInvalidImage);
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../database/pool.js';
 
-/** Returns false if `requestId` is a replay. A refusal rolls the row back, so it can be retried. */
+/** Returns false if `requestId` is a replay. A rejection rolls the row back, so it can be retried. */
 export async function insertAcceptedRequest(
   transaction: Database,
   investigationId: string,

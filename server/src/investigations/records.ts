@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { listHazardNotices } from '../analysis/hazards.js';
+import { listHazardNotices } from '../analysis/rules/hazards.js';
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import { NotFoundError } from '../http/httpError.js';

@@ -1,5 +1,5 @@
-import { failExpiredFollowUps } from '../analysis/followUpQueries.js';
-import { failExpiredRuns } from '../analysis/runQueries.js';
+import { failExpiredFollowUps } from '../runs/followUpQueries.js';
+import { failExpiredRuns } from '../runs/runQueries.js';
 import type { Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { deleteExpiredRows } from './retention.js';

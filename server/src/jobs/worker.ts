@@ -1,6 +1,6 @@
 import { run, type Runner, type TaskList } from 'graphile-worker';
-import { executeFollowUp } from '../analysis/followUpExecution.js';
-import { executeRun } from '../analysis/runExecution.js';
+import { executeFollowUp } from '../runs/followUpExecution.js';
+import { executeRun } from '../runs/runExecution.js';
 import { syncGoogleRefunds } from '../credits/storeNotifications.js';
 import type { Dependencies } from '../dependencies.js';
 import type { JobPayloads } from './jobQueue.js';

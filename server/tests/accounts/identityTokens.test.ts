@@ -11,7 +11,7 @@ import {
 } from '../support/identityProviderMock.js';
 import { startTestServer } from '../support/testServer.js';
 
-const REFUSAL = { status: 401, body: { code: 'invalid_identity_token' } };
+const INVALID_TOKEN_RESPONSE = { status: 401, body: { code: 'invalid_identity_token' } };
 
 const mock = await startIdentityProviderMock();
 const server = await startTestServer({
@@ -32,8 +32,8 @@ describe.each(['apple', 'google'])('%s', (provider) => {
     ['has no subject', { sub: undefined }],
     ['has another issuer', { iss: 'https://issuer.example' }],
     ['has another audience', { aud: 'app.example.other' }],
-  ])('a token that %s is refused', async (_description, claims) => {
-    expect(await signInWithClaims(server, provider, claims)).toMatchObject(REFUSAL);
+  ])('a token that %s is rejected', async (_description, claims) => {
+    expect(await signInWithClaims(server, provider, claims)).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 
   test.each([
@@ -54,10 +54,10 @@ describe.each(['apple', 'google'])('%s', (provider) => {
     ],
     ['is unsigned', () => new UnsecuredJWT(buildClaims(provider)).encode()],
     ['is a development login', () => 'user:mary'],
-  ])('a token that %s is refused', async (_description, createToken) => {
+  ])('a token that %s is rejected', async (_description, createToken) => {
     const response = await requestSession(server, { provider, identityToken: await createToken() });
 
-    expect(response).toMatchObject(REFUSAL);
+    expect(response).toMatchObject(INVALID_TOKEN_RESPONSE);
   });
 });
 
@@ -67,18 +67,20 @@ test('Google’s issuer is accepted without its scheme', async () => {
   expect(response.status).toBe(200);
 });
 
-test('a Google token is refused as an Apple token', async () => {
+test('a Google token is rejected as an Apple token', async () => {
   const identityToken = await signIdentityToken('google');
 
-  expect(await requestSession(server, { provider: 'apple', identityToken })).toMatchObject(REFUSAL);
+  expect(await requestSession(server, { provider: 'apple', identityToken })).toMatchObject(
+    INVALID_TOKEN_RESPONSE,
+  );
 });
 
-test('a provider that is not configured is refused', async () => {
+test('a provider that is not configured is rejected', async () => {
   server.dependencies.identityVerifier = createIdentityVerifier({
     apple: mock.identityConfig.apple,
   });
 
-  expect(await signInWithClaims(server, 'google')).toMatchObject(REFUSAL);
+  expect(await signInWithClaims(server, 'google')).toMatchObject(INVALID_TOKEN_RESPONSE);
 });
 
 test('an unavailable key set gives 503, not 401', async () => {

@@ -23,7 +23,7 @@ test.each([
   ['is blank', '  '],
   ['has 81 characters', 'a'.repeat(81)],
   ['has a NUL character', 'a\0b'],
-])('a display name that %s is refused', async (_description, displayName) => {
+])('a display name that %s is rejected', async (_description, displayName) => {
   const user = await signInUser(server);
 
   const response = await user.api.patch('/account').send({ displayName }).expect(400);

@@ -36,7 +36,7 @@ async function prepareModelUses(useCount: number) {
   return { user, investigation };
 }
 
-test('a failed run counts as the 60th model use, and the 61st is refused', async () => {
+test('a failed run counts as the 60th model use, and the 61st is rejected', async () => {
   const { user } = await prepareModelUses(59);
   installStubModel(server, { evidence_observations: [{ isGeological: false }] });
   await runInvestigation(user);
@@ -73,7 +73,7 @@ test('one user’s limit does not affect another', async () => {
   expect((await runInvestigation(await signInUser(server))).status).toBe('complete');
 });
 
-test('a refused submit is not a model use', async () => {
+test('a rejected submit is not a model use', async () => {
   const { user } = await prepareModelUses(59);
   await submitDraft(user, await prepareDraft(user, { mode: 'deep' })).expect(402);
 

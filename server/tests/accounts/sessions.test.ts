@@ -19,7 +19,7 @@ test.each(protectedRoutes)('%s %s needs a session token', async (method, path) =
   expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
 });
 
-test('an unknown session token is refused', async () => {
+test('an unknown session token is rejected', async () => {
   const response = await supertest(server.url).get('/account').auth('unknown', { type: 'bearer' });
 
   expect(response.status).toBe(401);

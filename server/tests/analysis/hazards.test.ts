@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { FIELD_TESTS } from '../../src/analysis/fieldTests.js';
+import { FIELD_TESTS } from '../../src/analysis/rules/fieldTests.js';
 import {
   prepareDraft,
   runFollowUp,

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createChatCompletionsModel } from '../../src/analysis/chatCompletionsModel.js';
-import { replyWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
+import { createChatCompletionsModel } from '../../src/model/chatCompletionsModel.js';
+import { respondWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
 import { createNoiseImage } from '../support/images.js';
 import {
   addObservation,
@@ -130,7 +130,7 @@ describe('a follow-up request', () => {
 
   test('holds earlier follow-ups', async () => {
     const { id } = await runInvestigation(user, { mode: 'deep' });
-    mock.enqueueReplies(replyWithOutput({ answer: 'No banding.' }));
+    mock.enqueueResponses(respondWithOutput({ answer: 'No banding.' }));
     await runFollowUp(user, id, { question: 'Gneiss?' });
 
     await runFollowUp(user, id);

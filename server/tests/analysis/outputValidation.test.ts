@@ -107,14 +107,14 @@ describe('interpretation', () => {
     ['a valuation', { primary: buildCandidate({ reasoning: 'Worth £200.' }) }, 'monetary value'],
     ['a safety assurance', { limitations: ['The face is safe.'] }, 'called something safe'],
   ])(
-    'output with %s is retried with the problem named',
-    async (_description, output, expectedProblem) => {
+    'output with %s is retried with the error named',
+    async (_description, output, expectedError) => {
       const model = createStubModel({ evidence_interpretation: [output] });
 
       await runPipeline(model, { images: [SHARP_IMAGE, SHARP_IMAGE] });
 
       const [firstPrompt, retryPrompt] = model.listPrompts('evidence_interpretation');
-      expect(retryPrompt.slice(firstPrompt.length)).toContain(expectedProblem);
+      expect(retryPrompt.slice(firstPrompt.length)).toContain(expectedError);
     },
   );
 

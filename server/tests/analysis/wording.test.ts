@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import {
   containsSafetyAssurance,
   containsValuation,
-} from '../../src/analysis/wording/forbiddenClaims.js';
-import { findInterpretiveTerms } from '../../src/analysis/wording/interpretiveTerms.js';
+} from '../../src/analysis/rules/forbiddenClaims.js';
+import { findInterpretiveTerms } from '../../src/analysis/rules/interpretiveTerms.js';
 
 describe('findInterpretiveTerms', () => {
   test.each([

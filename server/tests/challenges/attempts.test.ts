@@ -40,7 +40,7 @@ test('the result matches the published schema', async () => {
 });
 
 test.each([[[0, 1]], [[0, 1, 2, 0]], [[0, -1, 2]], [[0, 1.5, 2]], [[0, 3, 2]]])(
-  'answers %j are refused',
+  'answers %j are rejected',
   async (answers) => {
     const id = await server.insertChallenge();
 

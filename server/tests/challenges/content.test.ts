@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
-import { findInterpretiveTerms } from '../../src/analysis/wording/interpretiveTerms.js';
+import { findInterpretiveTerms } from '../../src/analysis/rules/interpretiveTerms.js';
 import type { ExplainedStep } from '../../src/challenges/schemas.js';
 import { readStarterQuestions } from '../../src/challenges/starterContent.js';
 

@@ -43,7 +43,7 @@ test.each([
     ['package.json', 'Credit'],
     /^Cannot add package.json: file is not a JPEG or PNG/,
   ],
-])('the add-image command refuses %s', async (_description, commandArguments, expectedMessage) => {
+])('the add-image command rejects %s', async (_description, commandArguments, expectedMessage) => {
   await expect(runAddImageCommand(...commandArguments)).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringMatching(expectedMessage),

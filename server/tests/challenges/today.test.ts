@@ -110,7 +110,7 @@ test('a server without questions answers 404 no_challenge', async () => {
   expect(body.code).toBe('no_challenge');
 });
 
-test.each(['', 'Mars/Olympus'])('timeZone "%s" is refused', async (timeZone) => {
+test.each(['', 'Mars/Olympus'])('timeZone "%s" is rejected', async (timeZone) => {
   const user = await signInUser(server);
 
   const { body } = await user.api.get('/challenges/today').query({ timeZone }).expect(400);

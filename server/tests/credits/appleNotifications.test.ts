@@ -11,7 +11,7 @@ import {
   sendNotification,
   sendTransaction,
 } from './support/appStore.js';
-import { getLedger, getRefusal } from './support/store.js';
+import { getLedger, getStatusAndCode } from './support/store.js';
 
 const server = await startTestServer({
   purchaseVerifier: createStoreVerifier({ apple: appStoreConfig }),
@@ -89,7 +89,7 @@ test.each(['ONE_TIME_CHARGE', 'REFUND', 'REFUND_REVERSED'])(
   },
 );
 
-test('a notification signed under an untrusted root is refused', async () => {
+test('a notification signed under an untrusted root is rejected', async () => {
   const notification = await buildNotification(
     'REFUND',
     buildTransaction(await signInUser(server)),
@@ -97,24 +97,24 @@ test('a notification signed under an untrusted root is refused', async () => {
 
   const response = await sendNotification(server, notification, untrustedChain);
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });
 
-test('a trusted notification that carries an untrusted transaction is refused', async () => {
+test('a trusted notification that carries an untrusted transaction is rejected', async () => {
   const transaction = buildTransaction(await signInUser(server));
   const notification = await buildNotification('ONE_TIME_CHARGE', transaction);
   notification.data.signedTransactionInfo = await untrustedChain.signPayload(transaction);
 
   const response = await sendNotification(server, notification);
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });
 
 test.each([
   ["another app's bundleId", { bundleId: 'com.example.other' }],
   ["another app's appAppleId", { appAppleId: 42 }],
   ['no transaction', { signedTransactionInfo: undefined }],
-])('a notification with %s is refused', async (_description, fields) => {
+])('a notification with %s is rejected', async (_description, fields) => {
   const notification = await buildNotification(
     'REFUND',
     buildTransaction(await signInUser(server)),
@@ -123,5 +123,5 @@ test.each([
 
   const response = await sendNotification(server, notification);
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });

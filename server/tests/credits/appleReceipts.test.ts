@@ -13,7 +13,7 @@ import {
   sendTransaction,
   trustedChain,
 } from './support/appStore.js';
-import { getLedger, getRefusal, sendReceipt } from './support/store.js';
+import { getLedger, getStatusAndCode, sendReceipt } from './support/store.js';
 
 const server = await startTestServer({
   purchaseVerifier: createStoreVerifier({ apple: appStoreConfig }),
@@ -52,22 +52,22 @@ test.each([
   ['with a quantity of 0', { quantity: 0 }, 'invalid_receipt'],
   ['of an unknown product', { productId: 'credits_1000' }, 'unknown_product'],
   ['with a revocationDate', { revocationDate: 1_700_000_000_000 }, 'purchase_refunded'],
-])('a transaction %s is refused', async (_description, fields, expectedCode) => {
+])('a transaction %s is rejected', async (_description, fields, expectedCode) => {
   const user = await signInUser(server);
 
-  expect(getRefusal(await buyPack(user, fields))).toEqual([422, expectedCode]);
+  expect(getStatusAndCode(await buyPack(user, fields))).toEqual([422, expectedCode]);
   expect(await getLedger(user)).toEqual([]);
 });
 
-test('a transaction signed under an untrusted root is refused', async () => {
+test('a transaction signed under an untrusted root is rejected', async () => {
   const user = await signInUser(server);
 
   const response = await sendTransaction(user, buildTransaction(user), generateCertificateChain());
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });
 
-test('a transaction that was changed after signing is refused', async () => {
+test('a transaction that was changed after signing is rejected', async () => {
   const user = await signInUser(server);
   const transaction = buildTransaction(user);
   const segments = (await trustedChain.signPayload(transaction)).split('.');
@@ -75,20 +75,20 @@ test('a transaction that was changed after signing is refused', async () => {
 
   const response = await sendReceipt(user, { receipt: segments.join('.') });
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });
 
-test('an unsigned transaction is refused', async () => {
+test('an unsigned transaction is rejected', async () => {
   const user = await signInUser(server);
   const receipt = new UnsecuredJWT(buildTransaction(user)).encode();
 
-  expect(getRefusal(await sendReceipt(user, { receipt }))).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(await sendReceipt(user, { receipt }))).toEqual([422, 'invalid_receipt']);
 });
 
-test('a receipt that is not a JWS is refused', async () => {
+test('a receipt that is not a JWS is rejected', async () => {
   const response = await sendReceipt(await signInUser(server), { receipt: 'not a JWS' });
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });
 
 test("another account's transaction gets 403 and stays valid for its buyer", async () => {
@@ -97,7 +97,7 @@ test("another account's transaction gets 403 and stays valid for its buyer", asy
 
   const response = await sendTransaction(await signInUser(server), transaction);
 
-  expect(getRefusal(response)).toEqual([403, 'account_mismatch']);
+  expect(getStatusAndCode(response)).toEqual([403, 'account_mismatch']);
   expect((await sendTransaction(buyer, transaction)).status).toBe(200);
 });
 
@@ -110,7 +110,7 @@ test("a deleted account's transaction is not credited to the same person's new a
 
   const response = await sendTransaction(newUser, transaction);
 
-  expect(getRefusal(response)).toEqual([403, 'account_mismatch']);
+  expect(getStatusAndCode(response)).toEqual([403, 'account_mismatch']);
 });
 
 test('an OCSP responder that is down gives 503', async () => {
@@ -126,13 +126,13 @@ test('an OCSP responder that is down gives 503', async () => {
 
   const response = await sendTransaction(user, buildTransaction(user), chain);
 
-  expect(getRefusal(response)).toEqual([503, 'store_unavailable']);
+  expect(getStatusAndCode(response)).toEqual([503, 'store_unavailable']);
 });
 
 test('an Android receipt gives 503 while Google Play is not configured', async () => {
   const response = await sendReceipt(await signInUser(server), { platform: 'android' });
 
-  expect(getRefusal(response)).toEqual([503, 'store_unavailable']);
+  expect(getStatusAndCode(response)).toEqual([503, 'store_unavailable']);
 });
 
 test('sandbox purchases sent at once stop at 30 credits', async () => {
@@ -153,7 +153,7 @@ test('a refund does not reset the sandbox limit', async () => {
 
   const response = await buyPack(user, { environment: 'Sandbox' });
 
-  expect(getRefusal(response)).toEqual([422, 'sandbox_limit']);
+  expect(getStatusAndCode(response)).toEqual([422, 'sandbox_limit']);
 });
 
 test('a repeat of the transaction that reached the sandbox limit gets 409', async () => {
@@ -161,7 +161,10 @@ test('a repeat of the transaction that reached the sandbox limit gets 409', asyn
   const transaction = buildTransaction(user, { environment: 'Sandbox', productId: 'credits_30' });
   await sendTransaction(user, transaction);
 
-  expect(getRefusal(await sendTransaction(user, transaction))).toEqual([409, 'duplicate_purchase']);
+  expect(getStatusAndCode(await sendTransaction(user, transaction))).toEqual([
+    409,
+    'duplicate_purchase',
+  ]);
 });
 
 test.each([

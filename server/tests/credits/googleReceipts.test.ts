@@ -4,7 +4,7 @@ import { waitForEmptyJobQueue } from '../support/serverState.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser } from '../support/users.js';
 import { sendPurchaseToken, startGooglePlayMock } from './support/googlePlayMock.js';
-import { getLedger, getRefusal, sendReceipt } from './support/store.js';
+import { getLedger, getStatusAndCode, sendReceipt } from './support/store.js';
 
 const googlePlay = await startGooglePlayMock();
 const purchaseVerifier = createStoreVerifier({ google: googlePlay.config });
@@ -40,37 +40,40 @@ test.each([
   ['is of an unknown product', { productId: 'credits_1000' }, [422, 'unknown_product']],
   ['names no account', { obfuscatedExternalAccountId: undefined }, [422, 'invalid_receipt']],
   ['is a test of 40 credits', { purchaseType: 0, quantity: 4 }, [422, 'sandbox_limit']],
-])('a purchase that %s is refused', async (_description, fields, expectedRefusal) => {
+])('a purchase that %s is rejected', async (_description, fields, expectedError) => {
   const { user, token } = await preparePurchase(fields);
 
-  expect(getRefusal(await sendPurchaseToken(user, token))).toEqual(expectedRefusal);
+  expect(getStatusAndCode(await sendPurchaseToken(user, token))).toEqual(expectedError);
   expect(await getLedger(user)).toEqual([]);
 });
 
 test.each([
   ['credits_30', 'invalid_receipt'],
   ['credits_1000', 'unknown_product'],
-])('a token of credits_10 sent as %s is refused', async (packId, expectedCode) => {
+])('a token of credits_10 sent as %s is rejected', async (packId, expectedCode) => {
   const { user, token } = await preparePurchase();
 
-  expect(getRefusal(await sendPurchaseToken(user, token, packId))).toEqual([422, expectedCode]);
+  expect(getStatusAndCode(await sendPurchaseToken(user, token, packId))).toEqual([
+    422,
+    expectedCode,
+  ]);
 });
 
-test.each(['x', '?', '#', '/'])('a token with "%s" appended is refused', async (suffix) => {
+test.each(['x', '?', '#', '/'])('a token with "%s" appended is rejected', async (suffix) => {
   const { user, token } = await preparePurchase();
 
   const response = await sendPurchaseToken(user, token + suffix);
 
-  expect(getRefusal(response)).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(response)).toEqual([422, 'invalid_receipt']);
 });
 
-test('a token of another app is refused', async () => {
+test('a token of another app is rejected', async () => {
   server.dependencies.purchaseVerifier = createStoreVerifier({
     google: { ...googlePlay.config, packageName: 'com.example.other' },
   });
   const { user, token } = await preparePurchase();
 
-  expect(getRefusal(await sendPurchaseToken(user, token))).toEqual([422, 'invalid_receipt']);
+  expect(getStatusAndCode(await sendPurchaseToken(user, token))).toEqual([422, 'invalid_receipt']);
 });
 
 test("another account's token gets 403", async () => {
@@ -78,7 +81,7 @@ test("another account's token gets 403", async () => {
 
   const response = await sendPurchaseToken(await signInUser(server), token);
 
-  expect(getRefusal(response)).toEqual([403, 'account_mismatch']);
+  expect(getStatusAndCode(response)).toEqual([403, 'account_mismatch']);
 });
 
 test('a pending purchase is credited once it is paid', async () => {
@@ -97,7 +100,10 @@ test.each([401, 403, 429, 500, 503, 'disconnect', 'html'])(
     const { user, token } = await preparePurchase();
     googlePlay.failNextRequest('get', failure);
 
-    expect(getRefusal(await sendPurchaseToken(user, token))).toEqual([503, 'store_unavailable']);
+    expect(getStatusAndCode(await sendPurchaseToken(user, token))).toEqual([
+      503,
+      'store_unavailable',
+    ]);
     expect((await sendPurchaseToken(user, token)).status).toBe(200);
   },
 );
@@ -106,7 +112,10 @@ test('a revoked service account key gives 503, not an invalid receipt', async ()
   const { user, token } = await preparePurchase();
   googlePlay.failNextRequest('token', 400);
 
-  expect(getRefusal(await sendPurchaseToken(user, token))).toEqual([503, 'store_unavailable']);
+  expect(getStatusAndCode(await sendPurchaseToken(user, token))).toEqual([
+    503,
+    'store_unavailable',
+  ]);
 });
 
 test('the message of a connection failure, which is logged, omits the token', async () => {
@@ -123,7 +132,7 @@ test('the message of a connection failure, which is logged, omits the token', as
 test('an iOS receipt gives 503 while the App Store is not configured', async () => {
   const response = await sendReceipt(await signInUser(server), { platform: 'ios' });
 
-  expect(getRefusal(response)).toEqual([503, 'store_unavailable']);
+  expect(getStatusAndCode(response)).toEqual([503, 'store_unavailable']);
 });
 
 test('a token that the server has consumed still gets 409', async () => {
@@ -131,7 +140,10 @@ test('a token that the server has consumed still gets 409', async () => {
   await sendPurchaseToken(user, token).expect(200);
   await expect.poll(() => googlePlay.getPurchase(token).consumptionState).toBe(1);
 
-  expect(getRefusal(await sendPurchaseToken(user, token))).toEqual([409, 'duplicate_purchase']);
+  expect(getStatusAndCode(await sendPurchaseToken(user, token))).toEqual([
+    409,
+    'duplicate_purchase',
+  ]);
 });
 
 test('a consume request that fails is retried', async () => {

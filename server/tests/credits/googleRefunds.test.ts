@@ -5,7 +5,7 @@ import { enqueueJob } from '../../src/jobs/jobQueue.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser } from '../support/users.js';
 import { sendPurchaseToken, startGooglePlayMock } from './support/googlePlayMock.js';
-import { getLedger, getRefusal } from './support/store.js';
+import { getLedger, getStatusAndCode } from './support/store.js';
 
 const googlePlay = await startGooglePlayMock();
 const server = await startTestServer({
@@ -63,7 +63,10 @@ test('a purchase that was voided before verification is not credited', async () 
   googlePlay.voidPurchase(token);
   await syncGoogleRefunds(server.dependencies);
 
-  expect(getRefusal(await sendPurchaseToken(user, token))).toEqual([422, 'purchase_refunded']);
+  expect(getStatusAndCode(await sendPurchaseToken(user, token))).toEqual([
+    422,
+    'purchase_refunded',
+  ]);
 });
 
 test("a deleted account's voided purchase does not block the next one", async () => {

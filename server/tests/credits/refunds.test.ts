@@ -9,7 +9,7 @@ import {
   deliverNotification,
   sendTransaction,
 } from './support/appStore.js';
-import { getLedger, getRefusal } from './support/store.js';
+import { getLedger, getStatusAndCode } from './support/store.js';
 
 const server = await startTestServer({
   purchaseVerifier: createStoreVerifier({ apple: appStoreConfig }),
@@ -77,7 +77,7 @@ test('a refunded receipt is not credited a second time', async () => {
 
   const response = await sendTransaction(user, transaction);
 
-  expect(getRefusal(response)).toEqual([409, 'duplicate_purchase']);
+  expect(getStatusAndCode(response)).toEqual([409, 'duplicate_purchase']);
   expect((await getProfile(user)).creditBalance).toBe(0);
 });
 
@@ -88,7 +88,7 @@ test('a refund that arrives first blocks the receipt that was signed before it',
 
   const response = await sendTransaction(user, transaction);
 
-  expect(getRefusal(response)).toEqual([422, 'purchase_refunded']);
+  expect(getStatusAndCode(response)).toEqual([422, 'purchase_refunded']);
 });
 
 test('a refund that arrives first blocks ONE_TIME_CHARGE', async () => {

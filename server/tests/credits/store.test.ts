@@ -4,7 +4,7 @@ import { ledgerEntrySchema } from '../../src/credits/schemas.js';
 import { prepareDraft, runInvestigation, submitDraft } from '../support/investigations.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser } from '../support/users.js';
-import { getLedger, getRefusal, sendReceipt } from './support/store.js';
+import { getLedger, getStatusAndCode, sendReceipt } from './support/store.js';
 
 const server = await startTestServer();
 
@@ -25,7 +25,10 @@ test.each([
   ['get', '/store/history'],
   ['post', '/store/verify'],
 ])('%s %s needs a session', async (method, path) => {
-  expect(getRefusal(await supertest(server.url)[method](path))).toEqual([401, 'unauthorized']);
+  expect(getStatusAndCode(await supertest(server.url)[method](path))).toEqual([
+    401,
+    'unauthorized',
+  ]);
 });
 
 test('a purchase adds its credits to the balance', async () => {
@@ -37,7 +40,7 @@ test('a purchase adds its credits to the balance', async () => {
   expect((await getProfile(user)).creditBalance).toBe(5);
 });
 
-test('a Deep run that was refused for lack of credit is admitted after a purchase', async () => {
+test('a Deep run that was rejected for lack of credit is admitted after a purchase', async () => {
   const user = await signInUser(server);
   const draft = await prepareDraft(user, { mode: 'deep' });
   await submitDraft(user, draft).expect(402);
@@ -47,7 +50,7 @@ test('a Deep run that was refused for lack of credit is admitted after a purchas
   expect((await submitDraft(user, draft)).body.status).toBe('processing');
 });
 
-test('a repeated receipt gets 409 with the first reply, although the balance has changed', async () => {
+test('a repeated receipt gets 409 with the first response, although the balance has changed', async () => {
   const user = await signInUser(server);
   await sendReceipt(user, { packId: 'credits_3', receipt: 'repeated' }).expect(200);
   await sendReceipt(user, { packId: 'credits_10' }).expect(200);
@@ -84,7 +87,7 @@ test('a transaction that was credited to another account gets 403', async () => 
 
   const response = await sendReceipt(await signInUser(server), { receipt: 'shared' });
 
-  expect(getRefusal(response)).toEqual([403, 'account_mismatch']);
+  expect(getStatusAndCode(response)).toEqual([403, 'account_mismatch']);
 });
 
 test.each([
@@ -96,7 +99,7 @@ test.each([
 ])('a request with %s gets 400', async (_description, fields) => {
   const response = await sendReceipt(await signInUser(server), fields);
 
-  expect(getRefusal(response)).toEqual([400, 'invalid_request']);
+  expect(getStatusAndCode(response)).toEqual([400, 'invalid_request']);
 });
 
 test('the history lists purchases and uses, newest first', async () => {

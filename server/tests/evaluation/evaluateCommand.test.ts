@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { replyWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
+import { respondWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
 import { createEvaluationDirectory } from '../support/evaluationDirectory.js';
 import { buildCandidate } from '../support/pipeline.js';
 
@@ -37,13 +37,13 @@ test('the command prints each outcome and the summary', async () => {
   const directory = await createEvaluationDirectory(
     `${HEADER}\na.jpg,rock,granite\nb.jpg,rock,basalt\na.jpg,map,fold`,
   );
-  mock.enqueueReplies(replyWithOutput(), replyWithOutput());
-  mock.enqueueReplies(
-    replyWithOutput({ observations: ['It is quartz.'] }),
-    replyWithOutput(),
-    replyWithOutput({ primary: buildCandidate({ label: 'Slag', confidence: 'low' }) }),
+  mock.enqueueResponses(respondWithOutput(), respondWithOutput());
+  mock.enqueueResponses(
+    respondWithOutput({ observations: ['It is quartz.'] }),
+    respondWithOutput(),
+    respondWithOutput({ primary: buildCandidate({ label: 'Slag', confidence: 'low' }) }),
   );
-  mock.enqueueReplies(replyWithOutput({ hazards: null }), replyWithOutput({ hazards: null }));
+  mock.enqueueResponses(respondWithOutput({ hazards: null }), respondWithOutput({ hazards: null }));
 
   const { exitCode, stdout } = await runEvaluate(directory);
 
@@ -68,7 +68,7 @@ test('the command prints each outcome and the summary', async () => {
 
 test('the command fails with the cause when no run completes', async () => {
   const directory = await createEvaluationDirectory(`${HEADER}\na.jpg,rock,granite`);
-  mock.enqueueReplies((_request, response) => response.sendStatus(401));
+  mock.enqueueResponses((_request, response) => response.sendStatus(401));
 
   expect(await runEvaluate(directory)).toMatchObject({
     exitCode: 1,

@@ -48,7 +48,7 @@ test.each([
   ['an unclosed quote', `${HEADER}\na.jpg,rock,"shale`, 'Quote Not Closed'],
   ['Windows-1252 text', Buffer.from(`${HEADER}\n${ROW}`, 'latin1'), 'saved as "CSV UTF-8"'],
   ['UTF-16 text', Buffer.from(`\ufeff${HEADER}\n${ROW}`, 'utf16le'), 'saved as "CSV UTF-8"'],
-])('a file with %s is refused with the cause', async (_description, content, expectedMessage) => {
+])('a file with %s is rejected with the cause', async (_description, content, expectedMessage) => {
   const directory = await createEvaluationDirectory(content);
 
   await expect(readLabeledImages(directory)).rejects.toThrow(expectedMessage);

@@ -19,14 +19,14 @@ async function startProxiedProcess() {
 test('runs complete after PostgreSQL terminates every connection', async () => {
   const { pool, startProcess, startSuspendedRun } = await createTestDeployment();
   const user = await signInUser(await startProcess());
-  const { draft, resumeReplies } = await startSuspendedRun(user);
+  const { draft, resumeResponses } = await startSuspendedRun(user);
 
   await pool.query(
     `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
      WHERE datname = current_database() AND pid <> pg_backend_pid()`,
   );
   await waitUntilHealthy(user);
-  resumeReplies();
+  resumeResponses();
 
   expect(await waitForRun(user, draft.id)).toMatchObject({ status: 'complete' });
   expect(await runInvestigation(user)).toMatchObject({ status: 'complete' });
@@ -46,10 +46,10 @@ test('requests get a 500, never a 401, during an outage and succeed after it', a
 
 test('a job that fails during an outage does not end the server or its worker', async () => {
   const { proxy, server, user, startSuspendedRun } = await startProxiedProcess();
-  const { resumeReplies } = await startSuspendedRun(user);
+  const { resumeResponses } = await startSuspendedRun(user);
 
   proxy.startOutage();
-  resumeReplies();
+  resumeResponses();
   await server.waitForOutput(/unhandled rejection/);
   proxy.endOutage();
 

@@ -45,7 +45,7 @@ test('successful requests and runs log no private value', async () => {
   expect(await findLoggedPrivateValues('"path":"/geounits"')).toEqual([]);
 });
 
-test('refused requests log no private value', async () => {
+test('rejected requests log no private value', async () => {
   await createInvestigation(user, { ...PRIVATE_FIELDS, mode: 'private mode' }).expect(400);
   await user.api.post('/investigations').type('json').send('{"note": private note').expect(400);
   await user.api.get(`/investigations/${randomUUID()}?token=${user.sessionToken}`).expect(404);
@@ -67,7 +67,7 @@ test.each([
 
 test('a failed model request logs no private value', async () => {
   const { model } = deployment;
-  model.waitBeforeReply = async () => {
+  model.waitBeforeResponse = async () => {
     if (model.requestCount > 1) throw new Error('Cannot process: private note');
   };
 

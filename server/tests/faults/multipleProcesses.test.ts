@@ -53,10 +53,10 @@ test('a run whose process is killed fails uncharged, and Retry completes it', as
   const { pool, startProcess, startSuspendedRun } = await createTestDeployment();
   const killedServer = await startProcess();
   const initialUser = await signInUser(killedServer, { creditCount: 1 });
-  const { draft, resumeReplies } = await startSuspendedRun(initialUser, { mode: 'deep' });
+  const { draft, resumeResponses } = await startSuspendedRun(initialUser, { mode: 'deep' });
 
   await killedServer.stopProcess('SIGKILL');
-  resumeReplies();
+  resumeResponses();
   await pool.query('UPDATE investigations SET run_deadline_at = $1', [new Date()]);
 
   const user = connectUser(initialUser, await startProcess());

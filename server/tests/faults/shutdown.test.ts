@@ -18,10 +18,10 @@ async function startDrain(server) {
 test('SIGTERM lets a run in progress complete', async () => {
   const { pool, startProcess, startSuspendedRun } = await createTestDeployment();
   const server = await startProcess();
-  const { resumeReplies } = await startSuspendedRun(await signInUser(server));
+  const { resumeResponses } = await startSuspendedRun(await signInUser(server));
 
   await startDrain(server);
-  resumeReplies();
+  resumeResponses();
 
   expect(await server.exitCode).toBe(0);
   expect((await pool.query('SELECT status FROM investigations')).rows).toEqual([
@@ -33,12 +33,12 @@ test('a run that is still queued at SIGTERM completes on the next process', asyn
   const { startProcess, startSuspendedRun } = await createTestDeployment();
   const server = await startProcess({ WORKER_CONCURRENCY: '1' });
   const user = await signInUser(server);
-  const { resumeReplies } = await startSuspendedRun(user);
+  const { resumeResponses } = await startSuspendedRun(user);
   const queuedDraft = await prepareDraft(user);
   await submitDraft(user, queuedDraft).expect(200);
 
   await startDrain(server);
-  resumeReplies();
+  resumeResponses();
   const record = await waitForRun(connectUser(user, await startProcess()), queuedDraft.id);
 
   expect(record.status).toBe('complete');

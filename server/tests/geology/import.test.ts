@@ -76,11 +76,11 @@ test.each([
   [{ color: '0,0,256' }, `row 2 ('Shale'): color "0,0,256" is not hexadecimal`],
   [{ age_top_ma: -9999 }, "row 2 ('Shale'): age_top_ma -9999 is not between 0 and 4600"],
   [{ age_bottom_ma: '~66' }, `row 2 ('Shale'): age_bottom_ma "~66" is not a number`],
-])('%o is refused with its row number', async (row, expectedMessage) => {
+])('%o is rejected with its row number', async (row, expectedMessage) => {
   await expect(importMap(server, [{}, row, {}])).rejects.toThrow(expectedMessage);
 });
 
-test('a blank citation is refused', async () => {
+test('a blank citation is rejected', async () => {
   await expect(importMap(server, [{}], ' ')).rejects.toThrow('citation is blank');
 });
 

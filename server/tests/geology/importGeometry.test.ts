@@ -93,7 +93,7 @@ test.each([
   [formatBox(39, -106, 40, -105), 'geometry is not in longitude and latitude'],
   [`SRID=3031;${formatBox(-1000, -1000, 1000, 1000)}`, 'geometry crosses both longitude 0 and 180'],
   [`SRID=123456;${formatBox(0, 0, 1, 1)}`, 'Cannot find SRID (123456)'],
-])('the geometry %s is refused with its row number', async (geometry, expectedCause) => {
+])('the geometry %s is rejected with its row number', async (geometry, expectedCause) => {
   await expect(importMap(server, [{}, { name: 'Basalt', geometry }])).rejects.toThrow(
     `geo_unit_import row 2 ('Basalt'): ${expectedCause}`,
   );

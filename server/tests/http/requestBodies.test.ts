@@ -35,13 +35,13 @@ async function postBody(path: string, body: string | Buffer, headers = {}) {
 test.each([
   [JSON_TYPE, '/investigations', 'body_too_large'],
   [MULTIPART_TYPE, uploadPath, 'image_too_large'],
-])('refuses 1 GB of %s before the body is sent', async (contentType, path, expectedCode) => {
+])('rejects 1 GB of %s before the body is sent', async (contentType, path, expectedCode) => {
   const { outcome } = await startPost(path, { 'Content-Type': contentType, 'Content-Length': 1e9 });
 
   expect(await outcome).toMatchObject({ status: 413, body: { code: expectedCode } });
 });
 
-test('delivers the refusal to a client that keeps sending a 20 MB file', async () => {
+test('delivers the rejection to a client that keeps sending a 20 MB file', async () => {
   const { status, body } = await user.api
     .post(uploadPath)
     .attach('file', Buffer.alloc(20e6), 'a.jpg');
@@ -52,7 +52,7 @@ test('delivers the refusal to a client that keeps sending a 20 MB file', async (
 test.each([
   ['as sent', JSON.stringify({ note: 'x'.repeat(200_000) }), {}],
   ['once decompressed', gzipSync(Buffer.alloc(20e6, ' ')), { 'Content-Encoding': 'gzip' }],
-])('refuses JSON that exceeds 100 kB %s', async (_name, body, headers) => {
+])('rejects JSON that exceeds 100 kB %s', async (_name, body, headers) => {
   expect(await postBody('/investigations', body, headers)).toMatchObject({
     status: 413,
     body: { code: 'body_too_large' },
@@ -69,7 +69,7 @@ test.each([
   ['corrupt gzip', '{}', { 'Content-Encoding': 'gzip' }, 400],
   ['an unknown encoding', '{}', { 'Content-Encoding': 'rot13' }, 415],
   ['an unknown charset', '{}', { 'Content-Type': `${JSON_TYPE}; charset=koi8-r` }, 415],
-])('refuses %s in place of a JSON object', async (_name, body, headers, expectedStatus) => {
+])('rejects %s in place of a JSON object', async (_name, body, headers, expectedStatus) => {
   expect(await postBody('/investigations', body, headers)).toMatchObject({
     status: expectedStatus,
     body: { code: 'invalid_request' },
@@ -82,14 +82,14 @@ test.each([
   ['has a malformed part header', MULTIPART_TYPE, '--b\r\n bad header\r\n\r\nabc\r\n--b--'],
   ['has no parts', MULTIPART_TYPE, '--b--'],
   ['is JSON', JSON_TYPE, '{}'],
-])('refuses an upload that %s', async (_name, contentType, body) => {
+])('rejects an upload that %s', async (_name, contentType, body) => {
   expect(await postBody(uploadPath, body, { 'Content-Type': contentType })).toMatchObject({
     status: 400,
     body: { code: 'invalid_request' },
   });
 });
 
-test('refuses an upload with two files', async () => {
+test('rejects an upload with two files', async () => {
   const { status, body } = await user.api
     .post(uploadPath)
     .field('id', randomUUID())

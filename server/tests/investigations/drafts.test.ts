@@ -61,7 +61,7 @@ test.each([
   [{ capturedAt: '0000-01-01T00:00:00Z' }, 'capturedAt: '],
   [{ title: '   ' }, 'title: '],
   [{ id: '42' }, 'id: '],
-])('a create with %j is refused with the cause', async (fields, expectedMessage) => {
+])('a create with %j is rejected with the cause', async (fields, expectedMessage) => {
   const response = await createInvestigation(user, fields).expect(400);
 
   expect(response.body.message).toContain(expectedMessage);
@@ -98,7 +98,7 @@ test('a submit accepts upper-case IDs', async () => {
   expect(response.body.status).toBe('processing');
 });
 
-test('a submit with a missing image is refused, and the draft keeps its images', async () => {
+test('a submit with a missing image is rejected, and the draft keeps its images', async () => {
   const { id, imageIds } = await prepareDraft(user, { mode: 'deep', imageCount: 2 });
 
   const response = await submitDraft(user, { id, imageIds: [imageIds[0], randomUUID()] });
@@ -114,7 +114,7 @@ test.each([
   ['quick', 0],
   ['quick', 2],
   ['deep', 7],
-])('a %s submit with %i images is refused', async (mode, imageCount) => {
+])('a %s submit with %i images is rejected', async (mode, imageCount) => {
   const draft = await prepareDraft(user, { mode, imageCount });
 
   const response = await submitDraft(user, draft).expect(400);
@@ -122,7 +122,7 @@ test.each([
   expect(response.body.message).toMatch(/^imageIds/);
 });
 
-test('a submit that lists one image twice is refused', async () => {
+test('a submit that lists one image twice is rejected', async () => {
   const { id, imageIds } = await prepareDraft(user, { mode: 'deep' });
 
   const response = await submitDraft(user, { id, imageIds: [imageIds[0], imageIds[0]] });

@@ -51,7 +51,7 @@ describe('title and tags', () => {
     expect(body.tags).toEqual(twentyTags);
   });
 
-  test('a 21st tag is refused', async () => {
+  test('a 21st tag is rejected', async () => {
     const response = await user.api
       .patch(url)
       .send({ tags: [...twentyTags, 'extra'] })
@@ -86,7 +86,7 @@ describe('observation notes', () => {
     ]);
   });
 
-  test('a verification step that the result lacks is refused', async () => {
+  test('a verification step that the result lacks is rejected', async () => {
     const response = await addObservation(user, investigation.id, {
       verificationStepIndex: 2,
     }).expect(400);

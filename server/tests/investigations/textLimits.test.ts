@@ -29,13 +29,13 @@ describe.each([
     expect((await sendText('🪨'.repeat(maxLength))).ok).toBe(true);
   });
 
-  test('one character more is refused with the limit', async () => {
+  test('one character more is rejected with the limit', async () => {
     const response = await sendText('a'.repeat(maxLength + 1)).expect(400);
 
     expect(response.body.message).toMatch(new RegExp(`^${fieldName}: .*${maxLength}`));
   });
 
-  test('a NUL character is refused', async () => {
+  test('a NUL character is rejected', async () => {
     const response = await sendText('a\0b').expect(400);
 
     expect(response.body.message).toBe(`${fieldName}: must not contain a NUL character`);

@@ -94,7 +94,7 @@ test('a batch of 50 IDs returns the known records in full', async () => {
   expect((await user.api.get(`/investigations?ids=${ids.join()}`)).body).toEqual([investigation]);
 });
 
-test('a batch of 51 IDs is refused', async () => {
+test('a batch of 51 IDs is rejected', async () => {
   const ids = Array.from({ length: 51 }, () => randomUUID());
 
   const response = await user.api.get(`/investigations?ids=${ids.join()}`).expect(400);

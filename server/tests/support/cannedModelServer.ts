@@ -22,14 +22,14 @@ export function buildCannedCompletion({ body }: Request, fields = {}) {
 
 export type CannedModelServer = Awaited<ReturnType<typeof startCannedModelServer>>;
 
-/** Starts a loopback Chat Completions server. It sends valid output unless `middleware` replies. */
+/** Starts a loopback Chat Completions server. It sends valid output unless `middleware` responds. */
 export async function startCannedModelServer(...middleware: RequestHandler[]) {
   async function sendCannedCompletion(request: Request, response: Response) {
     model.requestCount += 1;
     const completion = buildCannedCompletion(request);
     // Frees the images, because a load benchmark has 100 requests waiting at once.
     request.body = undefined;
-    await model.waitBeforeReply();
+    await model.waitBeforeResponse();
     response.json(completion);
   }
 
@@ -44,12 +44,12 @@ export async function startCannedModelServer(...middleware: RequestHandler[]) {
       VISION_MODEL_PROVIDER_NAME: 'Mock Provider',
     },
     requestCount: 0,
-    waitBeforeReply: () => Promise.resolve(),
-    /** Holds every reply until the returned function is called. */
-    suspendReplies() {
+    waitBeforeResponse: () => Promise.resolve(),
+    /** Holds every response until the returned function is called. */
+    suspendResponses() {
       const controller = new AbortController();
       const resumption = once(controller.signal, 'abort');
-      model.waitBeforeReply = async () => void (await resumption);
+      model.waitBeforeResponse = async () => void (await resumption);
       return () => controller.abort();
     },
     stopServer,

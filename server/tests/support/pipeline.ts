@@ -1,5 +1,5 @@
 import { analyzeEvidence, type Evidence } from '../../src/analysis/pipeline.js';
-import type { VisionModel } from '../../src/analysis/visionModel.js';
+import type { VisionModel } from '../../src/model/visionModel.js';
 import { sampleJpeg } from './images.js';
 
 export const SHARP_IMAGE = { jpeg: sampleJpeg, isBlurred: false };

@@ -4,7 +4,7 @@ import { fakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
 import {
   createChatCompletionsModel,
   readVisionModelConfig,
-} from '../../src/analysis/chatCompletionsModel.js';
+} from '../../src/model/chatCompletionsModel.js';
 import { createApp } from '../../src/app.js';
 import { readDatabaseUrl, readImageDirectory, readServerConfig } from '../../src/config.js';
 import { connectPool } from '../../src/database/pool.js';

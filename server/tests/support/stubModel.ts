@@ -1,6 +1,6 @@
 import { expect, onTestFinished } from 'vitest';
 import { buildCannedOutput } from '../../dev/fakeVisionModel.js';
-import type { ModelRequest } from '../../src/analysis/visionModel.js';
+import type { ModelRequest } from '../../src/model/visionModel.js';
 import { waitForEmptyJobQueue } from './serverState.js';
 import type { TestServer } from './testServer.js';
 
@@ -9,7 +9,7 @@ type OutputName = ModelRequest['outputName'];
 /** Fields that replace those of the canned output, or raw text that replaces all of it. */
 type StubOutput = object | string;
 
-/** Replies with `outputs` in order for each output name, then with the canned output. */
+/** Responds with `outputs` in order for each output name, then with the canned output. */
 export function createStubModel(outputs: Partial<Record<OutputName, StubOutput[]>> = {}) {
   const requests: ModelRequest[] = [];
 

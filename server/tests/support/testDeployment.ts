@@ -38,14 +38,14 @@ export async function createTestDeployment() {
     return { ...server, pool };
   }
 
-  /** Submits a run and returns while it waits for the model's first reply. */
+  /** Submits a run and returns while it waits for the model's first response. */
   async function startSuspendedRun(user: TestUser, fields = {}) {
-    const resumeReplies = model.suspendReplies();
+    const resumeResponses = model.suspendResponses();
     const expectedCount = model.requestCount + 1;
     const draft = await prepareDraft(user, fields);
     await submitDraft(user, draft).expect(200);
     await expect.poll(() => model.requestCount).toBe(expectedCount);
-    return { draft, resumeReplies };
+    return { draft, resumeResponses };
   }
 
   return { environment, pool, model, startProcess, startSuspendedRun };

@@ -5,10 +5,10 @@ import type { Draft } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
 import { removeGeoUnit } from '@/src/lib/drafts/draftEdits';
 import { addGeoUnit } from '@/src/lib/geology/attachments';
-import { findTextProblem } from '@/src/lib/textLimits';
+import { findTextError } from '@/src/lib/textLimits';
 import { UnitSuggestion } from '../explore/UnitSuggestion';
 import { MapContextSection } from '../result/MapContextSection';
-import { TextField } from '../TextField';
+import { TextField } from '../ui/TextField';
 import { EvidenceTypePicker } from './EvidenceTypePicker';
 import { LocationField } from './LocationField';
 import { PhotoSection } from './PhotoSection';
@@ -37,7 +37,7 @@ export function DraftFields({ draft, editor, photoImport }: Props): ReactElement
         placeholder="Add a note (optional)"
         value={draft.note}
         characterLimit={zNote.maxLength}
-        errorMessage={findTextProblem(draft.note, zNote)}
+        errorMessage={findTextError(draft.note, zNote)}
         onChangeText={(note) => updateFields({ note })}
       />
       <LocationField

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { ErrorNotice } from '../ErrorNotice';
-import { Notice } from '../Notice';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Notice } from '../ui/Notice';
 
 interface Props {
   saveErrorCode: string | null;

@@ -7,11 +7,11 @@ import { locateDevice } from '@/src/lib/deviceLocation';
 import type { DraftLocation } from '@/src/lib/drafts/draft';
 import { formatCoordinates } from '@/src/lib/formatting';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { ErrorNotice } from '../ErrorNotice';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   location: DraftLocation | null;

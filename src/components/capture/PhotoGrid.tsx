@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PHOTO_LIMITS, type DraftPhoto } from '@/src/lib/drafts/draft';
 import { colors, getCircleStyle, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { AppText } from '../AppText';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Icon } from '../Icon';
-import { PhotoViewer } from '../PhotoViewer';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Icon } from '../ui/Icon';
+import { PhotoViewer } from '../ui/PhotoViewer';
+import { Touchable } from '../ui/Touchable';
 import { PhotoTile, TILE_HEIGHT } from './PhotoTile';
 import { TileGrid } from './TileGrid';
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { PhotoImport } from '@/src/hooks/usePhotoImport';
 import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
 import { colors, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Spinner } from '../Spinner';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
 import { CAPTURE_TIPS } from './captureTips';
 
 interface Props {

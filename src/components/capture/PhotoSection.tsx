@@ -3,13 +3,13 @@ import type { PhotoImport } from '@/src/hooks/usePhotoImport';
 import { PHOTO_LIMITS, type Draft } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
 import { filterPhotos } from '@/src/lib/drafts/draftEdits';
-import { AppText } from '../AppText';
-import { ErrorNotice } from '../ErrorNotice';
-import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
-import { Notice } from '../Notice';
-import { Section } from '../Section';
-import { Sheet } from '../Sheet';
+import { AppText } from '../ui/AppText';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
 import { CAPTURE_TIPS } from './captureTips';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoPrompt } from './PhotoPrompt';
@@ -39,7 +39,7 @@ export function PhotoSection({ draft, editor, photoImport }: Props): ReactElemen
       title="Photos"
       caption={hasPhotos ? `${photos.length} / ${PHOTO_LIMITS[mode]}` : undefined}
     >
-      {photoImport.problems.map(({ fileName, errorCode }, index) => (
+      {photoImport.errors.map(({ fileName, errorCode }, index) => (
         <ErrorNotice key={index} title={fileName ?? undefined} errorCode={errorCode} />
       ))}
       {hasPhotos ? (

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto } from '@/src/lib/drafts/draft';
 import { radius, spacing } from '@/src/theme';
-import { Badge } from '../Badge';
-import { Photo } from '../Photo';
-import { Touchable } from '../Touchable';
+import { Badge } from '../ui/Badge';
+import { Photo } from '../ui/Photo';
+import { Touchable } from '../ui/Touchable';
 
 export const TILE_HEIGHT = 96;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DraftPhoto } from '@/src/lib/drafts/draft';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 import { PhotoTile } from './PhotoTile';
 import { TileGrid } from './TileGrid';
 

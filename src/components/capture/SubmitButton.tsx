@@ -4,8 +4,8 @@ import { useProfile } from '@/src/hooks/useProfile';
 import { hasContent, isSubmittable, type Draft } from '@/src/lib/drafts/draft';
 import { COST_LABELS } from '@/src/lib/investigations/labels';
 import { countAvailableRuns } from '@/src/lib/session/allowance';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 
 interface Props {
   draft: Draft;

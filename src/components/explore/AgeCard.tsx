@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatAge, formatAgeRange, getNumericSpan, type UnitAge } from '@/src/lib/geology/ages';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 import { TimeBar } from './TimeBar';
 
 interface Props {

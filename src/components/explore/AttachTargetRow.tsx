@@ -15,12 +15,12 @@ import {
 } from '@/src/lib/geology/attachments';
 import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { EVIDENCE_ICONS } from '../evidenceIcons';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Photo } from '../Photo';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Photo } from '../ui/Photo';
+import { Touchable } from '../ui/Touchable';
 
 const BLOCKER_LABELS: Record<AttachmentBlocker, string> = {
   attached: 'Already attached',
@@ -29,7 +29,7 @@ const BLOCKER_LABELS: Record<AttachmentBlocker, string> = {
   offline: 'Needs a connection',
 };
 
-const REFUSAL_MESSAGES: Record<string, string> = {
+const REJECTION_MESSAGES: Record<string, string> = {
   geo_unit_not_found: 'This map has been updated. Move the map to reload it, then try again.',
   map_context_limit: `An investigation holds up to ${MAX_ATTACHMENT_COUNT} map units. Remove one first.`,
 };
@@ -79,7 +79,7 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
       {error && (
         <Notice
           tone="error"
-          message={REFUSAL_MESSAGES[getErrorCode(error)] ?? describeError(error)}
+          message={REJECTION_MESSAGES[getErrorCode(error)] ?? describeError(error)}
         />
       )}
     </View>

@@ -3,12 +3,12 @@ import { useWindowDimensions } from 'react-native';
 import { useNearbyUnits } from '@/src/hooks/useNearbyUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
-import { ScreenContent } from '../ScreenContent';
-import { TabHeader } from '../TabHeader';
-import { LocationProblemCard } from './LocationProblemCard';
-import { LookupProblemCard } from './LookupProblemCard';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { ScreenContent } from '../ui/ScreenContent';
+import { TabHeader } from '../ui/TabHeader';
+import { LocationErrorCard } from './LocationErrorCard';
+import { LookupErrorCard } from './LookupErrorCard';
 import { UnderfootCard } from './UnderfootCard';
 import { UnitList } from './UnitList';
 import { UnitOverlays } from './UnitOverlays';
@@ -32,8 +32,8 @@ export function ExploreList({ location }: Props): ReactElement {
           tone="info"
           message="This version of Handlens has no map view, so it lists the units around you."
         />
-        <LocationProblemCard location={location} />
-        <LookupProblemCard nearby={nearby} />
+        <LocationErrorCard location={location} />
+        <LookupErrorCard nearby={nearby} />
         <UnderfootCard location={location} onSelect={setSelectedUnit} />
         {nearby.units.length > 0 && <UnitList nearby={nearby} onSelect={setSelectedUnit} />}
       </ScreenContent>

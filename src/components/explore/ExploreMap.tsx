@@ -10,13 +10,13 @@ import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { Coordinates } from '@/src/lib/formatting';
 import { findNearestPoint, findUnitAt } from '@/src/lib/geology/geometry';
-import type { LocationProblem } from '@/src/lib/geology/locationState';
+import type { LocationErrorCode } from '@/src/lib/geology/locationState';
 import { buildUnitFeatures } from '@/src/lib/geology/mapFeatures';
 import { playHaptic } from '@/src/lib/haptics';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
 import { colors, spacing } from '@/src/theme';
-import { Sheet } from '../Sheet';
-import { LocationProblemCard } from './LocationProblemCard';
+import { Sheet } from '../ui/Sheet';
+import { LocationErrorCard } from './LocationErrorCard';
 import { MapControls } from './MapControls';
 import { UnderfootCard } from './UnderfootCard';
 import { UnitList } from './UnitList';
@@ -43,7 +43,7 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
   const unitFeatures = useMemo(() => buildUnitFeatures(nearby.units), [nearby.units]);
   const [selectedUnit, setSelectedUnit] = useState<GeoUnit | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
-  const [dismissedProblem, setDismissedProblem] = useState<LocationProblem | null>(null);
+  const [dismissedErrorCode, setDismissedErrorCode] = useState<LocationErrorCode | null>(null);
 
   /** Moves the unit's nearest point to `origin` into the area above the sheet. */
   function selectUnit(unit: GeoUnit, origin: Coordinates | null): void {
@@ -69,7 +69,7 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
   }
 
   function recenterMap(): void {
-    setDismissedProblem(null);
+    setDismissedErrorCode(null);
     camera.centerOnUser();
     location.requestLocation();
   }
@@ -100,10 +100,10 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
             />
           </View>
           <View style={[styles.overlay, { bottom: cardBottom }]} onLayout={handleCardLayout}>
-            {location.problem !== dismissedProblem && (
-              <LocationProblemCard
+            {location.errorCode !== dismissedErrorCode && (
+              <LocationErrorCard
                 location={location}
-                onDismiss={() => setDismissedProblem(location.problem)}
+                onDismiss={() => setDismissedErrorCode(location.errorCode)}
               />
             )}
             <UnderfootCard

@@ -3,12 +3,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { NearbyUnits } from '@/src/hooks/useNearbyUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { AppText } from '../AppText';
-import { GlassPanel } from '../GlassPanel';
-import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Touchable } from '../Touchable';
-import { LookupProblemCard } from './LookupProblemCard';
+import { AppText } from '../ui/AppText';
+import { GlassPanel } from '../ui/GlassPanel';
+import { Icon, type IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Touchable } from '../ui/Touchable';
+import { LookupErrorCard } from './LookupErrorCard';
 import { formatUnitCount } from './unitCount';
 
 interface Props {
@@ -53,7 +53,7 @@ export function MapControls({ nearby, location, onOpenList, onRecenter }: Props)
     <View style={styles.row}>
       <View style={styles.statuses}>
         {renderPill()}
-        <LookupProblemCard nearby={nearby} />
+        <LookupErrorCard nearby={nearby} />
       </View>
       <IconButton
         icon={location.position ? 'navigate' : 'navigate-outline'}

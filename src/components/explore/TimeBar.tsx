@@ -3,7 +3,7 @@ import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import { computeBarExtent, PRECAMBRIAN_PERCENT } from '@/src/lib/geology/timeBar';
 import { PHANEROZOIC_PERIODS, PRECAMBRIAN, type AgeSpan } from '@/src/lib/geology/timeScale';
 import { colors, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 interface Props {
   span: AgeSpan;

@@ -5,11 +5,11 @@ import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { formatAge } from '@/src/lib/geology/ages';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { GlassPanel } from '../GlassPanel';
-import { Icon } from '../Icon';
-import { Skeleton } from '../Skeleton';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { GlassPanel } from '../ui/GlassPanel';
+import { Icon } from '../ui/Icon';
+import { Skeleton } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
 import { UnitSummary } from './UnitSummary';
 
 /** A coarser fix, such as the system's approximate location, can lie in another unit. */
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function UnderfootCard({
-  location: { position, problem },
+  location: { position, errorCode },
   onSelect,
 }: Props): ReactElement | null {
   const { unit, isLoading } = useUnitAt(position);
@@ -41,7 +41,7 @@ export function UnderfootCard({
     );
   }
 
-  const isPending = position ? isLoading : !problem;
+  const isPending = position ? isLoading : !errorCode;
   if (!isPending) return null;
   return (
     <GlassPanel style={styles.card}>

@@ -4,10 +4,10 @@ import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Disclaimer } from '../Disclaimer';
-import { IconButton } from '../IconButton';
-import { Notice } from '../Notice';
+import { AppText } from '../ui/AppText';
+import { Disclaimer } from '../ui/Disclaimer';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { AgeCard } from './AgeCard';
 
 /** A longer name is set smaller, so that it leaves room for the rest of the sheet. */

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import type { NearbyUnits } from '@/src/hooks/useNearbyUnits';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { formatAge, sortYoungestFirst } from '@/src/lib/geology/ages';
-import { Icon } from '../Icon';
-import { ListCard } from '../ListCard';
-import { Section } from '../Section';
-import { Touchable } from '../Touchable';
+import { Icon } from '../ui/Icon';
+import { ListCard } from '../ui/ListCard';
+import { Section } from '../ui/Section';
+import { Touchable } from '../ui/Touchable';
 import { formatUnitCount } from './unitCount';
 import { UnitSummary } from './UnitSummary';
 

@@ -4,7 +4,7 @@ import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { playHaptic } from '@/src/lib/haptics';
 import { openDraftForm } from '@/src/lib/navigation';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 import { AttachSheet } from './AttachSheet';
 import { UnitDetails } from './UnitDetails';
 import { UnitSheet } from './UnitSheet';

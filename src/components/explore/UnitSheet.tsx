@@ -9,8 +9,8 @@ import { useCallback, useEffect, useRef, useState, type ReactElement, type React
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/src/theme';
-import { Button } from '../Button';
-import { SHEET_HANDLE_HEIGHT, SheetModal } from '../SheetModal';
+import { Button } from '../ui/Button';
+import { SHEET_HANDLE_HEIGHT, SheetModal } from '../ui/SheetModal';
 
 interface Props {
   unitId: string;

@@ -7,8 +7,8 @@ import type { Draft } from '@/src/lib/drafts/draft';
 import { createDraftEntry } from '@/src/lib/fieldbook/entries';
 import { findAttachmentBlocker } from '@/src/lib/geology/attachments';
 import { radius, spacing } from '@/src/theme';
-import { Card } from '../Card';
-import { TextButton } from '../TextButton';
+import { Card } from '../ui/Card';
+import { TextButton } from '../ui/TextButton';
 import { UnitSummary } from './UnitSummary';
 
 interface Props {

@@ -4,7 +4,7 @@ import type { DraftGeoUnit } from '@/src/lib/drafts/draft';
 import { formatAge } from '@/src/lib/geology/ages';
 import { getUnitColor } from '@/src/lib/geology/unitColors';
 import { radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 interface Props {
   unit: DraftGeoUnit;

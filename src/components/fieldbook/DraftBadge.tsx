@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { DraftStatus } from '@/src/lib/drafts/draftStatus';
-import { Badge } from '../Badge';
+import { Badge } from '../ui/Badge';
 
 const BADGES: Record<DraftStatus['kind'], ComponentProps<typeof Badge>> = {
   draft: { label: 'Draft' },
-  refused: { label: 'Not sent', color: 'error', icon: 'alert-circle-outline' },
+  rejected: { label: 'Not sent', color: 'error', icon: 'alert-circle-outline' },
   queued: { label: 'Queued', color: 'warning', icon: 'time-outline' },
   uploading: { label: 'Uploading', color: 'observation', icon: 'cloud-upload-outline' },
 };

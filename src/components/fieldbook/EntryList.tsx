@@ -7,8 +7,8 @@ import { getDayHeading } from '@/src/lib/fieldbook/dayGroups';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatTime } from '@/src/lib/formatting';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { PullToRefresh } from '../PullToRefresh';
+import { AppText } from '../ui/AppText';
+import { PullToRefresh } from '../ui/PullToRefresh';
 import { EntryRow } from './EntryRow';
 
 /** FlashList's default would keep a new first entry out of view, above the anchored row. */

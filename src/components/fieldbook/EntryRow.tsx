@@ -11,14 +11,14 @@ import {
   SHORT_MODE_LABELS,
 } from '@/src/lib/investigations/labels';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { ConfidenceMeter } from '../ConfidenceMeter';
-import { EVIDENCE_ICONS } from '../evidenceIcons';
-import { Icon } from '../Icon';
-import { Photo } from '../Photo';
-import { Skeleton } from '../Skeleton';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { ConfidenceMeter } from '../ui/ConfidenceMeter';
+import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
+import { Icon } from '../ui/Icon';
+import { Photo } from '../ui/Photo';
+import { Skeleton } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
 import { DraftBadge } from './DraftBadge';
 
 const THUMBNAIL_SIZE = 64;

@@ -4,9 +4,9 @@ import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
 import { zEvidenceType } from '@/src/lib/api/generated/zod.gen';
 import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
-import { Chip } from '../Chip';
-import { EVIDENCE_ICONS } from '../evidenceIcons';
-import { Sheet } from '../Sheet';
+import { Chip } from '../ui/Chip';
+import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
+import { Sheet } from '../ui/Sheet';
 
 interface Props {
   selectedType: EvidenceType | null;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
-import { EmptyState } from '../EmptyState';
-import { LoadFailure } from '../LoadFailure';
-import { NewInvestigationButton } from '../NewInvestigationButton';
-import { Skeleton } from '../Skeleton';
+import { EmptyState } from '../ui/EmptyState';
+import { LoadFailure } from '../ui/LoadFailure';
+import { NewInvestigationButton } from '../ui/NewInvestigationButton';
+import { Skeleton } from '../ui/Skeleton';
 import { EntryRowSkeleton } from './EntryRow';
 
 const SKELETON_ROW_COUNT = 6;

@@ -4,7 +4,7 @@ import { zAnalysisMode } from '@/src/lib/api/generated/zod.gen';
 import type { FieldbookFilter } from '@/src/lib/fieldbook/search';
 import { SHORT_MODE_LABELS } from '@/src/lib/investigations/labels';
 import { colors, spacing } from '@/src/theme';
-import { Chip } from '../Chip';
+import { Chip } from '../ui/Chip';
 import { EvidenceFilterSheet, getEvidenceFilterLabel } from './EvidenceFilterSheet';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 
 interface Props {
   onClear: () => void;

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useProfile } from '@/src/hooks/useProfile';
 import type { AnalysisMode } from '@/src/lib/api/generated/types.gen';
 import { describeQueueShortfall } from '@/src/lib/drafts/queueCost';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 const STORE_ACTION = { label: 'Go to Store', onPress: () => router.navigate('/store') };
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppTextInput } from '../AppTextInput';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
+import { AppTextInput } from '../ui/AppTextInput';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 
 interface Props {
   query: string;

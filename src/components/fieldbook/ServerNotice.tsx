@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import { useIsServerFailing } from '@/src/hooks/useIsServerFailing';
 import { refreshAccount } from '@/src/lib/session/backgroundTasks';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 export function ServerNotice(): ReactElement | null {
   const account = useAccount();

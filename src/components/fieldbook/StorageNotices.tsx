@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { formatCount } from '@/src/lib/formatting';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 export function StorageNotices(): ReactElement {
   const { draftStore, fieldbookStore } = useAccount();

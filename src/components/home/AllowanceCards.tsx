@@ -5,7 +5,7 @@ import { useProfile } from '@/src/hooks/useProfile';
 import { formatCount } from '@/src/lib/formatting';
 import { countAvailableRuns, formatResetDate } from '@/src/lib/session/allowance';
 import { spacing } from '@/src/theme';
-import { StatCard } from '../StatCard';
+import { StatCard } from '../ui/StatCard';
 
 export function AllowanceCards(): ReactElement {
   const profile = useProfile();

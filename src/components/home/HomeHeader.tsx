@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useProfile } from '@/src/hooks/useProfile';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
-import { Badge } from '../Badge';
-import { Logo } from '../Logo';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Logo } from '../ui/Logo';
+import { Touchable } from '../ui/Touchable';
 
 export function HomeHeader(): ReactElement {
   const { displayName } = useProfile();

@@ -5,7 +5,7 @@ import { formatRelativeDate } from '@/src/lib/formatting';
 import { EntryRow, EntryRowSkeleton } from '../fieldbook/EntryRow';
 import { QueueCostNotice } from '../fieldbook/QueueCostNotice';
 import { ServerNotice } from '../fieldbook/ServerNotice';
-import { Section } from '../Section';
+import { Section } from '../ui/Section';
 
 const RECENT_COUNT = 3;
 

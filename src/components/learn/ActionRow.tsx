@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
-import { Button } from '../Button';
+import { Button } from '../ui/Button';
 
 interface Props {
   primary: ComponentProps<typeof Button>;

@@ -5,12 +5,12 @@ import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge, ChallengeAttempt } from '@/src/lib/api/generated/types.gen';
 import { formatScore, getScoreCaption } from '@/src/lib/challenges/labels';
 import { spacing } from '@/src/theme';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
-import { ScreenContent } from '../ScreenContent';
-import { ScreenFooter } from '../ScreenFooter';
-import { ScreenHeader } from '../ScreenHeader';
-import { StatCard } from '../StatCard';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { ScreenContent } from '../ui/ScreenContent';
+import { ScreenFooter } from '../ui/ScreenFooter';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StatCard } from '../ui/StatCard';
 import { ChallengeImage } from './ChallengeImage';
 import { StepExplanation } from './StepExplanation';
 

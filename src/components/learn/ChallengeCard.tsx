@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { TodayChallenge } from '@/src/lib/api/generated/types.gen';
 import { DAILY_CHALLENGE_TITLE, formatScore, formatStreak } from '@/src/lib/challenges/labels';
 import { colors, getCircleStyle, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Icon } from '../Icon';
-import { Photo } from '../Photo';
-import { Skeleton } from '../Skeleton';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Photo } from '../ui/Photo';
+import { Skeleton } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
 
 const CARD_HEIGHTS = { compact: 140, regular: 200 };
 

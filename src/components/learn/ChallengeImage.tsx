@@ -5,13 +5,13 @@ import { usePhotoUri } from '@/src/hooks/usePhotoUri';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { getPhotoQueryKey } from '@/src/lib/photos/imageCache';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Photo } from '../Photo';
-import { PhotoViewer } from '../PhotoViewer';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Photo } from '../ui/Photo';
+import { PhotoViewer } from '../ui/PhotoViewer';
+import { Touchable } from '../ui/Touchable';
 
 /** A taller image is letterboxed, so that the question stays on the screen. */
 const MIN_ASPECT_RATIO = 5 / 4;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@/src/theme';
-import { Skeleton } from '../Skeleton';
+import { Skeleton } from '../ui/Skeleton';
 
 const OPTION_COUNT = 4;
 

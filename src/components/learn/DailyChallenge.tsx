@@ -5,8 +5,8 @@ import { useLocalDate } from '@/src/hooks/useLocalDate';
 import type { TodayChallenge } from '@/src/lib/api/generated/types.gen';
 import { DAILY_CHALLENGE_TITLE } from '@/src/lib/challenges/labels';
 import { formatCount, formatDate } from '@/src/lib/formatting';
-import { Button } from '../Button';
-import { StatCard } from '../StatCard';
+import { Button } from '../ui/Button';
+import { StatCard } from '../ui/StatCard';
 import { AttemptReview } from './AttemptReview';
 import { ChallengeForm } from './ChallengeForm';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTodayChallenge } from '@/src/hooks/useChallengeQueries';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { TextButton } from '../TextButton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { TextButton } from '../ui/TextButton';
 import { ChallengeCard, ChallengeCardSkeleton, type ChallengeCardSize } from './ChallengeCard';
 
 interface Props {

@@ -5,7 +5,7 @@ import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { formatProgress } from '@/src/lib/challenges/labels';
 import { countCompleted, filterByTopic, findNextChallenge } from '@/src/lib/challenges/practice';
-import { StatCard } from '../StatCard';
+import { StatCard } from '../ui/StatCard';
 import { ActionRow } from './ActionRow';
 import { AttemptReview } from './AttemptReview';
 import { ChallengeForm } from './ChallengeForm';

@@ -2,12 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { getErrorCode } from '@/src/lib/appError';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { LoadFailure } from '../LoadFailure';
-import { Screen } from '../Screen';
-import { ScreenContent } from '../ScreenContent';
-import { ScreenHeader } from '../ScreenHeader';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { LoadFailure } from '../ui/LoadFailure';
+import { Screen } from '../ui/Screen';
+import { ScreenContent } from '../ui/ScreenContent';
+import { ScreenHeader } from '../ui/ScreenHeader';
 
 interface Props {
   title: string;

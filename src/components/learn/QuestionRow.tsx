@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { formatScore } from '@/src/lib/challenges/labels';
 import { radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { ListCard } from '../ListCard';
-import { Photo } from '../Photo';
-import { Skeleton } from '../Skeleton';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { ListCard } from '../ui/ListCard';
+import { Photo } from '../ui/Photo';
+import { Skeleton } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
 
 const THUMBNAIL_SIZE = { width: 78, height: 52 };
 const SKELETON_COUNT = 4;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ExplainedStep } from '@/src/lib/api/generated/types.gen';
 import { STAGE_LABELS } from '@/src/lib/challenges/labels';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
 
 interface Props {
   step: ExplainedStep;

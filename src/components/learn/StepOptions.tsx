@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ChallengeStep } from '@/src/lib/api/generated/types.gen';
 import { formatIndexLetter } from '@/src/lib/investigations/labels';
 import { colors, getTint, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   step: ChallengeStep;

@@ -4,10 +4,10 @@ import type { TodayChallenge } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { listWeekDays } from '@/src/lib/challenges/week';
 import { radius } from '@/src/theme';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { LoadFailure } from '../LoadFailure';
-import { Skeleton } from '../Skeleton';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { LoadFailure } from '../ui/LoadFailure';
+import { Skeleton } from '../ui/Skeleton';
 import { ChallengeCard, ChallengeCardSkeleton } from './ChallengeCard';
 import { WeekProgress } from './WeekProgress';
 

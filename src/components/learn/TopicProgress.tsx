@@ -4,7 +4,7 @@ import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { formatProgress } from '@/src/lib/challenges/labels';
 import { countCompleted } from '@/src/lib/challenges/practice';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 interface Props {
   challenges: Challenge[];

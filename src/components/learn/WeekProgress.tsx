@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WeekDay } from '@/src/lib/challenges/week';
 import { colors, getCircleStyle, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 interface Props {
   days: WeekDay[];

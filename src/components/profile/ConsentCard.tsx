@@ -3,10 +3,10 @@ import { useAccount } from '@/src/context/AccountContext';
 import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { useProfile } from '@/src/hooks/useProfile';
 import { getErrorCode } from '@/src/lib/appError';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ErrorNotice } from '../ErrorNotice';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ErrorNotice } from '../ui/ErrorNotice';
 
 export function ConsentCard(): ReactElement {
   const { grantConsent, sendPendingConsent, withdrawConsent } = useAccount().profileStore;

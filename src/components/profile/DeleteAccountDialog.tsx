@@ -4,7 +4,7 @@ import { useSessionStore } from '@/src/context/SessionContext';
 import { useDraftCount } from '@/src/hooks/useDraftCount';
 import { useProfile } from '@/src/hooks/useProfile';
 import { formatCount, formatList } from '@/src/lib/formatting';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface Props {
   onClose: () => void;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSessionStore } from '@/src/context/SessionContext';
 import { useDraftCount } from '@/src/hooks/useDraftCount';
 import { formatCount } from '@/src/lib/formatting';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface Props {
   onClose: () => void;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSessionStore } from '@/src/context/SessionContext';
 import type { SignOutReason } from '@/src/lib/session/sessionStore';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 const MESSAGES: Record<SignOutReason, string | null> = {
   requested: null,

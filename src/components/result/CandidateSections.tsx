@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult } from '@/src/lib/api/generated/types.gen';
 import { summarizeCapReasons } from '@/src/lib/investigations/capReasons';
 import { colors, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { ConfidenceMeter } from '../ConfidenceMeter';
-import { Divider } from '../Divider';
-import { Section } from '../Section';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ConfidenceMeter } from '../ui/ConfidenceMeter';
+import { Divider } from '../ui/Divider';
+import { Section } from '../ui/Section';
 import { Citations } from './Citations';
 
 interface Props {

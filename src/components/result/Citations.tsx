@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { formatCitationLabel } from '@/src/lib/investigations/labels';
 import { getTint, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 import { ItemMarker } from './ItemMarker';
 
 const CITATION_WIDTH = 34;

@@ -5,11 +5,11 @@ import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { createDeepDraft } from '@/src/lib/drafts/deepDraft';
 import { openDraftForm } from '@/src/lib/navigation';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ErrorNotice } from '../ErrorNotice';
-import { Section } from '../Section';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Section } from '../ui/Section';
 
 interface Props {
   record: Investigation;

@@ -12,9 +12,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { Badge } from '../Badge';
-import { Disclaimer } from '../Disclaimer';
-import { ScreenHeader } from '../ScreenHeader';
+import { Badge } from '../ui/Badge';
+import { Disclaimer } from '../ui/Disclaimer';
+import { ScreenHeader } from '../ui/ScreenHeader';
 import { PhotoPager } from './PhotoPager';
 
 const PAGER_HEIGHT_FRACTION = 0.36;

@@ -3,11 +3,11 @@ import { isLocked, type Draft } from '@/src/lib/drafts/draft';
 import type { DraftStatus } from '@/src/lib/drafts/draftStatus';
 import { describeErrorCode } from '@/src/lib/errorMessages';
 import { openDraftForm } from '@/src/lib/navigation';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { QueueCostNotice } from '../fieldbook/QueueCostNotice';
 import { ServerNotice } from '../fieldbook/ServerNotice';
-import { DraftRefusal } from './DraftRefusal';
+import { DraftRejection } from './DraftRejection';
 import { QueuedDraftActions } from './QueuedDraftActions';
 import { UploadProgress } from './UploadProgress';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function DraftStatusCard({ draft, status }: Props): ReactElement {
-  if (draft.refusalCode) return <DraftRefusal draft={draft} refusalCode={draft.refusalCode} />;
+  if (draft.refusalCode) return <DraftRejection draft={draft} refusalCode={draft.refusalCode} />;
   if (status.kind === 'uploading') {
     return (
       <UploadProgress photoCount={draft.photos.length}>

@@ -4,13 +4,13 @@ import { useRecordActions } from '@/src/hooks/useRecordActions';
 import { zReportReason, zTitle } from '@/src/lib/api/generated/zod.gen';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { navigateBack } from '@/src/lib/navigation';
-import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { TextEntryDialog } from '../TextEntryDialog';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { TextEntryDialog } from '../ui/TextEntryDialog';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 const DELETION_TEXTS = {

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { EVIDENCE_LABELS, MODE_LABELS } from '@/src/lib/investigations/labels';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   entry: FieldbookEntry;

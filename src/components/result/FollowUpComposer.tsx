@@ -9,13 +9,13 @@ import { zFollowUpQuestion } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { describeErrorCode } from '@/src/lib/errorMessages';
 import { countRemainingFollowUps, hasPendingFollowUp } from '@/src/lib/investigations/followUps';
-import { findTextProblem } from '@/src/lib/textLimits';
+import { findTextError } from '@/src/lib/textLimits';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { ErrorNotice } from '../ErrorNotice';
-import { IconButton } from '../IconButton';
-import { ScreenFooter } from '../ScreenFooter';
-import { TextField } from '../TextField';
+import { AppText } from '../ui/AppText';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { IconButton } from '../ui/IconButton';
+import { ScreenFooter } from '../ui/ScreenFooter';
+import { TextField } from '../ui/TextField';
 import { UnsentQuestionGuard } from './UnsentQuestionGuard';
 
 interface Props {
@@ -31,14 +31,14 @@ export function FollowUpComposer({ record }: Props): ReactElement {
   });
 
   const question = text.trim();
-  const problem = findTextProblem(question, zFollowUpQuestion);
+  const textError = findTextError(question, zFollowUpQuestion);
   const isLimitReached = countRemainingFollowUps(record) === 0;
   const isEditable = isOnline && !isLimitReached && !isPending;
-  const canSend = isEditable && !problem && !hasPendingFollowUp(record);
+  const canSend = isEditable && !textError && !hasPendingFollowUp(record);
 
   function sendQuestion(): void {
     Keyboard.dismiss();
-    // A resent question keeps its ID, in case the first request arrived and only its reply was lost.
+    // A resent question keeps its ID, in case the first request arrived and only its response was lost.
     const isResend = error !== null && variables.question === question;
     mutate(isResend ? variables : { id: randomUUID(), question });
   }
@@ -60,7 +60,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
             placeholder={isLimitReached ? 'No follow-ups left' : 'Ask a follow-up'}
             value={text}
             editable={isEditable}
-            errorMessage={question === '' ? undefined : problem}
+            errorMessage={question === '' ? undefined : textError}
             onChangeText={setText}
           />
         </View>

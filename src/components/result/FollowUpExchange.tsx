@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { FollowUp } from '@/src/lib/api/generated/types.gen';
 import { FAILURE_TEXTS } from '@/src/lib/investigations/failures';
 import { colors, getTint, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 
 interface Props {
   followUp: FollowUp;

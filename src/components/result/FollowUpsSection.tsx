@@ -11,10 +11,10 @@ import {
   FOLLOW_UP_LIMIT,
   hasPendingFollowUp,
 } from '@/src/lib/investigations/followUps';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { ErrorNotice } from '../ErrorNotice';
-import { Section } from '../Section';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Section } from '../ui/Section';
 import { FollowUpExchange } from './FollowUpExchange';
 
 interface Props {

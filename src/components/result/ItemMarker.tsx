@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, getTint, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 interface Props {
   label: string | number;

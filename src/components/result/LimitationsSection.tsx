@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Section } from '../Section';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
 
 interface Props {
   limitations: string[];

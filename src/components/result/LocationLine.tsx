@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCoordinates, type Coordinates } from '@/src/lib/formatting';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 interface Props {
   coordinates: Coordinates;

@@ -5,12 +5,12 @@ import { getErrorCode } from '@/src/lib/appError';
 import type { DraftGeoUnit } from '@/src/lib/drafts/draft';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { ErrorNotice } from '../ErrorNotice';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ErrorNotice } from '../ui/ErrorNotice';
 import { UnitSummary } from '../explore/UnitSummary';
-import { IconButton } from '../IconButton';
-import { Section } from '../Section';
+import { IconButton } from '../ui/IconButton';
+import { Section } from '../ui/Section';
 
 interface Props {
   attachments: (DraftGeoUnit & { isAddedAfterAnalysis?: boolean })[];

@@ -3,14 +3,14 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import { radius } from '@/src/theme';
-import { Button } from '../Button';
-import { Disclaimer } from '../Disclaimer';
-import { EmptyState } from '../EmptyState';
-import { LoadFailure } from '../LoadFailure';
-import { Screen } from '../Screen';
-import { ScreenContent } from '../ScreenContent';
-import { ScreenHeader } from '../ScreenHeader';
-import { Skeleton } from '../Skeleton';
+import { Button } from '../ui/Button';
+import { Disclaimer } from '../ui/Disclaimer';
+import { EmptyState } from '../ui/EmptyState';
+import { LoadFailure } from '../ui/LoadFailure';
+import { Screen } from '../ui/Screen';
+import { ScreenContent } from '../ui/ScreenContent';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Skeleton } from '../ui/Skeleton';
 
 /** Shown for an ID that the phone does not have: it is not synced yet, or it was deleted. */
 export function MissingRecord(): ReactElement {

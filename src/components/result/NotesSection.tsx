@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Section } from '../Section';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
 import { LocationLine } from './LocationLine';
 import type { EditedObservation } from './ObservationDialog';
 import { ObservationNote } from './ObservationNote';

@@ -4,7 +4,7 @@ import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation, UserObservation } from '@/src/lib/api/generated/types.gen';
 import { zObservationText } from '@/src/lib/api/generated/zod.gen';
 import { AppError, getErrorCode } from '@/src/lib/appError';
-import { TextEntryDialog } from '../TextEntryDialog';
+import { TextEntryDialog } from '../ui/TextEntryDialog';
 
 /** A stored note, or a new one, which has only its `verificationStepIndex`. */
 export type EditedObservation = Partial<UserObservation>;
@@ -17,7 +17,7 @@ interface Props {
 
 export function ObservationDialog({ record, observation, onClose }: Props): ReactElement {
   const { saveObservation } = useRecordActions(record.id);
-  // One ID for every attempt, so that saving again after a lost reply adds no second note.
+  // One ID for every attempt, so that saving again after a lost response adds no second note.
   const [id, setId] = useState(() => observation.id ?? randomUUID());
   const verificationStepIndex = observation.verificationStepIndex ?? undefined;
   const isFinding = verificationStepIndex !== undefined;

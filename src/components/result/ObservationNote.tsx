@@ -5,9 +5,9 @@ import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { UserObservation } from '@/src/lib/api/generated/types.gen';
 import { formatDateTime } from '@/src/lib/formatting';
 import { colors, radius, spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { IconButton } from '../IconButton';
+import { AppText } from '../ui/AppText';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
 
 interface Props {
   recordId: string;

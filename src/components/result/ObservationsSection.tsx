@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Section } from '../Section';
-import { Skeleton } from '../Skeleton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { Skeleton } from '../ui/Skeleton';
 import { ItemMarker } from './ItemMarker';
 
 const SKELETON_WIDTHS = ['82%', '64%', '74%'] as const;

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-nati
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { PhotoReference } from '@/src/lib/photos/imageCache';
 import { colors } from '@/src/theme';
-import { Photo } from '../Photo';
-import { PhotoViewer } from '../PhotoViewer';
-import { Touchable } from '../Touchable';
+import { Photo } from '../ui/Photo';
+import { PhotoViewer } from '../ui/PhotoViewer';
+import { Touchable } from '../ui/Touchable';
 
 interface Props {
   photos: PhotoReference[];

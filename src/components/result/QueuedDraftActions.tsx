@@ -5,9 +5,9 @@ import { getErrorCode } from '@/src/lib/appError';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { unqueueDraft } from '@/src/lib/drafts/draftEdits';
 import { openDraftForm } from '@/src/lib/navigation';
-import { Button } from '../Button';
-import { ErrorNotice } from '../ErrorNotice';
-import { TextButton } from '../TextButton';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { TextButton } from '../ui/TextButton';
 
 interface Props {
   draft: Draft;

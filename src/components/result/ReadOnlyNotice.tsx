@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 
 export function ReadOnlyNotice(): ReactElement | null {
   if (useIsOnline()) return null;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Section } from '../Section';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
 import { CandidateSections } from './CandidateSections';
 import { LimitationsSection } from './LimitationsSection';
 import type { EditedObservation } from './ObservationDialog';

@@ -7,9 +7,9 @@ import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.g
 import { getErrorCode } from '@/src/lib/appError';
 import { FAILURE_TEXTS } from '@/src/lib/investigations/failures';
 import { NO_CHARGE_LABELS } from '@/src/lib/investigations/labels';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { ErrorNotice } from '../ErrorNotice';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorNotice } from '../ui/ErrorNotice';
 
 interface Props {
   record: Investigation;

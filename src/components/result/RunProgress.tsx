@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Section } from '../Section';
-import { Skeleton } from '../Skeleton';
-import { StageProgress } from '../StageProgress';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { Skeleton } from '../ui/Skeleton';
+import { StageProgress } from '../ui/StageProgress';
 import { ObservationsSection } from './ObservationsSection';
 
 interface Props {

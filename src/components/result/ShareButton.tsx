@@ -4,7 +4,7 @@ import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
 import { logBackgroundError } from '@/src/lib/appError';
 import { buildShareText } from '@/src/lib/investigations/shareText';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../ui/IconButton';
 
 interface Props {
   record: Investigation;

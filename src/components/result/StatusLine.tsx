@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
 
 interface Props {
   icon: IconName;

@@ -7,10 +7,10 @@ import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zTag } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { ErrorNotice } from '../ErrorNotice';
-import { TextEntryDialog } from '../TextEntryDialog';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { TextEntryDialog } from '../ui/TextEntryDialog';
 
 const TAG_LIMIT = 20;
 

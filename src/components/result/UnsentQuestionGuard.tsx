@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 /** While it is mounted, the screen is left only after a confirmation. */
 export function UnsentQuestionGuard(): ReactElement | null {

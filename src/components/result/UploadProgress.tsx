@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { formatCount } from '@/src/lib/formatting';
 import { colors, radius } from '@/src/theme';
-import { EmptyState } from '../EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 
 interface Props {
   photoCount: number;

@@ -4,7 +4,7 @@ import { useProfile } from '@/src/hooks/useProfile';
 import { PHOTO_LIMITS } from '@/src/lib/drafts/draft';
 import { FOLLOW_UP_LIMIT } from '@/src/lib/investigations/followUps';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 export function CreditBalance(): ReactElement {
   const { creditBalance } = useProfile();

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { LedgerEntry } from '@/src/lib/api/generated/types.gen';
-import { EmptyState } from '../EmptyState';
-import { ListCard } from '../ListCard';
-import { TextButton } from '../TextButton';
+import { EmptyState } from '../ui/EmptyState';
+import { ListCard } from '../ui/ListCard';
+import { TextButton } from '../ui/TextButton';
 import { LedgerRow } from './LedgerRow';
 
 const PAGE_SIZE = 20;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '@/src/lib/api/generated/types.gen';
 import { formatDateTime } from '@/src/lib/formatting';
-import { describeLedgerEntry, formatDelta } from '@/src/lib/store/ledger';
+import { describeLedgerEntry, formatDelta } from '@/src/lib/purchases/ledger';
 import { spacing } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Skeleton } from '../Skeleton';
+import { AppText } from '../ui/AppText';
+import { Skeleton } from '../ui/Skeleton';
 
 interface Props {
   entry: LedgerEntry;

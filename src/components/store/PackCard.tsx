@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@/src/lib/formatting';
-import { formatUnitPrice, type PackOffer } from '@/src/lib/store/offers';
+import { formatUnitPrice, type PackOffer } from '@/src/lib/purchases/offers';
 import { colors, getCircleStyle, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Skeleton } from '../Skeleton';
-import { Spinner } from '../Spinner';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Skeleton } from '../ui/Skeleton';
+import { Spinner } from '../ui/Spinner';
 
 const BADGE_SIZE = 44;
 const BUTTON_MIN_WIDTH = 92;

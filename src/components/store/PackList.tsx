@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useOffers } from '@/src/hooks/useStoreQueries';
 import { getErrorCode } from '@/src/lib/appError';
-import { describeStoreError } from '@/src/lib/store/purchaseNotices';
+import { describeStoreError } from '@/src/lib/purchases/purchaseNotices';
 import { spacing } from '@/src/theme';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Notice } from '../Notice';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 import { PackCard, PackCardSkeleton } from './PackCard';
 
 const OFFLINE_TEXTS = {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useLedger } from '@/src/hooks/useStoreQueries';
 import { describeError } from '@/src/lib/errorMessages';
-import { ListCard } from '../ListCard';
-import { Notice } from '../Notice';
-import { Section } from '../Section';
+import { ListCard } from '../ui/ListCard';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 import { LedgerList } from './LedgerList';
 import { LedgerRowSkeleton } from './LedgerRow';
 

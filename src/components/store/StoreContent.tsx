@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { usePurchases } from '@/src/hooks/usePurchases';
-import { Notice } from '../Notice';
-import { ScreenContent } from '../ScreenContent';
+import { Notice } from '../ui/Notice';
+import { ScreenContent } from '../ui/ScreenContent';
 import { CreditBalance } from './CreditBalance';
 import { PackList } from './PackList';
 import { PurchaseHistory } from './PurchaseHistory';

@@ -12,7 +12,7 @@ export interface ApiClient {
 
 interface ApiSession {
   sessionToken: string;
-  /** Aborts every request, so that no reply is stored after sign-out. */
+  /** Aborts every request, so that no response is stored after sign-out. */
   signal?: AbortSignal;
   onUnauthorized?: () => void;
 }

@@ -4,7 +4,7 @@ import type { AnalysisMode, InvestigationDraft } from '../api/generated/types.ge
 import { zAnalysisMode, zEvidenceType, zNote } from '../api/generated/zod.gen';
 import { formatDateTime } from '../formatting';
 import { EVIDENCE_LABELS } from '../investigations/labels';
-import { findTextProblem } from '../textLimits';
+import { findTextError } from '../textLimits';
 
 export const PHOTO_LIMITS: Record<AnalysisMode, number> = { quick: 1, deep: 6 };
 
@@ -52,7 +52,7 @@ export const draftSchema = z.object({
   location: draftLocationSchema.nullable(),
   geoUnits: z.array(draftGeoUnitSchema),
   queueEntry: queueEntrySchema.nullable(),
-  /** The error code with which the last submit was refused. */
+  /** The error code with which the last submit was rejected. */
   refusalCode: z.string().nullable(),
 });
 
@@ -92,7 +92,7 @@ export function hasContent({ photos, note, location, geoUnits }: Draft): boolean
 }
 
 export function isSubmittable({ photos, mode, note }: Draft): boolean {
-  return photos.length > 0 && photos.length <= PHOTO_LIMITS[mode] && !findTextProblem(note, zNote);
+  return photos.length > 0 && photos.length <= PHOTO_LIMITS[mode] && !findTextError(note, zNote);
 }
 
 export function getCaptureTime(draft: Draft): string {

@@ -11,7 +11,7 @@ import type { ProfileStore } from '../session/profileStore';
 import { buildCreateRequest, type Draft, type QueuedDraft } from './draft';
 import { isDraftCurrent, type DraftStore } from './draftStore';
 
-const TEMPORARY_REFUSAL_CODES = ['unauthorized', 'rate_limited', 'balance_reserved'];
+const TEMPORARY_ERROR_CODES = ['unauthorized', 'rate_limited', 'balance_reserved'];
 
 export interface SenderDependencies {
   api: ApiClient;
@@ -24,13 +24,13 @@ export interface SenderDependencies {
 
 type ProgressListener = (fraction: number) => void;
 
-/** A 5xx is not a refusal: the request may have been committed. */
-function isRefusal(error: unknown): error is ApiError {
+/** A 5xx is not a rejection: the request may have been committed. */
+function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500;
 }
 
 function isPermanentFailure(error: unknown): boolean {
-  if (isRefusal(error)) return !TEMPORARY_REFUSAL_CODES.includes(error.code);
+  if (isRejection(error)) return !TEMPORARY_ERROR_CODES.includes(error.code);
   return getErrorCode(error) === 'photo_missing';
 }
 
@@ -106,11 +106,11 @@ export async function sendDraft(
     if (isPermanentFailure(error)) {
       const refusalCode = getErrorCode(error);
       await draftStore.compareAndSwap(draft, { ...draft, queueEntry: null, refusalCode });
-      // The refusal may mean that the cached balance or consent is stale.
+      // The rejection may mean that the cached balance or consent is stale.
       profileStore.refreshProfile().catch(logBackgroundError);
       return;
     }
-    if (isRefusal(error) && draft === lockedDraft) {
+    if (isRejection(error) && draft === lockedDraft) {
       const queueEntry = { runId, isSubmitUnanswered: false };
       await draftStore.compareAndSwap(draft, { ...draft, queueEntry });
     }

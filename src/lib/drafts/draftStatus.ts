@@ -2,7 +2,7 @@ import type { Draft } from './draft';
 import type { UploadState } from './uploadQueue';
 
 export interface DraftStatus {
-  kind: 'draft' | 'refused' | 'queued' | 'uploading';
+  kind: 'draft' | 'rejected' | 'queued' | 'uploading';
   summary: string;
 }
 
@@ -13,7 +13,7 @@ const WAITING_SUMMARIES: Record<string, string> = {
   storage_failed: 'Waiting for free storage',
 };
 
-const REFUSAL_SUMMARIES: Record<string, string> = {
+const REJECTION_SUMMARIES: Record<string, string> = {
   quota_exhausted: 'Needs a free scan',
   insufficient_credit: 'Needs a credit',
   consent_required: 'Needs your consent',
@@ -28,7 +28,7 @@ export function getSendErrorCode(draft: Draft, { backoffs }: UploadState): strin
 
 export function getDraftStatus(draft: Draft, upload: UploadState, isOnline: boolean): DraftStatus {
   if (draft.refusalCode) {
-    return { kind: 'refused', summary: REFUSAL_SUMMARIES[draft.refusalCode] ?? 'Not accepted' };
+    return { kind: 'rejected', summary: REJECTION_SUMMARIES[draft.refusalCode] ?? 'Not accepted' };
   }
   if (!draft.queueEntry) return { kind: 'draft', summary: 'Not analysed yet' };
 

@@ -18,7 +18,7 @@ interface ImportDependencies {
   editor: DraftEditor;
 }
 
-export interface PhotoProblem {
+export interface PhotoImportError {
   fileName: string | null;
   errorCode: string;
 }
@@ -75,16 +75,16 @@ async function importPhoto(
   editor.editDraft((draft) => addPhoto(draft, photo));
 }
 
-/** Checks, resizes and adds each photo. Returns a problem for each one that was not added. */
+/** Checks, resizes and adds each photo. Returns an error for each one that was not added. */
 export async function importPhotos(
   dependencies: ImportDependencies,
   pickedPhotos: PickedPhoto[],
-): Promise<PhotoProblem[]> {
-  const problems: PhotoProblem[] = [];
+): Promise<PhotoImportError[]> {
+  const errors: PhotoImportError[] = [];
   for (const pickedPhoto of pickedPhotos) {
     await importPhoto(dependencies, pickedPhoto).catch((error: unknown) => {
-      problems.push({ fileName: pickedPhoto.fileName, errorCode: getErrorCode(error) });
+      errors.push({ fileName: pickedPhoto.fileName, errorCode: getErrorCode(error) });
     });
   }
-  return problems;
+  return errors;
 }

@@ -86,7 +86,7 @@ export function createUploadQueue(
   }
 
   /**
-   * A sync can fetch a record whose submit reply was lost. Its draft must go at once: if the user
+   * A sync can fetch a record whose submit response was lost. Its draft must go at once: if the user
    * deleted the record first, the draft would be submitted and charged again.
    */
   function deleteSubmittedDrafts(): void {

@@ -38,7 +38,7 @@ export async function loadFieldbookStore(
   const directory = `${userId}/cache/records`;
   const listingKey = `${userId}/cache/listing`;
   const { runWrite, closeWrites } = createWriteLock();
-  // A reply that was in flight during a deletion must not bring the record back.
+  // A response that was in flight during a deletion must not bring the record back.
   const deletedIds = new Set<string>();
   const dirtyIds = new Set<string>();
 
@@ -104,7 +104,7 @@ export async function loadFieldbookStore(
     saveListing: (newListing) =>
       runWrite(() => {
         listing = newListing;
-        // A lost listing costs only one full reply after the next launch.
+        // A lost listing costs only one full response after the next launch.
         return writeValue(listingKey, newListing).catch(logBackgroundError);
       }),
     closeWrites,

@@ -45,7 +45,7 @@ export function createFieldbookSync(api: ApiClient, fieldbookStore: FieldbookSto
   const runExclusive = createMutex();
 
   async function applyServerChanges(): Promise<void> {
-    // Read before the request: a record that is cached meanwhile can be missing from the reply.
+    // Read before the request: a record that is cached meanwhile can be missing from the response.
     const cachedRecords = fieldbookStore.state.getState().records;
     const knownListing = fieldbookStore.getListing();
     const listing = await listInvestigationVersions(api, knownListing);

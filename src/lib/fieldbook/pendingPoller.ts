@@ -10,7 +10,7 @@ function isPending(record: Investigation): boolean {
   return record.status === 'processing' || hasPendingFollowUp(record);
 }
 
-/** Polls while a run or follow-up is pending and the app is in front. Returns a stop function. */
+/** Polls while a run or follow-up is pending and the app is in the foreground. Returns a stop function. */
 export function startPendingPoller({ api, fieldbookStore, deviceStatus }: Account): () => void {
   function listIdsToPoll(): string[] {
     const { isOnline, isForeground } = deviceStatus.getState();

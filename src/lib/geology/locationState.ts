@@ -2,11 +2,11 @@ import type { DevicePosition, LocationService } from '@/src/services/location';
 import { logBackgroundError } from '../appError';
 import { readPosition } from '../deviceLocation';
 
-export type LocationProblem = 'undetermined' | 'denied' | 'disabled' | 'unavailable';
+export type LocationErrorCode = 'undetermined' | 'denied' | 'disabled' | 'unavailable';
 
 export interface LocationState {
   position: DevicePosition | null;
-  problem: LocationProblem | null;
+  errorCode: LocationErrorCode | null;
 }
 
 /**
@@ -16,12 +16,12 @@ export interface LocationState {
 export async function readLocationState(location: LocationService): Promise<LocationState> {
   try {
     const permission = await location.getPermission();
-    if (permission === 'undetermined') return { position: null, problem: 'undetermined' };
-    if (!(await location.isEnabled())) return { position: null, problem: 'disabled' };
-    if (permission === 'denied') return { position: null, problem: 'denied' };
-    return { position: await readPosition(location), problem: null };
+    if (permission === 'undetermined') return { position: null, errorCode: 'undetermined' };
+    if (!(await location.isEnabled())) return { position: null, errorCode: 'disabled' };
+    if (permission === 'denied') return { position: null, errorCode: 'denied' };
+    return { position: await readPosition(location), errorCode: null };
   } catch (error) {
     logBackgroundError(error);
-    return { position: null, problem: 'unavailable' };
+    return { position: null, errorCode: 'unavailable' };
   }
 }

@@ -7,7 +7,7 @@ import { createUploadQueue, type UploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore, type FieldbookStore } from '../fieldbook/fieldbookStore';
 import { createFieldbookSync, type FieldbookSync } from '../fieldbook/fieldbookSync';
 import { createImageCache, type ImageCache } from '../photos/imageCache';
-import { createPurchaseQueue, type PurchaseQueue } from '../store/purchaseQueue';
+import { createPurchaseQueue, type PurchaseQueue } from '../purchases/purchaseQueue';
 import { createProfileStore, type ProfileState, type ProfileStore } from './profileStore';
 
 /** All the state of one signed-in user. The next user gets a new one, so nothing carries over. */

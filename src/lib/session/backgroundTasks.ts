@@ -5,7 +5,7 @@ import { watchDeviceStatus } from '../deviceStatus';
 import { startPendingPoller } from '../fieldbook/pendingPoller';
 import { startSyncRetry } from '../fieldbook/syncRetry';
 import { startThumbnailPrefetch } from '../fieldbook/thumbnailPrefetch';
-import { LEDGER_QUERY_KEY } from '../store/ledger';
+import { LEDGER_QUERY_KEY } from '../purchases/ledger';
 import type { Account } from './account';
 
 /** Sends queued drafts and purchases, and reloads the profile and the Fieldbook. Never rejects. */

@@ -39,7 +39,7 @@ export function deleteStoredProfile(): Promise<void> {
 
 export function createProfileStore(api: ApiClient, initialState: ProfileState): ProfileStore {
   const state = createStore<ProfileState>(() => initialState);
-  // Requests run one at a time, so that an older reply never replaces a newer one.
+  // Requests run one at a time, so that an older response never replaces a newer one.
   const runExclusive = createMutex();
 
   function saveState(change: Partial<ProfileState>): Promise<void> {

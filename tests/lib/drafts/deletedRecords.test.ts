@@ -1,8 +1,8 @@
 import { createErrorResponse } from '../../support/fakeApi';
-import { buildQueuedDraft, createFieldContext, launchSession } from '../../support/fieldSession';
+import { buildQueuedDraft, createUploadContext, launchSession } from '../../support/uploadContext';
 
 test('a submitted draft whose record was deleted on another phone is removed', async () => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.api.setHandler('POST /investigations', () =>
     createErrorResponse(410, 'investigation_deleted'),
   );

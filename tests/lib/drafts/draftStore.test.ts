@@ -2,14 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeepDraft } from '@/src/lib/drafts/deepDraft';
 import { addPhoto } from '@/src/lib/drafts/draftEdits';
 import { buildDraft, buildRecord, NOW, USER_ID } from '../../support/builders';
-import { buildQueuedDraft, createFieldContext, launchSession } from '../../support/fieldSession';
+import { buildQueuedDraft, createUploadContext, launchSession } from '../../support/uploadContext';
 import { simulateFullDisk } from '../../support/storageFaults';
 
 const DRAFT_ID = '22222222-2222-4222-8222-222222222222';
 const PHOTO_ID = '33333333-3333-4333-8333-333333333333';
 
 async function launchWithStoredDraft() {
-  const context = await createFieldContext({ isOnline: false });
+  const context = await createUploadContext({ isOnline: false });
   const session = await launchSession(context);
   const emptyDraft = buildDraft({ id: DRAFT_ID, photoCount: 0 });
   const draftPath = await session.draftStore.storePhoto(DRAFT_ID, PHOTO_ID, 'file:///picked.jpg');
@@ -102,7 +102,7 @@ test('a Deep draft made from a Quick Scan has its photo, note, location and capt
   const capturedAt = '2026-12-20T14:05:00.000Z';
   const record = buildRecord({ note: 'Fresh face.', lat: -33.9, lon: 18.4, capturedAt });
   const { draftStore, imageCache, listDrafts } = await launchSession(
-    await createFieldContext({ records: [record] }),
+    await createUploadContext({ records: [record] }),
   );
 
   await createDeepDraft(draftStore, imageCache, record);

@@ -1,6 +1,6 @@
 import { describeQueueShortfall } from '@/src/lib/drafts/queueCost';
 import { buildDraft, buildProfile, buildRecord } from '../../support/builders';
-import { buildQueuedDraft, buildQueuedStops } from '../../support/fieldSession';
+import { buildQueuedDraft, buildQueuedStops } from '../../support/uploadContext';
 
 function indexById<Item extends { id: string }>(items: Item[]) {
   return new Map(items.map((item) => [item.id, item]));

@@ -8,18 +8,18 @@ import {
 import {
   buildQueuedDraft,
   buildQueuedStops,
-  createFieldContext,
+  createUploadContext,
   launchSession,
-} from '../../support/fieldSession';
+} from '../../support/uploadContext';
 import { UPLOAD_ROUTES } from '../../support/uploadServer';
 
-function loseReply(commitRequest: () => unknown) {
+function loseResponse(commitRequest: () => unknown) {
   commitRequest();
   throwNetworkError();
 }
 
 test('twelve drafts survive a kill during a hung upload, and are sent afterwards', async () => {
-  const context = await createFieldContext({
+  const context = await createUploadContext({
     drafts: buildQueuedStops(12).map((draft) => ({ ...draft, mode: 'deep' })),
     profile: { creditBalance: 12 },
   });
@@ -36,7 +36,7 @@ test('twelve drafts survive a kill during a hung upload, and are sent afterwards
 });
 
 test('a hung upload times out after two minutes, and is resumed after the next draft', async () => {
-  const context = await createFieldContext({ drafts: buildQueuedStops(2) });
+  const context = await createUploadContext({ drafts: buildQueuedStops(2) });
   context.server.interceptStepOnce('upload', hangRequest);
   await launchSession(context);
 
@@ -46,13 +46,13 @@ test('a hung upload times out after two minutes, and is resumed after the next d
 });
 
 test.each(['create', 'upload', 'submit'] as const)(
-  'a lost %s reply gives one investigation, one upload of each image and one charge',
+  'a lost %s response gives one investigation, one upload of each image and one charge',
   async (step) => {
-    const context = await createFieldContext({
+    const context = await createUploadContext({
       drafts: [buildQueuedDraft({ mode: 'deep', photoCount: 2 })],
       profile: { creditBalance: 2 },
     });
-    context.server.interceptStepOnce(step, loseReply);
+    context.server.interceptStepOnce(step, loseResponse);
     const { listDrafts } = await launchSession(context);
 
     await jest.advanceTimersByTimeAsync(2000);
@@ -66,7 +66,7 @@ test.each(['create', 'upload', 'submit'] as const)(
 
 test('after a 500 on image 2 of 3, only the missing images are sent before the submit', async () => {
   const draft = buildQueuedDraft({ mode: 'deep', photoCount: 3 });
-  const context = await createFieldContext({ drafts: [draft] });
+  const context = await createUploadContext({ drafts: [draft] });
   let uploadCount = 0;
   context.server.interceptStep('upload', (commitRequest) =>
     ++uploadCount === 2 ? createErrorResponse(500, 'internal_error') : commitRequest(),
@@ -82,8 +82,8 @@ test('after a 500 on image 2 of 3, only the missing images are sent before the s
   expect(steps).toEqual([first, second, second, third, 'submit']);
 });
 
-test('a draft that the server refuses stays with its reason, and the next is sent', async () => {
-  const context = await createFieldContext({ drafts: buildQueuedStops(2) });
+test('a draft that the server rejects stays with its reason, and the next is sent', async () => {
+  const context = await createUploadContext({ drafts: buildQueuedStops(2) });
   context.server.interceptStepOnce('upload', () => createErrorResponse(400, 'invalid_image'));
 
   const { listDrafts, listRecords } = await launchSession(context);
@@ -95,7 +95,7 @@ test('a draft that the server refuses stays with its reason, and the next is sen
 });
 
 test('a draft whose photo file is gone is unqueued with that reason', async () => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.services.photoStorage.paths.clear();
 
   const { listDrafts } = await launchSession(context);
@@ -109,7 +109,7 @@ test.each([
   ['a captive portal’s 200', new FakeResponse(200, '<html>Log in</html>')],
   ['a captive portal’s 403', new FakeResponse(403, '<html>Log in</html>')],
 ])('a submit answered with %s is tried again', async (_name, response) => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.server.interceptStepOnce('submit', () => response);
   const { listRecords } = await launchSession(context);
 
@@ -119,7 +119,7 @@ test.each([
 });
 
 test('a 429 is tried again only after its Retry-After', async () => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   const body = { code: 'rate_limited', message: 'Limit reached.' };
   context.server.interceptStepOnce(
     'submit',
@@ -134,10 +134,10 @@ test('a 429 is tried again only after its Retry-After', async () => {
   expect(listRecords()).toHaveLength(1);
 });
 
-test('a record deleted after its submit reply was lost is not submitted again', async () => {
+test('a record deleted after its submit response was lost is not submitted again', async () => {
   const draft = buildQueuedDraft();
-  const context = await createFieldContext({ drafts: [draft] });
-  context.server.interceptStepOnce('submit', loseReply);
+  const context = await createUploadContext({ drafts: [draft] });
+  context.server.interceptStepOnce('submit', loseResponse);
   const { api, fieldbookStore, fieldbookSync } = await launchSession(context);
   await fieldbookSync.syncRecords();
 
@@ -149,7 +149,7 @@ test('a record deleted after its submit reply was lost is not submitted again', 
 });
 
 test('an accepted draft is deleted although the disk has no room to cache its photo', async () => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.services.photoCache.copyPhoto.mockRejectedValue(new Error('ENOSPC'));
 
   const { listDrafts, listRecords } = await launchSession(context);

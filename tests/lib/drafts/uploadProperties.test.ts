@@ -3,13 +3,13 @@ import * as fc from 'fast-check';
 import { hangRequest, throwNetworkError } from '../../support/fakeApi';
 import {
   buildQueuedDraft,
-  createFieldContext,
+  createUploadContext,
   launchSession,
-  type FieldContext,
-} from '../../support/fieldSession';
+  type UploadContext,
+} from '../../support/uploadContext';
 import { interceptWrites, restoreWrites } from '../../support/storageFaults';
 
-const FAULTS = ['drop_request', 'lose_reply', 'restart_before', 'restart_after'] as const;
+const FAULTS = ['drop_request', 'lose_response', 'restart_before', 'restart_after'] as const;
 type Fault = (typeof FAULTS)[number] | 'none';
 
 const faultArbitrary = fc.oneof(
@@ -18,19 +18,19 @@ const faultArbitrary = fc.oneof(
 );
 
 /** Applies one of `faults` to each upload request and storage write, until the queue is idle. */
-async function runQueueWithFaults(context: FieldContext, faults: Fault[]) {
+async function runQueueWithFaults(context: UploadContext, faults: Fault[]) {
   let stepIndex = 0;
   let isKilled = false;
 
-  async function applyFault<Reply>(commitStep: () => Reply) {
+  async function applyFault<Response>(commitStep: () => Response) {
     if (isKilled) return hangRequest();
     const fault = faults[stepIndex++];
     if (fault === 'drop_request') throwNetworkError();
     isKilled = fault === 'restart_before' || fault === 'restart_after';
     if (fault === 'restart_before') return hangRequest();
-    const reply = await commitStep();
-    if (fault === 'lose_reply') throwNetworkError();
-    return isKilled ? hangRequest() : reply;
+    const response = await commitStep();
+    if (fault === 'lose_response') throwNetworkError();
+    return isKilled ? hangRequest() : response;
   }
 
   interceptWrites(applyFault);
@@ -54,7 +54,7 @@ test('whatever fails or restarts, each draft ends as one investigation with one 
         const drafts = photoCounts.map((photoCount) =>
           buildQueuedDraft({ mode: 'deep', photoCount }),
         );
-        const context = await createFieldContext({ drafts, profile: { creditBalance: 30 } });
+        const context = await createUploadContext({ drafts, profile: { creditBalance: 30 } });
 
         await runQueueWithFaults(context, faults);
 

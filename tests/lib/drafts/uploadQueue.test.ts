@@ -4,15 +4,15 @@ import {
   buildQueuedDraft,
   buildQueuedStops,
   createDeferred,
-  createFieldContext,
+  createUploadContext,
   launchSession,
-} from '../../support/fieldSession';
+} from '../../support/uploadContext';
 import { UPLOAD_ROUTES, type UploadStep } from '../../support/uploadServer';
 
 /** Launches with one queued draft, whose request for `step` is held until `resumeStep`. */
 async function launchWithPausedStep(step: UploadStep) {
   const draft = buildQueuedDraft({ title: 'Stop 1' });
-  const context = await createFieldContext({ drafts: [draft] });
+  const context = await createUploadContext({ drafts: [draft] });
   const deferred = createDeferred();
   context.server.interceptStepOnce(step, (commitRequest) => deferred.promise.then(commitRequest));
   async function resumeStep() {
@@ -23,7 +23,7 @@ async function launchWithPausedStep(step: UploadStep) {
 }
 
 test('drafts are sent oldest first', async () => {
-  const context = await createFieldContext({ drafts: buildQueuedStops(3).reverse() });
+  const context = await createUploadContext({ drafts: buildQueuedStops(3).reverse() });
 
   await launchSession(context);
 
@@ -35,7 +35,7 @@ test('drafts are sent oldest first', async () => {
 });
 
 test('when 25 drafts meet 5 scans, the other 20 stay with their reason and photos', async () => {
-  const context = await createFieldContext({
+  const context = await createUploadContext({
     drafts: buildQueuedStops(25),
     profile: { quickScansRemaining: 5 },
   });
@@ -52,8 +52,8 @@ test('when 25 drafts meet 5 scans, the other 20 stay with their reason and photo
   ).toHaveLength(20);
 });
 
-test('a credit bought after a refusal is not spent without a tap', async () => {
-  const context = await createFieldContext({
+test('a credit bought after a rejection is not spent without a tap', async () => {
+  const context = await createUploadContext({
     drafts: [buildQueuedDraft({ mode: 'deep' })],
     profile: { creditBalance: 0 },
   });
@@ -118,7 +118,7 @@ test('a form that is still open cannot save a draft that has been accepted', asy
 
 test('a queued draft is not sent while it is open in the form', async () => {
   const draft = buildQueuedDraft();
-  const context = await createFieldContext({ drafts: [draft], isOnline: false });
+  const context = await createUploadContext({ drafts: [draft], isOnline: false });
   const { draftStore } = await launchSession(context);
   await draftStore.setOpenDraft(draft.id);
 

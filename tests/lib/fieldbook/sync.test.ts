@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildRecord, USER_ID } from '../../support/builders';
-import { createDeferred, createFieldContext, launchSession } from '../../support/fieldSession';
+import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
 import { restoreWrites, simulateFullDisk } from '../../support/storageFaults';
 
 async function launchWithRecords(recordCount: number) {
   const records = Array.from({ length: recordCount }, () => buildRecord());
-  const context = await createFieldContext({ records });
+  const context = await createUploadContext({ records });
   return { ...(await launchSession(context)), context, records };
 }
 
@@ -87,22 +87,22 @@ test('an older version never replaces a newer one', async () => {
 
 test('a record deleted while a poll for it is in flight stays deleted', async () => {
   const record = buildRecord({ status: 'processing', result: null });
-  const context = await createFieldContext({ records: [record] });
+  const context = await createUploadContext({ records: [record] });
   const { fieldbookStore, listRecords } = await launchSession(context);
-  const pollReply = createDeferred<unknown>();
-  context.api.setHandler('GET /investigations', () => pollReply.promise);
+  const pollResponse = createDeferred<unknown>();
+  context.api.setHandler('GET /investigations', () => pollResponse.promise);
   await jest.advanceTimersByTimeAsync(1000);
   expect(context.api.listRequests('GET /investigations')).toHaveLength(2);
 
   await fieldbookStore.deleteRecords([record.id]);
-  pollReply.resolve([buildRecord({ id: record.id, version: 2 })]);
+  pollResponse.resolve([buildRecord({ id: record.id, version: 2 })]);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listRecords()).toEqual([]);
 });
 
 test('a failed sync is tried again without a tap', async () => {
-  const context = await createFieldContext({ records: [buildRecord()] });
+  const context = await createUploadContext({ records: [buildRecord()] });
   context.api.isReachable = false;
   const { listRecords } = await launchSession(context);
   await jest.advanceTimersByTimeAsync(3_600_000);
@@ -114,7 +114,7 @@ test('a failed sync is tried again without a tap', async () => {
 });
 
 test('sync retries back off: 2, 4, 8 and 16 seconds apart in the first minute', async () => {
-  const context = await createFieldContext();
+  const context = await createUploadContext();
   context.api.setHandler('GET /investigations/versions', () => '<html>Log in</html>');
   await launchSession(context);
 
@@ -124,7 +124,7 @@ test('sync retries back off: 2, 4, 8 and 16 seconds apart in the first minute', 
 });
 
 test('a record that could not be cached is written once there is room, even offline', async () => {
-  const context = await createFieldContext({ records: [buildRecord()] });
+  const context = await createUploadContext({ records: [buildRecord()] });
   simulateFullDisk();
   await launchSession(context);
   context.setOnline(false);

@@ -3,20 +3,23 @@ import { createErrorResponse, FakeResponse, throwNetworkError } from '../../supp
 import {
   buildQueuedDraft,
   createDeferred,
-  createFieldContext,
+  createUploadContext,
   launchSession,
-} from '../../support/fieldSession';
+} from '../../support/uploadContext';
 
 const IMAGE_ROUTE = 'GET /images/:storageKey';
 const JPEG_RESPONSE = new FakeResponse(200, new ArrayBuffer(1), { 'content-type': 'image/jpeg' });
 
-/** Launches with one record for each key, whose image is answered by `getReply`. */
-async function launchWithImages(storageKeys: string[], getReply: (storageKey: string) => unknown) {
+/** Launches with one record for each key, whose image is answered by `getResponse`. */
+async function launchWithImages(
+  storageKeys: string[],
+  getResponse: (storageKey: string) => unknown,
+) {
   const records = storageKeys.map((storageKey) =>
     buildRecord({ images: [buildImage({ storageKey })] }),
   );
-  const context = await createFieldContext({ records });
-  context.api.setHandler(IMAGE_ROUTE, ({ params }) => getReply(params.storageKey));
+  const context = await createUploadContext({ records });
+  context.api.setHandler(IMAGE_ROUTE, ({ params }) => getResponse(params.storageKey));
   function listStoredKeys() {
     return [...context.services.photoStorage.paths].map((path) => path.split('/').at(-1)).sort();
   }
@@ -36,11 +39,11 @@ test('bad thumbnails do not stop the prefetch of the rest', async () => {
 });
 
 test('a thumbnail that failed is fetched later without a tap', async () => {
-  const getReply = jest
+  const getResponse = jest
     .fn()
     .mockImplementationOnce(throwNetworkError)
     .mockReturnValue(JPEG_RESPONSE);
-  const { listStoredKeys } = await launchWithImages(['a.jpg'], getReply);
+  const { listStoredKeys } = await launchWithImages(['a.jpg'], getResponse);
 
   await jest.advanceTimersByTimeAsync(2000);
 
@@ -64,33 +67,33 @@ test('a captive portal’s page is not stored as a thumbnail', async () => {
 });
 
 test('a row and the prefetch share one download', async () => {
-  const reply = createDeferred<FakeResponse>();
-  const { context, imageCache } = await launchWithImages(['a.jpg'], () => reply.promise);
+  const response = createDeferred<FakeResponse>();
+  const { context, imageCache } = await launchWithImages(['a.jpg'], () => response.promise);
 
   const uri = imageCache.getPhotoUri({ storageKey: 'a.jpg' }, 'thumbnail');
   await jest.advanceTimersByTimeAsync(0);
-  reply.resolve(JPEG_RESPONSE);
+  response.resolve(JPEG_RESPONSE);
 
   expect(await uri).toBe(`file:///documents/${USER_ID}/images/a.jpg`);
   expect(context.api.listRequests(IMAGE_ROUTE)).toHaveLength(1);
 });
 
 test('a thumbnail that arrives after its record was deleted is not stored', async () => {
-  const reply = createDeferred<FakeResponse>();
+  const response = createDeferred<FakeResponse>();
   const { fieldbookStore, records, listStoredKeys } = await launchWithImages(
     ['a.jpg'],
-    () => reply.promise,
+    () => response.promise,
   );
 
   await fieldbookStore.deleteRecords([records[0].id]);
-  reply.resolve(JPEG_RESPONSE);
+  response.resolve(JPEG_RESPONSE);
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listStoredKeys()).toEqual([]);
 });
 
 test('the uploaded photo is the fallback when the signal drops before its thumbnail arrives', async () => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.api.setHandler(IMAGE_ROUTE, throwNetworkError);
   const { imageCache, listRecords } = await launchSession(context);
 

@@ -4,15 +4,15 @@ import { createErrorResponse, FakeResponse } from '../../support/fakeApi';
 import {
   buildQueuedDraft,
   createDeferred,
-  createFieldContext,
+  createUploadContext,
   launchSession,
-  type FieldContext,
-} from '../../support/fieldSession';
+  type UploadContext,
+} from '../../support/uploadContext';
 
 const CREDENTIAL = { provider: 'apple', subject: '1', identityToken: 'identity-token' } as const;
 
 /** Returns every storage key and file path on the phone. */
-async function listStoredData({ services }: FieldContext) {
+async function listStoredData({ services }: UploadContext) {
   return [
     ...(await AsyncStorage.getAllKeys()),
     ...services.photoStorage.paths,
@@ -22,7 +22,7 @@ async function listStoredData({ services }: FieldContext) {
 
 test('sign-out leaves only the drafts', async () => {
   const draft = buildDraft();
-  const context = await createFieldContext({ drafts: [draft], records: [buildRecord()] });
+  const context = await createUploadContext({ drafts: [draft], records: [buildRecord()] });
   const { sessionStore } = await launchSession(context);
 
   await sessionStore.signOut();
@@ -35,7 +35,7 @@ test('sign-out leaves only the drafts', async () => {
 
 test('a sign-out while an accepted draft is being cached leaves no record or cached image', async () => {
   const draft = buildQueuedDraft();
-  const context = await createFieldContext({ drafts: [draft] });
+  const context = await createUploadContext({ drafts: [draft] });
   const { photoCache } = context.services;
   const copy = createDeferred();
   photoCache.copyPhoto.mockImplementation((_uri, path) =>
@@ -56,7 +56,7 @@ test('a sign-out while an accepted draft is being cached leaves no record or cac
 });
 
 test('a sign-out that was interrupted is finished at the next launch', async () => {
-  const context = await createFieldContext({ records: [buildRecord()] });
+  const context = await createUploadContext({ records: [buildRecord()] });
   await launchSession(context);
   await context.services.tokenStorage.deleteToken();
 
@@ -66,7 +66,7 @@ test('a sign-out that was interrupted is finished at the next launch', async () 
 });
 
 test('nothing can be written for an account after its deletion', async () => {
-  const context = await createFieldContext({ drafts: [buildDraft()], records: [buildRecord()] });
+  const context = await createUploadContext({ drafts: [buildDraft()], records: [buildRecord()] });
   context.api.setHandler('DELETE /account', () => ({ requiresManualRevocation: false }));
   const session = await launchSession(context);
 
@@ -83,10 +83,10 @@ test('nothing can be written for an account after its deletion', async () => {
 });
 
 test('deletion erases the drafts although a 401 to another request arrives first', async () => {
-  const context = await createFieldContext({ drafts: [buildDraft()] });
+  const context = await createUploadContext({ drafts: [buildDraft()] });
   const session = await launchSession(context);
-  const reply = createDeferred<object>();
-  context.api.setHandler('DELETE /account', () => reply.promise);
+  const response = createDeferred<object>();
+  context.api.setHandler('DELETE /account', () => response.promise);
   context.api.setHandler('GET /investigations/versions', () =>
     createErrorResponse(401, 'unauthorized'),
   );
@@ -94,7 +94,7 @@ test('deletion erases the drafts although a 401 to another request arrives first
   const deletion = session.sessionStore.deleteAccount(session);
   await session.fieldbookSync.syncRecords();
   await jest.advanceTimersByTimeAsync(0);
-  reply.resolve({ requiresManualRevocation: false });
+  response.resolve({ requiresManualRevocation: false });
   await deletion;
 
   expect(session.sessionStore.state.getState().signOutReason).toBe('deleted');
@@ -102,7 +102,7 @@ test('deletion erases the drafts although a 401 to another request arrives first
 });
 
 test('a 401 pauses the queue, and signing in again resumes it', async () => {
-  const context = await createFieldContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.server.interceptStepOnce('submit', () => createErrorResponse(401, 'unauthorized'));
   const { sessionStore } = await launchSession(context);
   await jest.advanceTimersByTimeAsync(600_000);
@@ -115,7 +115,7 @@ test('a 401 pauses the queue, and signing in again resumes it', async () => {
 });
 
 test('a captive portal’s 401 does not end the session', async () => {
-  const context = await createFieldContext();
+  const context = await createUploadContext();
   context.api.setHandler('GET /account', () => new FakeResponse(401, '<html>Log in</html>'));
 
   const { sessionStore } = await launchSession(context);

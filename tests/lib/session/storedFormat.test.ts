@@ -3,10 +3,10 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import storageV1 from '../../fixtures/storageV1.json';
-import { createFieldContext, launchSession } from '../../support/fieldSession';
+import { createUploadContext, launchSession } from '../../support/uploadContext';
 
 async function launchFromFixture() {
-  const context = await createFieldContext({ isOnline: false });
+  const context = await createUploadContext({ isOnline: false });
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(
     Object.entries(storageV1.values).map(([key, value]) => [key, JSON.stringify(value)]),

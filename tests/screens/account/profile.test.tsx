@@ -43,7 +43,7 @@ describe('contact details', () => {
     expect(screen.getByRole('button', { name: 'Name, Inge Lehmann' })).toBeOnTheScreen();
   });
 
-  test('a blank name is refused', async () => {
+  test('a blank name is rejected', async () => {
     await openProfile();
     await pressButton('Name, Mary Anning');
 

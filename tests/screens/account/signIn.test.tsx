@@ -73,7 +73,7 @@ test('sign-in fails when the server has not answered after 15 seconds', async ()
 });
 
 test.each([
-  ['refuses the token', () => createErrorResponse(401, 'unauthorized')],
+  ['rejects the token', () => createErrorResponse(401, 'unauthorized')],
   ['is unreachable', throwNetworkError],
   ['is replaced by a captive portal', () => '<html>Hotel Wi-Fi</html>'],
 ])('sign-in fails when the server %s', async (_description, handler) => {

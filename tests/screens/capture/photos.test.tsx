@@ -73,7 +73,7 @@ describe('library', () => {
     expect(context.services.photoPicker.pickPhotos).toHaveBeenLastCalledWith(4);
   });
 
-  test('a seventh photo is refused', async () => {
+  test('a seventh photo is rejected', async () => {
     await pickPhotos(await openForm(), Array(7).fill({}));
 
     expect(countPhotos()).toBe(6);
@@ -91,17 +91,20 @@ describe('library', () => {
     [{ byteCount: FIFTEEN_MEGABYTES + 1 }, /larger than 15 MB/],
     [{ format: 'gif' }, /Choose a JPEG, PNG or HEIC photo/],
     [{ format: 'webp' }, /Choose a JPEG, PNG or HEIC photo/],
-  ])('a file with %j is named and refused, and the rest stays', async (fields, expectedMessage) => {
-    const context = await openForm();
-    await enterText('Note', 'North wall');
+  ])(
+    'a file with %j is named and rejected, and the rest stays',
+    async (fields, expectedMessage) => {
+      const context = await openForm();
+      await enterText('Note', 'North wall');
 
-    await pickPhotos(context, [{ ...fields, fileName: 'panorama' }, {}]);
+      await pickPhotos(context, [{ ...fields, fileName: 'panorama' }, {}]);
 
-    expect(screen.getByText('panorama')).toBeOnTheScreen();
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(countPhotos()).toBe(1);
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('North wall');
-  });
+      expect(screen.getByText('panorama')).toBeOnTheScreen();
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+      expect(countPhotos()).toBe(1);
+      expect(screen.getByLabelText('Note')).toHaveDisplayValue('North wall');
+    },
+  );
 
   test('a damaged file gets a message', async () => {
     const context = await openForm();

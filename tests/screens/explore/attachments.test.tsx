@@ -61,7 +61,7 @@ test('an investigation that has the unit cannot be chosen again', async () => {
   expect(screen.getByRole('button', { name: 'Quarry block, Already attached' })).toBeDisabled();
 });
 
-test('a unit that a map reload removed is refused with the reason', async () => {
+test('a unit that a map reload removed is rejected with the reason', async () => {
   const { api } = await openPicker({ records: [buildRecord()] });
   api.setHandler(ATTACH_ROUTE, () => createErrorResponse(404, 'geo_unit_not_found'));
 

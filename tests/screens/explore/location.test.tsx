@@ -150,7 +150,7 @@ test('an approximate position does not claim the unit underfoot', async () => {
   expect(screen.getByLabelText('Mapped near you: Morrison Formation')).toBeOnTheScreen();
 });
 
-test('the position is not read while another tab is in front', async () => {
+test('the position is not read while another tab has focus', async () => {
   const { services } = await renderExplore();
   await pressControl('tab', 'Home');
 

@@ -6,7 +6,7 @@ import { getMapProps, listDrawnUnitIds, panMap, renderExplore } from '../../supp
 
 const STATUS_PATTERN = /^(Loading map|No mapped units|Map data unavailable|The map units didn’t)/;
 
-function renderWithReply(handler: () => unknown) {
+function renderWithResponse(handler: () => unknown) {
   return renderExplore({ configure: ({ api }) => api.setHandler('GET /geounits', handler) });
 }
 
@@ -22,17 +22,17 @@ test('one request draws the units within 10 km and names the unit underfoot', as
 
 test.each([
   ['a pending request', hangRequest, 'Loading map units…'],
-  ['an empty reply', () => [], 'No mapped units here'],
+  ['an empty response', () => [], 'No mapped units here'],
   ['an unreachable server', throwNetworkError, 'Map data unavailable offline'],
   ['a server error', () => createErrorResponse(500, 'internal_error'), 'The map units didn’t load'],
 ])('%s shows its own status and no other', async (_description, handler, expectedStatus) => {
-  await renderWithReply(handler);
+  await renderWithResponse(handler);
 
   expect(screen.getByText(STATUS_PATTERN)).toHaveTextContent(expectedStatus);
 });
 
 test('Retry loads the units after a server error', async () => {
-  const { api } = await renderWithReply(() => createErrorResponse(500, 'internal_error'));
+  const { api } = await renderWithResponse(() => createErrorResponse(500, 'internal_error'));
   api.setHandler('GET /geounits', () => [DAKOTA_GROUP]);
 
   await pressButton('Retry');
@@ -72,7 +72,7 @@ test.each([
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
 
-test('a late reply for an earlier area is ignored', async () => {
+test('a late response for an earlier area is ignored', async () => {
   const { api } = await renderExplore();
   const staleUnits = [buildGeoUnit({ name: 'Stale unit' })];
   api.setHandler(

@@ -3,13 +3,13 @@ import { screen } from 'expo-router/testing-library';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { buildDraft } from '../../support/builders';
 import { hangRequest, throwNetworkError } from '../../support/fakeApi';
-import { buildQueuedDraft, createDeferred, createFieldContext } from '../../support/fieldSession';
+import { buildQueuedDraft, createDeferred, createUploadContext } from '../../support/uploadContext';
 import { setAppState } from '../../support/flows';
 import { advanceTime, enterText, launchApp, pressButton } from '../../support/renderApp';
 import { simulateFullDisk } from '../../support/storageFaults';
 
-async function openDraft(draft: Draft, options: Parameters<typeof createFieldContext>[0] = {}) {
-  const context = await createFieldContext({ ...options, drafts: [draft] });
+async function openDraft(draft: Draft, options: Parameters<typeof createUploadContext>[0] = {}) {
+  const context = await createUploadContext({ ...options, drafts: [draft] });
   await launchApp(context, `/investigation/${draft.id}`);
   return context;
 }
@@ -135,7 +135,7 @@ test('an upload that fails in the background is resumed on return to the app', a
   expect(serverData.records).toHaveLength(1);
 });
 
-test('a draft refused for lack of credit leads to the Store', async () => {
+test('a draft rejected for lack of credit leads to the Store', async () => {
   await openDraft(buildQueuedDraft({ mode: 'deep' }), { profile: { creditBalance: 0 } });
 
   await pressButton('Go to Store');
@@ -143,7 +143,7 @@ test('a draft refused for lack of credit leads to the Store', async () => {
   expect(screen).toHavePathname('/store');
 });
 
-test('a refused draft is submitted with one tap once there is a credit', async () => {
+test('a rejected draft is submitted with one tap once there is a credit', async () => {
   const { serverData } = await openDraft(
     buildDraft({ mode: 'deep', refusalCode: 'insufficient_credit' }),
     { profile: { creditBalance: 3 } },
@@ -154,7 +154,7 @@ test('a refused draft is submitted with one tap once there is a credit', async (
   expect(serverData.profile.creditBalance).toBe(2);
 });
 
-test('a draft refused for lack of scans gives the reset date', async () => {
+test('a draft rejected for lack of scans gives the reset date', async () => {
   await openDraft(buildQueuedDraft(), { profile: { quickScansRemaining: 0 } });
 
   expect(
@@ -162,7 +162,7 @@ test('a draft refused for lack of scans gives the reset date', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a draft refused for lack of consent is sent after the user agrees', async () => {
+test('a draft rejected for lack of consent is sent after the user agrees', async () => {
   const { serverData } = await openDraft(buildQueuedDraft(), { profile: { hasAiConsent: false } });
 
   await pressButton('Review and submit');

@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildDraft, buildRecord } from '../../support/builders';
 import { createErrorResponse, hangRequest } from '../../support/fakeApi';
-import { createFieldContext } from '../../support/fieldSession';
+import { createUploadContext } from '../../support/uploadContext';
 import {
   advanceTime,
   enterText,
@@ -107,7 +107,7 @@ test('an empty Fieldbook offers a new investigation', async () => {
 });
 
 test('a Fieldbook that is still loading is not called empty', async () => {
-  const context = await createFieldContext();
+  const context = await createUploadContext();
   context.api.setHandler('GET /investigations/versions', hangRequest);
 
   await launchApp(context, '/fieldbook');
@@ -117,7 +117,7 @@ test('a Fieldbook that is still loading is not called empty', async () => {
 });
 
 test('Retry loads a Fieldbook that failed to load', async () => {
-  const context = await createFieldContext({ records: buildRecords() });
+  const context = await createUploadContext({ records: buildRecords() });
   context.api.setHandler('GET /investigations', () => createErrorResponse(500, 'internal_error'));
   await launchApp(context, '/fieldbook');
   expect(screen.getByText('Your Fieldbook didn’t load')).toBeOnTheScreen();

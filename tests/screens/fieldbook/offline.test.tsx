@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { buildDraft, buildImage, buildProfile, buildRecord, USER_ID } from '../../support/builders';
 import { FakeResponse, hangRequest } from '../../support/fakeApi';
-import { buildQueuedStops, createFieldContext } from '../../support/fieldSession';
+import { buildQueuedStops, createUploadContext } from '../../support/uploadContext';
 import { pressDialogButton } from '../../support/flows';
 import { advanceTime, launchApp, pressButton, pressControl } from '../../support/renderApp';
 import { simulateFullDisk } from '../../support/storageFaults';
@@ -16,7 +16,7 @@ async function restartOffline() {
     mode: 'deep',
     images: [buildImage(), buildImage()],
   });
-  const context = await createFieldContext({ records: [record] });
+  const context = await createUploadContext({ records: [record] });
   await launchApp(context, '/fieldbook');
   await advanceTime(100);
   screen.unmount();
@@ -80,7 +80,7 @@ test('a sync that failed offline does not report an outage when the signal retur
 });
 
 test('when the signal returns far away on another tab, the draft goes with its own location and time', async () => {
-  const context = await createFieldContext({ isOnline: false });
+  const context = await createUploadContext({ isOnline: false });
   await launchApp(context, '/fieldbook');
   await pressButton('Capture evidence');
   await pressButton('Add current location');
@@ -104,7 +104,7 @@ test('when the signal returns far away on another tab, the draft goes with its o
 });
 
 test('nothing of the first account shows when another person signs in', async () => {
-  const context = await createFieldContext({ records: [buildRecord()], drafts: [buildDraft()] });
+  const context = await createUploadContext({ records: [buildRecord()], drafts: [buildDraft()] });
   await launchApp(context);
   await pressButton('Profile');
   await pressButton('Sign out');
@@ -125,7 +125,7 @@ test.each([
   ['a queued draft', (id: string) => `/investigation/${id}`],
 ])('%s warns when the queue costs more than the scans left', async (_name, getUrl) => {
   const drafts = buildQueuedStops(3);
-  const context = await createFieldContext({
+  const context = await createUploadContext({
     drafts,
     profile: { quickScansRemaining: 2 },
     isOnline: false,
@@ -137,7 +137,7 @@ test.each([
 });
 
 test('a draft that cannot be parsed is reported', async () => {
-  const context = await createFieldContext();
+  const context = await createUploadContext();
   await AsyncStorage.setItem(`handlens/v1/${USER_ID}/drafts/damaged`, '{"title":');
 
   await launchApp(context, '/fieldbook');
@@ -146,7 +146,7 @@ test('a draft that cannot be parsed is reported', async () => {
 });
 
 test('on a full disk, records show with a warning that they are not on the phone', async () => {
-  const context = await createFieldContext({ records: [buildRecord()] });
+  const context = await createUploadContext({ records: [buildRecord()] });
   simulateFullDisk();
 
   await launchApp(context, '/fieldbook');

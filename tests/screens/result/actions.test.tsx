@@ -27,7 +27,7 @@ describe('renaming', () => {
     expect(screen.getByTestId('entry-row')).toHaveTextContent(/Grès d’Annot/);
   });
 
-  test('a title over 80 characters is refused', async () => {
+  test('a title over 80 characters is rejected', async () => {
     await openRecord();
     await pressButton('Quarry block. Edit title');
 

@@ -89,7 +89,7 @@ test.each([
   [403, 'consent_required', 'Privacy and AI'],
   [429, 'rate_limited', /limit for this hour/],
   [409, 'unknown_code', 'Something went wrong. Please try again.'],
-])('a Retry refused with %i %s shows %s', async (status, code, expectedText) => {
+])('a Retry rejected with %i %s shows %s', async (status, code, expectedText) => {
   const { api } = await openFailedRecord('timeout');
   api.setHandler('POST /investigations/:id/submit', () => createErrorResponse(status, code));
 

@@ -105,8 +105,8 @@ describe('a follow-up that the model failed', () => {
   });
 });
 
-describe('a question whose request got no reply', () => {
-  async function askWithoutReply() {
+describe('a question whose request got no response', () => {
+  async function askWithoutResponse() {
     const context = await openDeepRecord();
     context.api.setHandler(FOLLOW_UP_ROUTE, throwNetworkError);
     await askQuestion('It fizzed.');
@@ -114,14 +114,14 @@ describe('a question whose request got no reply', () => {
   }
 
   test('it stays in the box, with the reason', async () => {
-    await askWithoutReply();
+    await askWithoutResponse();
 
     expect(screen.getByLabelText(QUESTION_LABEL)).toHaveDisplayValue('It fizzed.');
     expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
   });
 
   test('it is sent again under the same ID', async () => {
-    const context = await askWithoutReply();
+    const context = await askWithoutResponse();
 
     await pressButton('Send follow-up');
 

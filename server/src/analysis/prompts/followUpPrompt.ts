@@ -1,6 +1,6 @@
 import type { Investigation } from '../../investigations/schemas.js';
-import { FIELD_TEST_CATALOG } from '../fieldTests.js';
-import { listPermittedTests } from '../hazards.js';
+import { FIELD_TEST_CATALOG } from '../rules/fieldTests.js';
+import { listPermittedTests } from '../rules/hazards.js';
 import type { ResultContent } from '../schemas.js';
 import {
   formatData,

@@ -1,5 +1,5 @@
 import type { GeoUnitSummary, UserObservation } from '../../investigations/schemas.js';
-import { listHazardNotices } from '../hazards.js';
+import { listHazardNotices } from '../rules/hazards.js';
 import type { Hazard } from '../schemas.js';
 
 /** Everything that the user adds to the photos and that may reach the model. */

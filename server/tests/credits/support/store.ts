@@ -13,6 +13,6 @@ export async function getLedger(user: TestUser) {
   return body.map(({ reason, delta }) => [reason, delta]).reverse();
 }
 
-export function getRefusal(response) {
+export function getStatusAndCode(response) {
   return [response.status, response.body.code];
 }

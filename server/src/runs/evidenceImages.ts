@@ -1,0 +1,16 @@
+import type { Dependencies } from '../dependencies.js';
+import { listImages } from '../images/queries.js';
+import type { Evidence } from '../analysis/pipeline.js';
+
+export async function loadEvidenceImages(
+  { pool, imageStore }: Dependencies,
+  investigationId: string,
+): Promise<Evidence['images']> {
+  const images = await listImages(pool, investigationId);
+  return Promise.all(
+    images.map(async ({ storageKey, isBlurred }) => ({
+      jpeg: await imageStore.readImage(storageKey, 'full'),
+      isBlurred,
+    })),
+  );
+}

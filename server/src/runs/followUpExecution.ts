@@ -1,0 +1,62 @@
+import type { Dependencies } from '../dependencies.js';
+import { getInvestigation } from '../investigations/records.js';
+import type { Investigation } from '../investigations/schemas.js';
+import type { JobPayloads } from '../jobs/jobQueue.js';
+import { getFailureCode } from '../analysis/analysisError.js';
+import { createDeadlineSignal } from './deadlines.js';
+import { loadEvidenceImages } from './evidenceImages.js';
+import {
+  findPendingFollowUp,
+  markFollowUpAnswered,
+  markFollowUpFailed,
+} from './followUpQueries.js';
+import { callModel } from '../analysis/modelCall.js';
+import { followUpOutputSchema } from '../analysis/outputSchemas.js';
+import { buildFollowUpPrompt } from '../analysis/prompts/followUpPrompt.js';
+import { buildSystemPrompt } from '../analysis/prompts/systemPrompt.js';
+import { rejectForbiddenClaims } from '../analysis/rules/forbiddenClaims.js';
+
+async function requestAnswer(
+  dependencies: Dependencies,
+  investigation: Investigation,
+  question: string,
+  signal: AbortSignal,
+): Promise<string> {
+  if (!investigation.result) throw new Error(`Investigation ${investigation.id} has no result.`);
+  const images = await loadEvidenceImages(dependencies, investigation.id);
+  const context = {
+    model: dependencies.visionModel,
+    systemPrompt: buildSystemPrompt(investigation.evidenceType),
+    images: images.map(({ jpeg }) => jpeg),
+    signal,
+  };
+  return callModel(context, {
+    outputName: 'follow_up_answer',
+    outputSchema: followUpOutputSchema,
+    taskPrompt: buildFollowUpPrompt(investigation, investigation.result, question),
+    acceptOutput({ answer }) {
+      rejectForbiddenClaims([answer]);
+      return answer;
+    },
+  });
+}
+
+export async function executeFollowUp(
+  dependencies: Dependencies,
+  { userId, ...key }: JobPayloads['answer_follow_up'],
+): Promise<void> {
+  const { pool, logger, getCurrentTime } = dependencies;
+  const followUp = await findPendingFollowUp(pool, key);
+  if (!followUp) return;
+
+  const signal = createDeadlineSignal(followUp.deadlineAt, getCurrentTime());
+  try {
+    const investigation = await getInvestigation(pool, userId, key.investigationId);
+    const answer = await requestAnswer(dependencies, investigation, followUp.question, signal);
+    await markFollowUpAnswered(pool, key, answer, getCurrentTime());
+  } catch (error) {
+    const failureCode = getFailureCode(error, signal);
+    logger.warn({ error, failureCode, ...key }, 'follow-up failed');
+    await markFollowUpFailed(pool, key, failureCode);
+  }
+}

@@ -1,0 +1,80 @@
+import type { Database } from '../database/pool.js';
+import type { FailureCode, FollowUpRequest } from '../analysis/schemas.js';
+
+interface FollowUpKey {
+  investigationId: string;
+  followUpId: string;
+}
+
+/** Locks the investigation before its follow-up, in the same order as every other write. */
+const IS_PENDING_FOLLOW_UP = `
+  investigation_id = (SELECT id FROM investigations WHERE id = $1 FOR UPDATE)
+  AND id = $2 AND status = 'pending'`;
+
+/** Asking a failed question again replaces the failed follow-up. */
+export async function insertFollowUp(
+  transaction: Database,
+  investigationId: string,
+  { id, question }: FollowUpRequest,
+  deadlineAt: Date,
+): Promise<void> {
+  await transaction.query(
+    "DELETE FROM follow_ups WHERE investigation_id = $1 AND status = 'failed' AND question = $2",
+    [investigationId, question],
+  );
+  await transaction.query(
+    'INSERT INTO follow_ups (investigation_id, id, question, deadline_at) VALUES ($1, $2, $3, $4)',
+    [investigationId, id, question, deadlineAt],
+  );
+}
+
+export async function findPendingFollowUp(
+  database: Database,
+  followUp: FollowUpKey,
+): Promise<{ question: string; deadlineAt: Date } | undefined> {
+  const { rows } = await database.query<{ question: string; deadlineAt: Date }>(
+    `SELECT question, deadline_at AS "deadlineAt" FROM follow_ups WHERE ${IS_PENDING_FOLLOW_UP}`,
+    [followUp.investigationId, followUp.followUpId],
+  );
+  return rows[0];
+}
+
+/** An answer after the deadline is discarded; failExpiredFollowUps then fails the follow-up. */
+export async function markFollowUpAnswered(
+  database: Database,
+  followUp: FollowUpKey,
+  answer: string,
+  now: Date,
+): Promise<void> {
+  await database.query(
+    `UPDATE follow_ups SET status = 'answered', answer = $3
+     WHERE ${IS_PENDING_FOLLOW_UP} AND deadline_at > $4`,
+    [followUp.investigationId, followUp.followUpId, answer, now],
+  );
+}
+
+export async function markFollowUpFailed(
+  database: Database,
+  followUp: FollowUpKey,
+  failureCode: FailureCode,
+): Promise<void> {
+  await database.query(
+    `UPDATE follow_ups SET status = 'failed', failure_code = $3 WHERE ${IS_PENDING_FOLLOW_UP}`,
+    [followUp.investigationId, followUp.followUpId, failureCode],
+  );
+}
+
+/** A follow-up whose investigation is locked is left for the next call. */
+export async function failExpiredFollowUps(database: Database, now: Date): Promise<void> {
+  await database.query(
+    `WITH locked AS (
+       SELECT investigations.id
+       FROM investigations JOIN follow_ups ON investigation_id = investigations.id
+       WHERE follow_ups.status = 'pending' AND deadline_at <= $1
+       FOR UPDATE OF investigations SKIP LOCKED
+     )
+     UPDATE follow_ups SET status = 'failed', failure_code = 'timeout'
+     WHERE investigation_id IN (SELECT id FROM locked) AND status = 'pending' AND deadline_at <= $1`,
+    [now],
+  );
+}

@@ -1,0 +1,196 @@
+import { beforeEach, expect, test } from 'vitest';
+import { z } from 'zod';
+import { createChatCompletionsModel } from '../../src/model/chatCompletionsModel.js';
+import { BASE64_PLACEHOLDER } from '../../src/model/streamedJson.js';
+import {
+  respondWithChoice,
+  respondWithOutput,
+  startChatCompletionsMock,
+} from '../support/chatCompletionsMock.js';
+import { runFollowUp, runInvestigation } from '../support/investigations.js';
+import { setServerTime, waitForEmptyJobQueue } from '../support/serverState.js';
+import { startTestServer } from '../support/testServer.js';
+import { getProfile, signInUser, type TestUser } from '../support/users.js';
+
+const mock = await startChatCompletionsMock();
+const server = await startTestServer({ visionModel: createChatCompletionsModel(mock.modelConfig) });
+
+const respondWithProse = respondWithChoice({ message: { content: 'This is a granite.' } });
+const respondWithTruncation = respondWithChoice({
+  finish_reason: 'length',
+  message: { content: '{"is' },
+});
+
+function respondWithStatus(status: number, headers = {}, error = {}) {
+  return (_request, response) => response.status(status).set(headers).json({ error });
+}
+
+/** The subset of JSON Schema that the requests keep to, since model servers differ beyond it. */
+const portableNodeSchema = z.lazy(() =>
+  z.union([
+    z.strictObject({ type: z.enum(['boolean', 'number', 'null']) }),
+    z.strictObject({
+      type: z.literal('string'),
+      enum: z.array(z.string()).optional(),
+      description: z.string().optional(),
+    }),
+    z.strictObject({ type: z.literal('array'), items: portableNodeSchema }),
+    z.strictObject({ anyOf: z.array(portableNodeSchema) }),
+    portableObjectSchema,
+  ]),
+);
+const portableObjectSchema = z
+  .strictObject({
+    type: z.literal('object'),
+    properties: z.record(z.string(), portableNodeSchema),
+    required: z.array(z.string()),
+    additionalProperties: z.literal(false),
+  })
+  .refine(({ properties, required }) => Object.keys(properties).join() === required.join());
+
+let user: TestUser;
+beforeEach(async () => {
+  user = await signInUser(server, { creditCount: 1 });
+});
+
+test('valid output completes the run in two calls, under the configured names', async () => {
+  const { result } = await runInvestigation(user);
+
+  expect(mock.requests.map(({ body }) => body.model)).toEqual(['mock-vision-1', 'mock-vision-1']);
+  expect(result.modelName).toBe('mock-vision-1');
+  expect((await getProfile(user)).modelProviderName).toBe('Mock Provider');
+});
+
+test.each([
+  ['evidence_observations', 0],
+  ['evidence_interpretation', 1],
+  ['follow_up_answer', 2],
+])('the %s schema is strict and in the portable subset', async (name, requestIndex) => {
+  await runFollowUp(user, (await runInvestigation(user, { mode: 'deep' })).id);
+
+  const responseFormat = mock.requests[requestIndex].body.response_format;
+
+  expect(responseFormat).toMatchObject({
+    type: 'json_schema',
+    json_schema: { name, strict: true },
+  });
+  expect(portableObjectSchema.safeParse(responseFormat.json_schema.schema).error).toBeUndefined();
+});
+
+test.each([
+  [undefined, undefined],
+  ['test-key', 'Bearer test-key'],
+])('apiKey %s sends Authorization %s', async (apiKey, expectedHeader) => {
+  server.dependencies.visionModel = createChatCompletionsModel({ ...mock.modelConfig, apiKey });
+
+  await runInvestigation(user);
+
+  expect(mock.requests[0].headers.authorization).toBe(expectedHeader);
+});
+
+test.each([
+  ['prose', respondWithProse, 'not valid JSON'],
+  ['empty content', respondWithChoice({ message: { content: null } }), 'not valid JSON'],
+  ['a schema violation', respondWithOutput({ hazards: ['bears'] }), 'hazards[0]'],
+  ['truncated output', respondWithTruncation, 'truncated'],
+])('%s is retried with the error named', async (_description, response, expectedError) => {
+  mock.enqueueResponses(response);
+
+  const investigation = await runInvestigation(user);
+
+  expect(investigation.status).toBe('complete');
+  expect(mock.requests[1].body.messages[1].content.at(-1).text).toContain(expectedError);
+});
+
+test('a note that contains the base64 placeholder reaches the model as text', async () => {
+  const note = `Label reads ${BASE64_PLACEHOLDER}, then ${BASE64_PLACEHOLDER}.`;
+
+  await runInvestigation(user, { note });
+
+  expect(mock.requests[1].body.messages[1].content.at(-1).text).toContain(note);
+});
+
+test('a 429 is retried without using the retry for invalid output', async () => {
+  const respondWithRateLimit = respondWithStatus(429, { 'Retry-After': '1' });
+  mock.enqueueResponses(respondWithRateLimit, respondWithProse);
+
+  expect((await runInvestigation(user)).status).toBe('complete');
+  expect(mock.requests).toHaveLength(4);
+});
+
+test.each([
+  ['invalid observations twice', 'invalid_output', [respondWithProse, respondWithProse]],
+  [
+    'an invalid interpretation twice',
+    'invalid_output',
+    [respondWithOutput(), respondWithProse, respondWithProse],
+  ],
+  ['truncation twice', 'invalid_output', [respondWithTruncation, respondWithTruncation]],
+  [
+    'a refusal message',
+    'model_refused',
+    [respondWithChoice({ message: { refusal: 'I cannot help.' } })],
+  ],
+  [
+    'a content filter',
+    'model_refused',
+    [respondWithChoice({ finish_reason: 'content_filter', message: {} })],
+  ],
+  [
+    'a content filter without a message',
+    'model_refused',
+    [respondWithChoice({ finish_reason: 'content_filter' })],
+  ],
+  ['a choice without a message', 'model_unavailable', [respondWithChoice({})]],
+  ['a null body', 'model_unavailable', [(_request, response) => response.json(null)]],
+  [
+    'a redirect',
+    'model_unavailable',
+    [respondWithStatus(307, { Location: '/v1/chat/completions' })],
+  ],
+  ['a 500', 'model_unavailable', [respondWithStatus(500)]],
+  ['a 401', 'model_unavailable', [respondWithStatus(401)]],
+  [
+    'an exhausted quota',
+    'model_unavailable',
+    [respondWithStatus(429, {}, { code: 'insufficient_quota' })],
+  ],
+  ['a dropped connection', 'model_unavailable', [(request) => request.socket.destroy()]],
+  ['an HTML page', 'model_unavailable', [(_request, response) => response.send('<p>Log in</p>')]],
+])('%s fails the run with %s, uncharged', async (_description, failureCode, responses) => {
+  mock.enqueueResponses(...responses);
+
+  const investigation = await runInvestigation(user, { mode: 'deep' });
+
+  expect(investigation).toMatchObject({ status: 'failed', failureCode, result: null });
+  expect(mock.requests).toHaveLength(responses.length);
+  expect((await getProfile(user)).creditBalance).toBe(1);
+});
+
+test.each([
+  ['a hang before the headers', () => {}],
+  ['a hang inside the body', (_request, response) => response.type('json').write('{"choices":')],
+  ['a Retry-After beyond the deadline', respondWithStatus(429, { 'Retry-After': '3600' })],
+  ['a Retry-After beyond 2^31 ms', respondWithStatus(429, { 'Retry-After': '99999999999' })],
+])('%s ends the run and its job at the deadline', async (_description, response) => {
+  server.dependencies.config = { ...server.dependencies.config, analysisTimeoutMs: 500 };
+  mock.enqueueResponses(response);
+
+  const investigation = await runInvestigation(user);
+  await waitForEmptyJobQueue(server);
+
+  expect(investigation).toMatchObject({ status: 'failed', failureCode: 'timeout' });
+});
+
+test('a valid response after the deadline is discarded, uncharged', async () => {
+  mock.enqueueResponses(respondWithOutput(), (request, response, next) => {
+    setServerTime(server, Date.now() + 120_000);
+    respondWithOutput()(request, response, next);
+  });
+
+  const investigation = await runInvestigation(user, { mode: 'deep' });
+  await waitForEmptyJobQueue(server);
+
+  expect(investigation).toMatchObject({ status: 'failed', failureCode: 'timeout', result: null });
+  expect((await getProfile(user)).creditBalance).toBe(1);
+});

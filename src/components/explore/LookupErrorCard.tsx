@@ -1,0 +1,72 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import type { LookupStatus, NearbyUnits } from '@/src/hooks/useNearbyUnits';
+import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
+import { spacing, type ColorName } from '@/src/theme';
+import { AppText } from '../ui/AppText';
+import { GlassPanel } from '../ui/GlassPanel';
+import { Icon, type IconName } from '../ui/Icon';
+import { TextButton } from '../ui/TextButton';
+
+interface ErrorContent {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  message: string;
+}
+
+const ERROR_CONTENT: Partial<Record<LookupStatus, ErrorContent>> = {
+  empty: {
+    icon: 'map-outline',
+    color: 'accent',
+    title: 'No mapped units here',
+    message: `Handlens has no survey map within ${SEARCH_RADIUS_KM} km. Try another area.`,
+  },
+  offline: {
+    icon: 'cloud-offline-outline',
+    color: 'textMuted',
+    title: 'Map data unavailable offline',
+    message: 'Check your connection. You can still capture evidence.',
+  },
+  failed: {
+    icon: 'alert-circle-outline',
+    color: 'error',
+    title: 'The map units didn’t load',
+    message: 'Something went wrong on our side.',
+  },
+};
+
+interface Props {
+  nearby: NearbyUnits;
+}
+
+export function LookupErrorCard({ nearby }: Props): ReactElement | null {
+  const content = ERROR_CONTENT[nearby.status];
+  useAnnouncement(useIsFocused() ? content?.title : undefined);
+
+  if (!content) return null;
+  return (
+    <GlassPanel style={styles.card}>
+      <Icon name={content.icon} color={content.color} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {content.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {content.message}
+        </AppText>
+        {nearby.status !== 'empty' && (
+          <TextButton label="Retry" onPress={nearby.retryLookup} style={styles.retry} />
+        )}
+      </View>
+    </GlassPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  retry: { justifyContent: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useAccount } from '@/src/context/AccountContext';
+import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
+import { getErrorCode } from '@/src/lib/appError';
+import { AiDisclosure } from './AiDisclosure';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Sheet } from '../ui/Sheet';
+
+interface Props {
+  onConsent: () => void;
+  onKeepDraft: () => void;
+  onClose: () => void;
+}
+
+export function ConsentSheet({ onConsent, onKeepDraft, onClose }: Props): ReactElement {
+  const { profileStore } = useAccount();
+  const { mutate, isPending, error } = useExclusiveMutation({
+    mutationFn: profileStore.grantConsent,
+    onSuccess: onConsent,
+  });
+  return (
+    <Sheet title="Before your first analysis" onClose={onClose}>
+      <AiDisclosure />
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      <Button label="Agree and submit" haptic="medium" isBusy={isPending} onPress={mutate} />
+      <Button label="Keep draft" variant="secondary" onPress={onKeepDraft} />
+    </Sheet>
+  );
+}

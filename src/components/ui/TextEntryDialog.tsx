@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import { describeError } from '@/src/lib/errorMessages';
+import { findTextError } from '@/src/lib/textLimits';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
+import { TextField } from './TextField';
+
+interface Props {
+  title: string;
+  message?: string;
+  label: string;
+  schema: z.ZodString;
+  initialText?: string;
+  isMultiline?: boolean;
+  saveLabel?: string;
+  /** Receives trimmed text. The dialog closes when this resolves, and keeps the text otherwise. */
+  onSave: (text: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function TextEntryDialog({
+  title,
+  message,
+  label,
+  schema,
+  initialText = '',
+  isMultiline,
+  saveLabel = 'Save',
+  onSave,
+  onClose,
+}: Props): ReactElement {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { text: initialText },
+  });
+  const { field, fieldState } = useController({
+    control,
+    name: 'text',
+    rules: { validate: (text) => findTextError(text, schema) },
+  });
+  const { isDirty, isSubmitting, errors } = formState;
+
+  const saveText = handleSubmit(({ text }) =>
+    onSave(text.trim()).then(onClose, (error) =>
+      setError('root', { message: describeError(error) }),
+    ),
+  );
+
+  function requestClose(): void {
+    if (isSubmitting) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  // Both branches share one native modal: iOS presents nothing while another one is closing.
+  if (isConfirmingDiscard) {
+    return (
+      <Dialog title="Discard what you typed?" onClose={() => setIsConfirmingDiscard(false)}>
+        <Button label="Continue editing" onPress={() => setIsConfirmingDiscard(false)} />
+        <Button label="Discard" variant="destructive" onPress={onClose} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title={title} message={message} onClose={requestClose}>
+      <TextField
+        autoFocus
+        label={label}
+        placeholder={label}
+        multiline={isMultiline}
+        value={field.value}
+        characterLimit={schema.maxLength}
+        errorMessage={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={isMultiline || isSubmitting ? undefined : () => saveText()}
+      />
+      {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
+      <Button label={saveLabel} isBusy={isSubmitting} onPress={saveText} />
+      <Button label="Cancel" variant="secondary" isDisabled={isSubmitting} onPress={requestClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,141 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Billing } from '@/src/services/billing';
+import type { ApiClient } from '../api/client';
+import { verifyPurchase } from '../api/store';
+import { getErrorCode, logBackgroundError } from '../appError';
+import { getBackoffMs } from '../backoff';
+import { createMutex } from '../mutex';
+import type { ProfileStore } from '../session/profileStore';
+import {
+  getBusyPackId,
+  getFailureStatus,
+  reconcilePurchases,
+  setPurchase,
+  trackPurchase,
+  type PurchaseState,
+  type TrackedPurchase,
+} from './purchaseState';
+
+export interface PurchaseQueue {
+  state: StoreApi<PurchaseState>;
+  /** Sends purchases as the store reports them. Returns a function that stops the queue. */
+  startQueue(): () => void;
+  /** Opens the store's payment sheet. Never rejects: `state` holds the outcome. */
+  buyPack(packId: string): Promise<void>;
+  /** Sends every unfinished purchase. On a retryable failure it sets the retry timer and rejects. */
+  syncPurchases(): Promise<void>;
+  /** Clears the success and the checkout failure, once the user has seen them. */
+  clearOutcome(): void;
+}
+
+/** The queue persists nothing: the app store keeps each purchase until it is finished. */
+export function createPurchaseQueue(
+  api: ApiClient,
+  billing: Billing,
+  profileStore: ProfileStore,
+): PurchaseQueue {
+  const state = createStore<PurchaseState>(() => ({
+    checkout: null,
+    purchases: new Map(),
+    addedCreditCount: 0,
+  }));
+  const runExclusive = createMutex();
+  let isStarted = false;
+  let retryCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function updatePurchase(purchase: TrackedPurchase): void {
+    state.setState((current) => setPurchase(current, purchase));
+  }
+
+  /** Resolves to false when the server rejects the receipt. */
+  async function creditPurchase(purchase: TrackedPurchase): Promise<boolean> {
+    try {
+      const { creditsAdded } = await verifyPurchase(api, purchase);
+      // Success is shown only with the new balance, which is what enables Deep Analysis.
+      await profileStore.refreshProfile();
+      state.setState((current) => ({
+        ...setPurchase(current, { ...purchase, status: 'credited' }),
+        addedCreditCount: current.addedCreditCount + creditsAdded,
+      }));
+      return true;
+    } catch (error) {
+      const status = getFailureStatus(error);
+      updatePurchase({ ...purchase, status, errorCode: getErrorCode(error) });
+      if (status === 'rejected') return false;
+      throw error;
+    }
+  }
+
+  async function settlePurchase(purchase: TrackedPurchase): Promise<void> {
+    if (!purchase.isPaid || purchase.status === 'finished') return;
+    const isCredited = purchase.status === 'credited' || (await creditPurchase(purchase));
+    if (!isCredited) return;
+    await billing.finishPurchase(purchase.transactionId);
+    updatePurchase({ ...purchase, status: 'finished' });
+  }
+
+  async function loadUnfinishedPurchases(): Promise<void> {
+    const unfinishedPurchases = await billing.restore();
+    state.setState((current) => reconcilePurchases(current, unfinishedPurchases));
+  }
+
+  /** One failure does not block the other purchases. */
+  async function settleAllPurchases(): Promise<void> {
+    clearTimeout(retryTimer);
+    const errors: unknown[] = [];
+    await loadUnfinishedPurchases().catch((error: unknown) => errors.push(error));
+    for (const purchase of state.getState().purchases.values()) {
+      await settlePurchase(purchase).catch((error: unknown) => errors.push(error));
+    }
+    if (errors.length === 0) {
+      retryCount = 0;
+      return;
+    }
+    if (isStarted) retryTimer = setTimeout(syncInBackground, getBackoffMs(retryCount));
+    retryCount += 1;
+    throw errors[0];
+  }
+
+  function syncPurchases(): Promise<void> {
+    return runExclusive(settleAllPurchases);
+  }
+
+  function syncInBackground(): void {
+    syncPurchases().catch(logBackgroundError);
+  }
+
+  return {
+    state,
+    syncPurchases,
+    startQueue() {
+      isStarted = true;
+      const unwatchPurchases = billing.watchPurchases((purchase) => {
+        state.setState((current) => trackPurchase(current, purchase));
+        syncInBackground();
+      });
+      return () => {
+        isStarted = false;
+        clearTimeout(retryTimer);
+        unwatchPurchases();
+      };
+    },
+    async buyPack(packId) {
+      if (getBusyPackId(state.getState())) return;
+      state.setState({ checkout: { status: 'open', packId }, addedCreditCount: 0 });
+      try {
+        const outcome = await billing.buy(packId, profileStore.state.getState().profile.id);
+        state.setState({ checkout: outcome === 'deferred' ? { status: outcome, packId } : null });
+      } catch (error) {
+        state.setState({ checkout: { status: 'failed', packId, errorCode: getErrorCode(error) } });
+      }
+      // When the pack already has an unfinished purchase, the store reports no new one.
+      if (!getBusyPackId(state.getState())) syncInBackground();
+    },
+    clearOutcome: () =>
+      state.setState(({ checkout }) => ({
+        checkout: checkout?.status === 'failed' ? null : checkout,
+        addedCreditCount: 0,
+      })),
+  };
+}

@@ -1,0 +1,60 @@
+import { queueDraft } from '@/src/lib/drafts/draftEdits';
+import { createSessionStore } from '@/src/lib/session/sessionStore';
+import { buildDraft, NOW } from './builders';
+import { createTestContext, type TestOptions } from './testContext';
+import { installUploadServer } from './uploadServer';
+
+export type UploadContext = Awaited<ReturnType<typeof createUploadContext>>;
+
+let stopRunningSession: (() => void) | undefined;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+});
+
+afterEach(() => stopRunningSession?.());
+
+export function buildQueuedDraft(fields: Parameters<typeof buildDraft>[0] = {}) {
+  return queueDraft(buildDraft(fields));
+}
+
+/** Returns queued Quick Scans titled "Stop 1", "Stop 2" and so on, created a minute apart. */
+export function buildQueuedStops(stopCount: number) {
+  return Array.from({ length: stopCount }, (_, index) =>
+    buildQueuedDraft({
+      title: `Stop ${index + 1}`,
+      createdAt: new Date(Date.UTC(2027, 0, 6, 8, index)).toISOString(),
+    }),
+  );
+}
+
+export function createDeferred<Value = void>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+export async function createUploadContext({
+  isOnline = true,
+  ...options
+}: TestOptions & { isOnline?: boolean } = {}) {
+  const context = await createTestContext(options);
+  context.setOnline(isOnline);
+  return { ...context, server: installUploadServer(context) };
+}
+
+/** Starts the app's stores and background tasks without screens. A second call is a cold start. */
+export async function launchSession({ services }: UploadContext) {
+  stopRunningSession?.();
+  const sessionStore = createSessionStore(services);
+  stopRunningSession = sessionStore.stopSession;
+  await sessionStore.restoreSession();
+  const account = sessionStore.state.getState().account!;
+  await jest.advanceTimersByTimeAsync(10);
+  return {
+    ...account,
+    sessionStore,
+    listDrafts: () => [...account.draftStore.state.getState().drafts.values()],
+    listRecords: () => [...account.fieldbookStore.state.getState().records.values()],
+  };
+}
