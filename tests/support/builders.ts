@@ -48,9 +48,17 @@ export function buildResult(fields: Partial<AnalysisResult> = {}): AnalysisResul
   return {
     id: randomUUID(),
     investigationId: randomUUID(),
+    analyzedImageIds: [],
     observations: ['Coarse crystals interlock.', 'Grey glassy grains fill the gaps.'],
+    observationMarks: [
+      { photoNumber: 1, point: null },
+      { photoNumber: 1, point: null },
+    ],
+    isSameSubject: true,
     primary: {
       label: 'Granite',
+      description: null,
+      isRareClaim: false,
       confidence: 'medium',
       reasoning: 'It cooled slowly.',
       observationNumbers: [1],
@@ -58,6 +66,8 @@ export function buildResult(fields: Partial<AnalysisResult> = {}): AnalysisResul
     alternatives: [
       {
         label: 'Syenite',
+        description: null,
+        isRareClaim: false,
         confidence: 'low',
         reasoning: 'It may lack quartz.',
         observationNumbers: [2],
@@ -65,8 +75,19 @@ export function buildResult(fields: Partial<AnalysisResult> = {}): AnalysisResul
     ],
     limitations: ['Hardness is unknown.'],
     verificationSteps: ['Scratch a grey grain.'],
-    verificationTests: [{ name: 'Scratch hardness', safetyNote: 'Point the blade away from you.' }],
+    verificationTests: [
+      {
+        fieldTest: 'scratch_hardness',
+        name: 'Scratch hardness',
+        safetyNote: 'Point the blade away from you.',
+        householdMethod: null,
+        outcomes: [],
+        isDisabled: false,
+      },
+    ],
     comparison: null,
+    noteAnswer: null,
+    priorFindings: [],
     confidenceCapReasons: [{ code: 'single_image', photoNumbers: [1] }],
     modelName: 'example-vision',
     createdAt: NOW,
@@ -76,6 +97,8 @@ export function buildResult(fields: Partial<AnalysisResult> = {}): AnalysisResul
 
 /** A complete Quick Scan. */
 export function buildRecord(fields: Partial<Investigation> = {}): Investigation {
+  const images = fields.images ?? [buildImage()];
+  const analyzedImageIds = images.map(({ id }) => id);
   return {
     id: randomUUID(),
     userId: USER_ID,
@@ -87,13 +110,23 @@ export function buildRecord(fields: Partial<Investigation> = {}): Investigation 
     note: null,
     lat: null,
     lon: null,
+    accuracyMeters: null,
+    isNoteChangedAfterAnalysis: false,
+    determination: null,
+    sourceInvestigationId: null,
+    utcOffsetMinutes: null,
+    savedAt: null,
     tags: [],
     capturedAt: NOW,
     createdAt: NOW,
     updatedAt: NOW,
-    images: [buildImage()],
+    images,
+    analyzedImageIds,
     pendingObservations: null,
-    result: buildResult(),
+    pendingObservationMarks: null,
+    result: buildResult({ analyzedImageIds }),
+    previousResults: [],
+    findings: [],
     failureCode: null,
     hazardNotices: [],
     userObservations: [],

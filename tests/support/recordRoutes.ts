@@ -11,6 +11,7 @@ export function buildFollowUp(fields: Partial<FollowUp> = {}): FollowUp {
   return {
     id: randomUUID(),
     investigationId: randomUUID(),
+    kind: 'question',
     question: 'Is the grey mineral quartz?',
     answer: 'Its glassy lustre favours quartz.',
     status: 'answered',
@@ -25,6 +26,7 @@ export function buildUserObservation(fields: Partial<UserObservation> = {}): Use
     id: randomUUID(),
     investigationId: randomUUID(),
     text: 'Feels gritty.',
+    resultId: null,
     verificationStepIndex: null,
     createdAt: NOW,
     ...fields,

@@ -14,7 +14,7 @@ export interface Evidence {
   evidenceType: EvidenceType;
   mode: AnalysisMode;
   /** `isBlurred` is the measurement made at upload. */
-  images: { jpeg: Buffer; isBlurred: boolean }[];
+  images: { id: string; jpeg: Buffer; isBlurred: boolean }[];
   fieldContext: FieldContext;
   /** Hazards from earlier runs, which a retry never withdraws. */
   knownHazards: Hazard[];
@@ -69,6 +69,7 @@ export async function analyzeEvidence(
   });
 
   return buildResult({
+    analyzedImageIds: images.map(({ id }) => id),
     observations,
     imageAssessments: imageAssessments.map((assessment, index) => ({
       ...assessment,

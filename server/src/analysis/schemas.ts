@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { textSchema, timestampSchema, uuidSchema } from '../http/schemas.js';
-import { MAX_IMAGE_COUNT } from '../images/schemas.js';
+import { timestampSchema, uuidSchema } from '../http/schemas.js';
 
 export const confidenceSchema = z.enum(['high', 'medium', 'low']).meta({ id: 'Confidence' });
 export type Confidence = z.infer<typeof confidenceSchema>;
@@ -24,6 +23,7 @@ export const failureCodeSchema = z
     'model_refused',
     'model_unavailable',
     'insufficient_credit',
+    'consent_withdrawn',
     'internal_error',
   ])
   .meta({ id: 'FailureCode' });
@@ -32,6 +32,8 @@ export type FailureCode = z.infer<typeof failureCodeSchema>;
 const candidateSchema = z
   .object({
     label: z.string(),
+    description: z.string().nullable(),
+    isRareClaim: z.boolean(),
     confidence: confidenceSchema,
     reasoning: z.string(),
     observationNumbers: z.array(z.int().positive()),
@@ -47,13 +49,67 @@ const confidenceCapReasonSchema = z
   .meta({ id: 'ConfidenceCapReason' });
 export type ConfidenceCapReason = z.infer<typeof confidenceCapReasonSchema>;
 
+const markCoordinateSchema = z.number().min(0).max(1000);
+
+export const observationMarkSchema = z
+  .object({
+    photoNumber: z
+      .int()
+      .positive()
+      .meta({ description: 'A position in analyzedImageIds, from 1.' }),
+    point: z.object({ x: markCoordinateSchema, y: markCoordinateSchema }).nullable().meta({
+      description: 'Thousandths across and down the photo. Null for the whole subject.',
+    }),
+  })
+  .meta({ id: 'ObservationMark' });
+export type ObservationMark = z.infer<typeof observationMarkSchema>;
+
+const testOutcomeSchema = z
+  .object({
+    text: z.string(),
+    candidateNumbers: z.array(z.int().positive()).meta({
+      description: 'The candidates that could give this outcome; 1 is the primary.',
+    }),
+  })
+  .meta({ id: 'TestOutcome' });
+
 const verificationTestSchema = z
-  .object({ name: z.string(), safetyNote: z.string().nullable() })
+  .object({
+    fieldTest: z.string().meta({ description: 'The key in the catalogue of field tests.' }),
+    name: z.string(),
+    safetyNote: z.string().nullable(),
+    householdMethod: z.string().nullable(),
+    outcomes: z.array(testOutcomeSchema).meta({
+      description: 'The test says nothing about a candidate that no outcome lists.',
+    }),
+    isDisabled: z.boolean().meta({ description: 'True when a hazard of the record excludes it.' }),
+  })
   .meta({ id: 'VerificationTest' });
 export type VerificationTest = z.infer<typeof verificationTestSchema>;
 
+export const findingSchema = z
+  .object({
+    resultId: uuidSchema,
+    stepIndex: z.int().min(0),
+    testName: z.string(),
+    instruction: z.string(),
+    kind: z.enum(['outcome', 'other', 'unclear']).meta({ id: 'FindingKind' }),
+    outcomeIndex: z.int().min(0).nullable(),
+    text: z.string().nullable().meta({
+      description: 'The text of the outcome, or of the user. Null when `kind` is "unclear".',
+    }),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Finding' });
+export type Finding = z.infer<typeof findingSchema>;
+
 const resultContentSchema = z.object({
+  analyzedImageIds: z.array(uuidSchema),
   observations: z.array(z.string()),
+  observationMarks: z.array(observationMarkSchema).meta({
+    description: 'One for each entry of observations, in the same order.',
+  }),
+  isSameSubject: z.boolean().meta({ description: 'When false, the candidates are for photo 1.' }),
   primary: candidateSchema,
   alternatives: z.array(candidateSchema),
   limitations: z.array(z.string()),
@@ -62,6 +118,10 @@ const resultContentSchema = z.object({
     description: 'One for each entry of verificationSteps, in the same order.',
   }),
   comparison: z.string().nullable(),
+  noteAnswer: z.string().nullable(),
+  priorFindings: z.array(findingSchema).meta({
+    description: 'The findings that the model was given, as they were then.',
+  }),
   confidenceCapReasons: z.array(confidenceCapReasonSchema),
   modelName: z.string(),
 });
@@ -75,11 +135,13 @@ export const analysisResultSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'AnalysisResult' });
+export type AnalysisResult = z.infer<typeof analysisResultSchema>;
 
 export const followUpSchema = z
   .object({
     id: uuidSchema,
     investigationId: uuidSchema,
+    kind: z.enum(['question', 'reassessment']).meta({ id: 'FollowUpKind' }),
     question: z.string(),
     answer: z.string().nullable(),
     status: z.enum(['pending', 'answered', 'failed']),
@@ -87,19 +149,3 @@ export const followUpSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'FollowUp' });
-
-export const submitRequestSchema = z
-  .object({
-    runId: uuidSchema,
-    imageIds: z
-      .array(uuidSchema)
-      .min(1)
-      .max(MAX_IMAGE_COUNT)
-      .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates'),
-  })
-  .meta({ id: 'SubmitRequest' });
-
-export const followUpRequestSchema = z
-  .object({ id: uuidSchema, question: textSchema.min(1).max(500).meta({ id: 'FollowUpQuestion' }) })
-  .meta({ id: 'FollowUpRequest' });
-export type FollowUpRequest = z.infer<typeof followUpRequestSchema>;

@@ -28,7 +28,7 @@ export async function loadEvidence({ filePath, evidenceType }: LabeledImage): Pr
     return {
       evidenceType,
       mode: 'quick',
-      images: [{ jpeg: files.full, isBlurred }],
+      images: [{ id: filePath, jpeg: files.full, isBlurred }],
       fieldContext: { note: null, userObservations: [], mapContexts: [] },
       knownHazards: [],
     };

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { errorCodeSchema, type ErrorCode } from '../errorCodes.js';
 
 export const errorBodySchema = z
-  .object({ code: z.string(), message: z.string() })
+  .object({ code: errorCodeSchema, message: z.string() })
   .meta({ id: 'ErrorBody' });
 
 /** A rejection that the client receives as `{code, message}`. */
 export class HttpError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly headers: Record<string, string> = {},
   ) {

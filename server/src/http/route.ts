@@ -12,7 +12,7 @@ const parseJsonBody = promisify(express.json({ limit: '100kb' }));
 interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
   operationId: string;
   summary: string;
-  method: 'get' | 'post' | 'patch' | 'delete';
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   params?: z.ZodType<Params> & z.ZodObject;
   query?: z.ZodType<Query> & z.ZodObject;

@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { listHazardNotices } from '../analysis/rules/hazards.js';
+import { disableUnsafeTests, listHazardNotices } from '../analysis/rules/hazards.js';
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import { NotFoundError } from '../http/httpError.js';
@@ -7,9 +7,14 @@ import { lockInvestigation } from './queries.js';
 import { selectInvestigationRows, type InvestigationRow } from './recordQueries.js';
 import type { Investigation } from './schemas.js';
 
-function buildInvestigation({ hazards, ...row }: InvestigationRow): Investigation {
+function buildInvestigation({ hazards, results, ...row }: InvestigationRow): Investigation {
+  const [result = null, ...previousResults] = results.map((stored) =>
+    disableUnsafeTests(stored, hazards),
+  );
   return {
     ...row,
+    result,
+    previousResults,
     hazardNotices: listHazardNotices(hazards),
     followUpCount: row.followUps.filter(({ status }) => status === 'answered').length,
   };

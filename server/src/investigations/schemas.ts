@@ -2,8 +2,10 @@ import { z } from 'zod';
 import {
   analysisResultSchema,
   failureCodeSchema,
+  findingSchema,
   followUpSchema,
   hazardNoticeSchema,
+  observationMarkSchema,
 } from '../analysis/schemas.js';
 import { textSchema, timestampSchema, uuidSchema } from '../http/schemas.js';
 import { evidenceImageSchema } from '../images/schemas.js';
@@ -50,6 +52,7 @@ const userObservationSchema = z
     id: uuidSchema,
     investigationId: uuidSchema,
     text: z.string(),
+    resultId: uuidSchema.nullable(),
     verificationStepIndex: z.int().min(0).nullable(),
     createdAt: timestampSchema,
   })
@@ -90,17 +93,32 @@ export const investigationSchema = z
     mode: analysisModeSchema,
     status: investigationStatusSchema,
     note: z.string().nullable(),
+    isNoteChangedAfterAnalysis: z.boolean(),
     lat: z.number().nullable(),
     lon: z.number().nullable(),
+    accuracyMeters: z.number().nullable(),
     tags: z.array(z.string()),
+    determination: z.string().nullable(),
+    sourceInvestigationId: uuidSchema.nullable(),
     capturedAt: timestampSchema,
+    utcOffsetMinutes: z.int().nullable(),
+    savedAt: timestampSchema.nullable(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     images: z.array(evidenceImageSchema),
+    analyzedImageIds: z.array(uuidSchema).meta({ description: 'The images of the latest run.' }),
     pendingObservations: z.array(z.string()).nullable().meta({
       description: 'The observations of the run in progress, once they exist.',
     }),
+    pendingObservationMarks: z.array(observationMarkSchema).nullable(),
     result: analysisResultSchema.nullable(),
+    previousResults: z.array(analysisResultSchema).meta({
+      description: 'The results that reassessments superseded, newest first.',
+    }),
+    findings: z.array(findingSchema).meta({
+      description:
+        'Of every result. An inherited one has the resultId of the source investigation.',
+    }),
     failureCode: failureCodeSchema.nullable(),
     hazardNotices: z.array(hazardNoticeSchema),
     userObservations: z.array(userObservationSchema),

@@ -8,7 +8,8 @@ export async function loadEvidenceImages(
 ): Promise<Evidence['images']> {
   const images = await listImages(pool, investigationId);
   return Promise.all(
-    images.map(async ({ storageKey, isBlurred }) => ({
+    images.map(async ({ id, storageKey, isBlurred }) => ({
+      id,
       jpeg: await imageStore.readImage(storageKey, 'full'),
       isBlurred,
     })),

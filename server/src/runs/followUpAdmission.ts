@@ -10,7 +10,7 @@ import { enqueueJob } from '../jobs/jobQueue.js';
 import { computeDeadline } from './deadlines.js';
 import { insertFollowUp } from './followUpQueries.js';
 import { authorizeModelUse } from './modelAccess.js';
-import type { FollowUpRequest } from '../analysis/schemas.js';
+import type { FollowUpRequest } from './schemas.js';
 
 const FOLLOW_UP_LIMIT = 5;
 

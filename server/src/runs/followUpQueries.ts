@@ -1,5 +1,6 @@
 import type { Database } from '../database/pool.js';
-import type { FailureCode, FollowUpRequest } from '../analysis/schemas.js';
+import type { FailureCode } from '../analysis/schemas.js';
+import type { FollowUpRequest } from './schemas.js';
 
 interface FollowUpKey {
   investigationId: string;

@@ -3,7 +3,7 @@ import { idParamsSchema } from '../http/schemas.js';
 import { investigationSchema } from '../investigations/schemas.js';
 import { submitFollowUp } from './followUpAdmission.js';
 import { submitInvestigation } from './runAdmission.js';
-import { followUpRequestSchema, submitRequestSchema } from '../analysis/schemas.js';
+import { followUpRequestSchema, submitRequestSchema } from './schemas.js';
 
 export const analysisRoutes = [
   defineRoute(

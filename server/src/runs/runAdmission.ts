@@ -78,7 +78,12 @@ async function admitRun(
   await requireUnreservedBalance(transaction, profile, investigation.mode, now);
 
   await replaceImageList(transaction, run.investigationId, imageIds);
-  await markRunProcessing(transaction, run, formatIsoWeek(now), computeDeadline(dependencies));
+  await markRunProcessing(
+    transaction,
+    { ...run, imageIds },
+    formatIsoWeek(now),
+    computeDeadline(dependencies),
+  );
   await enqueueJob(transaction, 'execute_run', { userId, ...run });
 }
 

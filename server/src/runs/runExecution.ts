@@ -50,7 +50,7 @@ async function analyzeInvestigation(
 function completeRun(
   { pool, getCurrentTime }: Dependencies,
   run: RunKey,
-  { userId, mode, mapContexts }: Investigation,
+  { userId, mode, note, mapContexts }: Investigation,
   result: ResultContent,
 ): Promise<void> {
   return runTransaction(pool, async (transaction) => {
@@ -62,7 +62,7 @@ function completeRun(
     }
 
     const geoUnitIds = mapContexts.map(({ geoUnitId }) => geoUnitId);
-    await insertResult(transaction, run.investigationId, result, geoUnitIds);
+    await insertResult(transaction, run.investigationId, result, { note, geoUnitIds });
     if (mode === 'deep') await insertDeepRunCharge(transaction, userId);
     else await incrementScanUsage(transaction, userId, isoWeek);
   });

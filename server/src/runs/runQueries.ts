@@ -27,16 +27,16 @@ export async function countReservations(
 
 export async function markRunProcessing(
   transaction: Database,
-  run: RunKey,
+  run: RunKey & { imageIds: string[] },
   isoWeek: string,
   deadlineAt: Date,
 ): Promise<void> {
   await transaction.query(
     `UPDATE investigations
      SET status = 'processing', run_id = $2, run_iso_week = $3, run_deadline_at = $4,
-       failure_code = NULL
+       analyzed_image_ids = $5, failure_code = NULL
      WHERE id = $1`,
-    [run.investigationId, run.runId, isoWeek, deadlineAt],
+    [run.investigationId, run.runId, isoWeek, deadlineAt, run.imageIds],
   );
 }
 
@@ -91,11 +91,12 @@ export async function insertResult(
   transaction: Database,
   investigationId: string,
   content: ResultContent,
-  geoUnitIds: string[],
+  { note, geoUnitIds }: { note: string | null; geoUnitIds: string[] },
 ): Promise<void> {
   await transaction.query(
-    'INSERT INTO analysis_results (investigation_id, content, geo_unit_ids) VALUES ($1, $2, $3)',
-    [investigationId, content, geoUnitIds],
+    `INSERT INTO analysis_results (investigation_id, content, note, geo_unit_ids)
+     VALUES ($1, $2, $3, $4)`,
+    [investigationId, content, note, geoUnitIds],
   );
 }
 

@@ -33,7 +33,7 @@ describe('verification steps', () => {
   test('each step gets its name and safety note from the catalog', async () => {
     const result = await analyzeWithHazards([], ['wet_surface', 'hand_lens']);
 
-    expect(result.verificationTests).toEqual([
+    expect(result.verificationTests).toMatchObject([
       { name: 'Wet the surface', safetyNote: 'Use water. Never lick or taste a rock.' },
       { name: 'Hand lens', safetyNote: null },
     ]);

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Investigation } from '../api/generated/types.gen';
-import { zInvestigation } from '../api/generated/zod.gen';
 import { versionListingSchema, type VersionListing } from '../api/investigations';
 import { logBackgroundError } from '../appError';
 import { deleteValue, readValue, readValues, writeValue } from '../keyValueStorage';
 import type { ImageCache } from '../photos/imageCache';
 import { createWriteLock } from '../writeLock';
+import { storedRecordSchema } from './recordMigration';
 
 interface FieldbookState {
   /** Changes before the write, so that a full disk does not hide a result. */
@@ -42,7 +42,7 @@ export async function loadFieldbookStore(
   const deletedIds = new Set<string>();
   const dirtyIds = new Set<string>();
 
-  const { values } = await readValues(directory, zInvestigation);
+  const { values } = await readValues(directory, storedRecordSchema);
   let listing = await readValue(listingKey, versionListingSchema);
   const state = createStore<FieldbookState>(() => ({
     records: new Map(values.map((record) => [record.id, record])),

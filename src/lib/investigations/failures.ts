@@ -22,5 +22,9 @@ export const FAILURE_TEXTS: Record<FailureCode, { title: string; advice: string 
     title: 'Your credit was refunded during the analysis',
     advice: 'Get a credit in the Store, then retry.',
   },
+  consent_withdrawn: {
+    title: 'AI analysis was turned off',
+    advice: 'It stopped when you withdrew your consent. Nothing more was sent to the model.',
+  },
   internal_error: { title: 'Something went wrong on our side', advice: 'Try again in a moment.' },
 };

@@ -41,7 +41,7 @@ export const FIELD_TEST_CATALOG = {
   check_source_document: { name: 'Check the source', safetyNote: null },
   laboratory_analysis: { name: 'Laboratory analysis', safetyNote: null },
   consult_specialist: { name: 'Ask a specialist', safetyNote: null },
-} satisfies Record<string, VerificationTest>;
+} satisfies Record<string, Pick<VerificationTest, 'name' | 'safetyNote'>>;
 
 export type FieldTest = keyof typeof FIELD_TEST_CATALOG;
 

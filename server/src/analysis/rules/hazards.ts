@@ -1,6 +1,6 @@
 import { FIELD_TESTS, type FieldTest } from './fieldTests.js';
 import type { VerificationStep } from '../outputSchemas.js';
-import { hazardSchema, type Hazard, type HazardNotice } from '../schemas.js';
+import { hazardSchema, type AnalysisResult, type Hazard, type HazardNotice } from '../schemas.js';
 
 interface HazardRule {
   title: string;
@@ -68,6 +68,16 @@ export function listHazardNotices(hazards: Hazard[]): HazardNotice[] {
 export function listPermittedTests(hazards: Hazard[]): FieldTest[] {
   const excludedTests = hazards.flatMap((hazard) => HAZARD_RULES[hazard].excludedTests);
   return FIELD_TESTS.filter((fieldTest) => !excludedTests.includes(fieldTest));
+}
+
+/** Keeps the order of the steps, because findings refer to a step by its index. */
+export function disableUnsafeTests(result: AnalysisResult, hazards: Hazard[]): AnalysisResult {
+  const permittedTests: string[] = listPermittedTests(hazards);
+  const verificationTests = result.verificationTests.map((test) => ({
+    ...test,
+    isDisabled: !permittedTests.includes(test.fieldTest),
+  }));
+  return { ...result, verificationTests };
 }
 
 export function removeHazardousSteps(

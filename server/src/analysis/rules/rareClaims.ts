@@ -14,7 +14,7 @@ const REFERRAL_STEP: VerificationStep = {
     'Send your photos to a museum or geological survey before you clean, cut or sell the find.',
 };
 
-function hasRareLabel({ label }: Candidate): boolean {
+function hasRareLabel({ label }: Pick<Candidate, 'label'>): boolean {
   return RARE_NAME_PATTERN.test(label.replace(ORDINARY_NAME_PATTERN, ''));
 }
 

@@ -6,6 +6,7 @@ import { addReferralStep, capRareAlternative, hasRareClaim } from './rareClaims.
 import type { Candidate, Hazard, ResultContent } from '../schemas.js';
 
 interface ResultInput {
+  analyzedImageIds: string[];
   observations: string[];
   imageAssessments: ImageAssessment[];
   hazards: Hazard[];
@@ -23,18 +24,39 @@ export function buildResult(input: ResultInput): ResultContent {
   const { observations, imageAssessments, hazards, interpretation, modelName } = input;
   const isRareClaim = hasRareClaim(interpretation);
   const confidenceCapReasons = listCapReasons(imageAssessments, isRareClaim);
-  const { primary, alternatives } = capConfidence(interpretation, confidenceCapReasons);
+  const { primary, alternatives } = capConfidence(
+    {
+      primary: { ...interpretation.primary, description: null, isRareClaim },
+      alternatives: interpretation.alternatives.map((alternative) => ({
+        ...alternative,
+        description: null,
+        isRareClaim: false,
+      })),
+    },
+    confidenceCapReasons,
+  );
   const permittedSteps = removeHazardousSteps(interpretation.verificationSteps, hazards);
   const needsReferral = isRareClaim && !hazards.includes('possible_ordnance');
   const steps = needsReferral ? addReferralStep(permittedSteps) : permittedSteps;
 
   return {
+    analyzedImageIds: input.analyzedImageIds,
     observations,
+    observationMarks: observations.map(() => ({ photoNumber: 1, point: null })),
+    isSameSubject: true,
+    noteAnswer: null,
+    priorFindings: [],
     primary: normalizeCitations(primary),
     alternatives: alternatives.map(capRareAlternative).map(normalizeCitations),
     limitations: [...interpretation.limitations, ...confidenceCapReasons.map(describeCapReason)],
     verificationSteps: steps.map(({ instruction }) => instruction),
-    verificationTests: steps.map(({ fieldTest }) => FIELD_TEST_CATALOG[fieldTest]),
+    verificationTests: steps.map(({ fieldTest }) => ({
+      ...FIELD_TEST_CATALOG[fieldTest],
+      fieldTest,
+      householdMethod: null,
+      outcomes: [],
+      isDisabled: false,
+    })),
     comparison: imageAssessments.length > 1 ? interpretation.comparison : null,
     confidenceCapReasons,
     modelName,

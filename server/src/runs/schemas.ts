@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { textSchema, uuidSchema } from '../http/schemas.js';
+import { MAX_IMAGE_COUNT } from '../images/schemas.js';
+
+export const submitRequestSchema = z
+  .object({
+    runId: uuidSchema,
+    imageIds: z
+      .array(uuidSchema)
+      .min(1)
+      .max(MAX_IMAGE_COUNT)
+      .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates'),
+  })
+  .meta({ id: 'SubmitRequest' });
+
+export const followUpRequestSchema = z
+  .object({ id: uuidSchema, question: textSchema.min(1).max(500).meta({ id: 'FollowUpQuestion' }) })
+  .meta({ id: 'FollowUpRequest' });
+export type FollowUpRequest = z.infer<typeof followUpRequestSchema>;
