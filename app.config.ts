@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   name: 'Handlens',
   slug: 'handlens',
   scheme: 'handlens',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -22,9 +22,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     privacyManifests,
-    // Plain HTTP is allowed only on the local network, where a development server runs.
     infoPlist: {
+      // Plain HTTP is allowed only on the local network, where a development server runs.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // A backup holds the photos of drafts, so it must hold the drafts too.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
     config: { usesNonExemptEncryption: false },
   },
@@ -47,6 +49,8 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-iap',
     '@rnmapbox/maps',
+    // An app that is built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -67,7 +71,9 @@ const config: ExpoConfig = {
           'Handlens uses your location to show the mapped geology around you and to record where you took a photo.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location always links the motion API, so App Store Connect requires this text.
+        motionUsagePermission:
+          'Handlens does not read your motion activity. Its location library includes this ability, and never uses it.',
       },
     ],
   ],

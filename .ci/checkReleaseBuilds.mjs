@@ -1,6 +1,6 @@
 // Checks the output of `expo export --source-maps` and of the server's build.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
@@ -23,7 +23,11 @@ for (const mapPath of [...listFiles('dist', '.map'), ...listFiles('server/dist',
 }
 
 for (const bundlePath of listFiles('dist', '.hbc')) {
-  const { size } = statSync(bundlePath);
-  console.log(`${bundlePath}: ${size} bytes`);
-  assert(size < MAX_BUNDLE_BYTES, `${bundlePath} exceeds ${MAX_BUNDLE_BYTES} bytes.`);
+  const bundle = readFileSync(bundlePath);
+  console.log(`${bundlePath}: ${bundle.length} bytes`);
+  assert(bundle.length < MAX_BUNDLE_BYTES, `${bundlePath} exceeds ${MAX_BUNDLE_BYTES} bytes.`);
+  assert(
+    bundle.includes(process.env.EXPO_PUBLIC_API_URL),
+    `${bundlePath} lacks the current EXPO_PUBLIC_API_URL.`,
+  );
 }
