@@ -31,6 +31,11 @@ export default defineConfig({
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: '390x844', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
+      name: '375x667',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2, viewport: { width: 375, height: 667 } },
+    },
+    {
       name: '320x568',
       testDir: 'e2e/screenshots',
       use: { deviceScaleFactor: 2, viewport: { width: 320, height: 568 } },

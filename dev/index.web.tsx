@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppRoot } from '@/src/AppRoot';
 import { systemPhotoPicker } from '@/src/services/photoPicker';
 import type { Services } from '@/src/services/services';
+import { BrowserDateTimeField } from './browser/BrowserDateTimeField';
 import { browserConnectivity } from './browser/connectivity';
 import { sampleLocation } from './browser/location';
 import { MapLibreMap } from './browser/MapLibreMap';
@@ -21,6 +22,7 @@ const services: Services = {
   // The end-to-end tests point the preview at their own server.
   apiUrl: localStorage.getItem('dev/apiUrl') ?? settings.apiUrl,
   SignInButton: DevSignInButton,
+  DateTimeField: BrowserDateTimeField,
   billing: fakeBilling,
   // "none" simulates a build without a Mapbox access token.
   GeologyMap: localStorage.getItem('dev/map') === 'none' ? null : MapLibreMap,

@@ -39,6 +39,11 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${latitude}, ${longitude}`;
 }
 
+/** Returns "±6 m". */
+export function formatAccuracy(accuracyMeters: number): string {
+  return `±${Math.ceil(accuracyMeters).toLocaleString('en')} m`;
+}
+
 export function formatInitials(displayName: string): string {
   const initials = displayName.split(/\s+/).map(([firstCharacter]) => firstCharacter);
   return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();

@@ -1,6 +1,7 @@
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { createPhoneConnectivity } from './connectivity';
+import { SystemDateTimeField } from './DateTimeField';
 import { phoneLocation } from './location';
 import { createMapboxMap } from './mapbox/MapboxMap';
 import { systemPhotoPicker } from './photoPicker';
@@ -13,6 +14,7 @@ type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButto
 /** Returns the services that are the same in a release and in a development build. */
 export function createPhoneServices(): PhoneServices {
   return {
+    DateTimeField: SystemDateTimeField,
     GeologyMap: createMapboxMap(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN),
     openSettings: () => Linking.openSettings(),
     tokenStorage: secureTokenStorage,

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { DateTimeFieldProps } from './DateTimeField';
 import type { GeologyMapProps } from './geologyMap';
 import type { SignInButtonProps } from './identity';
 import type { LocationService } from './location';
@@ -13,6 +14,7 @@ export interface Services {
   apiUrl: string;
   privacyPolicyUrl: string;
   SignInButton: ComponentType<SignInButtonProps>;
+  DateTimeField: ComponentType<DateTimeFieldProps>;
   /** Null in a build without a map access token, where Explore shows a list instead. */
   GeologyMap: ComponentType<GeologyMapProps> | null;
   /** Opens the app's page in the system settings. */

@@ -1,4 +1,5 @@
-import { Button } from 'react-native';
+import { Button, TextInput } from 'react-native';
+import type { DateTimeFieldProps } from '@/src/services/DateTimeField';
 import type { Credential, SignInButtonProps } from '@/src/services/identity';
 import type { LocationPermission } from '@/src/services/location';
 import type { PickedPhoto } from '@/src/services/photoPicker';
@@ -62,6 +63,9 @@ export function createFakeServices() {
         accessibilityLabel="Sign in"
         onPress={() => onPress(requestCredential)}
       />
+    ),
+    DateTimeField: ({ label, value, onChange }: DateTimeFieldProps) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
     GeologyMap: FakeGeologyMap as typeof FakeGeologyMap | null,
     openSettings: jest.fn(),
