@@ -2,6 +2,39 @@ import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+/** The directories of src/, lowest first. Each imports only those before it. */
+const LAYERS = [
+  'model',
+  'analysis',
+  'database',
+  'http',
+  'images',
+  'accounts',
+  'credits',
+  'investigations',
+  'geology',
+  'challenges',
+  'runs',
+  'jobs',
+  'evaluation',
+  'commands',
+];
+const SUBJECT_FREE_LAYERS = ['database', 'http'];
+
+const DEV_IMPORTS = { group: ['**/dev/**'], message: 'src/ must not import from dev/.' };
+
+function restrictLayerImports(layer, index) {
+  const subjectLayers = SUBJECT_FREE_LAYERS.includes(layer) ? ['model', 'analysis'] : [];
+  const patterns = [...subjectLayers, ...LAYERS.slice(index + 1)].map((forbiddenLayer) => ({
+    regex: `^(\\.\\./)+${forbiddenLayer}/`,
+    message: `${layer}/ must not import from ${forbiddenLayer}/.`,
+  }));
+  return {
+    files: [`src/${layer}/**/*.ts`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
+  };
+}
+
 export default defineConfig(
   { ignores: ['dist', '.data'] },
   js.configs.recommended,
@@ -18,12 +51,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.ts'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [{ group: ['**/dev/**'], message: 'src/ must not import from dev/.' }] },
-      ],
-    },
+    files: ['src/*.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
   },
+  LAYERS.map(restrictLayerImports),
 );

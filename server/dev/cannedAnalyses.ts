@@ -1,5 +1,5 @@
 import type { InterpretationOutput } from '../src/analysis/outputSchemas.js';
-import type { EvidenceType } from '../src/investigations/schemas.js';
+import type { EvidenceType } from '../src/analysis/schemas.js';
 
 export interface CannedAnalysis extends Omit<InterpretationOutput, 'isRareClaim'> {
   observations: string[];

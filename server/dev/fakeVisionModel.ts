@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { InterpretationOutput, ObservationOutput } from '../src/analysis/outputSchemas.js';
 import type { ModelRequest, VisionModel } from '../src/model/visionModel.js';
-import { evidenceTypeSchema } from '../src/investigations/schemas.js';
+import { evidenceTypeSchema } from '../src/analysis/schemas.js';
 import { CANNED_ANALYSES, type CannedAnalysis } from './cannedAnalyses.js';
 
 const SAMPLE_NOTICE = 'No model is connected. This is sample text, and is not about this photo.';

@@ -8,7 +8,7 @@ import { executeRun } from '../src/runs/runExecution.js';
 import type { VisionModel } from '../src/model/visionModel.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { listGeoUnits } from '../src/geology/geoUnitQueries.js';
-import { storeUploadedImage } from '../src/images/imageUpload.js';
+import { storeUploadedImage } from '../src/investigations/imageUpload.js';
 import { saveDraft } from '../src/investigations/drafts.js';
 import { addObservation } from '../src/investigations/observations.js';
 import { updateInvestigation } from '../src/investigations/queries.js';

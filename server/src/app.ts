@@ -1,6 +1,7 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { authenticateRequest } from './accounts/sessions.js';
 import type { Dependencies } from './dependencies.js';
 import { checkContentLength } from './http/bodyLimits.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
@@ -18,7 +19,12 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(compression(GZIP_OPTIONS));
   app.use(checkContentLength);
-  app.use(createRouter(routes, dependencies));
+  app.use(
+    createRouter(routes, {
+      dependencies,
+      authenticateRequest: (header) => authenticateRequest(dependencies, header),
+    }),
+  );
   app.use(handleUnknownRoute);
   app.use(handleError);
   return app;

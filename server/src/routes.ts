@@ -6,6 +6,7 @@ import { geologyRoutes } from './geology/routes.js';
 import { healthRoute } from './http/healthRoute.js';
 import type { Route } from './http/route.js';
 import { imageRoutes } from './images/routes.js';
+import { imageUploadRoute } from './investigations/imageUpload.js';
 import { observationRoutes } from './investigations/observationRoutes.js';
 import { investigationRoutes } from './investigations/routes.js';
 
@@ -14,6 +15,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...investigationRoutes,
   ...observationRoutes,
+  imageUploadRoute,
   ...imageRoutes,
   ...analysisRoutes,
   ...storeRoutes,

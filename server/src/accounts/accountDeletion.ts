@@ -1,9 +1,9 @@
-import { formatIsoWeek } from '../credits/scanQuota.js';
-import { retainScanUsage } from '../credits/scanUsageQueries.js';
+import { formatIsoWeek } from './scanQuota.js';
+import { retainScanUsage } from './scanUsageQueries.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { deleteRateLimits } from '../http/rateLimits.js';
-import { enqueueJob } from '../jobs/jobQueue.js';
+import { enqueueJob } from '../jobQueue.js';
 import { deleteProfile, lockProfile } from './profileQueries.js';
 import type { AccountDeletion } from './schemas.js';
 

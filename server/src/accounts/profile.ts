@@ -1,4 +1,4 @@
-import { countRemainingScans, getQuotaResetTime, QUICK_SCAN_LIMIT } from '../credits/scanQuota.js';
+import { countRemainingScans, getQuotaResetTime, QUICK_SCAN_LIMIT } from './scanQuota.js';
 import type { Dependencies } from '../dependencies.js';
 import { selectProfile } from './profileQueries.js';
 import type { Profile } from './schemas.js';

@@ -1,4 +1,4 @@
-import { consumeRateLimit } from '../http/rateLimits.js';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
 import { definePublicRoute, defineRoute } from '../http/route.js';
 import { deleteAccount } from './accountDeletion.js';
 import { getProfile } from './profile.js';
@@ -12,6 +12,8 @@ import {
 } from './schemas.js';
 import { deleteSession } from './sessionQueries.js';
 import { signInUser } from './signIn.js';
+
+const SIGN_IN_LIMIT: RateLimit = { name: 'sign_in', maxCount: 2000, windowSeconds: 3600 };
 
 export const accountRoutes = [
   definePublicRoute(
@@ -29,7 +31,7 @@ export const accountRoutes = [
       },
     },
     async ({ body, ipAddress }, dependencies) => {
-      await consumeRateLimit(dependencies.pool, 'sign_in', ipAddress ?? 'unknown');
+      await consumeRateLimit(dependencies.pool, SIGN_IN_LIMIT, ipAddress ?? 'unknown');
       return signInUser(dependencies, body);
     },
   ),

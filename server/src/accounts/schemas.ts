@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textSchema, timestampSchema, uuidSchema } from '../http/schemas.js';
+import { textSchema, timestampSchema, uuidSchema } from '../commonSchemas.js';
 
 export const MAX_DISPLAY_NAME_LENGTH = 80;
 

@@ -2,15 +2,11 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
+import type { Session } from '../http/route.js';
 import { findActiveSession, insertSession, renewSession } from './sessionQueries.js';
 
 /** last_used_at is written at most this often, so that polling stays read-only. */
 const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
-
-export interface Session {
-  userId: string;
-  tokenHash: Buffer;
-}
 
 export class UnauthorizedError extends HttpError {
   constructor() {

@@ -1,4 +1,4 @@
-import { restoreScanUsage } from '../credits/scanUsageQueries.js';
+import { restoreScanUsage } from './scanUsageQueries.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { getProfile } from './profile.js';

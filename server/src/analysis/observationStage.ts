@@ -1,9 +1,8 @@
-import type { AnalysisMode, EvidenceType } from '../investigations/schemas.js';
 import { AnalysisError, InvalidOutputError } from './analysisError.js';
 import { callModel, type ModelContext } from './modelCall.js';
 import { observationOutputSchema, type ImageAssessment } from './outputSchemas.js';
 import { buildObservationPrompt } from './prompts/observationPrompt.js';
-import type { Hazard } from './schemas.js';
+import type { AnalysisMode, EvidenceType, Hazard } from './schemas.js';
 import { findInterpretiveTerms } from './rules/interpretiveTerms.js';
 
 interface ObservationStageResult {

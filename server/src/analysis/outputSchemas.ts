@@ -1,7 +1,7 @@
 // Counts and lengths are refinements, which stay out of the JSON Schema that is sent: model
 // servers disagree on which bounds they accept. Property order is the order of generation.
 import { z } from 'zod';
-import { textSchema } from '../http/schemas.js';
+import { textSchema } from '../commonSchemas.js';
 import { FIELD_TESTS } from './rules/fieldTests.js';
 import { confidenceSchema, hazardSchema } from './schemas.js';
 

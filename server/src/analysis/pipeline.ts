@@ -1,4 +1,3 @@
-import type { AnalysisMode, EvidenceType } from '../investigations/schemas.js';
 import { callModel } from './modelCall.js';
 import { observeEvidence } from './observationStage.js';
 import { createInterpretationOutputSchema, type InterpretationOutput } from './outputSchemas.js';
@@ -6,7 +5,7 @@ import { buildInterpretationPrompt } from './prompts/interpretationPrompt.js';
 import type { FieldContext } from './prompts/promptData.js';
 import { buildSystemPrompt } from './prompts/systemPrompt.js';
 import { buildResult } from './rules/resultRules.js';
-import type { Hazard, ResultContent } from './schemas.js';
+import type { AnalysisMode, EvidenceType, Hazard, ResultContent } from './schemas.js';
 import type { VisionModel } from '../model/visionModel.js';
 import { rejectForbiddenClaims } from './rules/forbiddenClaims.js';
 

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../http/schemas.js';
+import { timestampSchema, uuidSchema } from '../commonSchemas.js';
+
+export const evidenceTypeSchema = z
+  .enum(['rock', 'outcrop', 'core', 'structure', 'map', 'field_note'])
+  .meta({ id: 'EvidenceType' });
+export type EvidenceType = z.infer<typeof evidenceTypeSchema>;
+
+export const analysisModeSchema = z.enum(['quick', 'deep']).meta({ id: 'AnalysisMode' });
+export type AnalysisMode = z.infer<typeof analysisModeSchema>;
 
 export const confidenceSchema = z.enum(['high', 'medium', 'low']).meta({ id: 'Confidence' });
 export type Confidence = z.infer<typeof confidenceSchema>;

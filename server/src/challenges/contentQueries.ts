@@ -11,11 +11,6 @@ export async function insertChallengeImage(
   );
 }
 
-export async function isChallengeImage(database: Database, storageKey: string): Promise<boolean> {
-  const statement = 'SELECT FROM challenge_images WHERE storage_key = $1';
-  return (await database.query(statement, [storageKey])).rows.length > 0;
-}
-
 export async function insertPracticeChallenge(
   database: Database,
   { topic, title, imageKey, steps }: Pick<ChallengeRow, 'topic' | 'title' | 'imageKey' | 'steps'>,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../http/schemas.js';
+import { timestampSchema, uuidSchema } from '../commonSchemas.js';
 import { isTimeZone } from './localDates.js';
 
 const STEP_COUNT = 3;

@@ -1,6 +1,7 @@
 import type { Database } from '../database/pool.js';
-import { getSingleRow, selectJsonArray } from '../database/rows.js';
+import { getSingleRow } from '../database/rows.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
+import { LEDGER_PAGE_SIZE, type LedgerEntry } from './schemas.js';
 
 // After each insert, the apply_ledger_entries trigger updates profiles.credit_balance.
 
@@ -46,12 +47,18 @@ export async function countDebitedCredits(
   return getSingleRow(result).count;
 }
 
-export function selectLedgerEntriesJson(database: Database, userId: string): Promise<Buffer> {
-  return selectJsonArray(
-    database,
+/** Returns every entry when `page` is undefined. */
+export async function listLedgerEntries(
+  database: Database,
+  userId: string,
+  page: number | undefined,
+): Promise<LedgerEntry[]> {
+  const [limit, offset] = page ? [LEDGER_PAGE_SIZE, (page - 1) * LEDGER_PAGE_SIZE] : [null, 0];
+  const { rows } = await database.query<LedgerEntry>(
     `SELECT id, user_id AS "userId", delta, reason, store_transaction_id AS "storeTransactionId",
-       created_at AS "createdAt"
-     FROM credit_ledger WHERE user_id = $1 ORDER BY created_at DESC`,
-    [userId],
+       to_json(created_at) AS "createdAt"
+     FROM credit_ledger WHERE user_id = $1 ORDER BY created_at DESC, id LIMIT $2 OFFSET $3`,
+    [userId, limit, offset],
   );
+  return rows;
 }

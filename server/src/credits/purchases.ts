@@ -4,8 +4,8 @@ import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
-import { consumeRateLimit } from '../http/rateLimits.js';
-import { enqueueJob } from '../jobs/jobQueue.js';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
+import { enqueueJob } from '../jobQueue.js';
 import { insertPurchaseEntry } from './ledgerQueries.js';
 import {
   AccountMismatchError,
@@ -19,6 +19,12 @@ import {
   lockStoreTransaction,
   upsertCreditedTransaction,
 } from './storeTransactionQueries.js';
+
+const VERIFICATION_LIMIT: RateLimit = {
+  name: 'purchase_verification',
+  maxCount: 600,
+  windowSeconds: 3600,
+};
 
 const SANDBOX_CREDIT_LIMIT = 30;
 
@@ -63,7 +69,7 @@ export async function verifyPurchase(
   userId: string,
   request: PurchaseRequest,
 ): Promise<PurchaseResult> {
-  await consumeRateLimit(pool, 'purchase_verification', userId);
+  await consumeRateLimit(pool, VERIFICATION_LIMIT, userId);
   const outcome = await creditPurchase(pool, await purchaseVerifier.verifyReceipt(request, userId));
   switch (outcome.kind) {
     case 'credited':

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../http/route.js';
-import { selectLedgerEntriesJson } from './ledgerQueries.js';
+import { listLedgerEntries } from './ledgerQueries.js';
 import { CREDIT_PACKS } from './packs.js';
 import { verifyPurchase } from './purchases.js';
 import {
@@ -8,6 +8,7 @@ import {
   creditPackSchema,
   duplicatePurchaseBodySchema,
   ledgerEntrySchema,
+  ledgerQuerySchema,
   purchaseRequestSchema,
   purchaseResultSchema,
 } from './schemas.js';
@@ -30,9 +31,10 @@ export const storeRoutes = [
       summary: 'List purchases, uses and refunds, newest first',
       method: 'get',
       path: '/store/history',
+      query: ledgerQuerySchema,
       response: z.array(ledgerEntrySchema),
     },
-    ({ userId }, { pool }) => selectLedgerEntriesJson(pool, userId),
+    ({ userId, query }, { pool }) => listLedgerEntries(pool, userId, query.page),
   ),
   defineRoute(
     {

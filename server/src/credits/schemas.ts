@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { errorBodySchema } from '../http/httpError.js';
-import { textSchema, timestampSchema, uuidSchema } from '../http/schemas.js';
+import { textSchema, timestampSchema, uuidSchema } from '../commonSchemas.js';
 
 const MAX_PACK_ID_LENGTH = 100;
 const MAX_RECEIPT_LENGTH = 20_000;
+export const LEDGER_PAGE_SIZE = 50;
 
 export const creditPackSchema = z
   .object({
@@ -25,6 +26,18 @@ export const ledgerEntrySchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'LedgerEntry' });
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+
+export const ledgerQuerySchema = z.object({
+  page: z.coerce
+    .number()
+    .int()
+    .positive()
+    .optional()
+    .meta({
+      description: `From 1, with ${LEDGER_PAGE_SIZE} entries each. Omit it for every entry.`,
+    }),
+});
 
 export const purchaseRequestSchema = z
   .object({

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ConfigurationError } from '../config.js';
-import { evidenceTypeSchema, type EvidenceType } from '../investigations/schemas.js';
+import { evidenceTypeSchema, type EvidenceType } from '../analysis/schemas.js';
 import { normalizeName, parseTable, type TableRow } from './csvTable.js';
 
 const COLUMN_NAMES = ['file', 'evidence_type', 'label'];

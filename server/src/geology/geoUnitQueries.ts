@@ -1,5 +1,4 @@
 import type { Pool } from 'pg';
-import { selectJsonArray } from '../database/rows.js';
 import { runTransaction } from '../database/transaction.js';
 import type { GeoUnit, SearchArea } from './schemas.js';
 import { computeSearchBoxes } from './searchBoxes.js';
@@ -47,20 +46,17 @@ const SELECT_GEO_UNITS = `
   LIMIT ${MAX_UNIT_COUNT}`;
 
 /** Returns the units within radiusKm, nearest first; the smaller first where units overlap. */
-export function selectGeoUnitsJson(pool: Pool, area: SearchArea): Promise<Buffer> {
+export function listGeoUnits(pool: Pool, area: SearchArea): Promise<GeoUnit[]> {
   const boxes = computeSearchBoxes(area);
   return runTransaction(pool, async (transaction) => {
     // The cost estimates of PostGIS trigger JIT compilation, which takes longer than the query.
     await transaction.query('SET LOCAL jit = off');
-    return selectJsonArray(transaction, SELECT_GEO_UNITS, [
+    const { rows } = await transaction.query<GeoUnit>(SELECT_GEO_UNITS, [
       boxes.map(({ west, south, east, north }) => `BOX(${west} ${south},${east} ${north})`),
       boxes.map(({ centerLon }) => centerLon),
       area.lat,
       area.radiusKm,
     ]);
+    return rows;
   });
-}
-
-export async function listGeoUnits(pool: Pool, area: SearchArea): Promise<GeoUnit[]> {
-  return JSON.parse(String(await selectGeoUnitsJson(pool, area))) as GeoUnit[];
 }

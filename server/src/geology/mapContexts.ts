@@ -1,7 +1,7 @@
 import type { Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
 import { MAX_MAP_CONTEXT_COUNT } from '../investigations/schemas.js';
-import { insertMapContexts, listAttachedGeoUnitIds } from './mapContextQueries.js';
+import { insertMapContexts, listAttachedGeoUnitIds } from '../investigations/mapContextQueries.js';
 
 /** Checks after the insert, so that a repeated request always succeeds. A rejection rolls it back. */
 export async function attachGeoUnit(

@@ -3,8 +3,8 @@ import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { changeInvestigation } from '../investigations/records.js';
 import { investigationSchema } from '../investigations/schemas.js';
-import { selectGeoUnitsJson } from './geoUnitQueries.js';
-import { deleteMapContext } from './mapContextQueries.js';
+import { listGeoUnits } from './geoUnitQueries.js';
+import { deleteMapContext } from '../investigations/mapContextQueries.js';
 import { attachGeoUnit } from './mapContexts.js';
 import {
   geoUnitSchema,
@@ -23,7 +23,7 @@ export const geologyRoutes = [
       query: searchAreaSchema,
       response: z.array(geoUnitSchema),
     },
-    ({ query }, { pool }) => selectGeoUnitsJson(pool, query),
+    ({ query }, { pool }) => listGeoUnits(pool, query),
   ),
   defineRoute(
     {

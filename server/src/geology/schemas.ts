@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textSchema, uuidSchema } from '../http/schemas.js';
+import { textSchema, uuidSchema } from '../commonSchemas.js';
 import { geoUnitSummarySchema } from '../investigations/schemas.js';
 
 const MAX_RADIUS_KM = 10;

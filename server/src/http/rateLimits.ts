@@ -1,46 +1,100 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../database/pool.js';
+import type { ErrorCode } from '../errorCodes.js';
 import { HttpError } from './httpError.js';
 
-const WINDOW_SECONDS = 3600;
+const CONCURRENCY_RETRY_SECONDS = 2;
 
-/** Requests allowed in one window: for each IP address (sign_in) or each user (the rest). */
-const REQUEST_LIMITS = { sign_in: 2000, upload: 1000, model_use: 60, purchase_verification: 600 };
+/** Allows `maxCount` requests for each key, in a window that starts with the first of them. */
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowSeconds: number;
+  /** Defaults to "rate_limited". */
+  errorCode?: ErrorCode;
+}
 
-/** Counts one request. Inside a transaction, a rollback also undoes the count. */
-export async function consumeRateLimit(
-  database: Database,
-  limitName: keyof typeof REQUEST_LIMITS,
-  key: string,
-): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+interface ConcurrencyLimit {
+  maxActiveCount: number;
+  maxWaitingCount: number;
+  errorCode: ErrorCode;
+}
+
+function createRateLimiter(database: Database, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: database,
     storeType: 'client',
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,
-    keyPrefix: limitName,
-    points: REQUEST_LIMITS[limitName],
-    duration: WINDOW_SECONDS,
+    keyPrefix: limit.name,
+    points: limit.maxCount,
+    duration: limit.windowSeconds,
   });
+}
+
+/** Counts one request. Inside a transaction, a rollback also undoes the count. */
+export async function consumeRateLimit(
+  database: Database,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
   try {
-    await limiter.consume(key);
+    await createRateLimiter(database, limit).consume(key);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     throw new HttpError(
       429,
-      'rate_limited',
-      `The ${limitName} limit of ${REQUEST_LIMITS[limitName]} requests per hour is exceeded.`,
+      limit.errorCode ?? 'rate_limited',
+      `The ${limit.name} limit of ${limit.maxCount} in ${limit.windowSeconds} s is exceeded.`,
       { 'Retry-After': String(Math.ceil(rejection.msBeforeNext / 1000)) },
     );
   }
 }
 
+/** Takes back one counted request. The limiter's own reward() could make the count negative. */
+export async function refundRateLimit(
+  database: Database,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await database.query('UPDATE rate_limits SET points = points - 1 WHERE key = $1 AND points > 0', [
+    `${limit.name}:${key}`,
+  ]);
+}
+
+/** Deletes the counts of `key` under every limit. */
 export async function deleteRateLimits(database: Database, key: string): Promise<void> {
-  const keys = Object.keys(REQUEST_LIMITS).map((limitName) => `${limitName}:${key}`);
-  await database.query('DELETE FROM rate_limits WHERE key = ANY($1)', [keys]);
+  await database.query("DELETE FROM rate_limits WHERE split_part(key, ':', 2) = $1", [key]);
 }
 
 export async function deleteExpiredRateLimits(database: Database, now: Date): Promise<void> {
   await database.query('DELETE FROM rate_limits WHERE expire < $1', [now.getTime()]);
+}
+
+/** Gives each key its own task queue in this process, and rejects a task when that queue is full. */
+export function createConcurrencyLimit({
+  maxActiveCount,
+  maxWaitingCount,
+  errorCode,
+}: ConcurrencyLimit): <Result>(key: string, task: () => Promise<Result>) => Promise<Result> {
+  const queues = new Map<string, { runTask: LimitFunction; taskCount: number }>();
+
+  return async (key, task) => {
+    const queue = queues.get(key) ?? { runTask: pLimit(maxActiveCount), taskCount: 0 };
+    if (queue.taskCount >= maxActiveCount + maxWaitingCount) {
+      throw new HttpError(429, errorCode, `${queue.taskCount} such requests are in progress.`, {
+        'Retry-After': String(CONCURRENCY_RETRY_SECONDS),
+      });
+    }
+    queues.set(key, queue);
+    queue.taskCount += 1;
+    try {
+      return await queue.runTask(task);
+    } finally {
+      queue.taskCount -= 1;
+      if (queue.taskCount === 0) queues.delete(key);
+    }
+  };
 }

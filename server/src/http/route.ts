@@ -1,7 +1,6 @@
 import express, { type Request, type Response } from 'express';
 import { promisify } from 'node:util';
 import type { z } from 'zod';
-import { authenticateRequest, type Session } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from './httpError.js';
 import { readMultipartBody } from './multipart.js';
@@ -34,22 +33,26 @@ interface RouteInput<Params, Query, Body> {
   ipAddress: string | undefined;
 }
 
-/** A Buffer is a `Result` that is already serialized, and is sent unchanged. */
-type RouteResult<Result> = NoInfer<Result> | Buffer;
-
 type RouteHandler<Input, Result> = (
   input: Input,
   dependencies: Dependencies,
-) => Promise<RouteResult<Result>> | RouteResult<Result>;
+) => Promise<NoInfer<Result>> | NoInfer<Result>;
+
+export interface Session {
+  userId: string;
+  tokenHash: Buffer;
+}
+
+/** What createApp hands to every route. */
+export interface RouteContext {
+  dependencies: Dependencies;
+  authenticateRequest: (authorizationHeader: string | undefined) => Promise<Session>;
+}
 
 export interface Route {
   contract: RouteContract;
   requiresSession: boolean;
-  handleRequest: (
-    request: Request,
-    response: Response,
-    dependencies: Dependencies,
-  ) => Promise<unknown>;
+  handleRequest: (request: Request, response: Response, context: RouteContext) => Promise<unknown>;
 }
 
 function parseInput<Value>(schema: z.ZodType<Value> | undefined, value: unknown): Value {
@@ -90,8 +93,8 @@ export function defineRoute<Params = undefined, Query = undefined, Body = undefi
   return {
     contract,
     requiresSession: true,
-    async handleRequest(request, response, dependencies) {
-      const session = await authenticateRequest(dependencies, request.headers.authorization);
+    async handleRequest(request, response, { dependencies, authenticateRequest }) {
+      const session = await authenticateRequest(request.headers.authorization);
       const input = await readRouteInput(contract, request, response);
       return handler({ ...input, ...session }, dependencies);
     },
@@ -110,7 +113,7 @@ export function definePublicRoute<
   return {
     contract,
     requiresSession: false,
-    async handleRequest(request, response, dependencies) {
+    async handleRequest(request, response, { dependencies }) {
       return handler(await readRouteInput(contract, request, response), dependencies);
     },
   };

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { HttpError } from '../http/httpError.js';
 import { detectBlur } from './blur.js';
-import { limitConcurrency } from './concurrencyLimit.js';
 import type { ImageFiles } from './imageStore.js';
 
 const JPEG_SIGNATURE = 'ffd8ff';
@@ -12,7 +12,7 @@ const MAX_SIDE_PX = 2048;
 const THUMBNAIL_SIDE_PX = 400;
 const FIT_INSIDE = { fit: 'inside', withoutEnlargement: true } as const;
 /** Bounds the decoded pixels in memory, and the backlog in the thread pool that file I/O shares. */
-const MAX_CONCURRENT_IMAGES = 3;
+const limitConcurrency = pLimit(3);
 
 interface ProcessedImage {
   files: ImageFiles;
@@ -72,7 +72,7 @@ async function createThumbnail(source: Bitmap): Promise<{ jpeg: Buffer; isBlurre
   };
 }
 
-const reencodeImage = limitConcurrency(MAX_CONCURRENT_IMAGES, async (file: Buffer) => {
+async function reencodeImage(file: Buffer): Promise<ProcessedImage> {
   const bitmap = await decodeImage(file);
   const [full, { jpeg: thumbnail, isBlurred }] = await Promise.all([
     // Optimized Huffman tables would double the encoding time to save a few percent of the bytes.
@@ -81,11 +81,11 @@ const reencodeImage = limitConcurrency(MAX_CONCURRENT_IMAGES, async (file: Buffe
   ]);
   const { width, height } = bitmap.info;
   return { files: { full, thumbnail }, width, height, isBlurred };
-});
+}
 
 /** Re-encodes `file` as an upright JPEG without metadata. It is decoded once for all outputs. */
 export async function processImage(file: Buffer): Promise<ProcessedImage> {
   validateSignature(file);
   await validateDimensions(file);
-  return reencodeImage(file);
+  return limitConcurrency(() => reencodeImage(file));
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/rows.js';
+import { HttpError } from '../http/httpError.js';
 import { MAX_IMAGE_COUNT, type EvidenceImage } from './schemas.js';
 
 export const EVIDENCE_IMAGE_COLUMNS = `id, investigation_id AS "investigationId",
@@ -30,6 +31,18 @@ export async function listImages(database: Database, investigationId: string): P
     [investigationId],
   );
   return rows;
+}
+
+export async function requireStoredImages(
+  database: Database,
+  investigationId: string,
+  imageIds: string[],
+): Promise<void> {
+  const storedIds = (await listImages(database, investigationId)).map(({ id }) => id);
+  const missingIds = imageIds.filter((id) => !storedIds.includes(id));
+  if (missingIds.length > 0) {
+    throw new HttpError(409, 'images_missing', `Images not uploaded: ${missingIds.join(', ')}.`);
+  }
 }
 
 /** The order is provisional: an edited draft can hold replaced images until it is submitted. */
@@ -66,6 +79,7 @@ export async function replaceImageList(
   );
 }
 
+/** True for the user's own photos, and for the images of challenges. */
 export async function canReadImage(
   database: Database,
   userId: string,
@@ -73,7 +87,9 @@ export async function canReadImage(
 ): Promise<boolean> {
   const { rows } = await database.query(
     `SELECT FROM evidence_images JOIN investigations ON investigations.id = investigation_id
-     WHERE storage_key = $1 AND user_id = $2`,
+     WHERE storage_key = $1 AND user_id = $2
+     UNION ALL
+     SELECT FROM challenge_images WHERE storage_key = $1`,
     [storageKey, userId],
   );
   return rows.length > 0;

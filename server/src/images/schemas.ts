@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { binarySchema, textSchema, uuidSchema } from '../http/schemas.js';
+import { textSchema, uuidSchema } from '../commonSchemas.js';
+import { binarySchema } from '../http/schemas.js';
 
 export const MAX_IMAGE_COUNT = 6;
 

@@ -10,8 +10,8 @@ export function deleteInvestigation(
 ): Promise<void> {
   return runTransaction(pool, async (transaction) => {
     await lockProfile(transaction, userId);
-    const { isSubmitted } = await lockInvestigation(transaction, userId, investigationId);
-    if (isSubmitted) await insertTombstone(transaction, userId, investigationId);
+    const { isPermanent } = await lockInvestigation(transaction, userId, investigationId);
+    if (isPermanent) await insertTombstone(transaction, userId, investigationId);
     await deleteInvestigationRow(transaction, investigationId);
   });
 }

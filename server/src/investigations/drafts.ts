@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { lockProfile } from '../accounts/profileQueries.js';
 import { runTransaction } from '../database/transaction.js';
-import { replaceMapContexts } from '../geology/mapContextQueries.js';
+import { replaceMapContexts } from './mapContextQueries.js';
 import { HttpError } from '../http/httpError.js';
 import { hasTombstone, upsertDraft } from './queries.js';
 import { getInvestigation } from './records.js';

@@ -1,18 +1,21 @@
+import type { AnalysisMode } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
-import { selectJsonArray } from '../database/rows.js';
 import { NotFoundError } from '../http/httpError.js';
 import type {
-  AnalysisMode,
   InvestigationDraft,
   InvestigationStatus,
   InvestigationUpdate,
+  InvestigationVersion,
 } from './schemas.js';
+
+const IS_PERMANENT = '(run_id IS NOT NULL OR saved_at IS NOT NULL)';
 
 export interface LockedInvestigation {
   id: string;
   mode: AnalysisMode;
   status: InvestigationStatus;
-  isSubmitted: boolean;
+  /** True once it has been submitted or saved; until then it is an unfinished draft. */
+  isPermanent: boolean;
 }
 
 /** Checks ownership and takes the lock that every write to the record or its children needs. */
@@ -22,7 +25,7 @@ export async function lockInvestigation(
   investigationId: string,
 ): Promise<LockedInvestigation> {
   const { rows } = await transaction.query<LockedInvestigation>(
-    `SELECT id, mode, status, run_id IS NOT NULL AS "isSubmitted"
+    `SELECT id, mode, status, ${IS_PERMANENT} AS "isPermanent"
      FROM investigations WHERE id = $1 AND user_id = $2 FOR UPDATE`,
     [investigationId, userId],
   );
@@ -114,13 +117,16 @@ export async function deleteStaleDrafts(database: Database, now: Date): Promise<
   );
 }
 
-export function selectVersionsJson(database: Database, userId: string): Promise<Buffer> {
-  return selectJsonArray(
-    database,
-    `SELECT id, version FROM investigations
-     WHERE user_id = $1 AND run_id IS NOT NULL ORDER BY captured_at DESC, id`,
+export async function listVersions(
+  database: Database,
+  userId: string,
+): Promise<InvestigationVersion[]> {
+  const { rows } = await database.query<InvestigationVersion>(
+    `SELECT id, version, to_json(updated_at) AS "updatedAt" FROM investigations
+     WHERE user_id = $1 AND ${IS_PERMANENT} ORDER BY captured_at DESC, id`,
     [userId],
   );
+  return rows;
 }
 
 export async function insertReport(

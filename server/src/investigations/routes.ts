@@ -3,7 +3,7 @@ import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { deleteInvestigation } from './deletion.js';
 import { saveDraft } from './drafts.js';
-import { insertReport, selectVersionsJson, updateInvestigation } from './queries.js';
+import { insertReport, listVersions, updateInvestigation } from './queries.js';
 import { changeInvestigation, getInvestigation, listInvestigations } from './records.js';
 import {
   investigationBatchQuerySchema,
@@ -46,7 +46,7 @@ export const investigationRoutes = [
       path: '/investigations/versions',
       response: z.array(investigationVersionSchema),
     },
-    ({ userId }, { pool }) => selectVersionsJson(pool, userId),
+    ({ userId }, { pool }) => listVersions(pool, userId),
   ),
   defineRoute(
     {

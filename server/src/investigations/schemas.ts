@@ -1,25 +1,19 @@
 import { z } from 'zod';
 import {
+  analysisModeSchema,
   analysisResultSchema,
+  evidenceTypeSchema,
   failureCodeSchema,
   findingSchema,
   followUpSchema,
   hazardNoticeSchema,
   observationMarkSchema,
 } from '../analysis/schemas.js';
-import { textSchema, timestampSchema, uuidSchema } from '../http/schemas.js';
+import { textSchema, timestampSchema, uuidSchema } from '../commonSchemas.js';
 import { evidenceImageSchema } from '../images/schemas.js';
 
 const MAX_BATCH_SIZE = 50;
 export const MAX_MAP_CONTEXT_COUNT = 50;
-
-export const evidenceTypeSchema = z
-  .enum(['rock', 'outcrop', 'core', 'structure', 'map', 'field_note'])
-  .meta({ id: 'EvidenceType' });
-export type EvidenceType = z.infer<typeof evidenceTypeSchema>;
-
-const analysisModeSchema = z.enum(['quick', 'deep']).meta({ id: 'AnalysisMode' });
-export type AnalysisMode = z.infer<typeof analysisModeSchema>;
 
 const investigationStatusSchema = z
   .enum(['draft', 'uploading', 'processing', 'complete', 'failed'])
@@ -158,7 +152,7 @@ export const investigationUpdateSchema = z
 export type InvestigationUpdate = z.infer<typeof investigationUpdateSchema>;
 
 export const investigationVersionSchema = z
-  .object({ id: uuidSchema, version: z.int().positive() })
+  .object({ id: uuidSchema, version: z.int().positive(), updatedAt: timestampSchema })
   .meta({ id: 'InvestigationVersion' });
 export type InvestigationVersion = z.infer<typeof investigationVersionSchema>;
 

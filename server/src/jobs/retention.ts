@@ -1,6 +1,6 @@
 import { deleteExpiredSessions } from '../accounts/sessionQueries.js';
-import { formatIsoWeek } from '../credits/scanQuota.js';
-import { deleteRetainedScanUsage } from '../credits/scanUsageQueries.js';
+import { formatIsoWeek } from '../accounts/scanQuota.js';
+import { deleteRetainedScanUsage } from '../accounts/scanUsageQueries.js';
 import type { Database } from '../database/pool.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
 import { deleteStaleDrafts } from '../investigations/queries.js';

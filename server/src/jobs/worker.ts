@@ -3,8 +3,8 @@ import { executeFollowUp } from '../runs/followUpExecution.js';
 import { executeRun } from '../runs/runExecution.js';
 import { syncGoogleRefunds } from '../credits/storeNotifications.js';
 import type { Dependencies } from '../dependencies.js';
-import type { JobPayloads } from './jobQueue.js';
-import { createWorkerLogger } from './workerLogger.js';
+import type { JobPayloads } from '../jobQueue.js';
+import { createWorkerLogger } from '../database/workerLogger.js';
 
 /** Hourly, once across all server processes. Its 5 attempts end before the next hour begins. */
 const CRONTAB = '0 * * * * sync_google_refunds ?max=5';

@@ -6,7 +6,7 @@ import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.
 import { lockInvestigation } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
-import { enqueueJob } from '../jobs/jobQueue.js';
+import { enqueueJob } from '../jobQueue.js';
 import { computeDeadline } from './deadlines.js';
 import { insertFollowUp } from './followUpQueries.js';
 import { authorizeModelUse } from './modelAccess.js';

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../dependencies.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
-import type { JobPayloads } from '../jobs/jobQueue.js';
+import type { JobPayloads } from '../jobQueue.js';
 import { getFailureCode } from '../analysis/analysisError.js';
 import { createDeadlineSignal } from './deadlines.js';
 import { loadEvidenceImages } from './evidenceImages.js';

@@ -1,5 +1,5 @@
 import { lockProfile, type ProfileRow } from '../accounts/profileQueries.js';
-import { countRemainingScans, formatIsoWeek } from '../credits/scanQuota.js';
+import { countRemainingScans, formatIsoWeek } from '../accounts/scanQuota.js';
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
@@ -12,8 +12,9 @@ import {
   type LockedInvestigation,
 } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
-import type { AnalysisMode, Investigation } from '../investigations/schemas.js';
-import { enqueueJob } from '../jobs/jobQueue.js';
+import type { AnalysisMode } from '../analysis/schemas.js';
+import type { Investigation } from '../investigations/schemas.js';
+import { enqueueJob } from '../jobQueue.js';
 import { computeDeadline } from './deadlines.js';
 import { authorizeModelUse } from './modelAccess.js';
 import { countReservations, markRunProcessing, type RunKey } from './runQueries.js';

@@ -1,11 +1,11 @@
 import { lockProfile } from '../accounts/profileQueries.js';
 import { insertDeepRunCharge } from '../credits/ledgerQueries.js';
-import { incrementScanUsage } from '../credits/scanUsageQueries.js';
+import { incrementScanUsage } from '../accounts/scanUsageQueries.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
-import type { JobPayloads } from '../jobs/jobQueue.js';
+import type { JobPayloads } from '../jobQueue.js';
 import { AnalysisError, getFailureCode } from '../analysis/analysisError.js';
 import { createDeadlineSignal } from './deadlines.js';
 import { loadEvidenceImages } from './evidenceImages.js';

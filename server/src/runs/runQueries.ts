@@ -1,7 +1,6 @@
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/rows.js';
-import type { AnalysisMode } from '../investigations/schemas.js';
-import type { FailureCode, Hazard, ResultContent } from '../analysis/schemas.js';
+import type { AnalysisMode, FailureCode, Hazard, ResultContent } from '../analysis/schemas.js';
 
 export interface RunKey {
   investigationId: string;

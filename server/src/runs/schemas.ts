@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textSchema, uuidSchema } from '../http/schemas.js';
+import { textSchema, uuidSchema } from '../commonSchemas.js';
 import { MAX_IMAGE_COUNT } from '../images/schemas.js';
 
 export const submitRequestSchema = z

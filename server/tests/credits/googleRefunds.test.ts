@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { syncGoogleRefunds } from '../../src/credits/storeNotifications.js';
 import { createStoreVerifier } from '../../src/credits/stores/storeVerifier.js';
-import { enqueueJob } from '../../src/jobs/jobQueue.js';
+import { enqueueJob } from '../../src/jobQueue.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser } from '../support/users.js';
 import { sendPurchaseToken, startGooglePlayMock } from './support/googlePlayMock.js';

@@ -8,6 +8,14 @@ import { getLedger, getStatusAndCode, sendReceipt } from './support/store.js';
 
 const server = await startTestServer();
 
+function insertEmptyRefunds(user, entryCount: number) {
+  return server.pool.query(
+    `INSERT INTO credit_ledger (user_id, delta, reason)
+     SELECT $1, 0, 'refund' FROM generate_series(1, $2)`,
+    [user.id, entryCount],
+  );
+}
+
 test('the packs hold 3, 10 and 30 credits', async () => {
   const user = await signInUser(server);
 
@@ -119,4 +127,31 @@ test('the history omits the rows of other accounts', async () => {
   await signInUser(server, { creditCount: 3 });
 
   expect(await getLedger(await signInUser(server))).toEqual([]);
+});
+
+test.each([
+  ['', 52],
+  ['?page=1', 50],
+  ['?page=2', 2],
+  ['?page=3', 0],
+])('/store/history%s returns %i of 52 entries', async (queryString, expectedCount) => {
+  const user = await signInUser(server);
+  await insertEmptyRefunds(user, 52);
+
+  expect((await user.api.get(`/store/history${queryString}`)).body).toHaveLength(expectedCount);
+});
+
+test('the last page of the history ends with the oldest entry', async () => {
+  const user = await signInUser(server, { creditCount: 3 });
+  await insertEmptyRefunds(user, 50);
+
+  expect((await user.api.get('/store/history?page=2')).body).toMatchObject([{ delta: 3 }]);
+});
+
+test.each(['0', '1.5', 'first', '1e30'])('history page "%s" is rejected', async (page) => {
+  const user = await signInUser(server);
+
+  const response = await user.api.get('/store/history').query({ page });
+
+  expect(getStatusAndCode(response)).toEqual([400, 'invalid_request']);
 });

@@ -30,8 +30,8 @@ test('the version list holds submitted investigations, newest capture first', as
   await prepareDraft(user);
 
   expect((await requestVersions()).body).toEqual([
-    { id: newer.id, version: newer.version },
-    { id: older.id, version: older.version },
+    { id: newer.id, version: newer.version, updatedAt: newer.updatedAt },
+    { id: older.id, version: older.version, updatedAt: older.updatedAt },
   ]);
 });
 

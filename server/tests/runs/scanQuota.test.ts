@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatIsoWeek, getQuotaResetTime } from '../../src/credits/scanQuota.js';
+import { formatIsoWeek, getQuotaResetTime } from '../../src/accounts/scanQuota.js';
 import { prepareDraft, runInvestigation, submitDraft } from '../support/investigations.js';
 import { setServerTime } from '../support/serverState.js';
 import { installPausedModel } from '../support/stubModel.js';

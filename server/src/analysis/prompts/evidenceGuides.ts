@@ -1,4 +1,4 @@
-import type { EvidenceType } from '../../investigations/schemas.js';
+import type { EvidenceType } from '../schemas.js';
 
 interface EvidenceGuide {
   subject: string;

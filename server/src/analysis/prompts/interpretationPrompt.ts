@@ -1,6 +1,5 @@
-import type { AnalysisMode, EvidenceType } from '../../investigations/schemas.js';
 import { listPermittedTests } from '../rules/hazards.js';
-import type { Hazard } from '../schemas.js';
+import type { AnalysisMode, EvidenceType, Hazard } from '../schemas.js';
 import { EVIDENCE_GUIDES } from './evidenceGuides.js';
 import {
   formatData,

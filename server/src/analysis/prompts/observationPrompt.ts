@@ -1,4 +1,4 @@
-import type { AnalysisMode, EvidenceType } from '../../investigations/schemas.js';
+import type { AnalysisMode, EvidenceType } from '../schemas.js';
 import { EVIDENCE_GUIDES } from './evidenceGuides.js';
 
 const LENGTH_INSTRUCTIONS: Record<AnalysisMode, string> = {

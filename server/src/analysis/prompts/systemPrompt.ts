@@ -1,4 +1,4 @@
-import type { EvidenceType } from '../../investigations/schemas.js';
+import type { EvidenceType } from '../schemas.js';
 import { EVIDENCE_GUIDES } from './evidenceGuides.js';
 
 /** Identical for every call about one investigation, and free of user input. */

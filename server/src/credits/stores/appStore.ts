@@ -7,7 +7,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 import { z } from 'zod';
-import { uuidSchema } from '../../http/schemas.js';
+import { uuidSchema } from '../../commonSchemas.js';
 import { getCreditPack } from '../packs.js';
 import {
   InvalidReceiptError,

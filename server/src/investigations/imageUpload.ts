@@ -3,11 +3,15 @@ import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
-import { consumeRateLimit } from '../http/rateLimits.js';
-import { lockInvestigation } from '../investigations/queries.js';
-import { processImage } from './imageProcessing.js';
-import { findImage, insertImage } from './queries.js';
-import type { EvidenceImage } from './schemas.js';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
+import { lockInvestigation } from './queries.js';
+import { processImage } from '../images/imageProcessing.js';
+import { findImage, insertImage } from '../images/queries.js';
+import { defineRoute } from '../http/route.js';
+import { idParamsSchema } from '../http/schemas.js';
+import { evidenceImageSchema, imageUploadSchema, type EvidenceImage } from '../images/schemas.js';
+
+const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxCount: 1000, windowSeconds: 3600 };
 
 interface ImageUpload {
   userId: string;
@@ -21,9 +25,9 @@ async function findRepeatedUpload(
   database: Database,
   { userId, investigationId, imageId }: ImageUpload,
 ): Promise<EvidenceImage | undefined> {
-  const { isSubmitted } = await lockInvestigation(database, userId, investigationId);
+  const { isPermanent } = await lockInvestigation(database, userId, investigationId);
   const image = await findImage(database, investigationId, imageId);
-  if (!image && isSubmitted) {
+  if (!image && isPermanent) {
     const message = `Investigation ${investigationId} is submitted and accepts no new image.`;
     throw new HttpError(409, 'already_submitted', message);
   }
@@ -36,7 +40,7 @@ export async function storeUploadedImage(
 ): Promise<EvidenceImage> {
   const repeatedImage = await findRepeatedUpload(pool, upload);
   if (repeatedImage) return repeatedImage;
-  await consumeRateLimit(pool, 'upload', upload.userId);
+  await consumeRateLimit(pool, UPLOAD_LIMIT, upload.userId);
 
   // The files are written before the row, so that a row never refers to a missing file.
   const { files, ...measurements } = await processImage(upload.file);
@@ -60,3 +64,30 @@ export async function storeUploadedImage(
     throw error;
   }
 }
+
+export const imageUploadRoute = defineRoute(
+  {
+    operationId: 'uploadImage',
+    summary: 'Store a JPEG or PNG of at most 15 MB and 64 megapixels',
+    method: 'post',
+    path: '/investigations/:id/images',
+    params: idParamsSchema,
+    body: imageUploadSchema,
+    bodyContentType: 'multipart/form-data',
+    response: evidenceImageSchema,
+    errors: {
+      400: '`invalid_request`, `invalid_image`',
+      409: '`already_submitted`',
+      413: '`image_too_large`',
+      415: '`unsupported_image_format`',
+      429: '`rate_limited`',
+    },
+  },
+  ({ userId, params, body }, dependencies) =>
+    storeUploadedImage(dependencies, {
+      userId,
+      investigationId: params.id,
+      imageId: body.id,
+      file: body.file,
+    }),
+);

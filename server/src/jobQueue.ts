@@ -1,5 +1,4 @@
-import type { GooglePurchaseKey } from '../credits/purchaseVerifier.js';
-import type { Database } from '../database/pool.js';
+import type { Database } from './database/pool.js';
 
 export interface JobPayloads {
   execute_run: { userId: string; investigationId: string; runId: string };
@@ -7,7 +6,7 @@ export interface JobPayloads {
   /** Enqueued by the enqueue_image_deletion trigger. */
   delete_image: { storageKey: string };
   revoke_apple_token: { encryptedRefreshToken: string };
-  consume_google_purchase: GooglePurchaseKey;
+  consume_google_purchase: { productId: string; token: string };
   /** Enqueued by the worker's crontab. */
   sync_google_refunds: object;
 }

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const timestampSchema = z.iso.datetime({ offset: true }).meta({ id: 'Timestamp' });
+
+/** Lower-cased, so that it compares equal to the same ID read from PostgreSQL. */
+export const uuidSchema = z.uuid().toLowerCase().meta({ id: 'Uuid' });
+
+/** Trimmed text that PostgreSQL can store. Lengths count code points, as char_length does. */
+export const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => !text.includes('\0'), 'must not contain a NUL character')
+  .refine((text) => !/\p{Surrogate}/u.test(text), 'must not contain a lone surrogate');
