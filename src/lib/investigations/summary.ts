@@ -1,0 +1,159 @@
+import type { AnalysisResult, Confidence, Investigation } from '../api/generated/types.gen';
+import { formatCount, formatList } from '../formatting';
+import {
+  getOutcomeEffect,
+  listSteps,
+  rankCandidates,
+  type RankedCandidate,
+  type VerificationStep,
+} from './ranking';
+
+export type ResultState = 'best_fit' | 'still_possible' | 'favored' | 'none_fits';
+
+interface Wording {
+  /** "Oolitic chert", "Granite or Syenite" or "None of these fits". */
+  name: string;
+  /** Stands above the name: "Your tests favour". */
+  heading: string;
+  /** Stands after the name in a list: "Your tests favour this". */
+  caption: string;
+  /** One or two sentences on the other candidates. */
+  detail: string;
+}
+
+/** The model's result, read in the light of the user's findings. */
+export interface ResultSummary extends Wording {
+  state: ResultState;
+  /** Null once findings count, except for a favoured rare claim, which stays at Low. */
+  confidence: Confidence | null;
+  /** Set while the name is a rare claim. */
+  referral: string | null;
+  /** The count of findings that fit or count against a candidate. */
+  testCount: number;
+  nextStep: VerificationStep | null;
+  ranking: RankedCandidate[];
+}
+
+export interface RecordSummary extends Omit<Wording, 'detail'> {
+  state: ResultState | 'determined';
+  /** Null for a record that has a determination and no result. */
+  reading: ResultSummary | null;
+}
+
+type RecordFindings = Pick<Investigation, 'findings' | 'userObservations'>;
+
+const RARE_CLAIM_REFERRAL =
+  'Finds like this are rare. Ask a museum or geological survey before you clean, cut or sell it.';
+
+function joinLabels(candidates: { label: string }[]): string {
+  return candidates.map(({ label }) => label).join(' or ');
+}
+
+/** A step is open until it has a finding or a note, unless a hazard disables it. */
+function listOpenSteps(result: AnalysisResult, record: RecordFindings): VerificationStep[] {
+  const notedIndexes = record.userObservations
+    .filter(({ resultId }) => resultId === result.id)
+    .map(({ verificationStepIndex }) => verificationStepIndex);
+  return listSteps(result, record.findings).filter(
+    ({ index, finding, isDisabled }) => !finding && !isDisabled && !notedIndexes.includes(index),
+  );
+}
+
+/** True when an outcome would exclude only some of `candidates`, or support the last one. */
+function canNarrow(step: VerificationStep, candidates: RankedCandidate[]): boolean {
+  return step.outcomes.some((outcome) => {
+    const effects = candidates.map(({ candidateNumber }) =>
+      getOutcomeEffect(step, outcome, candidateNumber),
+    );
+    if (effects.length === 1) return effects.includes('fits');
+    return effects.includes('against') && effects.some((effect) => effect !== 'against');
+  });
+}
+
+function describeBestFit({ primary, alternatives, priorFindings }: AnalysisResult): Wording {
+  const heading =
+    priorFindings.length > 0
+      ? `Best fit after ${formatCount(priorFindings.length, 'test')}`
+      : 'Best fit · not tested';
+  const detail = `Could also be ${joinLabels(alternatives)}.`;
+  return { name: primary.label, heading, caption: heading, detail };
+}
+
+function describeFavored(result: AnalysisResult, favored: RankedCandidate): Wording {
+  const source = result.priorFindings.length > 0 ? 'The model had' : 'The photo alone';
+  return {
+    name: favored.label,
+    heading: 'Your tests favour',
+    caption: 'Your tests favour this',
+    detail:
+      favored.candidateNumber === 1
+        ? `Your findings count against ${formatList(result.alternatives.map(({ label }) => label))}.`
+        : `${source} suggested ${result.primary.label}.`,
+  };
+}
+
+function describeStillPossible(remaining: RankedCandidate[], hasNextStep: boolean): Wording {
+  const outlook = hasNextStep
+    ? 'Another test can tell them apart.'
+    : 'No listed test can tell them apart.';
+  return {
+    name: joinLabels(remaining),
+    heading: 'Still possible',
+    caption: 'Still possible',
+    detail:
+      remaining.length > 1
+        ? outlook
+        : 'Your findings count against the others, but none supports this one yet.',
+  };
+}
+
+function describeNoneFits(testCount: number): Wording {
+  const heading = `After ${formatCount(testCount, 'test')}`;
+  const detail = 'Your findings count against every candidate.';
+  return { name: 'None of these fits', heading, caption: heading, detail };
+}
+
+export function summarizeResult(result: AnalysisResult, record: RecordFindings): ResultSummary {
+  const ranking = rankCandidates(result, record.findings);
+  const openSteps = listOpenSteps(result, record);
+  const testCount = result.verificationTests.filter((_, index) =>
+    ranking.some(({ effects }) => effects[index] !== 'neutral'),
+  ).length;
+  const remaining = ranking.filter(({ againstCount }) => againstCount === 0);
+  const named = testCount === 0 ? [result.primary] : remaining;
+  const referral = named.some(({ isRareClaim }) => isRareClaim) ? RARE_CLAIM_REFERRAL : null;
+  const common = { ranking, testCount, referral, confidence: null, nextStep: null };
+
+  if (testCount === 0) {
+    return {
+      ...common,
+      ...describeBestFit(result),
+      state: 'best_fit',
+      confidence: result.primary.confidence,
+      nextStep: openSteps[0] ?? null,
+    };
+  }
+  const [leader] = remaining;
+  if (!leader) return { ...common, ...describeNoneFits(testCount), state: 'none_fits' };
+  if (remaining.length === 1 && leader.fitCount > 0) {
+    const confidence = leader.isRareClaim ? 'low' : null;
+    return { ...common, ...describeFavored(result, leader), state: 'favored', confidence };
+  }
+  const nextStep = openSteps.find((step) => canNarrow(step, remaining)) ?? null;
+  const wording = describeStillPossible(remaining, nextStep !== null);
+  return { ...common, ...wording, state: 'still_possible', nextStep };
+}
+
+/** Returns the name of a record and whose it is, or null without a result or determination. */
+export function summarizeRecord(
+  record: RecordFindings & Pick<Investigation, 'result' | 'determination'>,
+): RecordSummary | null {
+  const reading = record.result && summarizeResult(record.result, record);
+  if (record.determination !== null) {
+    const heading = 'Your determination';
+    return { state: 'determined', name: record.determination, heading, caption: heading, reading };
+  }
+  if (!reading) return null;
+  const { state, name, heading, caption } = reading;
+  return { state, name, heading, caption, reading };
+}
