@@ -1,3 +1,4 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { GeoPosition, GeoUnit } from '../api/generated/types.gen';
 import type { Coordinates } from '../formatting';
 import { findMinimum } from './findMinimum';
@@ -15,27 +16,13 @@ export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
 }
 
-function sumOverEdges(
-  ring: Ring,
-  computeTerm: (start: GeoPosition, end: GeoPosition) => number,
-): number {
-  return ring.reduce((sum, end, index) => sum + computeTerm(ring[index - 1] ?? end, end), 0);
-}
-
 /** Shoelace formula, in square degrees. Holes count, so a polygon exceeds any that it encloses. */
 function computeExteriorArea({ rings: [exterior = []] }: UnitPolygon): number {
-  return Math.abs(sumOverEdges(exterior, ([x1, y1], [x2, y2]) => (x2 - x1) * (y1 + y2))) / 2;
-}
-
-/** Even-odd rule: a ray from a point in a hole crosses the rings an even number of times. */
-function containsPoint({ rings }: UnitPolygon, point: Coordinates): boolean {
-  const { lat } = point;
-  const lon = wrapLongitude(point.lon);
-  function countCrossing([x1, y1]: GeoPosition, [x2, y2]: GeoPosition): number {
-    const spansLatitude = y1 > lat !== y2 > lat;
-    return spansLatitude && lon < x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1) ? 1 : 0;
-  }
-  return rings.reduce((count, ring) => count + sumOverEdges(ring, countCrossing), 0) % 2 === 1;
+  const doubledArea = exterior.reduce((sum, [lon, lat], index) => {
+    const [previousLon, previousLat] = exterior[index - 1] ?? [lon, lat];
+    return sum + (lon - previousLon) * (lat + previousLat);
+  }, 0);
+  return Math.abs(doubledArea) / 2;
 }
 
 function listPolygons(unit: GeoUnit): UnitPolygon[] {
@@ -54,9 +41,10 @@ export function listPolygonsLargestFirst(units: GeoUnit[]): UnitPolygon[] {
 
 /** Returns the unit of the smallest polygon that contains `point`. */
 export function findUnitAt(units: GeoUnit[], point: Coordinates): GeoUnit | undefined {
+  const position = [wrapLongitude(point.lon), point.lat];
   return listPolygonsLargestFirst(units)
     .reverse()
-    .find((polygon) => containsPoint(polygon, point))?.unit;
+    .find(({ rings }) => booleanPointInPolygon(position, { type: 'Polygon', coordinates: rings }))?.unit;
 }
 
 /** Returns `origin` if the unit contains it, or else the unit's nearest vertex. */
