@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatAge, formatAgeRange, getNumericSpan, type UnitAge } from '@/src/lib/geology/ages';
+import { estimateSpan, formatAge, formatAgeRange, type UnitAge } from '@/src/lib/geology/ages';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -11,17 +11,15 @@ interface Props {
 }
 
 export function AgeCard({ unit }: Props): ReactElement {
-  const span = getNumericSpan(unit);
+  const ageRange = formatAgeRange(unit);
+  const span = estimateSpan(unit);
   return (
     <Card accessible style={styles.card}>
-      {span ? (
-        <>
-          <View style={styles.header}>
-            <AppText variant="subheading">{unit.ageName ?? 'Age'}</AppText>
-            <AppText variant="mono">{formatAgeRange(unit)}</AppText>
-          </View>
-          <TimeBar span={span} />
-        </>
+      {ageRange ? (
+        <View style={styles.header}>
+          <AppText variant="subheading">{unit.ageName ?? 'Age'}</AppText>
+          <AppText variant="mono">{ageRange}</AppText>
+        </View>
       ) : (
         <View>
           <AppText variant="subheading">{formatAge(unit)}</AppText>
@@ -30,6 +28,7 @@ export function AgeCard({ unit }: Props): ReactElement {
           </AppText>
         </View>
       )}
+      {span && <TimeBar span={span} />}
     </Card>
   );
 }

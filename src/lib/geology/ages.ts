@@ -1,42 +1,22 @@
 import type { GeoUnit } from '../api/generated/types.gen';
-import { TIME_INTERVALS, type AgeSpan } from './timeScale';
+import { listNamedAges } from './ageNames';
+import type { AgeSpan } from './timeScale';
 
 type AgeRange = Pick<GeoUnit, 'ageTop_Ma' | 'ageBottom_Ma'>;
 export type UnitAge = AgeRange & Pick<GeoUnit, 'ageName'>;
-
-const INTERVAL_NAME_PATTERN = new RegExp(
-  TIME_INTERVALS.map(({ name }) => name.toLowerCase())
-    .sort((first, second) => second.length - first.length)
-    .join('|'),
-  'g',
-);
 
 function computeSpan(ages: number[]): AgeSpan | null {
   return ages.length > 0 ? { topMa: Math.min(...ages), bottomMa: Math.max(...ages) } : null;
 }
 
 /** Accepts reversed bounds, and a single one. */
-export function getNumericSpan({ ageTop_Ma, ageBottom_Ma }: AgeRange): AgeSpan | null {
+function getNumericSpan({ ageTop_Ma, ageBottom_Ma }: AgeRange): AgeSpan | null {
   return computeSpan([ageTop_Ma, ageBottom_Ma].filter((age) => age !== null));
 }
 
-/** Returns the span of all the intervals that `ageName` mentions. */
-function parseAgeName(ageName: string): AgeSpan | null {
-  const normalizedName = ageName
-    .toLowerCase()
-    .replaceAll('lower', 'early')
-    .replaceAll('upper', 'late')
-    .replaceAll('pre-cambrian', 'precambrian')
-    // British spellings: Palaeozoic, Archaean.
-    .replaceAll('ae', 'e');
-  const mentionedNames = new Set(normalizedName.match(INTERVAL_NAME_PATTERN));
-  const intervals = TIME_INTERVALS.filter(({ name }) => mentionedNames.has(name.toLowerCase()));
-  return computeSpan(intervals.flatMap(({ topMa, bottomMa }) => [topMa, bottomMa]));
-}
-
-/** For colouring and sorting only: the user is shown no number that the source does not give. */
+/** For colour, order and the time bar: the user is shown no number that the source does not give. */
 export function estimateSpan(unit: UnitAge): AgeSpan | null {
-  return getNumericSpan(unit) ?? parseAgeName(unit.ageName ?? '');
+  return getNumericSpan(unit) ?? computeSpan(listNamedAges(unit.ageName ?? ''));
 }
 
 /** Units without an age come last. */

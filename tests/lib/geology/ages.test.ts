@@ -62,6 +62,9 @@ describe('getUnitColor', () => {
     ['Palaeogene', '#FD9A52'],
     ['Pre-Cambrian', '#F74370'],
     ['Triassic to Cretaceous', '#67C5CA'],
+    ['Tertiary', '#F2F91D'],
+    ['Campanian', '#E6F47F'],
+    ['Pré-Cambriano', '#A1A1A6'],
     ['age uncertain', '#A1A1A6'],
     [null, '#A1A1A6'],
   ])('without numbers, colours the age name %s as %s', (ageName, expectedColor) => {

@@ -1,0 +1,111 @@
+import { MAJOR_INTERVALS, STAGES } from './timeScale';
+
+/** Names that the chart lacks, each with the chart's oldest and youngest interval that it overlaps. */
+// prettier-ignore
+const TRADITIONAL_NAMES = {
+  Recent: 'Holocene', Tertiary: 'Paleogene/Neogene', Cainozoic: 'Cenozoic',
+  'Pre-Cambrian': 'Precambrian', Vendian: 'Ediacaran', Riphean: 'Calymmian/Cryogenian',
+  // Subdivisions
+  'Early Holocene': 'Greenlandian', 'Middle Holocene': 'Northgrippian',
+  'Late Holocene': 'Meghalayan', 'Early Pleistocene': 'Gelasian/Calabrian',
+  'Middle Pleistocene': 'Chibanian', 'Early Pliocene': 'Zanclean', 'Late Pliocene': 'Piacenzian',
+  'Early Miocene': 'Aquitanian/Burdigalian', 'Middle Miocene': 'Langhian/Serravallian',
+  'Late Miocene': 'Tortonian/Messinian', 'Early Oligocene': 'Rupelian',
+  'Late Oligocene': 'Chattian', 'Early Eocene': 'Ypresian', 'Middle Eocene': 'Lutetian/Bartonian',
+  'Late Eocene': 'Priabonian', 'Early Paleocene': 'Danian', 'Middle Paleocene': 'Selandian',
+  'Late Paleocene': 'Thanetian', 'Early Tertiary': 'Paleogene', 'Late Tertiary': 'Neogene',
+  'Early Permian': 'Cisuralian', 'Middle Permian': 'Guadalupian', 'Late Permian': 'Lopingian',
+  'Early Carboniferous': 'Mississippian', 'Late Carboniferous': 'Pennsylvanian',
+  'Early Silurian': 'Llandovery/Wenlock', 'Late Silurian': 'Ludlow/Pridoli',
+  'Early Cambrian': 'Terreneuvian/Cambrian Series 2', 'Middle Cambrian': 'Miaolingian',
+  'Late Cambrian': 'Furongian', 'Early Paleozoic': 'Cambrian/Silurian',
+  'Late Paleozoic': 'Devonian/Permian', 'Early Proterozoic': 'Paleoproterozoic',
+  'Middle Proterozoic': 'Mesoproterozoic', 'Late Proterozoic': 'Neoproterozoic',
+  'Early Archean': 'Eoarchean/Paleoarchean', 'Middle Archean': 'Mesoarchean',
+  'Late Archean': 'Neoarchean',
+  // Europe
+  Senonian: 'Coniacian/Maastrichtian', Neocomian: 'Berriasian/Hauterivian',
+  Portlandian: 'Tithonian', Malm: 'Late Jurassic', Dogger: 'Middle Jurassic',
+  Lias: 'Early Jurassic', Liassic: 'Early Jurassic', Trias: 'Triassic', Keuper: 'Ladinian/Rhaetian',
+  Muschelkalk: 'Middle Triassic', Scythian: 'Early Triassic', Zechstein: 'Lopingian',
+  Silesian: 'Serpukhovian/Gzhelian', Stephanian: 'Late Pennsylvanian',
+  Westphalian: 'Bashkirian/Moscovian', Namurian: 'Serpukhovian/Bashkirian',
+  Dinantian: 'Tournaisian/Visean', Siegenian: 'Pragian', Gedinnian: 'Lochkovian',
+  Pridolian: 'Pridoli', Ludlovian: 'Ludlow', Wenlockian: 'Wenlock', Llandoverian: 'Llandovery',
+  Ashgill: 'Katian/Hirnantian', Caradoc: 'Sandbian/Katian', Llanvirn: 'Darriwilian',
+  Arenig: 'Floian/Darriwilian', Tremadoc: 'Tremadocian',
+  // North America
+  Ochoan: 'Lopingian', Leonardian: 'Kungurian', Wolfcampian: 'Asselian/Artinskian',
+  Virgilian: 'Gzhelian', Missourian: 'Kasimovian', Desmoinesian: 'Moscovian',
+  Atokan: 'Bashkirian/Moscovian', Morrowan: 'Bashkirian', Chesterian: 'Visean/Serpukhovian',
+  Meramecian: 'Visean', Osagean: 'Tournaisian/Visean', Kinderhookian: 'Tournaisian',
+  // Combining forms, as in Permo-Triassic
+  Plio: 'Pliocene', Mio: 'Miocene', Oligo: 'Oligocene', Jura: 'Jurassic', Juro: 'Jurassic',
+  Permo: 'Permian', Carbo: 'Carboniferous', Devono: 'Devonian', Siluro: 'Silurian',
+  Ordo: 'Ordovician', Cambro: 'Cambrian', 'Meso-Cenozoic': 'Mesozoic/Cenozoic',
+};
+
+/** Lower-cases `text`, and gives accented, British and rock-unit spellings one form. */
+function normalizeSpelling(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|\(\?\)|\?/g, '')
+    .toLowerCase()
+    .replace(/[\s_]+/g, ' ')
+    .replace(/[‐-―]/g, '-')
+    .replace(/ae/g, 'e')
+    .replace(/\b(lower|lowermost|earliest)\b/g, 'early')
+    .replace(/\b(mid|medial)\b/g, 'middle')
+    .replace(/\b(upper|uppermost|latest)\b/g, 'late');
+}
+
+function buildKey(name: string): string {
+  return normalizeSpelling(name).replace(/[ -]/g, '');
+}
+
+const CHART_INTERVALS = [...MAJOR_INTERVALS, ...STAGES];
+const DEFINITIONS = [
+  ...CHART_INTERVALS.map(({ name }) => [name, name] as const),
+  ...Object.entries(TRADITIONAL_NAMES),
+];
+const BOUNDS_BY_KEY = new Map(
+  DEFINITIONS.map(([name, definition]) => {
+    const chartNames = definition.split('/');
+    const intervals = CHART_INTERVALS.filter((interval) => chartNames.includes(interval.name));
+    return [buildKey(name), intervals.flatMap(({ topMa, bottomMa }) => [topMa, bottomMa])];
+  }),
+);
+
+const NAME = DEFINITIONS.map(([name]) => normalizeSpelling(name))
+  .sort((first, second) => second.length - first.length)
+  .join('|');
+const SUBDIVISIONS = ['early', 'middle', 'late'];
+const PREFIX = `(?:${SUBDIVISIONS.join('|')}|paleo|meso|neo|eo)`;
+const SEPARATOR = '(?:[ ,;:./&()-]|\\b(?:to|through|and|or)\\b)';
+const FILLER = '\\b(?:from|age|epoch|period|era|eon|stage|series|system|undivided|undifferentiated|probably|possibly)\\b';
+
+/** A name with the prefixes that share it: "early to middle jurassic", "meso- to neoarchean". */
+const TERM_PATTERN = new RegExp(`((?:${PREFIX}${SEPARATOR}+)*${PREFIX}[ -]?)?(${NAME})`, 'g');
+/** Skips a prefix that only narrows the next one, as in "late early cretaceous". */
+const PREFIX_PATTERN = new RegExp(`\\b${PREFIX}(?! ${PREFIX})`, 'g');
+const REMAINDER_PATTERN = new RegExp(`^(?:${SEPARATOR}|${FILLER})*$`);
+
+/** An informal subdivision, such as "late Campanian", gets the bounds of the whole interval. */
+function findBounds(prefix: string, name: string): number[] | undefined {
+  const bounds = BOUNDS_BY_KEY.get(buildKey(prefix + name));
+  return bounds ?? (SUBDIVISIONS.includes(prefix) ? findBounds('', name) : undefined);
+}
+
+/**
+ * Returns the bounds, in Ma, of every interval that `ageName` names. Returns none unless every word
+ * is recognised, because one such as "pre" or "older" changes the meaning of the rest.
+ */
+export function listNamedAges(ageName: string): number[] {
+  const text = normalizeSpelling(ageName);
+  if (!REMAINDER_PATTERN.test(text.replace(TERM_PATTERN, ' '))) return [];
+
+  const termBounds = [...text.matchAll(TERM_PATTERN)].flatMap(([, prefixes = '', name = '']) =>
+    (prefixes.match(PREFIX_PATTERN) ?? ['']).map((prefix) => findBounds(prefix, name)),
+  );
+  return termBounds.every((bounds) => bounds !== undefined) ? termBounds.flat() : [];
+}
