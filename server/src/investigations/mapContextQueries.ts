@@ -1,6 +1,6 @@
 import type { Database } from '../database/pool.js';
 
-/** Copies the text of each unit. Skips IDs that are unknown or already attached. */
+/** Copies the text of each unit, current or deleted. Skips IDs that are unknown or already attached. */
 export async function insertMapContexts(
   transaction: Database,
   investigationId: string,
@@ -11,7 +11,7 @@ export async function insertMapContexts(
        age_top_ma, age_bottom_ma, description, color, source_citation)
      SELECT $1, id, name, lithology, age_name,
        age_top_ma, age_bottom_ma, description, color, source_citation
-     FROM geo_units WHERE id = ANY($2)
+     FROM (TABLE geo_units UNION ALL TABLE deleted_geo_units) AS units WHERE id = ANY($2)
      ON CONFLICT (investigation_id, geo_unit_id) DO NOTHING`,
     [investigationId, geoUnitIds],
   );

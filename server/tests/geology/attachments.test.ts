@@ -115,6 +115,17 @@ describe('geoUnitIds of a draft', () => {
     expect(listNames(draft.mapContexts)).toEqual(['Shale']);
   });
 
+  test.each([
+    ['reloaded with a new colour', () => importMap(server, [{ color: '#000000' }])],
+    ['removed', () => server.pool.query('DELETE FROM geo_units')],
+  ])('a unit is attached as the user saw it after its map is %s', async (_change, changeMap) => {
+    await changeMap();
+
+    const draft = await saveDraft({ geoUnitIds: [shale.id] });
+
+    expect(draft.mapContexts).toMatchObject([{ name: 'Shale', color: '#a6d84a' }]);
+  });
+
   test('a repeated create replaces the attachments', async () => {
     const { id } = await saveDraft({ geoUnitIds: [shale.id] });
 

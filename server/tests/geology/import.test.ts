@@ -2,23 +2,23 @@ import { expect, test } from 'vitest';
 import { signInUser } from '../support/users.js';
 import { formatBox, importMap, listNames, listUnits, startMapServer } from './maps.js';
 
+const NAME_ONLY_UNIT = {
+  name: 'Shale',
+  lithology: null,
+  ageName: null,
+  ageTop_Ma: null,
+  ageBottom_Ma: null,
+  description: null,
+  color: null,
+};
+
 const server = await startMapServer();
 const user = await signInUser(server);
 
 test('only name and geometry are required', async () => {
   await importMap(server, [{}]);
 
-  expect(await listUnits(user)).toMatchObject([
-    {
-      name: 'Shale',
-      lithology: null,
-      ageName: null,
-      ageTop_Ma: null,
-      ageBottom_Ma: null,
-      description: null,
-      color: null,
-    },
-  ]);
+  expect(await listUnits(user)).toMatchObject([NAME_ONLY_UNIT]);
 });
 
 test('padded and blank text gives the same unit as clean text', async () => {
@@ -35,6 +35,39 @@ test('padded and blank text gives the same unit as clean text', async () => {
 
   expect(listNames(await listUnits(user))).toEqual(['Grès à Voltzia']);
 });
+
+test.each([
+  'no data',
+  'NoData',
+  'NO_DATA',
+  'N/A',
+  '#N/A',
+  'n.d.',
+  'NA',
+  '<Null>',
+  'None',
+  'Unknown.',
+  'Not applicable',
+  '--',
+  '?',
+  '-9999',
+  '-999.000',
+])('the placeholder "%s" is stored as null in every optional column', async (placeholder) => {
+  const columns = ['lithology', 'age_name', 'age_top_ma', 'age_bottom_ma', 'description', 'color'];
+
+  await importMap(server, [Object.fromEntries(columns.map((column) => [column, placeholder]))]);
+
+  expect(await listUnits(user)).toMatchObject([NAME_ONLY_UNIT]);
+});
+
+test.each(['Na', 'Nd', 'Nonesuch Shale', 'Gneiss of unknown age', '花崗岩'])(
+  'the name "%s" is not a placeholder',
+  async (name) => {
+    await importMap(server, [{ name }]);
+
+    expect(listNames(await listUnits(user))).toEqual([name]);
+  },
+);
 
 test('rows with one name and different ages stay separate units', async () => {
   await importMap(server, [{ age_name: 'Cambrian' }, { age_name: 'Devonian' }]);
@@ -74,7 +107,8 @@ test.each([
   [{ name: ' ' }, "row 2 (' '): name is blank"],
   [{ color: 'green' }, `row 2 ('Shale'): color "green" is not hexadecimal`],
   [{ color: '0,0,256' }, `row 2 ('Shale'): color "0,0,256" is not hexadecimal`],
-  [{ age_top_ma: -9999 }, "row 2 ('Shale'): age_top_ma -9999 is not between 0 and 4600"],
+  [{ name: 'no data' }, "row 2 ('no data'): name is blank or a placeholder"],
+  [{ age_top_ma: -66 }, "row 2 ('Shale'): age_top_ma -66 is not between 0 and 4600"],
   [{ age_bottom_ma: '~66' }, `row 2 ('Shale'): age_bottom_ma "~66" is not a number`],
 ])('%o is rejected with its row number', async (row, expectedMessage) => {
   await expect(importMap(server, [{}, row, {}])).rejects.toThrow(expectedMessage);

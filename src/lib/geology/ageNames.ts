@@ -82,7 +82,8 @@ const NAME = DEFINITIONS.map(([name]) => normalizeSpelling(name))
 const SUBDIVISIONS = ['early', 'middle', 'late'];
 const PREFIX = `(?:${SUBDIVISIONS.join('|')}|paleo|meso|neo|eo)`;
 const SEPARATOR = '(?:[ ,;:./&()-]|\\b(?:to|through|and|or)\\b)';
-const FILLER = '\\b(?:from|age|epoch|period|era|eon|stage|series|system|undivided|undifferentiated|probably|possibly)\\b';
+const FILLER =
+  '\\b(?:from|age|epoch|period|era|eon|stage|series|system|undivided|undifferentiated|probably|possibly)\\b';
 
 /** A name with the prefixes that share it: "early to middle jurassic", "meso- to neoarchean". */
 const TERM_PATTERN = new RegExp(`((?:${PREFIX}${SEPARATOR}+)*${PREFIX}[ -]?)?(${NAME})`, 'g');

@@ -44,7 +44,8 @@ export function findUnitAt(units: GeoUnit[], point: Coordinates): GeoUnit | unde
   const position = [wrapLongitude(point.lon), point.lat];
   return listPolygonsLargestFirst(units)
     .reverse()
-    .find(({ rings }) => booleanPointInPolygon(position, { type: 'Polygon', coordinates: rings }))?.unit;
+    .find(({ rings }) => booleanPointInPolygon(position, { type: 'Polygon', coordinates: rings }))
+    ?.unit;
 }
 
 /** Returns `origin` if the unit contains it, or else the unit's nearest vertex. */

@@ -125,4 +125,12 @@ export const STAGES = buildIntervals(0, [
 ]);
 
 /** Every rank above the stage. */
-export const MAJOR_INTERVALS = [PRECAMBRIAN, ...PHANEROZOIC_PERIODS, ...EONS, ...ERAS, ...PROTEROZOIC_PERIODS, ...SUBPERIODS, ...EPOCHS];
+export const MAJOR_INTERVALS = [
+  PRECAMBRIAN,
+  ...PHANEROZOIC_PERIODS,
+  ...EONS,
+  ...ERAS,
+  ...PROTEROZOIC_PERIODS,
+  ...SUBPERIODS,
+  ...EPOCHS,
+];

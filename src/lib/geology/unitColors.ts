@@ -16,7 +16,9 @@ function findAgeColor(span: AgeSpan): string | undefined {
   }
   const midpointMa = (span.topMa + span.bottomMa) / 2;
   const candidates = [
-    ...MAJOR_INTERVALS.filter(({ topMa, bottomMa }) => topMa <= midpointMa && midpointMa <= bottomMa),
+    ...MAJOR_INTERVALS.filter(
+      ({ topMa, bottomMa }) => topMa <= midpointMa && midpointMa <= bottomMa,
+    ),
     ...STAGES.filter((stage) => computeDeviation(stage) === 0),
   ];
   return findMinimum(candidates, computeDeviation)?.color;
