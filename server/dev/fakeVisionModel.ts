@@ -66,7 +66,7 @@ export function createFakeVisionModel(delayMs: number): VisionModel {
         }
       }
       await sleep(delayMs, undefined, { signal });
-      return JSON.stringify(buildCannedOutput(request));
+      return { text: JSON.stringify(buildCannedOutput(request)), usage: null };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { ModelError } from '../model/modelError.js';
 import type { FailureCode } from './schemas.js';
 
 /** An expected way for a run or follow-up to fail. */
@@ -10,15 +11,10 @@ export class AnalysisError extends Error {
   }
 }
 
-/** The message is sent to the model with the retry. */
-export class InvalidOutputError extends AnalysisError {
-  constructor(message: string) {
-    super('invalid_output', message);
-  }
-}
-
 /** `deadlineSignal` is checked first, because each library throws its own class when aborted. */
 export function getFailureCode(error: unknown, deadlineSignal: AbortSignal): FailureCode {
   if (deadlineSignal.aborted) return 'timeout';
-  return error instanceof AnalysisError ? error.code : 'internal_error';
+  return error instanceof AnalysisError || error instanceof ModelError
+    ? error.code
+    : 'internal_error';
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { InvalidOutputError } from './analysisError.js';
+import { InvalidOutputError } from '../model/modelError.js';
 import type { ModelRequest, VisionModel } from '../model/visionModel.js';
 
 /** What all the calls of one run or follow-up share. */
@@ -48,7 +48,7 @@ export async function callModel<Output, Result>(
 
   async function attemptCall(prompt: string, isRetry: boolean): Promise<Result> {
     const request = { systemPrompt, images, taskPrompt: prompt, outputName, outputJsonSchema };
-    const text = await model.generateOutput(request, signal);
+    const { text } = await model.generateOutput(request, signal);
     return acceptOutput(parseOutput(text, outputSchema), isRetry);
   }
 

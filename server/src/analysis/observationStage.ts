@@ -1,4 +1,5 @@
-import { AnalysisError, InvalidOutputError } from './analysisError.js';
+import { InvalidOutputError } from '../model/modelError.js';
+import { AnalysisError } from './analysisError.js';
 import { callModel, type ModelContext } from './modelCall.js';
 import { observationOutputSchema, type ImageAssessment } from './outputSchemas.js';
 import { buildObservationPrompt } from './prompts/observationPrompt.js';

@@ -11,6 +11,7 @@ import {
 } from '../evaluation/imageEvaluation.js';
 import { readLabeledImages } from '../evaluation/labelsFile.js';
 import { formatEvaluation, formatSummary } from '../evaluation/report.js';
+import { addRetries } from '../model/retries.js';
 import { runCommand } from '../runCommand.js';
 
 await runCommand(async () => {
@@ -29,7 +30,11 @@ await runCommand(async () => {
   const evaluations: ImageEvaluation[] = [];
   // One run at a time, so that latency includes no queueing at the model server.
   for (const image of images) {
-    const evaluation = await evaluateImage(model, image, analysisTimeoutMs);
+    const evaluation = await evaluateImage(
+      addRetries(model, analysisTimeoutMs),
+      image,
+      analysisTimeoutMs,
+    );
     console.log(formatEvaluation(evaluation));
     evaluations.push(evaluation);
   }

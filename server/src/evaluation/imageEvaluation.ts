@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { getFailureCode, InvalidOutputError } from '../analysis/analysisError.js';
+import { InvalidOutputError } from '../model/modelError.js';
+import { getFailureCode } from '../analysis/analysisError.js';
 import { parseOutput } from '../analysis/modelCall.js';
 import { observationOutputSchema } from '../analysis/outputSchemas.js';
 import { analyzeEvidence, type Evidence } from '../analysis/pipeline.js';
@@ -59,9 +60,9 @@ export async function evaluateImage(
     ...model,
     async generateOutput(request, signal) {
       callCount += 1;
-      const outputText = await model.generateOutput(request, signal);
-      if (callCount === 1) firstObservations = parseObservations(outputText);
-      return outputText;
+      const output = await model.generateOutput(request, signal);
+      if (callCount === 1) firstObservations = parseObservations(output.text);
+      return output;
     },
   };
 

@@ -1,27 +1,46 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import OpenAI, { APIError, RateLimitError } from 'openai';
+import OpenAI, { type APIError } from 'openai';
 import { z } from 'zod';
-import { MAX_ANALYSIS_TIMEOUT_MS, parseEnvironment, type Environment } from '../config.js';
-import { AnalysisError, InvalidOutputError } from '../analysis/analysisError.js';
-import { BASE64_PLACEHOLDER, streamJson } from './streamedJson.js';
-import type { ModelRequest, VisionModel } from './visionModel.js';
+import { parseEnvironment, type Environment } from '../config.js';
+import { InvalidOutputError, ModelError } from './modelError.js';
+import { convertRequestError } from './requestErrors.js';
+import type { ModelOutput, ModelRequest, VisionModel } from './visionModel.js';
 
-const MIN_RETRY_DELAY_MS = 1000;
+/** A result is about 5 kB; the rest is room for a model that returns its reasoning. */
+const MAX_RESPONSE_BYTES = 1_000_000;
 
 interface VisionModelConfig {
   baseUrl: string;
   modelName: string;
   providerName: string;
   apiKey?: string;
+  extraFields?: Record<string, unknown>;
 }
+
+const jsonTextSchema = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('expected a JSON object');
+    return z.NEVER;
+  }
+});
+
+const extraFieldsSchema = z
+  .record(z.string(), z.unknown())
+  .refine(
+    (fields) => !['model', 'messages', 'response_format', 'stream'].some((name) => name in fields),
+    'must not set model, messages, response_format or stream',
+  );
 
 const modelVariablesSchema = z.object({
   VISION_MODEL_URL: z.url({ protocol: /^https?$/ }),
   VISION_MODEL_NAME: z.string(),
   VISION_MODEL_PROVIDER_NAME: z.string(),
   VISION_MODEL_API_KEY: z.string().optional(),
+  VISION_MODEL_EXTRA_FIELDS: jsonTextSchema.pipe(extraFieldsSchema).optional(),
 });
 
+/** The SDK does not validate responses, and compatible servers omit fields that its types require. */
 const completionSchema = z.object({
   choices: z.array(
     z.object({
@@ -29,6 +48,10 @@ const completionSchema = z.object({
       message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
     }),
   ),
+  usage: z
+    .object({ prompt_tokens: z.number(), completion_tokens: z.number() })
+    .nullable()
+    .catch(null),
 });
 
 export function readVisionModelConfig(environment: Environment): VisionModelConfig {
@@ -38,14 +61,15 @@ export function readVisionModelConfig(environment: Environment): VisionModelConf
     modelName: variables.VISION_MODEL_NAME,
     providerName: variables.VISION_MODEL_PROVIDER_NAME,
     apiKey: variables.VISION_MODEL_API_KEY,
+    extraFields: variables.VISION_MODEL_EXTRA_FIELDS,
   };
 }
 
 /** The task comes last, so that the requests of one run share a prefix that a server can cache. */
 function buildMessages(request: ModelRequest): OpenAI.ChatCompletionMessageParam[] {
-  const imageParts = request.images.flatMap((_image, index): OpenAI.ChatCompletionContentPart[] => [
+  const imageParts = request.images.flatMap((image, index): OpenAI.ChatCompletionContentPart[] => [
     { type: 'text', text: `Photo ${index + 1}:` },
-    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${BASE64_PLACEHOLDER}` } },
+    { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${image.toString('base64')}` } },
   ]);
   return [
     { role: 'system', content: request.systemPrompt },
@@ -53,47 +77,75 @@ function buildMessages(request: ModelRequest): OpenAI.ChatCompletionMessageParam
   ];
 }
 
-function readOutputText(responseBody: unknown): string {
-  const choice = completionSchema.safeParse(responseBody).data?.choices[0];
-  if (!choice) throw new AnalysisError('model_unavailable', 'The response has no valid choice.');
-  if (choice.finish_reason === 'content_filter' || choice.message?.refusal) {
-    throw new AnalysisError('model_refused', `Refused with finish_reason ${choice.finish_reason}.`);
+function readOutput(responseBody: unknown): ModelOutput {
+  const completion = completionSchema.safeParse(responseBody).data;
+  const choice = completion?.choices[0];
+  if (!choice) throw new ModelError('model_unavailable', 'The response has no valid choice.');
+  // Gemini appends a category, as in "content_filter: PROHIBITED_CONTENT".
+  if (choice.finish_reason?.startsWith('content_filter') || choice.message?.refusal) {
+    throw new ModelError('model_refused', 'The choice has a refusal or a content filter.');
   }
   if (choice.finish_reason === 'length') {
     throw new InvalidOutputError('The output was truncated at the token limit. Write less.');
   }
-  if (!choice.message) throw new AnalysisError('model_unavailable', 'The choice has no message.');
-  return choice.message.content ?? '';
+  if (!choice.message) throw new ModelError('model_unavailable', 'The choice has no message.');
+
+  const { usage } = completion;
+  return {
+    text: choice.message.content ?? '',
+    usage: usage && { inputTokens: usage.prompt_tokens, outputTokens: usage.completion_tokens },
+  };
 }
 
-/** Waits as a 429 asks, and throws for any other error. */
-async function waitBeforeRetry(error: unknown, signal: AbortSignal): Promise<void> {
-  if (!(error instanceof RateLimitError) || error.code === 'insufficient_quota') {
-    // The server's own message is left out, because it can quote the user's text.
-    const cause =
-      error instanceof APIError && error.status ? `status ${error.status}` : 'no response';
-    throw new AnalysisError('model_unavailable', `The model request failed with ${cause}.`);
+/** Reads the body here, so that the SDK also reports a reset inside it as a connection error. */
+const fetchBoundedResponse: typeof fetch = async (url, options) => {
+  const response = await fetch(url, options);
+  if (!response.body) return response;
+
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_RESPONSE_BYTES) {
+      throw new InvalidOutputError(
+        `The response exceeded ${MAX_RESPONSE_BYTES} bytes. Write less.`,
+      );
+    }
+    chunks.push(chunk);
   }
-  const requestedDelayMs = Number(error.headers.get('retry-after')) * 1000 || 0;
-  // The upper bound prevents an overflow: a timer set beyond 2^31 ms fires after 1 ms.
-  const delayMs = Math.min(Math.max(requestedDelayMs, MIN_RETRY_DELAY_MS), MAX_ANALYSIS_TIMEOUT_MS);
-  await sleep(delayMs, undefined, { signal });
+  return new Response(Buffer.concat(chunks), response);
+};
+
+class CompatibleClient extends OpenAI {
+  /** Gemini wraps its error body in an array, whose content the SDK would discard. */
+  protected override makeStatusError(
+    status: number,
+    body: object,
+    message: string | undefined,
+    headers: Headers,
+  ): APIError {
+    const errorBody = Array.isArray(body) ? (body[0] as object) : body;
+    return super.makeStatusError(status, errorBody, message, headers);
+  }
 }
 
+/** Each generateOutput call sends one request; addRetries repeats it. */
 export function createChatCompletionsModel(config: VisionModelConfig): VisionModel {
-  const client = new OpenAI({
+  const client = new CompatibleClient({
     baseURL: config.baseUrl,
     // The client requires a key; a null Authorization header keeps the placeholder unsent.
     apiKey: config.apiKey ?? 'unused',
     defaultHeaders: config.apiKey ? {} : { Authorization: null },
     // The client's own retry delay ignores the abort signal.
     maxRetries: 0,
-    // To be able to follow a redirect, fetch would keep a copy of each streamed body.
-    fetchOptions: { redirect: 'error' },
+    fetch: fetchBoundedResponse,
+    // Photos go only to the configured address.
+    fetchOptions: { redirect: 'manual' },
   });
 
-  async function requestCompletion(request: ModelRequest, signal: AbortSignal): Promise<unknown> {
+  async function generateOutput(request: ModelRequest, signal: AbortSignal): Promise<ModelOutput> {
     const body: OpenAI.ChatCompletionCreateParamsNonStreaming = {
+      ...config.extraFields,
       model: config.modelName,
       messages: buildMessages(request),
       response_format: {
@@ -101,22 +153,11 @@ export function createChatCompletionsModel(config: VisionModelConfig): VisionMod
         json_schema: { name: request.outputName, strict: true, schema: request.outputJsonSchema },
       },
     };
-    while (true) {
-      const { chunks, byteLength } = streamJson(body, request.images);
-      const headers = { 'Content-Type': 'application/json', 'Content-Length': String(byteLength) };
-      try {
-        return await client.post('/chat/completions', { body: chunks, headers, signal });
-      } catch (error) {
-        signal.throwIfAborted();
-        await waitBeforeRetry(error, signal);
-      }
-    }
+    return client.chat.completions.create(body, { signal }).then(readOutput, (error: Error) => {
+      signal.throwIfAborted();
+      throw convertRequestError(error);
+    });
   }
 
-  return {
-    modelName: config.modelName,
-    providerName: config.providerName,
-    generateOutput: async (request, signal) =>
-      readOutputText(await requestCompletion(request, signal)),
-  };
+  return { modelName: config.modelName, providerName: config.providerName, generateOutput };
 }

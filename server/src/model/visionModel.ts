@@ -7,10 +7,22 @@ export interface ModelRequest {
   outputJsonSchema: Record<string, unknown>;
 }
 
+export interface TokenUsage {
+  inputTokens: number;
+  outputTokens: number;
+}
+
+export interface ModelOutput {
+  /** Not yet validated. */
+  text: string;
+  /** Null when the model server reports none. */
+  usage: TokenUsage | null;
+}
+
 export interface VisionModel {
   modelName: string;
   /** The name that users see when they give consent. */
   providerName: string;
-  /** Resolves to unvalidated text. Rejects with an AnalysisError unless `signal` aborted it. */
-  generateOutput(request: ModelRequest, signal: AbortSignal): Promise<string>;
+  /** Rejects with a ModelError unless `signal` aborted it. */
+  generateOutput(request: ModelRequest, signal: AbortSignal): Promise<ModelOutput>;
 }

@@ -3,6 +3,7 @@ import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import type { JobPayloads } from '../jobQueue.js';
 import { getFailureCode } from '../analysis/analysisError.js';
+import { addRetries } from '../model/retries.js';
 import { createDeadlineSignal } from './deadlines.js';
 import { loadEvidenceImages } from './evidenceImages.js';
 import {
@@ -25,7 +26,7 @@ async function requestAnswer(
   if (!investigation.result) throw new Error(`Investigation ${investigation.id} has no result.`);
   const images = await loadEvidenceImages(dependencies, investigation.id);
   const context = {
-    model: dependencies.visionModel,
+    model: addRetries(dependencies.visionModel, dependencies.config.analysisTimeoutMs),
     systemPrompt: buildSystemPrompt(investigation.evidenceType),
     images: images.map(({ jpeg }) => jpeg),
     signal,

@@ -7,6 +7,7 @@ import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import type { JobPayloads } from '../jobQueue.js';
 import { AnalysisError, getFailureCode } from '../analysis/analysisError.js';
+import { addRetries } from '../model/retries.js';
 import { createDeadlineSignal } from './deadlines.js';
 import { loadEvidenceImages } from './evidenceImages.js';
 import { analyzeEvidence } from '../analysis/pipeline.js';
@@ -36,14 +37,20 @@ async function analyzeInvestigation(
     fieldContext: { note, userObservations, mapContexts },
     knownHazards: hazardNotices.map(({ hazard }) => hazard),
   };
-  return analyzeEvidence(visionModel, evidence, signal, {
-    onHazards: (hazards) => publishHazards(pool, run, hazards),
-    async onObservations(observations) {
-      // Stopping here keeps the notes of a deleted investigation from reaching the model.
-      const isActive = await publishObservations(pool, run, observations);
-      if (!isActive) throw new AnalysisError('timeout', 'The run ended before its interpretation.');
+  return analyzeEvidence(
+    addRetries(visionModel, dependencies.config.analysisTimeoutMs),
+    evidence,
+    signal,
+    {
+      onHazards: (hazards) => publishHazards(pool, run, hazards),
+      async onObservations(observations) {
+        // Stopping here keeps the notes of a deleted investigation from reaching the model.
+        const isActive = await publishObservations(pool, run, observations);
+        if (!isActive)
+          throw new AnalysisError('timeout', 'The run ended before its interpretation.');
+      },
     },
-  });
+  );
 }
 
 /** Commits the status, the result and the charge together, or none of them. */

@@ -78,7 +78,10 @@ test('an attachment added after the analysis says so and reaches follow-ups', as
 
 test('an attachment added after a failed run reaches the retry', async () => {
   const model = server.dependencies.visionModel;
-  server.dependencies.visionModel = { ...model, generateOutput: async () => 'invalid JSON' };
+  server.dependencies.visionModel = {
+    ...model,
+    generateOutput: async () => ({ text: 'invalid JSON' }),
+  };
   const { id, images } = await runInvestigation(user);
   server.dependencies.visionModel = model;
 

@@ -15,6 +15,10 @@ export function respondWithOutput(fields = {}): RequestHandler {
   return (request, response) => response.json(buildCannedCompletion(request, fields));
 }
 
+export function respondWithStatus(status: number, headers = {}, error = {}): RequestHandler {
+  return (_request, response) => response.status(status).set(headers).json({ error });
+}
+
 /** Starts a canned model server that records each test's requests and sends queued responses first. */
 export async function startChatCompletionsMock() {
   const requests: Pick<Request, 'headers' | 'body'>[] = [];

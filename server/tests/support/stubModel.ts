@@ -22,8 +22,8 @@ export function createStubModel(outputs: Partial<Record<OutputName, StubOutput[]
   async function generateOutput(request: ModelRequest) {
     const output = outputs[request.outputName]?.[listPrompts(request.outputName).length];
     requests.push(request);
-    if (typeof output === 'string') return output;
-    return JSON.stringify({ ...buildCannedOutput(request), ...output });
+    if (typeof output === 'string') return { text: output, usage: null };
+    return { text: JSON.stringify({ ...buildCannedOutput(request), ...output }), usage: null };
   }
 
   return { modelName: 'stub', providerName: 'Stub', generateOutput, requests, listPrompts };

@@ -1,4 +1,4 @@
-import { InvalidOutputError } from '../analysisError.js';
+import { InvalidOutputError } from '../../model/modelError.js';
 
 /** Ends a sentence, or starts a contrast or a conclusion. A decimal point does not match. */
 const STATEMENT_BOUNDARY_PATTERN = /[.;!?]\s|\b(?:but|although|though|because)\b|, so\b/i;

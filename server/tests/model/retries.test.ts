@@ -1,0 +1,53 @@
+import timers from 'node:timers/promises';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { TransientModelError } from '../../src/model/modelError.js';
+import { addRetries } from '../../src/model/retries.js';
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: 0 });
+  // Vitest fakes only the global timers.
+  vi.spyOn(timers, 'setTimeout').mockImplementation(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+  );
+});
+afterEach(() => void vi.useRealTimers().restoreAllMocks());
+
+/** Returns when each request is sent, in ms, if all fail with `error` until a 60 s deadline. */
+async function listRequestTimes(error: Error, randomValue = 0) {
+  vi.spyOn(Math, 'random').mockReturnValue(randomValue);
+  const requestTimes: number[] = [];
+  async function generateOutput() {
+    requestTimes.push(Date.now());
+    throw error;
+  }
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 60_000);
+
+  const output = addRetries({ generateOutput }, 60_000).generateOutput({}, controller.signal);
+  await Promise.all([expect(output).rejects.toThrow(), vi.runAllTimersAsync()]);
+  return requestTimes;
+}
+
+test('a 503 is retried four times with exponential backoff', async () => {
+  const requestTimes = await listRequestTimes(new TransientModelError('', 503));
+
+  expect(requestTimes).toEqual([0, 250, 750, 1750, 3750]);
+});
+
+test('jitter lengthens each delay by a random factor', async () => {
+  const requestTimes = await listRequestTimes(new TransientModelError('', 503), 0.5);
+
+  expect(requestTimes).toEqual([0, 375, 1125, 2625, 5625]);
+});
+
+test('a 429 is retried with capped backoff until the deadline', async () => {
+  const requestTimes = await listRequestTimes(new TransientModelError('', 429));
+
+  expect(requestTimes).toEqual([0, 250, 750, 1750, 3750, 7750, 15_750, 30_750, 45_750]);
+});
+
+test('Retry-After precedes the backoff', async () => {
+  const requestTimes = await listRequestTimes(new TransientModelError('', 429, 20_000));
+
+  expect(requestTimes).toEqual([0, 20_250, 40_750]);
+});
