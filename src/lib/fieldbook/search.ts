@@ -1,6 +1,6 @@
 import type { AnalysisMode, EvidenceType } from '../api/generated/types.gen';
 import type { FieldbookEntry } from './entries';
-import { foldText, parseSearchTerms } from './searchText';
+import { foldText, includesTerm, normalizeWords, parseSearchTerms } from './searchText';
 
 export interface FieldbookFilter {
   query: string;
@@ -10,39 +10,80 @@ export interface FieldbookFilter {
 
 export const EMPTY_FILTER: FieldbookFilter = { query: '', mode: null, evidenceType: null };
 
-type SearchIndex = { entry: FieldbookEntry; searchText: string }[];
+/** No query contains it, so a phrase cannot match across two fields. */
+const FIELD_SEPARATOR = '\0';
+
+interface SearchDocument {
+  /** The normalized words of the title and of each name. */
+  names: string[];
+  text: string;
+}
+
+type SearchIndex = { entry: FieldbookEntry; document: SearchDocument }[];
 
 /** Keyed by draft or record. Both are immutable, so an edit folds only its own text again. */
-const searchTextCache = new WeakMap<object, string>();
+const documentCache = new WeakMap<object, SearchDocument>();
 
-function listSearchFields(entry: FieldbookEntry): string[] {
-  if (entry.kind === 'draft') return [entry.title, entry.draft.note];
-  const { note, tags, userObservations, result } = entry.record;
-  const observationTexts = userObservations.map(({ text }) => text);
-  return [entry.title, note ?? '', result?.primary.label ?? '', ...tags, ...observationTexts];
+function listNames(entry: FieldbookEntry): string[] {
+  if (entry.kind === 'draft') return [entry.title];
+  const { determination, result } = entry.record;
+  return [entry.title, determination ?? '', result?.primary.label ?? ''];
+}
+
+function listDetails(entry: FieldbookEntry): (string | null)[] {
+  if (entry.kind === 'draft') {
+    return [entry.draft.note, ...entry.draft.geoUnits.map(({ name }) => name)];
+  }
+  const { note, tags, userObservations, findings, mapContexts } = entry.record;
+  return [
+    note,
+    ...tags.map((tag) => `#${tag}`),
+    ...userObservations.map(({ text }) => text),
+    ...findings.flatMap(({ testName, text }) => [testName, text]),
+    ...mapContexts.map(({ name }) => name),
+  ];
+}
+
+function buildDocument(entry: FieldbookEntry): SearchDocument {
+  const names = listNames(entry);
+  const text = foldText([...names, ...listDetails(entry)].join(FIELD_SEPARATOR));
+  return { text, names: text.split(FIELD_SEPARATOR, names.length).map(normalizeWords) };
 }
 
 export function buildSearchIndex(entries: FieldbookEntry[]): SearchIndex {
   return entries.map((entry) => {
     const source = entry.kind === 'draft' ? entry.draft : entry.record;
-    const searchText = searchTextCache.get(source) ?? foldText(listSearchFields(entry).join('\n'));
-    searchTextCache.set(source, searchText);
-    return { entry, searchText };
+    const document = documentCache.get(source) ?? buildDocument(entry);
+    documentCache.set(source, document);
+    return { entry, document };
   });
 }
 
-/** Returns the entries that contain every word of the query, in the order of `index`. */
+/** Returns the entries that contain every term, best match first, then in the order of `index`. */
 export function searchEntries(
   index: SearchIndex,
   { query, mode, evidenceType }: FieldbookFilter,
 ): FieldbookEntry[] {
   const terms = parseSearchTerms(query);
+  const phrase = terms.map(({ text }) => text).join(' ');
+  const words = normalizeWords(phrase);
+
+  function getRank({ names, text }: SearchDocument): number {
+    if (words === '' || names.includes(words)) return 0;
+    if (names.some((name) => name.startsWith(words))) return 1;
+    if (names.some((name) => name.includes(` ${words}`))) return 2;
+    if (includesTerm(text, { text: phrase, isExact: true })) return 3;
+    return names.some((name) => name.includes(words.trimEnd())) ? 4 : 5;
+  }
+
   return index
     .filter(
-      ({ entry, searchText }) =>
+      ({ entry, document }) =>
         (mode === null || entry.mode === mode) &&
         (evidenceType === null || entry.evidenceType === evidenceType) &&
-        terms.every((term) => searchText.includes(term)),
+        terms.every((term) => includesTerm(document.text, term)),
     )
+    .map(({ entry, document }) => ({ entry, rank: getRank(document) }))
+    .sort((first, second) => first.rank - second.rank)
     .map(({ entry }) => entry);
 }
