@@ -10,6 +10,7 @@ import { sampleLocation } from './browser/location';
 import { MapLibreMap } from './browser/MapLibreMap';
 import { PhoneFrame } from './browser/PhoneFrame';
 import { createBrowserPhotoStorage } from './browser/photoStorage';
+import { browserSharing } from './browser/sharing';
 import { browserTokenStorage } from './browser/tokenStorage';
 import { getDevSettings } from './devSettings';
 import { DevSignInButton } from './DevSignInButton';
@@ -33,6 +34,7 @@ const services: Services = {
   photoPicker: systemPhotoPicker,
   photoStorage: createBrowserPhotoStorage('handlens-documents'),
   photoCache: createBrowserPhotoStorage('handlens-cache'),
+  sharing: browserSharing,
 };
 
 function PreviewApp(): ReactElement {

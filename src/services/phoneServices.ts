@@ -7,6 +7,7 @@ import { createMapboxMap } from './mapbox/MapboxMap';
 import { systemPhotoPicker } from './photoPicker';
 import { createFilePhotoStorage } from './photoStorage';
 import type { Services } from './services';
+import { createPhoneSharing } from './sharing';
 import { secureTokenStorage } from './tokenStorage';
 
 type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButton' | 'billing'>;
@@ -23,5 +24,6 @@ export function createPhoneServices(): PhoneServices {
     photoPicker: systemPhotoPicker,
     photoStorage: createFilePhotoStorage(Paths.document),
     photoCache: createFilePhotoStorage(Paths.cache),
+    sharing: createPhoneSharing(),
   };
 }

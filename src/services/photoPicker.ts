@@ -1,5 +1,10 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageResult,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { AppError } from '@/src/lib/appError';
 
@@ -46,7 +51,11 @@ function listPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhot
   }));
 }
 
-async function convertImage(uri: string, maxSidePx: number, format: SaveFormat): Promise<string> {
+export async function resizeImage(
+  uri: string,
+  maxSidePx: number,
+  options: SaveOptions,
+): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   // The picker's dimensions can ignore the EXIF orientation; the decoded image is upright.
   const original = await context.renderAsync();
@@ -55,9 +64,13 @@ async function convertImage(uri: string, maxSidePx: number, format: SaveFormat):
     context.resize(width >= height ? { width: maxSidePx } : { height: maxSidePx });
   }
   const resized = await context.renderAsync();
-  const output = await resized.saveAsync({ format, compress: JPEG_QUALITY });
+  const output = await resized.saveAsync(options);
   for (const nativeObject of [original, resized, context]) nativeObject.release();
-  return output.uri;
+  return output;
+}
+
+async function convertImage(uri: string, maxSidePx: number, format: SaveFormat): Promise<string> {
+  return (await resizeImage(uri, maxSidePx, { format, compress: JPEG_QUALITY })).uri;
 }
 
 export const systemPhotoPicker: PhotoPicker = {

@@ -7,6 +7,7 @@ import type { SignInButtonProps } from './identity';
 import type { LocationService } from './location';
 import type { PhotoPicker } from './photoPicker';
 import type { PhotoStorage } from './photoStorage';
+import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that an entry point hands to the app. */
@@ -28,4 +29,5 @@ export interface Services {
   photoStorage: PhotoStorage;
   /** The system may clear it: holds full-size copies of photos that the server has. */
   photoCache: PhotoStorage;
+  sharing: Sharing;
 }

@@ -88,5 +88,17 @@ export function createFakeServices() {
     },
     photoStorage: createFakePhotoStorage('file:///documents'),
     photoCache: createFakePhotoStorage('file:///cache'),
+    sharing: {
+      encodePhoto: jest.fn(async (uri: string) => ({
+        base64: btoa(uri),
+        width: 1200,
+        height: 900,
+      })),
+      encodeFont: async () => btoa('font'),
+      sharePdf: jest.fn(async (_fileName: string, _html: string) => {}),
+      shareFile: jest.fn(async (_fileName: string, _text: string, _mimeType: string) => {}),
+      shareText: jest.fn(async (_text: string) => {}),
+      deleteFiles: jest.fn(async () => {}),
+    },
   };
 }

@@ -1,0 +1,48 @@
+import { Asset } from 'expo-asset';
+import { resizeImage } from '@/src/services/photoPicker';
+import type { Sharing } from '@/src/services/sharing';
+
+const PRINT_FRAME_ID = 'print-frame';
+
+async function fetchBase64(uri: string): Promise<string> {
+  // Offline, a font is only in the browser's cache.
+  const response = await fetch(uri, { cache: 'force-cache' });
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
+async function downloadFile(fileName: string, text: string, mimeType: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+async function removePrintFrame(): Promise<void> {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
+/** Downloads text and files, and opens the print dialog for a PDF. */
+export const browserSharing: Sharing = {
+  async encodePhoto(uri, maxSidePx, quality) {
+    const image = await resizeImage(uri, maxSidePx, { compress: quality });
+    return { base64: await fetchBase64(image.uri), width: image.width, height: image.height };
+  },
+  encodeFont: (assetModule) => fetchBase64(Asset.fromModule(assetModule).uri),
+  async sharePdf(_fileName, html) {
+    await removePrintFrame();
+    const frame = document.createElement('iframe');
+    frame.id = PRINT_FRAME_ID;
+    frame.style.cssText = 'position: fixed; visibility: hidden';
+    frame.srcdoc = html;
+    await new Promise((resolve) => {
+      frame.onload = resolve;
+      document.body.append(frame);
+    });
+    frame.contentWindow?.print();
+  },
+  shareFile: downloadFile,
+  shareText: (text) => downloadFile('Handlens.txt', text, 'text/plain'),
+  deleteFiles: removePrintFrame,
+};

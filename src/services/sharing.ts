@@ -1,0 +1,98 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { logBackgroundError, throwStorageError } from '@/src/lib/appError';
+import { resizeImage } from './photoPicker';
+
+/** Android reports a share as finished while the receiving app may still be reading the file. */
+const FILE_RETENTION_MS = 60 * 60 * 1000;
+
+export interface EncodedPhoto {
+  /** A JPEG without metadata. */
+  base64: string;
+  width: number;
+  height: number;
+}
+
+/** In points, 72 to the inch. */
+export interface PageLayout {
+  width: number;
+  height: number;
+  margin: number;
+}
+
+/** The printer's web view cannot read the app's files, so photos and fonts are embedded. */
+export interface Sharing {
+  encodePhoto(uri: string, maxSidePx: number, quality: number): Promise<EncodedPhoto>;
+  /** Returns a bundled font in Base64. */
+  encodeFont(assetModule: number): Promise<string>;
+  sharePdf(fileName: string, html: string, page: PageLayout): Promise<void>;
+  shareFile(fileName: string, text: string, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  /** Deletes the shared files that have not expired yet. */
+  deleteFiles(): Promise<void>;
+}
+
+/** Each shared file is deleted after FILE_RETENTION_MS, also if the app restarts meanwhile. */
+export function createPhoneSharing(): Sharing {
+  /** Holds one directory for each share, named by its creation time. */
+  const rootDirectory = new Directory(Paths.cache, 'exports');
+
+  async function deletePath(path: Directory | File): Promise<void> {
+    if (path.exists) path.delete();
+  }
+
+  function scheduleDeletion(directory: Directory | File): void {
+    const delayMs = Number(directory.name) + FILE_RETENTION_MS - Date.now();
+    setTimeout(() => deletePath(directory).catch(logBackgroundError), Math.max(delayMs, 0));
+  }
+
+  async function createFile(fileName: string, writeFile: (file: File) => unknown): Promise<File> {
+    const directory = new Directory(rootDirectory, String(Date.now()));
+    directory.create({ intermediates: true, idempotent: true });
+    scheduleDeletion(directory);
+    const file = new File(directory, fileName);
+    await writeFile(file);
+    return file;
+  }
+
+  if (rootDirectory.exists) rootDirectory.list().forEach(scheduleDeletion);
+
+  return {
+    async encodePhoto(uri, maxSidePx, quality) {
+      const image = await resizeImage(uri, maxSidePx, { compress: quality });
+      const file = new File(image.uri);
+      const base64 = await file.base64().finally(() => file.delete());
+      return { base64, width: image.width, height: image.height };
+    },
+    async encodeFont(assetModule) {
+      const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
+      return new File(localUri ?? uri).base64();
+    },
+    async sharePdf(fileName, html, { width, height, margin }) {
+      const pdf = await printToFileAsync({
+        html,
+        width,
+        height,
+        // Only iOS reads `margins`; Android reads the @page rule of `html`.
+        margins: { top: margin, right: margin, bottom: margin, left: margin },
+        // Android would otherwise apply the system's text size.
+        textZoom: 100,
+      });
+      const { uri } = await createFile(fileName, (file) => new File(pdf.uri).move(file));
+      await shareAsync(uri, { mimeType: 'application/pdf' });
+    },
+    async shareFile(fileName, text, mimeType) {
+      const { uri } = await createFile(fileName, (file) => file.write(text)).catch(
+        throwStorageError,
+      );
+      await shareAsync(uri, { mimeType });
+    },
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    deleteFiles: () => deletePath(rootDirectory),
+  };
+}
