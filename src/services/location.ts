@@ -6,6 +6,7 @@ export interface DevicePosition {
   accuracyMeters: number | null;
 }
 
+/** "undetermined": a request shows the system's prompt. "denied": only Settings can grant it. */
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocationService {
@@ -16,9 +17,15 @@ export interface LocationService {
   getPosition(): Promise<DevicePosition>;
 }
 
+/** Android reports an expired "Only this time" grant as denied, with `canAskAgain`. */
+function readPermission({ granted, canAskAgain }: Location.PermissionResponse): LocationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 export const phoneLocation: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission: () => Location.getForegroundPermissionsAsync().then(readPermission),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(readPermission),
   isEnabled: () => Location.hasServicesEnabledAsync(),
   async getPosition() {
     const { coords } = await Location.getCurrentPositionAsync({

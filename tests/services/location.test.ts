@@ -4,8 +4,16 @@ import { phoneLocation } from '@/src/services/location';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({
+    status: 'undetermined',
+    granted: false,
+    canAskAgain: true,
+  })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({
+    status: 'granted',
+    granted: true,
+    canAskAgain: true,
+  })),
   hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(async () => ({
     coords: { latitude: -33.45, longitude: -70.05, accuracy: 8 },
@@ -27,6 +35,16 @@ test('reading the permission shows no prompt', async () => {
   expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test('an expired one-time grant on Android is undetermined', async () => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+
+  expect(await phoneLocation.getPermission()).toBe('undetermined');
+});
+
 test('reading the position shows no Android settings dialog', async () => {
   await phoneLocation.getPosition();
 
@@ -37,7 +55,11 @@ test('reading the position shows no Android settings dialog', async () => {
 });
 
 test('a denied prompt rejects with location_denied', async () => {
-  nativeLocation.requestForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
+  nativeLocation.requestForegroundPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain: false,
+  });
 
   await expect(locateDevice(phoneLocation)).rejects.toMatchObject({ code: 'location_denied' });
 });
