@@ -55,6 +55,7 @@ test('a unit that is attached from the map shows on the record and can be remove
   ]);
 
   await getButton(page, 'Remove Morrison Formation').click();
+  await getButton(page, 'Remove unit').click();
 
   await expect(getVisibleText(page, 'Added after the analysis')).toBeHidden();
   expect((await getInvestigation(user, id)).mapContexts).toEqual([]);

@@ -7,7 +7,7 @@ import { removeGeoUnit } from '@/src/lib/drafts/draftEdits';
 import { addGeoUnit } from '@/src/lib/geology/attachments';
 import { findTextError } from '@/src/lib/textLimits';
 import { UnitSuggestion } from '../explore/UnitSuggestion';
-import { MapContextSection } from '../result/MapContextSection';
+import { MapContextSection } from '../explore/MapContextSection';
 import { TextField } from '../ui/TextField';
 import { EvidenceTypePicker } from './EvidenceTypePicker';
 import { LocationField } from './LocationField';

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import type { DraftGeoUnit } from '@/src/lib/drafts/draft';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
@@ -13,11 +14,16 @@ import { AgeCard } from './AgeCard';
 /** A longer name is set smaller, so that it leaves room for the rest of the sheet. */
 const MAX_TITLE_LENGTH = 36;
 
+/** A draft's copy of a unit can lack the longer texts. */
+export type UnitText = DraftGeoUnit &
+  Partial<Pick<GeoUnit, 'lithology' | 'description' | 'sourceCitation'>>;
+
 interface Props {
-  unit: GeoUnit;
-  onClose: () => void;
+  unit: UnitText;
+  /** Omitted in a sheet that has its own close button. */
+  onClose?: () => void;
   /** Shown below the heading. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 function capitalizeText(text: string): string {
@@ -25,7 +31,7 @@ function capitalizeText(text: string): string {
 }
 
 export function UnitDetails({ unit, onClose, children }: Props): ReactElement {
-  const { name, lithology, description, sourceCitation } = unit;
+  const { name, lithology = null, description = null, sourceCitation = null } = unit;
   useAnnouncement(name);
 
   return (
@@ -39,16 +45,18 @@ export function UnitDetails({ unit, onClose, children }: Props): ReactElement {
             <AppText color="textSecondary">{capitalizeText(lithology)}</AppText>
           )}
         </View>
-        <IconButton icon="close" label="Close unit" onPress={onClose} />
+        {onClose && <IconButton icon="close" label="Close unit" onPress={onClose} />}
       </View>
       {children}
       <Notice tone="info" message={MAP_CONTEXT_BANNER} />
       <AgeCard unit={unit} />
       <View style={styles.description}>
         {description !== null && <AppText color="textSecondary">{description}</AppText>}
-        <AppText variant="caption" color="textMuted">
-          Source: {sourceCitation}
-        </AppText>
+        {sourceCitation !== null && (
+          <AppText variant="caption" color="textMuted">
+            Source: {sourceCitation}
+          </AppText>
+        )}
       </View>
       <Disclaimer />
     </>

@@ -15,7 +15,7 @@ import { DraftStatusCard } from './DraftStatusCard';
 import type { EntryOverlay } from './EntryOverlays';
 import { EntryTitle } from './EntryTitle';
 import { LocationLine } from './LocationLine';
-import { MapContextSection } from './MapContextSection';
+import { MapContextSection } from '../explore/MapContextSection';
 import { StatusLine } from './StatusLine';
 
 interface Props {

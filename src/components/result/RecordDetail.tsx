@@ -12,7 +12,7 @@ import type { EntryOverlay } from './EntryOverlays';
 import { EntryTitle } from './EntryTitle';
 import { FollowUpComposer } from './FollowUpComposer';
 import { FollowUpsSection } from './FollowUpsSection';
-import { MapContextSection } from './MapContextSection';
+import { MapContextSection } from '../explore/MapContextSection';
 import { NotesSection } from './NotesSection';
 import { ObservationDialog, type EditedObservation } from './ObservationDialog';
 import { ReadOnlyNotice } from './ReadOnlyNotice';

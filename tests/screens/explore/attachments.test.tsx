@@ -116,6 +116,7 @@ test('a unit that is removed in the form is offered again', async () => {
   expect(screen.queryByText('Mapped here')).toBeNull();
 
   await pressButton('Remove Morrison Formation');
+  await pressButton('Remove unit');
 
   expect(await screen.findByText('Mapped here')).toBeOnTheScreen();
 });
