@@ -19,7 +19,7 @@ function replaceClock(dependencies: Dependencies, time: Dayjs): Dependencies {
 
 async function completeDailyChallenge(dependencies: Dependencies, userId: string): Promise<void> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const { id } = await getTodayChallenge(dependencies, userId, timeZone);
+  const { id } = await getTodayChallenge(dependencies, userId, { timeZone });
   const challenge = await findChallenge(dependencies.pool, userId, id);
   if (!challenge) throw new Error(`Challenge ${id} does not exist.`);
   const answers = challenge.steps.map(({ correctIndex }) => correctIndex);

@@ -56,6 +56,7 @@ export function buildTodayChallenge(fields: Partial<TodayChallenge> = {}): Today
     ...buildChallenge(),
     date: '2027-01-09',
     streak: 3,
+    isReview: false,
     completedDates: ['2027-01-06', '2027-01-07', '2027-01-08'],
     ...fields,
   };

@@ -51,3 +51,21 @@ export async function listCompletedDates(
   );
   return rows.map((row) => row.completedDate);
 }
+
+/** True when the user has attempted another copy of the question, on any date or as practice. */
+export async function hasAttemptedQuestion(
+  database: Database,
+  userId: string,
+  challengeId: string,
+): Promise<boolean> {
+  const { rows } = await database.query(
+    `SELECT FROM challenge_attempts
+     JOIN challenges attempted ON attempted.id = challenge_id
+     JOIN challenges shown ON attempted.source_id = shown.source_id
+       OR (attempted.image_key, attempted.title) = (shown.image_key, shown.title)
+     WHERE user_id = $1 AND shown.id = $2 AND attempted.id <> $2
+     LIMIT 1`,
+    [userId, challengeId],
+  );
+  return rows.length > 0;
+}

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { lockProfile } from '../accounts/profileQueries.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
@@ -8,13 +9,25 @@ import { findChallenge } from './queries.js';
 import type { AttemptRequest, AttemptResult, ExplainedStep } from './schemas.js';
 import { advanceStreak, getStreakOnDate, isPastDeadline } from './streak.js';
 
-function validateAnswers(steps: ExplainedStep[], answers: number[]): void {
-  for (const [stepIndex, answer] of answers.entries()) {
-    if (steps[stepIndex]?.options[answer] === undefined) {
+/** Returns the current index of each chosen option, which the operator may have reordered. */
+function resolveAnswers(
+  steps: ExplainedStep[],
+  { answers, shownOptions }: AttemptRequest,
+): number[] {
+  return answers.map((answer, stepIndex) => {
+    const currentOptions = steps[stepIndex]?.options ?? [];
+    const options = shownOptions?.[stepIndex] ?? currentOptions;
+    if (!isDeepStrictEqual(new Set(options), new Set(currentOptions))) {
+      const message = `shownOptions.${stepIndex}: the step now has other options`;
+      throw new HttpError(409, 'challenge_changed', message);
+    }
+    const chosenOption = options[answer];
+    if (chosenOption === undefined) {
       const message = `answers.${stepIndex}: no option has index ${answer}`;
       throw new HttpError(400, 'invalid_request', message);
     }
-  }
+    return currentOptions.indexOf(chosenOption);
+  });
 }
 
 function scoreAnswers(steps: ExplainedStep[], answers: number[]): number {
@@ -25,10 +38,10 @@ export function submitAttempt(
   { pool, getCurrentTime }: Dependencies,
   userId: string,
   challengeId: string,
-  { answers, timeZone }: AttemptRequest,
+  request: AttemptRequest,
 ): Promise<AttemptResult> {
   const now = getCurrentTime();
-  const today = getLocalDate(now, timeZone);
+  const today = getLocalDate(now, request);
 
   return runTransaction(pool, async (transaction) => {
     // The lock serializes simultaneous attempts, so that exactly one of them is the first.
@@ -43,7 +56,7 @@ export function submitAttempt(
       return { ...challenge.attempt, streak: getStreakOnDate(profile, today) };
     }
     if (isDaily && date > today) throw new NotFoundError('Challenge', challengeId);
-    validateAnswers(steps, answers);
+    const answers = resolveAnswers(steps, request);
 
     const attempt = await upsertAttempt(transaction, {
       userId,
@@ -51,7 +64,7 @@ export function submitAttempt(
       answers,
       steps,
       score: scoreAnswers(steps, answers),
-      isLate: isDaily && isPastDeadline(date, now, timeZone),
+      isLate: isDaily && isPastDeadline(date, now, request),
       createdAt: now.toISOString(),
     });
     if (!isDaily || attempt.isLate) return { ...attempt, streak: getStreakOnDate(profile, today) };

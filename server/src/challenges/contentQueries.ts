@@ -11,13 +11,17 @@ export async function insertChallengeImage(
   );
 }
 
-export async function insertPracticeChallenge(
+export async function insertQuestion(
   database: Database,
-  { topic, title, imageKey, steps }: Pick<ChallengeRow, 'topic' | 'title' | 'imageKey' | 'steps'>,
+  question: Pick<ChallengeRow, 'topic' | 'title' | 'imageKey' | 'steps'> & {
+    isInDailyPool: boolean;
+  },
 ): Promise<void> {
+  const { topic, title, imageKey, steps, isInDailyPool } = question;
   await database.query(
-    'INSERT INTO challenges (topic, title, image_key, steps) VALUES ($1, $2, $3, $4)',
-    [topic, title, imageKey, JSON.stringify(steps)],
+    `INSERT INTO challenges (topic, title, image_key, steps, is_in_daily_pool)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [topic, title, imageKey, JSON.stringify(steps), isInDailyPool],
   );
 }
 

@@ -3,13 +3,14 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import type { LocalZone } from './schemas.js';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-export function isTimeZone(timeZone: string): boolean {
+function isKnownTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
     return true;
@@ -19,8 +20,17 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export function getLocalDate(time: Date, timeZone: string): string {
-  return dayjs(time).tz(timeZone).format(DATE_FORMAT);
+/** Returns the offset in minutes of a name such as "GMT+05:30", and 0 for any other name. */
+function parseUtcOffset(timeZone: string): number {
+  const [, sign, hours = 0, minutes = 0] =
+    /([+-])(0?\d|1[0-4])(?::?([0-5]\d))?$/.exec(timeZone) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+export function getLocalDate(time: Date, { timeZone, utcOffsetMinutes }: LocalZone): string {
+  if (isKnownTimeZone(timeZone)) return dayjs(time).tz(timeZone).format(DATE_FORMAT);
+  const offsetMinutes = utcOffsetMinutes ?? parseUtcOffset(timeZone);
+  return dayjs.utc(time).add(offsetMinutes, 'minute').format(DATE_FORMAT);
 }
 
 export function getPreviousDate(date: string): string {

@@ -7,7 +7,10 @@ export interface ChallengeRow extends Challenge {
   steps: ExplainedStep[];
 }
 
-/** $1 is the ID of the user whose attempt is included. */
+/**
+ * $1 is the ID of the user whose attempt is included. A question of the daily pool is served only
+ * as a dated copy.
+ */
 const SELECT_CHALLENGES = `
   SELECT id, to_json(date) AS date, topic, title, image_key AS "imageKey", credit AS "imageCredit",
     width AS "imageWidth", height AS "imageHeight", steps,
@@ -15,14 +18,15 @@ const SELECT_CHALLENGES = `
        SELECT ${ATTEMPT_COLUMNS} FROM challenge_attempts
        WHERE user_id = $1 AND challenge_id = challenges.id
      ) attempt) AS attempt
-  FROM challenges JOIN challenge_images ON storage_key = image_key`;
+  FROM challenges JOIN challenge_images ON storage_key = image_key
+  WHERE NOT is_in_daily_pool`;
 
 export async function findChallenge(
   database: Database,
   userId: string,
   challengeId: string,
 ): Promise<ChallengeRow | undefined> {
-  const statement = `${SELECT_CHALLENGES} WHERE id = $2`;
+  const statement = `${SELECT_CHALLENGES} AND id = $2`;
   return (await database.query<ChallengeRow>(statement, [userId, challengeId])).rows[0];
 }
 
@@ -31,7 +35,7 @@ export async function findDailyChallenge(
   userId: string,
   date: string,
 ): Promise<ChallengeRow | undefined> {
-  const statement = `${SELECT_CHALLENGES} WHERE date = $2`;
+  const statement = `${SELECT_CHALLENGES} AND date = $2`;
   return (await database.query<ChallengeRow>(statement, [userId, date])).rows[0];
 }
 
@@ -41,20 +45,23 @@ export async function selectPracticeChallenges(
   userId: string,
 ): Promise<ChallengeRow[]> {
   const { rows } = await database.query<ChallengeRow>(
-    `${SELECT_CHALLENGES} WHERE date IS NULL
+    `${SELECT_CHALLENGES} AND date IS NULL
      ORDER BY min(sort_order) OVER (PARTITION BY topic), topic, sort_order, id`,
     [userId],
   );
   return rows;
 }
 
-/** Copies the least recently used practice question to `date`, unless `date` has a challenge. */
-export async function copyPracticeChallenge(database: Database, date: string): Promise<void> {
-  // IDs are random, so using them as the tie-breaker mixes the topics.
+/** Copies the daily pool's least recently used question to `date`, unless `date` has a challenge. */
+export async function copyPoolQuestion(database: Database, date: string): Promise<void> {
+  // Unused questions are ordered by their relative position in their topic, which spreads each
+  // topic evenly over the rotation.
   await database.query(
     `INSERT INTO challenges (date, topic, title, image_key, steps, source_id)
-     SELECT $1, topic, title, image_key, steps, id FROM challenges practice WHERE date IS NULL
-     ORDER BY (SELECT max(date) FROM challenges WHERE source_id = practice.id) NULLS FIRST, id
+     SELECT $1, topic, title, image_key, steps, id FROM challenges question WHERE is_in_daily_pool
+     WINDOW same_topic AS (PARTITION BY topic)
+     ORDER BY (SELECT max(date) FROM challenges WHERE source_id = question.id) NULLS FIRST,
+       (row_number() OVER (same_topic ORDER BY sort_order) - 0.5) / count(*) OVER same_topic, topic
      LIMIT 1
      ON CONFLICT (date) DO NOTHING`,
     [date],

@@ -7,8 +7,8 @@ import {
   attemptRequestSchema,
   attemptResultSchema,
   challengeSchema,
+  localZoneSchema,
   todayChallengeSchema,
-  todayQuerySchema,
 } from './schemas.js';
 
 export const challengeRoutes = [
@@ -18,11 +18,11 @@ export const challengeRoutes = [
       summary: "Get the local date's challenge, the streak and this week's completed dates",
       method: 'get',
       path: '/challenges/today',
-      query: todayQuerySchema,
+      query: localZoneSchema,
       response: todayChallengeSchema,
       errors: { 404: '`no_challenge`' },
     },
-    ({ userId, query }, dependencies) => getTodayChallenge(dependencies, userId, query.timeZone),
+    ({ userId, query }, dependencies) => getTodayChallenge(dependencies, userId, query),
   ),
   defineRoute(
     {
@@ -43,6 +43,7 @@ export const challengeRoutes = [
       params: idParamsSchema,
       body: attemptRequestSchema,
       response: attemptResultSchema,
+      errors: { 409: '`challenge_changed`' },
     },
     ({ userId, params, body }, dependencies) =>
       submitAttempt(dependencies, userId, params.id, body),

@@ -1,13 +1,21 @@
 import { z } from 'zod';
 import { timestampSchema, uuidSchema } from '../commonSchemas.js';
-import { isTimeZone } from './localDates.js';
 
 const STEP_COUNT = 3;
 
-const timeZoneSchema = z
-  .string()
-  .refine(isTimeZone, 'expected an IANA time zone, such as "America/Bogota"')
-  .meta({ id: 'TimeZone' });
+export const localZoneSchema = z.object({
+  timeZone: z
+    .string()
+    .max(100)
+    .meta({
+      id: 'TimeZone',
+      description: 'As the phone names it, such as "America/Bogota" or "GMT+05:30".',
+    }),
+  utcOffsetMinutes: z.coerce.number().int().min(-840).max(840).optional().meta({
+    description: 'Used when the server does not know `timeZone`.',
+  }),
+});
+export type LocalZone = z.infer<typeof localZoneSchema>;
 
 const answersSchema = z
   .array(z.int().min(0))
@@ -70,6 +78,7 @@ export type Challenge = z.infer<typeof challengeSchema>;
 export const todayChallengeSchema = challengeSchema
   .extend({
     date: z.iso.date().meta({ description: 'The current date in `timeZone`.' }),
+    isReview: z.boolean().meta({ description: 'True when the user has had this question before.' }),
     streak: streakSchema,
     completedDates: z
       .array(z.iso.date())
@@ -78,10 +87,15 @@ export const todayChallengeSchema = challengeSchema
   .meta({ id: 'TodayChallenge' });
 export type TodayChallenge = z.infer<typeof todayChallengeSchema>;
 
-export const todayQuerySchema = z.object({ timeZone: timeZoneSchema });
-
 export const attemptRequestSchema = z
-  .object({ answers: answersSchema, timeZone: timeZoneSchema })
+  .object({
+    answers: answersSchema,
+    shownOptions: z.array(z.array(z.string())).length(STEP_COUNT).optional().meta({
+      description:
+        'The options of each step that `answers` index. The default is the current ones.',
+    }),
+    ...localZoneSchema.shape,
+  })
   .meta({ id: 'AttemptRequest' });
 export type AttemptRequest = z.infer<typeof attemptRequestSchema>;
 

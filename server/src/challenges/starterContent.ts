@@ -1,12 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { runTransaction } from '../database/transaction.js';
-import { insertPracticeChallenge, markQuestionLoaded } from './contentQueries.js';
+import { insertQuestion, markQuestionLoaded } from './contentQueries.js';
 import { storeChallengeImage, type ContentStorage } from './contentStorage.js';
 import { explainedStepSchema } from './schemas.js';
 
-const QUESTION_DIRECTORY = new URL('../../content/questions/', import.meta.url);
-const ILLUSTRATION_DIRECTORY = new URL('../../content/illustrations/', import.meta.url);
+const CONTENT_DIRECTORY = new URL('../../content/', import.meta.url);
+const ILLUSTRATION_DIRECTORY = new URL('illustrations/', CONTENT_DIRECTORY);
+const POOL_NAMES = ['practice', 'daily'] as const;
 const ILLUSTRATION_CREDIT = 'Illustration';
 
 const starterQuestionSchema = z.object({
@@ -15,17 +16,20 @@ const starterQuestionSchema = z.object({
   title: z.string(),
   steps: z.array(explainedStepSchema),
 });
-type StarterQuestion = z.infer<typeof starterQuestionSchema>;
+type StarterQuestion = z.infer<typeof starterQuestionSchema> & { isInDailyPool: boolean };
 
 /** Returns the questions in display order: by file name, then by index in the file. */
-export async function readStarterQuestions(): Promise<StarterQuestion[]> {
-  const questions: StarterQuestion[] = [];
-  const fileNames = (await readdir(QUESTION_DIRECTORY)).filter((name) => name.endsWith('.json'));
+export async function readStarterQuestions(
+  poolName: (typeof POOL_NAMES)[number],
+): Promise<StarterQuestion[]> {
+  const directory = new URL(`${poolName}/`, CONTENT_DIRECTORY);
+  const questions = [];
+  const fileNames = (await readdir(directory)).filter((name) => name.endsWith('.json'));
   for (const fileName of fileNames.sort()) {
-    const json = await readFile(new URL(fileName, QUESTION_DIRECTORY), 'utf8');
+    const json = await readFile(new URL(fileName, directory), 'utf8');
     questions.push(...z.array(starterQuestionSchema).parse(JSON.parse(json)));
   }
-  return questions;
+  return questions.map((question) => ({ ...question, isInDailyPool: poolName === 'daily' }));
 }
 
 /** Returns false if `question` was loaded before. */
@@ -41,7 +45,7 @@ function loadQuestion(
       file: await readFile(new URL(question.imageFileName, ILLUSTRATION_DIRECTORY)),
       credit: ILLUSTRATION_CREDIT,
     });
-    await insertPracticeChallenge(transaction, { ...question, imageKey });
+    await insertQuestion(transaction, { ...question, imageKey });
     return true;
   });
 }
@@ -51,8 +55,9 @@ function loadQuestion(
  * persist. Returns the number of questions added.
  */
 export async function loadStarterChallenges(storage: ContentStorage): Promise<number> {
+  const questionsByPool = await Promise.all(POOL_NAMES.map(readStarterQuestions));
   let addedCount = 0;
-  for (const question of await readStarterQuestions()) {
+  for (const question of questionsByPool.flat()) {
     if (await loadQuestion(storage, question)) addedCount += 1;
   }
   return addedCount;

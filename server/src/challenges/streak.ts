@@ -1,4 +1,5 @@
 import { getLocalDate, getPreviousDate } from './localDates.js';
+import type { LocalZone } from './schemas.js';
 
 const GRACE_PERIOD_MS = 60 * 60 * 1000;
 
@@ -19,6 +20,6 @@ export function advanceStreak(state: StreakState, challengeDate: string): Streak
 }
 
 /** A daily challenge counts on its date and for GRACE_PERIOD_MS after the following midnight. */
-export function isPastDeadline(challengeDate: string, now: Date, timeZone: string): boolean {
-  return challengeDate < getLocalDate(new Date(now.getTime() - GRACE_PERIOD_MS), timeZone);
+export function isPastDeadline(challengeDate: string, now: Date, zone: LocalZone): boolean {
+  return challengeDate < getLocalDate(new Date(now.getTime() - GRACE_PERIOD_MS), zone);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { attemptResultSchema } from '../../src/challenges/schemas.js';
 import { signInUser } from '../support/users.js';
 import {
@@ -112,4 +112,30 @@ test("deleting an account deletes only that user's attempts", async () => {
 
   const { rows } = await server.pool.query('SELECT user_id FROM challenge_attempts');
   expect(rows).toEqual([{ user_id: otherUser.id }]);
+});
+
+describe('a question that the operator edits while it is open', () => {
+  const shownOptions = Array(3).fill(['A', 'B', 'C']);
+
+  function insertEditedChallenge(firstStep: object) {
+    return server.insertChallenge({
+      steps: VALID_STEPS.with(0, { ...VALID_STEPS[0], ...firstStep }),
+    });
+  }
+
+  test('is scored by the shown text when its options were reordered', async () => {
+    const id = await insertEditedChallenge({ options: ['C', 'B', 'A'], correctIndex: 2 });
+
+    const result = await submitAttempt(await signInUser(server), id, { shownOptions });
+
+    expect(result).toMatchObject({ answers: [2, 1, 2], score: 3 });
+  });
+
+  test('gets 409 challenge_changed when an option was replaced', async () => {
+    const id = await insertEditedChallenge({ options: ['A', 'B', 'D'] });
+
+    const response = await postAttempt(await signInUser(server), id, { shownOptions });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'challenge_changed' } });
+  });
 });

@@ -4,13 +4,14 @@ import { findInterpretiveTerms } from '../../src/analysis/rules/interpretiveTerm
 import type { ExplainedStep } from '../../src/challenges/schemas.js';
 import { readStarterQuestions } from '../../src/challenges/starterContent.js';
 
-/** Guessing among four options is correct for 6.5 of the 26 questions. */
-const MAX_CORRECT_GUESS_COUNT = 8;
-
 /** Characters of 15 pt text in one line of an option on a 320 pt screen. */
 const OPTION_LINE_PATTERN = /\S.{0,28}(?= |$)/g;
 
-const questions = await readStarterQuestions();
+const pools = {
+  practice: await readStarterQuestions('practice'),
+  daily: await readStarterQuestions('daily'),
+};
+const questions = [...pools.practice, ...pools.daily];
 const allSteps = questions.flatMap((question) => question.steps);
 
 function getCorrectOption(step: ExplainedStep) {
@@ -30,8 +31,8 @@ test('each illustration has exactly one question', async () => {
   expect(questions.map((question) => question.imageFileName).sort()).toEqual(fileNames.sort());
 });
 
-test('the questions cover five topics', () => {
-  expect([...new Set(questions.map((question) => question.topic))]).toEqual([
+test('the practice questions cover five topics', () => {
+  expect([...new Set(pools.practice.map((question) => question.topic))]).toEqual([
     'Igneous',
     'Sedimentary',
     'Metamorphic',
@@ -44,6 +45,10 @@ test('no correct observation contains an interpretive term', () => {
   const observations = questions.map((question) => getCorrectOption(question.steps[0]));
 
   expect(observations.flatMap(findInterpretiveTerms)).toEqual([]);
+});
+
+test('no two questions have the same title', () => {
+  expect(new Set(questions.map((question) => question.title)).size).toBe(56);
 });
 
 test('no title contains an interpretive term', () => {
@@ -71,13 +76,23 @@ test('each option wraps to at most two lines of 29 characters', () => {
   );
 });
 
-describe.each(['observation', 'interpretation', 'verification'])('in the %s step', (stage) => {
-  const steps = allSteps.filter((step) => step.stage === stage);
+// Guessing among four options is correct for 6.5 of 26 questions, and for 7.5 of 30.
+describe.each([
+  ['practice', 'observation', 8],
+  ['practice', 'interpretation', 8],
+  ['practice', 'verification', 8],
+  ['daily', 'observation', 9],
+  ['daily', 'interpretation', 9],
+  ['daily', 'verification', 9],
+] as const)('in the %s pool’s %s step', (poolName, stage, maxCorrectCount) => {
+  const steps = pools[poolName]
+    .flatMap((question) => question.steps)
+    .filter((step) => step.stage === stage);
 
   test.each([0, 1, 2, 3])('always choosing index %i scores near chance', (optionIndex) => {
     const correctCount = steps.filter((step) => step.correctIndex === optionIndex).length;
 
-    expect(correctCount).toBeLessThanOrEqual(MAX_CORRECT_GUESS_COUNT);
+    expect(correctCount).toBeLessThanOrEqual(maxCorrectCount);
   });
 
   test.each([0, 1, 2, 3])('always choosing length rank %i scores near chance', (lengthRank) => {
@@ -86,6 +101,6 @@ describe.each(['observation', 'interpretation', 'verification'])('in the %s step
       0,
     );
 
-    expect(correctCount).toBeLessThanOrEqual(MAX_CORRECT_GUESS_COUNT);
+    expect(correctCount).toBeLessThanOrEqual(maxCorrectCount);
   });
 });

@@ -29,11 +29,11 @@ export async function startChallengeServer() {
 
   async function insertChallenge(columns = {}) {
     const defaults = { date: null, topic: 'Igneous', title: 'A quarry', steps: VALID_STEPS };
-    const row = { ...defaults, imageKey, ...columns };
+    const row = { ...defaults, imageKey, isInDailyPool: false, ...columns };
     const { rows } = await server.pool.query(
-      `INSERT INTO challenges (date, topic, title, image_key, steps)
-       VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-      [row.date, row.topic, row.title, row.imageKey, JSON.stringify(row.steps)],
+      `INSERT INTO challenges (date, topic, title, image_key, steps, is_in_daily_pool)
+       VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+      [row.date, row.topic, row.title, row.imageKey, JSON.stringify(row.steps), row.isInDailyPool],
     );
     return rows[0].id;
   }

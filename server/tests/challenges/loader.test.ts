@@ -1,10 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { loadStarterChallenges } from '../../src/challenges/starterContent.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser } from '../support/users.js';
-import { listPractice } from './fixtures.js';
+import { getToday, listPractice } from './fixtures.js';
 
 const server = await startTestServer();
 const { pool, dependencies } = server;
@@ -13,7 +13,7 @@ beforeEach(async () => {
   await pool.query('TRUNCATE challenge_images, loaded_starter_questions CASCADE');
 });
 
-test('the 26 starter questions load as practice, with opaque image keys', async () => {
+test('26 starter questions load as practice, with opaque image keys', async () => {
   await loadStarterChallenges(dependencies);
 
   const imageKey = expect.stringMatching(/^[0-9a-f-]{36}\.jpg$/);
@@ -43,7 +43,7 @@ test("a second load keeps an operator's edits and deletions", async () => {
 test('simultaneous loads add each question once', async () => {
   await Promise.all([loadStarterChallenges(dependencies), loadStarterChallenges(dependencies)]);
 
-  expect((await pool.query('SELECT FROM challenges')).rowCount).toBe(26);
+  expect((await pool.query('SELECT FROM challenges')).rowCount).toBe(56);
 });
 
 test('a question whose image could not be saved is added by the next load', async () => {
@@ -51,5 +51,29 @@ test('a question whose image could not be saved is added by the next load', asyn
   const imageStore = { ...dependencies.imageStore, saveImage };
   await expect(loadStarterChallenges({ pool, imageStore })).rejects.toThrow('disk full');
 
-  expect(await loadStarterChallenges(dependencies)).toBe(26);
+  expect(await loadStarterChallenges(dependencies)).toBe(56);
+});
+
+describe('the starter rotation', () => {
+  async function listDailyChallenges(dayCount: number) {
+    await loadStarterChallenges(dependencies);
+    const challenges = [];
+    for (let day = 1; day <= dayCount; day += 1) {
+      dependencies.getCurrentTime = () => new Date(Date.UTC(2027, 0, day));
+      challenges.push(await getToday(await signInUser(server)));
+    }
+    return challenges;
+  }
+
+  test('repeats no question in 30 days', async () => {
+    const challenges = await listDailyChallenges(30);
+
+    expect(new Set(challenges.map(({ imageKey }) => imageKey)).size).toBe(30);
+  });
+
+  test('changes topic every day', async () => {
+    const topics = (await listDailyChallenges(31)).map(({ topic }) => topic);
+
+    expect(topics.filter((topic, index) => topic === topics[index - 1])).toEqual([]);
+  });
 });

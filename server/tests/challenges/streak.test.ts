@@ -5,7 +5,7 @@ import { completeToday, getToday, startChallengeServer, submitAttempt } from './
 const server = await startChallengeServer();
 
 beforeEach(async () => {
-  await server.insertChallenge();
+  await server.insertChallenge({ isInDailyPool: true });
   server.setCurrentTime('2027-01-09T12:00:00Z');
 });
 
