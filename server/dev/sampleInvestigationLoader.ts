@@ -80,7 +80,7 @@ export async function loadSampleInvestigation(
   }
   if (sample.followUpQuestion) {
     const request = { id: randomUUID(), question: sample.followUpQuestion };
-    await submitFollowUp(dependencies, userId, investigationId, request);
+    await submitFollowUp(dependencies, userId, investigationId, { ...request, kind: 'question' });
     await executeFollowUp(dependencies, { ...key, followUpId: request.id });
   }
 }

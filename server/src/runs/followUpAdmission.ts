@@ -8,9 +8,8 @@ import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';
 import { computeDeadline } from './deadlines.js';
-import { insertFollowUp } from './followUpQueries.js';
+import { insertFollowUp, type NewFollowUp } from './followUpQueries.js';
 import { authorizeModelUse } from './modelAccess.js';
-import type { FollowUpRequest } from './schemas.js';
 
 const FOLLOW_UP_LIMIT = 5;
 
@@ -31,7 +30,7 @@ export function submitFollowUp(
   dependencies: Dependencies,
   userId: string,
   investigationId: string,
-  request: FollowUpRequest,
+  request: NewFollowUp,
 ): Promise<Investigation> {
   return runTransaction(dependencies.pool, async (transaction) => {
     const profile = await lockProfile(transaction, userId);

@@ -1,6 +1,8 @@
 import type { Database } from '../database/pool.js';
 import type { FailureCode } from '../analysis/schemas.js';
-import type { FollowUpRequest } from './schemas.js';
+import type { Investigation } from '../investigations/schemas.js';
+
+export type NewFollowUp = Pick<Investigation['followUps'][number], 'id' | 'kind' | 'question'>;
 
 interface FollowUpKey {
   investigationId: string;
@@ -16,16 +18,18 @@ const IS_PENDING_FOLLOW_UP = `
 export async function insertFollowUp(
   transaction: Database,
   investigationId: string,
-  { id, question }: FollowUpRequest,
+  { id, kind, question }: NewFollowUp,
   deadlineAt: Date,
 ): Promise<void> {
   await transaction.query(
-    "DELETE FROM follow_ups WHERE investigation_id = $1 AND status = 'failed' AND question = $2",
-    [investigationId, question],
+    `DELETE FROM follow_ups
+     WHERE investigation_id = $1 AND status = 'failed' AND kind = $2 AND question = $3`,
+    [investigationId, kind, question],
   );
   await transaction.query(
-    'INSERT INTO follow_ups (investigation_id, id, question, deadline_at) VALUES ($1, $2, $3, $4)',
-    [investigationId, id, question, deadlineAt],
+    `INSERT INTO follow_ups (investigation_id, id, kind, question, deadline_at)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [investigationId, id, kind, question, deadlineAt],
   );
 }
 

@@ -3,7 +3,25 @@ import { idParamsSchema } from '../http/schemas.js';
 import { investigationSchema } from '../investigations/schemas.js';
 import { submitFollowUp } from './followUpAdmission.js';
 import { submitInvestigation } from './runAdmission.js';
-import { followUpRequestSchema, submitRequestSchema } from './schemas.js';
+import {
+  followUpRequestSchema,
+  reassessmentRequestSchema,
+  submitRequestSchema,
+} from './schemas.js';
+
+/** A reassessment is listed among the follow-ups, each of which has a question. */
+const REASSESSMENT_QUESTION = 'Reassess with my findings';
+
+const MODEL_USE_ERRORS = {
+  403: '`consent_required`',
+  429: '`rate_limited`, `uncharged_run_limit`',
+  503: '`model_busy`: not accepted; repeat it after Retry-After',
+};
+
+const FOLLOW_UP_ERRORS = {
+  ...MODEL_USE_ERRORS,
+  409: '`follow_up_limit`, `follow_up_pending`, `follow_up_unavailable`',
+};
 
 export const analysisRoutes = [
   defineRoute(
@@ -16,10 +34,9 @@ export const analysisRoutes = [
       body: submitRequestSchema,
       response: investigationSchema,
       errors: {
+        ...MODEL_USE_ERRORS,
         402: '`insufficient_credit`, `quota_exhausted`, or the temporary `balance_reserved`',
-        403: '`consent_required`',
         409: '`images_missing`',
-        429: '`rate_limited`',
       },
     },
     ({ userId, params, body }, dependencies) =>
@@ -34,13 +51,27 @@ export const analysisRoutes = [
       params: idParamsSchema,
       body: followUpRequestSchema,
       response: investigationSchema,
-      errors: {
-        403: '`consent_required`',
-        409: '`follow_up_limit`, `follow_up_pending`, `follow_up_unavailable`',
-        429: '`rate_limited`',
-      },
+      errors: FOLLOW_UP_ERRORS,
     },
     ({ userId, params, body }, dependencies) =>
-      submitFollowUp(dependencies, userId, params.id, body),
+      submitFollowUp(dependencies, userId, params.id, { ...body, kind: 'question' }),
+  ),
+  defineRoute(
+    {
+      operationId: 'createReassessment',
+      summary: 'Use a follow-up to interpret again with the findings; poll for the new result',
+      method: 'post',
+      path: '/investigations/:id/reassessments',
+      params: idParamsSchema,
+      body: reassessmentRequestSchema,
+      response: investigationSchema,
+      errors: FOLLOW_UP_ERRORS,
+    },
+    ({ userId, params, body }, dependencies) =>
+      submitFollowUp(dependencies, userId, params.id, {
+        ...body,
+        kind: 'reassessment',
+        question: REASSESSMENT_QUESTION,
+      }),
   ),
 ];

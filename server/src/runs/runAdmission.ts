@@ -4,40 +4,21 @@ import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
-import { listImages, replaceImageList } from '../images/queries.js';
+import { replaceImageList, requireStoredImages } from '../images/queries.js';
 import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
-import {
-  lockInvestigation,
-  revertToDraft,
-  type LockedInvestigation,
-} from '../investigations/queries.js';
+import { lockInvestigation, revertToDraft } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { AnalysisMode } from '../analysis/schemas.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';
 import { computeDeadline } from './deadlines.js';
 import { authorizeModelUse } from './modelAccess.js';
-import { countReservations, markRunProcessing, type RunKey } from './runQueries.js';
+import { countReservations, markRunProcessing } from './runQueries.js';
+import type { SubmitRequest } from './schemas.js';
 
-interface Submission extends RunKey {
+interface Submission extends SubmitRequest {
   userId: string;
-  imageIds: string[];
-}
-
-async function validateImageIds(
-  transaction: Database,
-  investigation: LockedInvestigation,
-  imageIds: string[],
-): Promise<void> {
-  if (investigation.mode === 'quick' && imageIds.length > 1) {
-    const message = `imageIds has ${imageIds.length} items; mode "quick" takes 1.`;
-    throw new HttpError(400, 'invalid_request', message);
-  }
-  const storedIds = (await listImages(transaction, investigation.id)).map(({ id }) => id);
-  const missingIds = imageIds.filter((id) => !storedIds.includes(id));
-  if (missingIds.length > 0) {
-    throw new HttpError(409, 'images_missing', `Images not uploaded: ${missingIds.join(', ')}.`);
-  }
+  investigationId: string;
 }
 
 async function requireUnreservedBalance(
@@ -64,7 +45,7 @@ async function requireUnreservedBalance(
 async function admitRun(
   transaction: Database,
   dependencies: Dependencies,
-  { userId, imageIds, ...run }: Submission,
+  { userId, imageIds, mode: requestedMode, ...run }: Submission,
 ): Promise<void> {
   const profile = await lockProfile(transaction, userId);
   const investigation = await lockInvestigation(transaction, userId, run.investigationId);
@@ -75,13 +56,18 @@ async function admitRun(
 
   const now = dependencies.getCurrentTime();
   await authorizeModelUse(transaction, profile);
-  await validateImageIds(transaction, investigation, imageIds);
-  await requireUnreservedBalance(transaction, profile, investigation.mode, now);
+  const mode = requestedMode ?? investigation.mode;
+  if (mode === 'quick' && imageIds.length > 1) {
+    const message = `imageIds has ${imageIds.length} items; mode "quick" takes 1.`;
+    throw new HttpError(400, 'invalid_request', message);
+  }
+  await requireStoredImages(transaction, investigation.id, imageIds);
+  await requireUnreservedBalance(transaction, profile, mode, now);
 
-  await replaceImageList(transaction, run.investigationId, imageIds);
+  if (!investigation.isPermanent) await replaceImageList(transaction, investigation.id, imageIds);
   await markRunProcessing(
     transaction,
-    { ...run, imageIds },
+    { ...run, imageIds, mode },
     formatIsoWeek(now),
     computeDeadline(dependencies),
   );

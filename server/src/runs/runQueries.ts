@@ -26,16 +26,16 @@ export async function countReservations(
 
 export async function markRunProcessing(
   transaction: Database,
-  run: RunKey & { imageIds: string[] },
+  run: RunKey & { imageIds: string[]; mode: AnalysisMode },
   isoWeek: string,
   deadlineAt: Date,
 ): Promise<void> {
   await transaction.query(
     `UPDATE investigations
      SET status = 'processing', run_id = $2, run_iso_week = $3, run_deadline_at = $4,
-       analyzed_image_ids = $5, failure_code = NULL
+       analyzed_image_ids = $5, mode = $6, failure_code = NULL
      WHERE id = $1`,
-    [run.investigationId, run.runId, isoWeek, deadlineAt, run.imageIds],
+    [run.investigationId, run.runId, isoWeek, deadlineAt, run.imageIds, run.mode],
   );
 }
 
