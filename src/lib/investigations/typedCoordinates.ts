@@ -30,14 +30,15 @@ function normalizeSymbols(text: string): string {
     .replace(/[“”„″]|''/g, '"')
     .replace(/[−‐‑–—]/g, '-')
     .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[NSEW]/g, ' $& ')
     .replace(/[\s()\u200B-\u200F\u202A-\u202E]+/g, ' ')
     .replace(/ ([°'"])/g, '$1')
-    .trim()
-    .toUpperCase();
+    .trim();
 }
 
 function parseAngle(text: string): Angle | null {
-  const match = ANGLE_PATTERN.exec(text.trim());
+  const match = ANGLE_PATTERN.exec(text);
   if (!match) return null;
   const [, prefix = '', magnitude = '', suffix = ''] = match;
   if (prefix && suffix) return null;
@@ -52,7 +53,7 @@ function parseAngle(text: string): Angle | null {
 
 /** A comma or a space can be inside an angle or between two, so every position is tried. */
 function listAnglePairs(text: string): [Angle, Angle][] {
-  return [...text.matchAll(/ ?[,;/] ?| |(?=[NSEW])|(?<=[NSEW])/g)].flatMap((separator) => {
+  return [...text.matchAll(/ ?[,;/] ?| /g)].flatMap((separator) => {
     const first = parseAngle(text.slice(0, separator.index));
     const second = parseAngle(text.slice(separator.index + separator[0].length));
     return first && second ? [[first, second]] : [];
