@@ -1,4 +1,5 @@
 import type { AnalysisMode, EvidenceType } from '../api/generated/types.gen';
+import { summarizeRecord } from '../investigations/summary';
 import type { FieldbookEntry } from './entries';
 import { foldText, includesTerm, normalizeWords, parseSearchTerms } from './searchText';
 
@@ -24,10 +25,10 @@ type SearchIndex = { entry: FieldbookEntry; document: SearchDocument }[];
 /** Keyed by draft or record. Both are immutable, so an edit folds only its own text again. */
 const documentCache = new WeakMap<object, SearchDocument>();
 
-function listNames(entry: FieldbookEntry): string[] {
+function listNames(entry: FieldbookEntry): (string | undefined)[] {
   if (entry.kind === 'draft') return [entry.title];
-  const { determination, result } = entry.record;
-  return [entry.title, determination ?? '', result?.primary.label ?? ''];
+  const summary = summarizeRecord(entry.record);
+  return [entry.title, summary?.name, summary?.reading?.name, entry.record.result?.primary.label];
 }
 
 function listDetails(entry: FieldbookEntry): (string | null)[] {

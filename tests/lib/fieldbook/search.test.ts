@@ -2,8 +2,9 @@ import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getDayHeading } from '@/src/lib/fieldbook/dayGroups';
 import { createDraftEntry, createRecordEntry } from '@/src/lib/fieldbook/entries';
 import { buildSearchIndex, EMPTY_FILTER, searchEntries } from '@/src/lib/fieldbook/search';
-import { buildDraft, buildFinding, buildRecord, NOW } from '../../support/builders';
+import { buildDraft, buildRecord, NOW } from '../../support/builders';
 import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
+import { buildTestedRecord } from '../../support/resultBuilders';
 
 function searchRecord(fields: Partial<Investigation>, query: string) {
   const index = buildSearchIndex([createRecordEntry(buildRecord(fields))]);
@@ -86,7 +87,8 @@ test.each([
   ['tag, typed with a hash', { tags: ['tufa'] }, '#tufa'],
   ['note, across a line break', { note: 'Garnet\nschist' }, '"garnet schist"'],
   ['determination', { determination: 'Oolitic chert' }, 'chert'],
-  ['findings', { findings: [buildFinding({ text: 'The steel skids' })] }, 'skids'],
+  ['findings', buildTestedRecord({ choices: { 1: 1 } }), 'skids'],
+  ['favoured alternative', buildTestedRecord({ choices: { 1: 1 } }), 'chert'],
   ['map units', { mapContexts: [buildMapContext(DAKOTA_GROUP)] }, 'dakota'],
   ['best fit', {}, 'granite'],
   [

@@ -1,0 +1,25 @@
+import { EVIDENCE_LABELS } from './labels';
+import type { RecordSummary } from './summary';
+
+/** Matches "Rock, 9 Jan, 10:20" and "Field note, 9 Jan 2026, 10:20". */
+const GENERATED_TITLE = new RegExp(
+  `^(${Object.values(EVIDENCE_LABELS).join('|')}), \\d{1,2} [A-Z][a-z]{2}( \\d{4})?, \\d{2}:\\d{2}$`,
+);
+
+export interface Headline {
+  title: string;
+  /** Says whose name the record has, and the name unless `title` is it. Null without a name. */
+  subtitle: string | null;
+}
+
+export function isGeneratedTitle(title: string): boolean {
+  return GENERATED_TITLE.test(title);
+}
+
+/** A title that the user typed leads; a generated one gives way to the record's name. */
+export function getHeadline(title: string, summary: RecordSummary | null): Headline {
+  if (!summary) return { title, subtitle: null };
+  return isGeneratedTitle(title)
+    ? { title: summary.name, subtitle: summary.caption }
+    : { title, subtitle: `${summary.name} · ${summary.caption.toLowerCase()}` };
+}
