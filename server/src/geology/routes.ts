@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { consumeRateLimit, createConcurrencyLimit, type RateLimit } from '../http/rateLimits.js';
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { deleteMapContext } from '../investigations/mapContextQueries.js';
 import { changeInvestigation } from '../investigations/records.js';
 import { investigationSchema } from '../investigations/schemas.js';
 import { listGeoUnits } from './geoUnitQueries.js';
-import { deleteMapContext } from '../investigations/mapContextQueries.js';
 import { attachGeoUnit } from './mapContexts.js';
 import {
   geoUnitSchema,
@@ -12,6 +13,15 @@ import {
   mapContextRequestSchema,
   searchAreaSchema,
 } from './schemas.js';
+
+const LOOKUP_RATE_LIMIT: RateLimit = { name: 'map_lookup', maxCount: 3600, windowSeconds: 3600 };
+
+/** A lookup holds a pooled connection and a database core, which other accounts also need. */
+const runLookup = createConcurrencyLimit({
+  maxActiveCount: 1,
+  maxWaitingCount: 9,
+  errorCode: 'rate_limited',
+});
 
 export const geologyRoutes = [
   defineRoute(
@@ -22,8 +32,13 @@ export const geologyRoutes = [
       path: '/geounits',
       query: searchAreaSchema,
       response: z.array(geoUnitSchema),
+      errors: { 429: '`rate_limited`' },
     },
-    ({ query }, { pool }) => listGeoUnits(pool, query),
+    ({ userId, query }, { pool }) =>
+      runLookup(userId, async () => {
+        await consumeRateLimit(pool, LOOKUP_RATE_LIMIT, userId);
+        return listGeoUnits(pool, query);
+      }),
   ),
   defineRoute(
     {

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { textSchema, uuidSchema } from '../commonSchemas.js';
 import { geoUnitSummarySchema } from '../investigations/schemas.js';
 
+const MIN_RADIUS_KM = 0.001;
 const MAX_RADIUS_KM = 10;
+/** About 1 cm in a coordinate. PostgreSQL reports an underflow for a number such as 5e-324. */
+const PARAMETER_DECIMALS = 7;
 
 const positionSchema = z
   .tuple([z.number(), z.number()])
@@ -31,14 +34,16 @@ export type GeoUnit = z.infer<typeof geoUnitSchema>;
 
 /** Unlike z.coerce.number, leaves a blank parameter invalid instead of reading it as 0. */
 function parseNumberParameter(value: unknown): unknown {
-  return typeof value === 'string' && value.trim() ? Number(value) : value;
+  return typeof value === 'string' && value.trim()
+    ? Number(Number(value).toFixed(PARAMETER_DECIMALS))
+    : value;
 }
 
 export const searchAreaSchema = z.object({
   lat: z.preprocess(parseNumberParameter, z.number().min(-90).max(90)).nonoptional(),
   lon: z.preprocess(parseNumberParameter, z.number().min(-180).max(180)).nonoptional(),
   radiusKm: z
-    .preprocess(parseNumberParameter, z.number().positive().max(MAX_RADIUS_KM))
+    .preprocess(parseNumberParameter, z.number().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM))
     .default(MAX_RADIUS_KM),
 });
 export type SearchArea = z.infer<typeof searchAreaSchema>;

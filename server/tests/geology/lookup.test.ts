@@ -137,6 +137,15 @@ test.each([
   expect(await listDistances(user, { lat })).toEqual([['Shale', 5.585]]);
 });
 
+test.each([{ lat: 5e-324 }, { lon: -5e-324 }, { lat: 1e-160, lon: 1e-160 }, { radiusKm: 0.001 }])(
+  'the near-zero parameters %o find the unit at the origin',
+  async (query) => {
+    await importMap(server, [{}]);
+
+    expect(await listDistances(user, query)).toEqual([['Shale', 0]]);
+  },
+);
+
 test.each([
   ['lon=0', 'lat'],
   ['lat=0', 'lon'],
@@ -146,7 +155,9 @@ test.each([
   ['lat=1&lat=2&lon=0', 'lat'],
   ['lat=90.1&lon=0', 'lat'],
   ['lat=0&lon=-180.1', 'lon'],
+  ['lat=1e400&lon=0', 'lat'],
   ['lat=0&lon=0&radiusKm=0', 'radiusKm'],
+  ['lat=0&lon=0&radiusKm=5e-324', 'radiusKm'],
   ['lat=0&lon=0&radiusKm=10.1', 'radiusKm'],
 ])('the query "%s" gets 400 naming %s', async (query, parameterName) => {
   const { body } = await user.api.get(`/geounits?${query}`).expect(400);
