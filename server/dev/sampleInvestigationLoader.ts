@@ -9,9 +9,10 @@ import type { VisionModel } from '../src/model/visionModel.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { listGeoUnits } from '../src/geology/geoUnitQueries.js';
 import { storeUploadedImage } from '../src/investigations/imageUpload.js';
-import { saveDraft } from '../src/investigations/drafts.js';
+import { storeDraft } from '../src/investigations/drafts.js';
 import { addObservation } from '../src/investigations/observations.js';
-import { updateInvestigation } from '../src/investigations/queries.js';
+import { changeInvestigation } from '../src/investigations/records.js';
+import { addTag } from '../src/investigations/tags.js';
 import { createFakeVisionModel } from './fakeVisionModel.js';
 import type { SampleInvestigation } from './sampleInvestigations.js';
 
@@ -34,7 +35,7 @@ async function createDraft(
   { draft, position }: SampleInvestigation,
 ): Promise<void> {
   const geoUnits = position ? await listGeoUnits(pool, { ...position, radiusKm: 1 }) : [];
-  await saveDraft(pool, userId, {
+  await storeDraft(pool, userId, {
     ...draft,
     ...position,
     id: investigationId,
@@ -74,10 +75,17 @@ export async function loadSampleInvestigation(
   await submitInvestigation(dependencies, { ...run, imageIds });
   await executeRun(dependencies, run);
 
-  await updateInvestigation(dependencies.pool, investigationId, { tags: sample.tags });
-  for (const observation of sample.observations ?? []) {
-    await addObservation(dependencies.pool, investigationId, { ...observation, id: randomUUID() });
-  }
+  await changeInvestigation(
+    dependencies.pool,
+    userId,
+    investigationId,
+    async (transaction, stored) => {
+      for (const tag of sample.tags ?? []) await addTag(transaction, stored, tag);
+      for (const observation of sample.observations ?? []) {
+        await addObservation(transaction, stored, { ...observation, id: randomUUID() });
+      }
+    },
+  );
   if (sample.followUpQuestion) {
     const request = { id: randomUUID(), question: sample.followUpQuestion };
     await submitFollowUp(dependencies, userId, investigationId, { ...request, kind: 'question' });

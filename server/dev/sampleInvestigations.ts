@@ -1,4 +1,5 @@
-import type { InvestigationDraft, ObservationRequest } from '../src/investigations/schemas.js';
+import type { ObservationRequest } from '../src/investigations/observations.js';
+import type { InvestigationDraft } from '../src/investigations/schemas.js';
 
 export interface SampleInvestigation {
   draft: Pick<InvestigationDraft, 'title' | 'evidenceType' | 'mode' | 'note'>;

@@ -5,6 +5,14 @@ ALTER TABLE investigations
   ADD accuracy_meters double precision CHECK (accuracy_meters >= 0),
   ADD CHECK (accuracy_meters IS NULL OR lat IS NOT NULL);
 
+-- The clean-up of unfinished drafts skips saved records.
+DROP INDEX investigations_updated_at_idx;
+CREATE INDEX ON investigations (updated_at) WHERE run_id IS NULL AND saved_at IS NULL;
+
+-- Outside these years, a UTC offset can give a time that ISO 8601 parsers reject.
+UPDATE investigations SET captured_at = created_at
+WHERE extract(year FROM captured_at AT TIME ZONE 'UTC') NOT BETWEEN 1000 AND 9998;
+
 -- The note that the interpretation request contained.
 ALTER TABLE analysis_results ADD note text;
 

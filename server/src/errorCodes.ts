@@ -19,6 +19,7 @@ export const errorCodeSchema = z
     'investigation_deleted',
     'already_submitted',
     'edit_conflict',
+    'record_limit',
     'draft_limit',
     'tag_limit',
     'note_limit',

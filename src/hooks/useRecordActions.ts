@@ -11,6 +11,8 @@ import { getErrorCode } from '@/src/lib/appError';
 
 interface RecordActions {
   updateRecord: (update: InvestigationUpdate) => Promise<void>;
+  addTag: (tag: string) => Promise<void>;
+  removeTag: (tag: string) => Promise<void>;
   retryRun: (imageIds: string[]) => Promise<void>;
   askFollowUp: (request: FollowUpRequest) => Promise<void>;
   /** Creates the note, or changes its text if its ID exists. */
@@ -32,6 +34,8 @@ export function useRecordActions(id: string): RecordActions {
 
   return {
     updateRecord: (update) => storeResponse(investigationsApi.updateInvestigation(api, id, update)),
+    addTag: (tag) => storeResponse(investigationsApi.addTag(api, id, tag)),
+    removeTag: (tag) => storeResponse(investigationsApi.removeTag(api, id, tag)),
     async retryRun(imageIds) {
       await profileStore.sendPendingConsent();
       const request = { runId: randomUUID(), imageIds };

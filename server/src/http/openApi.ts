@@ -12,6 +12,7 @@ function buildErrorResponses({ contract, requiresSession }: Route): ZodOpenApiRe
     ...((contract.params ?? contract.query ?? contract.body) && { 400: '`invalid_request`' }),
     ...(requiresSession && { 401: '`unauthorized`' }),
     ...(contract.params && { 404: '`not_found`' }),
+    ...(contract.method !== 'get' && { 429: '`rate_limited`' }),
     ...contract.errors,
   };
   return Object.fromEntries(

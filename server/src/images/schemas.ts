@@ -3,6 +3,13 @@ import { textSchema, uuidSchema } from '../commonSchemas.js';
 import { binarySchema } from '../http/schemas.js';
 
 export const MAX_IMAGE_COUNT = 6;
+/** An unfinished draft also holds the photos that the user has since replaced. */
+export const MAX_DRAFT_IMAGE_COUNT = 30;
+
+export const imageIdsSchema = z
+  .array(uuidSchema)
+  .max(MAX_IMAGE_COUNT)
+  .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates');
 
 export const evidenceImageSchema = z
   .object({

@@ -1,12 +1,8 @@
 import type { AnalysisMode } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
+import { getSingleRow } from '../database/rows.js';
 import { NotFoundError } from '../http/httpError.js';
-import type {
-  InvestigationDraft,
-  InvestigationStatus,
-  InvestigationUpdate,
-  InvestigationVersion,
-} from './schemas.js';
+import type { InvestigationDraft, InvestigationStatus, InvestigationVersion } from './schemas.js';
 
 const IS_PERMANENT = '(run_id IS NOT NULL OR saved_at IS NOT NULL)';
 
@@ -33,25 +29,62 @@ export async function lockInvestigation(
   return rows[0];
 }
 
-/** Returns false, changing nothing, when the ID is submitted or belongs to another user. */
+/** Returns false, changing nothing, when the ID is permanent or belongs to another user. */
 export async function upsertDraft(
   database: Database,
   userId: string,
   draft: InvestigationDraft,
 ): Promise<boolean> {
-  const { id, title, evidenceType, mode, note, lat, lon } = draft;
-  // Parsed here, because PostgreSQL rejects a UTC offset of 16 hours or more.
-  const capturedAt = draft.capturedAt && new Date(draft.capturedAt);
   const { rowCount } = await database.query(
-    `INSERT INTO investigations AS stored
-       (id, user_id, title, evidence_type, mode, status, note, lat, lon, captured_at)
-     VALUES ($1, $2, $3, $4, $5, 'uploading', nullif($6, ''), $7, $8, coalesce($9, now()))
+    `INSERT INTO investigations AS stored (id, user_id, status, title, evidence_type, mode, note,
+       lat, lon, accuracy_meters, captured_at, utc_offset_minutes, source_investigation_id)
+     VALUES ($1, $2, 'uploading', $3, $4, $5, nullif($6, ''),
+       $7, $8, $9, coalesce($10, now()), $11, $12)
      ON CONFLICT (id) DO UPDATE SET
-       title = excluded.title, evidence_type = excluded.evidence_type, mode = excluded.mode,
-       status = excluded.status, note = excluded.note, lat = excluded.lat, lon = excluded.lon,
-       captured_at = coalesce($9, stored.captured_at)
-     WHERE stored.user_id = excluded.user_id AND stored.run_id IS NULL`,
-    [id, userId, title, evidenceType, mode, note, lat, lon, capturedAt],
+       status = excluded.status, title = excluded.title, evidence_type = excluded.evidence_type,
+       mode = excluded.mode, note = excluded.note, lat = excluded.lat, lon = excluded.lon,
+       accuracy_meters = excluded.accuracy_meters, captured_at = coalesce($10, stored.captured_at),
+       utc_offset_minutes = excluded.utc_offset_minutes,
+       source_investigation_id = excluded.source_investigation_id
+     WHERE stored.user_id = excluded.user_id AND stored.run_id IS NULL AND stored.saved_at IS NULL`,
+    [
+      draft.id,
+      userId,
+      draft.title,
+      draft.evidenceType,
+      draft.mode,
+      draft.note,
+      draft.lat,
+      draft.lon,
+      draft.accuracyMeters,
+      draft.capturedAt,
+      draft.utcOffsetMinutes,
+      draft.sourceInvestigationId,
+    ],
+  );
+  return rowCount === 1;
+}
+
+export async function countInvestigations(
+  database: Database,
+  userId: string,
+): Promise<{ totalCount: number; draftCount: number }> {
+  return getSingleRow(
+    await database.query<{ totalCount: number; draftCount: number }>(
+      `SELECT count(*)::integer AS "totalCount",
+         count(*) FILTER (WHERE NOT ${IS_PERMANENT})::integer AS "draftCount"
+       FROM investigations WHERE user_id = $1`,
+      [userId],
+    ),
+  );
+}
+
+/** Returns false, changing nothing, when the investigation is already permanent. */
+export async function markSaved(transaction: Database, investigationId: string): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    `UPDATE investigations SET status = 'draft', saved_at = now()
+     WHERE id = $1 AND NOT ${IS_PERMANENT}`,
+    [investigationId],
   );
   return rowCount === 1;
 }
@@ -68,51 +101,10 @@ export async function revertToDraft(
   );
 }
 
-export async function updateInvestigation(
-  transaction: Database,
-  investigationId: string,
-  update: InvestigationUpdate,
-): Promise<void> {
-  await transaction.query(
-    'UPDATE investigations SET title = coalesce($2, title), tags = coalesce($3, tags) WHERE id = $1',
-    [investigationId, update.title, update.tags],
-  );
-}
-
-export async function deleteInvestigationRow(
-  transaction: Database,
-  investigationId: string,
-): Promise<void> {
-  await transaction.query('DELETE FROM investigations WHERE id = $1', [investigationId]);
-}
-
-export async function insertTombstone(
-  transaction: Database,
-  userId: string,
-  investigationId: string,
-): Promise<void> {
-  await transaction.query('INSERT INTO investigation_tombstones (user_id, id) VALUES ($1, $2)', [
-    userId,
-    investigationId,
-  ]);
-}
-
-export async function hasTombstone(
-  database: Database,
-  userId: string,
-  investigationId: string,
-): Promise<boolean> {
-  const { rows } = await database.query(
-    'SELECT FROM investigation_tombstones WHERE user_id = $1 AND id = $2',
-    [userId, investigationId],
-  );
-  return rows.length > 0;
-}
-
 export async function deleteStaleDrafts(database: Database, now: Date): Promise<void> {
   await database.query(
     `DELETE FROM investigations
-     WHERE run_id IS NULL AND updated_at < $1::timestamptz - interval '7 days'`,
+     WHERE NOT ${IS_PERMANENT} AND updated_at < $1::timestamptz - interval '7 days'`,
     [now],
   );
 }
@@ -127,15 +119,4 @@ export async function listVersions(
     [userId],
   );
   return rows;
-}
-
-export async function insertReport(
-  transaction: Database,
-  investigationId: string,
-  reason: string,
-): Promise<void> {
-  await transaction.query(
-    'INSERT INTO output_reports (investigation_id, reason) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [investigationId, reason],
-  );
 }

@@ -1,11 +1,16 @@
 import type { Pool } from 'pg';
 import { disableUnsafeTests, listHazardNotices } from '../analysis/rules/hazards.js';
+import type { AnalysisResult } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import { NotFoundError } from '../http/httpError.js';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
 import { lockInvestigation } from './queries.js';
 import { selectInvestigationRows, type InvestigationRow } from './recordQueries.js';
 import type { Investigation } from './schemas.js';
+
+/** Bounds the tombstones and request IDs, which no other limit counts. */
+const WRITE_LIMIT: RateLimit = { name: 'record_write', maxCount: 20_000, windowSeconds: 3600 };
 
 function buildInvestigation({ hazards, results, ...row }: InvestigationRow): Investigation {
   const [result = null, ...previousResults] = results.map((stored) =>
@@ -40,16 +45,33 @@ export async function getInvestigation(
   return investigation;
 }
 
+export function findResult(
+  { result, previousResults }: Investigation,
+  resultId: string,
+): AnalysisResult | undefined {
+  return result?.id === resultId ? result : previousResults.find(({ id }) => id === resultId);
+}
+
+/** Runs `operation` in a transaction, and counts it against the write limit of `userId`. */
+export async function runRecordWrite<Result>(
+  pool: Pool,
+  userId: string,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  await consumeRateLimit(pool, WRITE_LIMIT, userId);
+  return runTransaction(pool, operation);
+}
+
 /** Runs `applyChange` on a locked investigation that `userId` owns, and returns the new record. */
 export function changeInvestigation(
   pool: Pool,
   userId: string,
   investigationId: string,
-  applyChange: (transaction: Database) => Promise<void>,
+  applyChange: (transaction: Database, stored: Investigation) => Promise<void>,
 ): Promise<Investigation> {
-  return runTransaction(pool, async (transaction) => {
+  return runRecordWrite(pool, userId, async (transaction) => {
     await lockInvestigation(transaction, userId, investigationId);
-    await applyChange(transaction);
+    await applyChange(transaction, await getInvestigation(transaction, userId, investigationId));
     return getInvestigation(transaction, userId, investigationId);
   });
 }

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { deleteInvestigation } from './deletion.js';
-import { saveDraft } from './drafts.js';
-import { insertReport, listVersions, updateInvestigation } from './queries.js';
+import { saveInvestigation, storeDraft } from './drafts.js';
+import { updateInvestigation } from './edits.js';
+import { listVersions } from './queries.js';
 import { changeInvestigation, getInvestigation, listInvestigations } from './records.js';
 import {
   investigationBatchQuerySchema,
@@ -11,21 +12,41 @@ import {
   investigationSchema,
   investigationUpdateSchema,
   investigationVersionSchema,
-  reportRequestSchema,
+  saveRequestSchema,
 } from './schemas.js';
 
 export const investigationRoutes = [
   defineRoute(
     {
       operationId: 'createInvestigation',
-      summary: 'Create an investigation, or update it while it is unsubmitted',
+      summary: 'Create a draft, or replace it until it is submitted or saved',
       method: 'post',
       path: '/investigations',
       body: investigationDraftSchema,
       response: investigationSchema,
-      errors: { 404: '`not_found`', 410: '`investigation_deleted`' },
+      errors: {
+        404: '`not_found`',
+        409: '`draft_limit`, `record_limit`',
+        410: '`investigation_deleted`',
+      },
     },
-    ({ userId, body }, { pool }) => saveDraft(pool, userId, body),
+    ({ userId, body }, { pool }) => storeDraft(pool, userId, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'saveInvestigation',
+      summary: 'Make a draft a permanent record without an analysis, keeping the listed images',
+      method: 'post',
+      path: '/investigations/:id/save',
+      params: idParamsSchema,
+      body: saveRequestSchema,
+      response: investigationSchema,
+      errors: { 409: '`images_missing`' },
+    },
+    ({ userId, params, body }, { pool }) =>
+      changeInvestigation(pool, userId, params.id, (transaction) =>
+        saveInvestigation(transaction, params.id, body.imageIds),
+      ),
   ),
   defineRoute(
     {
@@ -41,7 +62,8 @@ export const investigationRoutes = [
   defineRoute(
     {
       operationId: 'listInvestigationVersions',
-      summary: 'List the versions of submitted investigations, newest first; honours If-None-Match',
+      summary:
+        'List the versions of submitted and saved records, newest first; honours If-None-Match',
       method: 'get',
       path: '/investigations/versions',
       response: z.array(investigationVersionSchema),
@@ -62,41 +84,27 @@ export const investigationRoutes = [
   defineRoute(
     {
       operationId: 'updateInvestigation',
-      summary: 'Change the title or the tags',
+      summary: 'Change the title, determination, note, position or capture time',
       method: 'patch',
       path: '/investigations/:id',
       params: idParamsSchema,
       body: investigationUpdateSchema,
       response: investigationSchema,
+      errors: { 409: '`edit_conflict`: a stored value is neither the expected nor the new one' },
     },
     ({ userId, params, body }, { pool }) =>
-      changeInvestigation(pool, userId, params.id, (transaction) =>
-        updateInvestigation(transaction, params.id, body),
+      changeInvestigation(pool, userId, params.id, (transaction, investigation) =>
+        updateInvestigation(transaction, investigation, body),
       ),
   ),
   defineRoute(
     {
       operationId: 'deleteInvestigation',
-      summary: 'Delete an investigation and its images',
+      summary: 'Delete an investigation and its images; its ID cannot be created again',
       method: 'delete',
       path: '/investigations/:id',
       params: idParamsSchema,
     },
     ({ userId, params }, { pool }) => deleteInvestigation(pool, userId, params.id),
-  ),
-  defineRoute(
-    {
-      operationId: 'createReport',
-      summary: 'Flag wrong or offensive model output for the operator',
-      method: 'post',
-      path: '/investigations/:id/reports',
-      params: idParamsSchema,
-      body: reportRequestSchema,
-    },
-    async ({ userId, params, body }, { pool }) => {
-      await changeInvestigation(pool, userId, params.id, (transaction) =>
-        insertReport(transaction, params.id, body.reason),
-      );
-    },
   ),
 ];

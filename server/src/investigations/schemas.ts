@@ -10,9 +10,11 @@ import {
   observationMarkSchema,
 } from '../analysis/schemas.js';
 import { textSchema, timestampSchema, uuidSchema } from '../commonSchemas.js';
-import { evidenceImageSchema } from '../images/schemas.js';
+import { evidenceImageSchema, imageIdsSchema } from '../images/schemas.js';
 
 const MAX_BATCH_SIZE = 50;
+/** Half the circumference of the Earth. */
+const MAX_ACCURACY_METERS = 20_000_000;
 export const MAX_MAP_CONTEXT_COUNT = 50;
 
 const investigationStatusSchema = z
@@ -22,24 +24,22 @@ export type InvestigationStatus = z.infer<typeof investigationStatusSchema>;
 
 const titleSchema = textSchema.min(1).max(80).meta({ id: 'Title' });
 const noteSchema = textSchema.max(1000).meta({ id: 'Note' });
-const tagSchema = textSchema.min(1).max(40).meta({ id: 'Tag' });
-const observationTextSchema = textSchema.min(1).max(2000).meta({ id: 'ObservationText' });
+const determinationSchema = textSchema.min(1).max(80).meta({ id: 'Determination' });
+const latSchema = z.number().min(-90).max(90);
+const lonSchema = z.number().min(-180).max(180);
+const accuracyMetersSchema = z.number().min(0).max(MAX_ACCURACY_METERS);
+const utcOffsetMinutesSchema = z.int().min(-840).max(840);
 
-/** Keeps the first spelling of tags that differ only in case. */
-function mergeDuplicateTags(tags: string[]): string[] {
-  const tagsByKey = new Map<string, string>();
-  for (const tag of tags) {
-    const key = tag.normalize().toLowerCase();
-    if (!tagsByKey.has(key)) tagsByKey.set(key, tag);
-  }
-  return [...tagsByKey.values()];
+/** Keeps a four-digit year under any UTC offset, which every ISO 8601 parser accepts. */
+function isSupportedTime(time: string): boolean {
+  const year = new Date(time).getUTCFullYear();
+  return year >= 1000 && year <= 9998;
 }
 
-const tagListSchema = z
-  .array(tagSchema)
-  .overwrite(mergeDuplicateTags)
-  .max(20)
-  .meta({ id: 'TagList' });
+const capturedAtSchema = timestampSchema
+  .refine(isSupportedTime, { error: 'must be in the years 1000 to 9998', abort: true })
+  // Converted here, because PostgreSQL rejects a UTC offset of 16 hours or more.
+  .overwrite((time) => new Date(time).toISOString());
 
 const userObservationSchema = z
   .object({
@@ -123,6 +123,11 @@ export const investigationSchema = z
   .meta({ id: 'Investigation' });
 export type Investigation = z.infer<typeof investigationSchema>;
 
+/** True when `lat` and `lon` are both numbers, both null or both omitted. */
+function isPositionPaired({ lat, lon }: { lat?: number | null; lon?: number | null }): boolean {
+  return typeof lat === typeof lon;
+}
+
 export const investigationDraftSchema = z
   .object({
     id: uuidSchema,
@@ -130,24 +135,48 @@ export const investigationDraftSchema = z
     evidenceType: evidenceTypeSchema,
     mode: analysisModeSchema,
     note: noteSchema.optional(),
-    lat: z.number().min(-90).max(90).optional(),
-    lon: z.number().min(-180).max(180).optional(),
-    capturedAt: timestampSchema.optional(),
+    lat: latSchema.optional(),
+    lon: lonSchema.optional(),
+    accuracyMeters: accuracyMetersSchema.optional(),
+    capturedAt: capturedAtSchema.optional(),
+    utcOffsetMinutes: utcOffsetMinutesSchema.optional(),
     geoUnitIds: z.array(textSchema.min(1)).max(MAX_MAP_CONTEXT_COUNT).optional(),
+    sourceInvestigationId: uuidSchema.optional().meta({
+      description:
+        'Its hazards, findings, observation notes, tags and determination are copied, if it exists.',
+    }),
   })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    error: 'lat and lon must be sent together',
-  })
-  // ISO 8601 has a year 0000, and PostgreSQL does not.
-  .refine(({ capturedAt }) => !capturedAt?.startsWith('0000'), {
-    path: ['capturedAt'],
-    error: 'must not be in year 0000',
-  })
+  .refine(isPositionPaired, 'lat and lon must be sent together')
+  .refine(
+    ({ lat, accuracyMeters }) => accuracyMeters === undefined || lat !== undefined,
+    'accuracyMeters needs lat and lon',
+  )
   .meta({ id: 'InvestigationDraft' });
 export type InvestigationDraft = z.infer<typeof investigationDraftSchema>;
 
-export const investigationUpdateSchema = z
-  .object({ title: titleSchema.optional(), tags: tagListSchema.optional() })
+export const saveRequestSchema = z.object({ imageIds: imageIdsSchema }).meta({ id: 'SaveRequest' });
+
+export const editableFieldsSchema = z.strictObject({
+  title: titleSchema,
+  determination: determinationSchema.nullable(),
+  note: noteSchema.nullable(),
+  lat: latSchema.nullable(),
+  lon: lonSchema.nullable(),
+  accuracyMeters: accuracyMetersSchema.nullable(),
+  capturedAt: capturedAtSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema.nullable(),
+});
+export type EditableFields = z.infer<typeof editableFieldsSchema>;
+
+export const investigationUpdateSchema = editableFieldsSchema
+  .extend({
+    expected: editableFieldsSchema.partial().meta({
+      id: 'ExpectedFields',
+      description: 'The values being replaced. A field that it omits is overwritten unchecked.',
+    }),
+  })
+  .partial()
+  .refine(isPositionPaired, 'lat and lon must be sent together')
   .meta({ id: 'InvestigationUpdate' });
 export type InvestigationUpdate = z.infer<typeof investigationUpdateSchema>;
 
@@ -162,21 +191,4 @@ export const investigationBatchQuerySchema = z.object({
     .transform((ids) => ids.split(','))
     .pipe(z.array(uuidSchema).max(MAX_BATCH_SIZE))
     .meta({ description: `Up to ${MAX_BATCH_SIZE} comma-separated IDs.` }),
-});
-
-export const observationParamsSchema = z.object({ id: uuidSchema, observationId: uuidSchema });
-
-export const observationRequestSchema = z
-  .object({
-    id: uuidSchema,
-    text: observationTextSchema,
-    verificationStepIndex: z.int().min(0).optional(),
-  })
-  .meta({ id: 'ObservationRequest' });
-export type ObservationRequest = z.infer<typeof observationRequestSchema>;
-
-export const observationUpdateSchema = z.object({ text: observationTextSchema });
-
-export const reportRequestSchema = z.object({
-  reason: textSchema.min(1).max(500).meta({ id: 'ReportReason' }),
 });

@@ -20,11 +20,10 @@ interface Props {
 
 export function TagList({ record }: Props): ReactElement {
   const { tags } = record;
-  const { updateRecord } = useRecordActions(record.id);
+  const { addTag, removeTag } = useRecordActions(record.id);
   const [isAdding, setIsAdding] = useState(false);
   const removal = useExclusiveMutation({
-    mutationFn: (removedTag: string) =>
-      updateRecord({ tags: tags.filter((tag) => tag !== removedTag) }),
+    mutationFn: removeTag,
   });
   const isOnline = useIsOnline();
   const isDisabled = !isOnline || removal.isPending;
@@ -64,7 +63,7 @@ export function TagList({ record }: Props): ReactElement {
           title="Add a tag"
           label="Tag"
           schema={zTag}
-          onSave={(tag) => updateRecord({ tags: [...tags, tag] })}
+          onSave={addTag}
           onClose={() => setIsAdding(false)}
         />
       )}

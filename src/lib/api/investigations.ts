@@ -66,6 +66,14 @@ export function updateInvestigation(
   return requestInvestigation(api, 'PATCH', `/${id}`, update);
 }
 
+export function addTag(api: ApiClient, id: string, tag: string): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', `/${id}/tags`, { tag });
+}
+
+export function removeTag(api: ApiClient, id: string, tag: string): Promise<Investigation> {
+  return requestInvestigation(api, 'DELETE', `/${id}/tags?tag=${encodeURIComponent(tag)}`);
+}
+
 export function deleteInvestigation(api: ApiClient, id: string): Promise<void> {
   return requestNoContent(api, 'DELETE', `/${id}`);
 }
