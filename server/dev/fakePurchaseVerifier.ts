@@ -7,7 +7,7 @@ export const fakePurchaseVerifier: PurchaseVerifier = {
     const { creditCount } = getCreditPack(packId);
     return Promise.resolve({ transactionId: receipt, userId, creditCount, isSandbox: false });
   },
-  verifyAppleNotification: () => Promise.resolve({}),
+  verifyAppleNotification: () => Promise.resolve([]),
   consumeGooglePurchase: () => Promise.resolve(),
   listGoogleRefunds: () => Promise.resolve([]),
 };

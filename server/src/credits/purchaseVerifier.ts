@@ -25,21 +25,20 @@ export interface StatusChange {
   /** Null when the store's notice names no account. */
   userId: string | null;
   status: TransactionStatus;
+  /** The part of the price that the store has paid back: 1 for a full refund, 0 for a reversal. */
+  refundedFraction: number;
   /** The store's timestamp, not the time of delivery. */
   changedAt: Date;
 }
 
-/** What a notification asks for. Both are absent for a type that does not affect credits. */
-export interface StoreNotification {
-  statusChange?: StatusChange;
-  purchase?: VerifiedPurchase;
-}
+export type StoreEvent = { purchase: VerifiedPurchase } | { statusChange: StatusChange };
 
 /** Every method rejects with a StoreUnavailableError when the store cannot answer. */
 export interface PurchaseVerifier {
   /** Rejects with a 4xx HttpError unless the receipt is a completed purchase made by `userId`. */
   verifyReceipt(request: PurchaseRequest, userId: string): Promise<VerifiedPurchase>;
-  verifyAppleNotification(signedPayload: string): Promise<StoreNotification>;
+  /** Resolves to the events to apply, in order. */
+  verifyAppleNotification(signedPayload: string): Promise<StoreEvent[]>;
   consumeGooglePurchase(purchaseKey: GooglePurchaseKey): Promise<void>;
   listGoogleRefunds(): Promise<StatusChange[]>;
 }

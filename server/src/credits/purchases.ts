@@ -26,7 +26,7 @@ const VERIFICATION_LIMIT: RateLimit = {
   windowSeconds: 3600,
 };
 
-const SANDBOX_CREDIT_LIMIT = 30;
+const SANDBOX_CREDIT_LIMIT = 200;
 
 type CreditOutcome =
   | { kind: 'credited' | 'duplicate'; result: PurchaseResult }

@@ -10,7 +10,7 @@ import { lockStoreTransaction, upsertTransactionStatus } from './storeTransactio
  * The status of an uncredited transaction is stored too, so that a refund blocks its receipt.
  */
 export function applyStatusChange(pool: Pool, change: StatusChange): Promise<void> {
-  const { transactionId, status, changedAt } = change;
+  const { transactionId, status, refundedFraction, changedAt } = change;
   return runTransaction(pool, async (transaction) => {
     const stored = await lockStoreTransaction(transaction, transactionId);
     if (stored?.statusChangedAt && stored.statusChangedAt >= changedAt) return;
@@ -20,9 +20,10 @@ export function applyStatusChange(pool: Pool, change: StatusChange): Promise<voi
     await upsertTransactionStatus(transaction, change);
     if (!profile || !stored?.firstResult || stored.status === status) return;
 
+    const refundedCount = Math.round(stored.firstResult.creditsAdded * refundedFraction);
     const delta =
       status === 'refunded'
-        ? -Math.min(stored.firstResult.creditsAdded, profile.creditBalance)
+        ? -Math.min(refundedCount, profile.creditBalance)
         : await countDebitedCredits(transaction, transactionId);
     await insertRefundEntry(transaction, { userId: profile.id, delta, transactionId });
   });

@@ -1,17 +1,15 @@
 import { ProfileDeletedError } from '../accounts/profileQueries.js';
 import type { Dependencies } from '../dependencies.js';
 import { creditPurchase } from './purchases.js';
-import type { StoreNotification } from './purchaseVerifier.js';
+import type { StoreEvent } from './purchaseVerifier.js';
 import { applyStatusChange } from './refunds.js';
 
-async function applyNotification(
-  { pool, logger }: Dependencies,
-  { statusChange, purchase }: StoreNotification,
-): Promise<void> {
+async function applyEvent({ pool, logger }: Dependencies, event: StoreEvent): Promise<void> {
   try {
-    if (statusChange) await applyStatusChange(pool, statusChange);
-    if (purchase) {
-      const outcome = await creditPurchase(pool, purchase);
+    if ('statusChange' in event) {
+      await applyStatusChange(pool, event.statusChange);
+    } else {
+      const outcome = await creditPurchase(pool, event.purchase);
       logger.info({ outcome: outcome.kind }, 'purchase notification processed');
     }
   } catch (error) {
@@ -24,12 +22,12 @@ export async function handleAppleNotification(
   dependencies: Dependencies,
   signedPayload: string,
 ): Promise<void> {
-  const notification = await dependencies.purchaseVerifier.verifyAppleNotification(signedPayload);
-  await applyNotification(dependencies, notification);
+  const events = await dependencies.purchaseVerifier.verifyAppleNotification(signedPayload);
+  for (const event of events) await applyEvent(dependencies, event);
 }
 
 export async function syncGoogleRefunds(dependencies: Dependencies): Promise<void> {
   for (const statusChange of await dependencies.purchaseVerifier.listGoogleRefunds()) {
-    await applyNotification(dependencies, { statusChange });
+    await applyEvent(dependencies, { statusChange });
   }
 }

@@ -54,7 +54,7 @@ test('a receipt and two copies of its ONE_TIME_CHARGE sent at once credit once',
 
 test('ONE_TIME_CHARGE above the sandbox limit is acknowledged and not credited', async () => {
   const user = await signInUser(server);
-  const transaction = buildTransaction(user, { environment: 'Sandbox', quantity: 4 });
+  const transaction = buildTransaction(user, { environment: 'Sandbox', quantity: 21 });
 
   await deliverNotification(server, 'ONE_TIME_CHARGE', transaction);
 

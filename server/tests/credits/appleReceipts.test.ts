@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { createStoreVerifier } from '../../src/credits/stores/storeVerifier.js';
 import { startMockHttpServer } from '../support/mockHttpServer.js';
 import { startTestServer } from '../support/testServer.js';
-import { signInUser } from '../support/users.js';
+import { getProfile, signInUser } from '../support/users.js';
 import { generateCertificateChain } from './support/appleCertificates.js';
 import {
   appStoreConfig,
@@ -18,8 +18,14 @@ import { getLedger, getStatusAndCode, sendReceipt } from './support/store.js';
 const server = await startTestServer({
   purchaseVerifier: createStoreVerifier({ apple: appStoreConfig }),
 });
-const failingOcspUrl = await startMockHttpServer(
-  express().use((_request, response) => response.sendStatus(503)),
+/** The DER encoding of an OCSPResponse whose responseStatus is tryLater (RFC 6960). */
+const TRY_LATER_RESPONSE = Buffer.from('30030a0103', 'hex');
+const ocspUrl = await startMockHttpServer(
+  express()
+    .post('/down', (_request, response) => response.sendStatus(503))
+    .post('/try-later', (_request, response) =>
+      response.type('application/ocsp-response').send(TRY_LATER_RESPONSE),
+    ),
 );
 
 function buyPack(user, fields = {}) {
@@ -113,8 +119,11 @@ test("a deleted account's transaction is not credited to the same person's new a
   expect(getStatusAndCode(response)).toEqual([403, 'account_mismatch']);
 });
 
-test('an OCSP responder that is down gives 503', async () => {
-  const chain = generateCertificateChain(failingOcspUrl);
+test.each([
+  ['/down', 'status RETRYABLE_VERIFICATION_FAILURE'],
+  ['/try-later', 'an unsigned response, such as tryLater'],
+])('the OCSP responder %s gives 503 with its reason', async (path, expectedReason) => {
+  const chain = generateCertificateChain(ocspUrl + path);
   server.dependencies.purchaseVerifier = createStoreVerifier({
     apple: {
       ...appStoreConfig,
@@ -126,7 +135,10 @@ test('an OCSP responder that is down gives 503', async () => {
 
   const response = await sendTransaction(user, buildTransaction(user), chain);
 
-  expect(getStatusAndCode(response)).toEqual([503, 'store_unavailable']);
+  expect(response).toMatchObject({
+    status: 503,
+    body: { code: 'store_unavailable', message: expect.stringContaining(expectedReason) },
+  });
 });
 
 test('an Android receipt gives 503 while Google Play is not configured', async () => {
@@ -135,11 +147,20 @@ test('an Android receipt gives 503 while Google Play is not configured', async (
   expect(getStatusAndCode(response)).toEqual([503, 'store_unavailable']);
 });
 
-test('sandbox purchases sent at once stop at 30 credits', async () => {
+test('one sandbox purchase of each pack is credited', async () => {
+  const user = await signInUser(server);
+
+  for (const productId of ['credits_3', 'credits_10', 'credits_30'])
+    await buyPack(user, { environment: 'Sandbox', productId });
+
+  expect((await getProfile(user)).creditBalance).toBe(43);
+});
+
+test('sandbox purchases sent at once stop at 200 credits', async () => {
   const user = await signInUser(server);
 
   const responses = await Promise.all(
-    Array.from({ length: 5 }, () => buyPack(user, { environment: 'Sandbox' })),
+    Array.from({ length: 5 }, () => buyPack(user, { environment: 'Sandbox', quantity: 6 })),
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 422, 422]);
@@ -147,7 +168,7 @@ test('sandbox purchases sent at once stop at 30 credits', async () => {
 
 test('a refund does not reset the sandbox limit', async () => {
   const user = await signInUser(server);
-  const transaction = buildTransaction(user, { environment: 'Sandbox', productId: 'credits_30' });
+  const transaction = buildTransaction(user, { environment: 'Sandbox', quantity: 20 });
   await sendTransaction(user, transaction);
   await deliverNotification(server, 'REFUND', transaction);
 
@@ -158,7 +179,7 @@ test('a refund does not reset the sandbox limit', async () => {
 
 test('a repeat of the transaction that reached the sandbox limit gets 409', async () => {
   const user = await signInUser(server);
-  const transaction = buildTransaction(user, { environment: 'Sandbox', productId: 'credits_30' });
+  const transaction = buildTransaction(user, { environment: 'Sandbox', quantity: 20 });
   await sendTransaction(user, transaction);
 
   expect(getStatusAndCode(await sendTransaction(user, transaction))).toEqual([
@@ -170,11 +191,11 @@ test('a repeat of the transaction that reached the sandbox limit gets 409', asyn
 test.each([
   ['Production', 'Sandbox'],
   ['Sandbox', 'Production'],
-])('30 %s credits do not block a %s purchase', async (firstEnvironment, secondEnvironment) => {
+])('200 %s credits do not block a %s purchase', async (firstEnvironment, secondEnvironment) => {
   const user = await signInUser(server);
-  await buyPack(user, { environment: firstEnvironment, productId: 'credits_30' });
+  await buyPack(user, { environment: firstEnvironment, quantity: 20 });
 
   const { body } = await buyPack(user, { environment: secondEnvironment });
 
-  expect(body).toEqual({ creditsAdded: 10, creditBalance: 40 });
+  expect(body).toEqual({ creditsAdded: 10, creditBalance: 210 });
 });

@@ -39,7 +39,7 @@ test.each([
   ['was refunded', { purchaseState: 1 }, [422, 'purchase_refunded']],
   ['is of an unknown product', { productId: 'credits_1000' }, [422, 'unknown_product']],
   ['names no account', { obfuscatedExternalAccountId: undefined }, [422, 'invalid_receipt']],
-  ['is a test of 40 credits', { purchaseType: 0, quantity: 4 }, [422, 'sandbox_limit']],
+  ['is a test of 210 credits', { purchaseType: 0, quantity: 21 }, [422, 'sandbox_limit']],
 ])('a purchase that %s is rejected', async (_description, fields, expectedError) => {
   const { user, token } = await preparePurchase(fields);
 
@@ -94,7 +94,7 @@ test('a pending purchase is credited once it is paid', async () => {
   expect(body).toEqual({ creditsAdded: 10, creditBalance: 10 });
 });
 
-test.each([401, 403, 429, 500, 503, 'disconnect', 'html'])(
+test.each([401, 403, 429, 500, 503, 'disconnect', 'html', 'applicationNotFound'])(
   'the Google Play failure %s gives 503, and the token is credited on the next attempt',
   async (failure) => {
     const { user, token } = await preparePurchase();
@@ -126,6 +126,17 @@ test('the message of a connection failure, which is logged, omits the token', as
 
   expect(body.message).toBe(
     'The store is unavailable: the Google Play request failed (ECONNRESET).',
+  );
+});
+
+test("the message of a 503, which is logged, has Google's reason", async () => {
+  const { user, token } = await preparePurchase();
+  googlePlay.failNextRequest('get', 'applicationNotFound');
+
+  const { body } = await sendPurchaseToken(user, token);
+
+  expect(body.message).toBe(
+    'The store is unavailable: the Google Play request failed (404 applicationNotFound).',
   );
 });
 

@@ -91,5 +91,7 @@ test('a server without Google Play lists no refunds', async () => {
 test('a failed read rejects, so that the job is retried', async () => {
   googlePlay.failNextRequest('listVoided', 503);
 
-  await expect(syncGoogleRefunds(server.dependencies)).rejects.toThrow('request failed (503)');
+  await expect(syncGoogleRefunds(server.dependencies)).rejects.toThrow(
+    'request failed (503 backendError)',
+  );
 });

@@ -101,6 +101,7 @@ test('deleting an account erases its purchases, uses and refunds', async () => {
     transactionId: 'erased',
     userId: user.id,
     status: 'refunded',
+    refundedFraction: 1,
     changedAt: new Date(),
   });
 

@@ -42,6 +42,43 @@ test.each([
   expect((await getProfile(user)).creditBalance).toBe(0);
 });
 
+test.each([
+  [100_000, -3],
+  [66_667, -2],
+  [33_333, -1],
+  [10_000, 0],
+])(
+  'a revocationPercentage of %i debits %i of 3 credits',
+  async (revocationPercentage, expectedDelta) => {
+    const { user, transaction } = await prepareBuyer();
+
+    await deliverNotification(server, 'REFUND', { ...transaction, revocationPercentage });
+
+    expect(await getRefundDeltas(user)).toEqual([expectedDelta]);
+  },
+);
+
+test('the reversal of a partial refund restores only what it debited', async () => {
+  const { user, transaction } = await prepareBuyer();
+  await deliverNotification(server, 'REFUND', { ...transaction, revocationPercentage: 33_333 });
+
+  await deliverNotification(server, 'REFUND_REVERSED', transaction, 2);
+
+  expect((await getProfile(user)).creditBalance).toBe(3);
+});
+
+test('a partial refund before the receipt credits the part that stays paid', async () => {
+  const user = await signInUser(server);
+
+  await deliverNotification(
+    server,
+    'REFUND',
+    buildTransaction(user, { revocationPercentage: 30_000 }),
+  );
+
+  expect((await getProfile(user)).creditBalance).toBe(7);
+});
+
 test('a refund debits no more than its own purchase added', async () => {
   const { user, transaction } = await prepareBuyer();
   await sendTransaction(user, buildTransaction(user));

@@ -1,3 +1,4 @@
+import type { X509Certificate } from 'node:crypto';
 import {
   Environment,
   NotificationTypeV2,
@@ -14,7 +15,7 @@ import {
   PurchaseRefundedError,
   StoreUnavailableError,
 } from '../purchaseErrors.js';
-import type { StoreNotification, VerifiedPurchase } from '../purchaseVerifier.js';
+import type { StoreEvent, VerifiedPurchase } from '../purchaseVerifier.js';
 import type { AppStoreConfig } from './storeConfig.js';
 
 /** The Xcode and LocalTesting environments are excluded: their verifiers check no signature. */
@@ -29,6 +30,9 @@ const SANDBOX_REJECTION_STATUSES = [
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ];
 
+/** 100% in the milliunits of revocationPercentage. */
+const FULL_REVOCATION = 100_000;
+
 const transactionSchema = z.object({
   transactionId: z.string(),
   environment: z.enum(Environment),
@@ -37,6 +41,7 @@ const transactionSchema = z.object({
   quantity: z.int().positive(),
   appAccountToken: uuidSchema,
   revocationDate: z.number().optional(),
+  revocationPercentage: z.number().min(0).max(FULL_REVOCATION).default(FULL_REVOCATION),
 });
 type AppleTransaction = z.infer<typeof transactionSchema>;
 
@@ -52,9 +57,31 @@ const notificationSchema = z.object({
   data: z.object({ signedTransactionInfo: z.string() }),
 });
 
+/**
+ * The library asks the OCSP responder only about a chain that leads to Apple's root, so a failure
+ * there is not the receipt's fault. By itself it reports a status such as tryLater as invalid data.
+ */
+class RetryableOcspVerifier extends SignedDataVerifier {
+  protected override async checkOCSPStatus(
+    certificate: X509Certificate,
+    issuer: X509Certificate,
+  ): Promise<void> {
+    await super.checkOCSPStatus(certificate, issuer).catch((error: unknown) => {
+      const reason =
+        error instanceof VerificationException
+          ? `status ${VerificationStatus[error.status]}`
+          : 'an unsigned response, such as tryLater';
+      throw new VerificationException(
+        VerificationStatus.RETRYABLE_VERIFICATION_FAILURE,
+        new Error(reason),
+      );
+    });
+  }
+}
+
 export function createAppStoreVerifiers(config: AppStoreConfig): AppStoreVerifiers {
   function createVerifier(environment: Environment): SignedDataVerifier {
-    return new SignedDataVerifier(
+    return new RetryableOcspVerifier(
       config.rootCertificates,
       config.enableOnlineChecks,
       environment,
@@ -87,7 +114,7 @@ async function verifySignedData<Payload>(
   } catch (error) {
     if (!(error instanceof VerificationException)) throw error;
     throw error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
-      ? new StoreUnavailableError("the request to Apple's OCSP responder failed")
+      ? new StoreUnavailableError(`Apple's OCSP check failed with ${error.cause?.message}`)
       : new InvalidReceiptError(`verification status ${VerificationStatus[error.status]}`);
   }
 }
@@ -130,11 +157,11 @@ export async function verifyAppleTransaction(
 export async function verifyAppleNotification(
   verifiers: AppStoreVerifiers,
   signedPayload: string,
-): Promise<StoreNotification> {
+): Promise<StoreEvent[]> {
   const payload = await verifySignedData(verifiers, (verifier) =>
     verifier.verifyAndDecodeNotification(signedPayload),
   );
-  if (!handledTypeSchema.safeParse(payload.notificationType).success) return {};
+  if (!handledTypeSchema.safeParse(payload.notificationType).success) return [];
 
   const { notificationType, signedDate, data } = parsePayload(notificationSchema, payload);
   const transaction = await decodeTransaction(verifiers, data.signedTransactionInfo);
@@ -143,11 +170,20 @@ export async function verifyAppleNotification(
   const change = { transactionId, userId, changedAt: new Date(signedDate) };
   switch (notificationType) {
     case NotificationTypeV2.ONE_TIME_CHARGE:
-      return { purchase };
-    case NotificationTypeV2.REFUND:
-      return { statusChange: { ...change, status: 'refunded' } };
+      return [{ purchase }];
+    case NotificationTypeV2.REFUND: {
+      const refundedFraction = transaction.revocationPercentage / FULL_REVOCATION;
+      const refund: StoreEvent = {
+        statusChange: { ...change, status: 'refunded', refundedFraction },
+      };
+      // The part that stays paid is credited even if the receipt never arrived.
+      return refundedFraction < 1 ? [{ purchase }, refund] : [refund];
+    }
     case NotificationTypeV2.REFUND_REVERSED:
       // The purchase is still uncredited if its refund arrived before its receipt.
-      return { statusChange: { ...change, status: 'purchased' }, purchase };
+      return [
+        { statusChange: { ...change, status: 'purchased', refundedFraction: 0 } },
+        { purchase },
+      ];
   }
 }

@@ -17,6 +17,8 @@ const TEST_PURCHASE_TYPE = 0;
 
 /** 401 and 403 are not among them: they reject the server's credentials, not the token. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
+/** Sent with 404 when GOOGLE_PLAY_PACKAGE_NAME is wrong or the app is not published. */
+const UNKNOWN_PACKAGE_REASON = 'applicationNotFound';
 
 export interface GooglePlayClient extends GooglePlayConfig {
   purchases: androidpublisher_v3.Resource$Purchases;
@@ -25,7 +27,12 @@ export interface GooglePlayClient extends GooglePlayConfig {
 const requestErrorSchema = z.object({
   status: z.number().optional(),
   code: z.union([z.string(), z.number()]).optional(),
+  response: z.object({ data: z.unknown() }).optional(),
 });
+
+const errorReasonSchema = z
+  .object({ error: z.object({ errors: z.array(z.object({ reason: z.string() })) }) })
+  .transform(({ error }) => error.errors[0]?.reason);
 
 const productPurchaseSchema = z.object({
   purchaseState: z.enum(PURCHASE_STATES),
@@ -72,11 +79,13 @@ async function callApi<Body>(
   });
   const { data } = await sendRequest().catch((error: unknown) => {
     // error.message is omitted because it can quote the URL, which holds the purchase token.
-    const { status, code } = requestErrorSchema.parse(error);
-    const reason = `the Google Play request failed (${status ?? code ?? 'no response'})`;
-    throw status && invalidTokenStatuses.includes(status)
-      ? new InvalidReceiptError(reason)
-      : new StoreUnavailableError(reason);
+    const { status, code, response } = requestErrorSchema.parse(error);
+    const reason = errorReasonSchema.safeParse(response?.data).data;
+    const cause = reason ? `${status} ${reason}` : (status ?? code ?? 'no response');
+    const message = `the Google Play request failed (${cause})`;
+    throw status && invalidTokenStatuses.includes(status) && reason !== UNKNOWN_PACKAGE_REASON
+      ? new InvalidReceiptError(message)
+      : new StoreUnavailableError(message);
   });
   const parsed = bodySchema.safeParse(data);
   if (parsed.success) return parsed.data;
@@ -152,6 +161,7 @@ export async function listGoogleRefunds(client: GooglePlayClient): Promise<Statu
         transactionId: formatTransactionId(purchaseToken),
         userId: null,
         status: 'refunded',
+        refundedFraction: 1,
         changedAt: new Date(voidedTimeMillis),
       });
     }

@@ -14,8 +14,10 @@ export function sendPurchaseToken(user: TestUser, token: string, packId = 'credi
   return sendReceipt(user, { platform: 'android', packId, receipt: token });
 }
 
-function sendError(response, status: number) {
-  response.status(status).json({ error: { code: status, message: `Mock error ${status}.` } });
+function sendError(response, status: number, reason = status < 500 ? 'invalid' : 'backendError') {
+  const message = `Mock error ${status}.`;
+  const errors = [{ message, domain: 'androidpublisher', reason }];
+  response.status(status).json({ error: { code: status, message, errors } });
 }
 
 function injectFailure(state, operationName: string) {
@@ -24,6 +26,7 @@ function injectFailure(state, operationName: string) {
     state.nextFailures.delete(operationName);
     if (failure === 'disconnect') response.destroy();
     else if (failure === 'html') response.send('<html>Maintenance</html>');
+    else if (failure === 'applicationNotFound') sendError(response, 404, failure);
     else if (failure) sendError(response, failure);
     else next();
   };
@@ -121,7 +124,7 @@ export async function startGooglePlayMock() {
     },
     failNextRequest(
       operationName: 'token' | 'get' | 'consume' | 'listVoided',
-      failure: number | 'disconnect' | 'html',
+      failure: number | 'disconnect' | 'html' | 'applicationNotFound',
     ) {
       state.nextFailures.set(operationName, failure);
     },
