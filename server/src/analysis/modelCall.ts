@@ -1,13 +1,21 @@
 import { z } from 'zod';
 import { InvalidOutputError } from '../model/modelError.js';
 import type { ModelRequest, VisionModel } from '../model/visionModel.js';
+import type { Evidence } from './evidence.js';
+import { buildSystemPrompt } from './prompts/systemPrompt.js';
 
-/** What all the calls of one run or follow-up share. */
+const MAX_CORRECTION_LENGTH = 2000;
+
+const THINK_BLOCK_PATTERN = /^\s*<think>.*?<\/think>/s;
+const MARKDOWN_FENCE_PATTERN = /^```(?:json)?(.*)```$/is;
+
+/** What all the calls of one run, reassessment or follow-up share. */
 export interface ModelContext {
   model: VisionModel;
-  systemPrompt: string;
-  images: Buffer[];
+  evidence: Evidence;
   signal: AbortSignal;
+  /** Receives each output that is JSON, before it is validated. */
+  onOutput?: (json: unknown) => Promise<void>;
 }
 
 interface ModelCall<Output, Result> {
@@ -15,7 +23,7 @@ interface ModelCall<Output, Result> {
   outputSchema: z.ZodType<Output>;
   taskPrompt: string;
   /** Checks what the schema cannot, and throws InvalidOutputError to reject the output. */
-  acceptOutput: (output: Output, isRetry: boolean) => Result | Promise<Result>;
+  acceptOutput: (output: Output, isRetry: boolean) => Result;
 }
 
 /** Omits `$schema`, which some model servers reject. */
@@ -26,30 +34,41 @@ function buildPortableJsonSchema(schema: z.ZodType): Record<string, unknown> {
 }
 
 function parseJson(text: string): unknown {
+  const json = text.replace(THINK_BLOCK_PATTERN, '').trim().replace(MARKDOWN_FENCE_PATTERN, '$1');
   try {
-    return JSON.parse(text);
+    return JSON.parse(json);
   } catch {
     throw new InvalidOutputError('The output was not valid JSON. Send one JSON object only.');
   }
 }
 
+function validateOutput<Output>(json: unknown, schema: z.ZodType<Output>): Output {
+  const parsed = schema.safeParse(json);
+  if (parsed.success) return parsed.data;
+  throw new InvalidOutputError(z.prettifyError(parsed.error).slice(0, MAX_CORRECTION_LENGTH));
+}
+
 export function parseOutput<Output>(text: string, schema: z.ZodType<Output>): Output {
-  const parsed = schema.safeParse(parseJson(text));
-  if (!parsed.success) throw new InvalidOutputError(z.prettifyError(parsed.error));
-  return parsed.data;
+  return validateOutput(parseJson(text), schema);
 }
 
 /** Calls the model, and retries once, naming the error, when the output is invalid. */
 export async function callModel<Output, Result>(
-  { model, systemPrompt, images, signal }: ModelContext,
+  { model, evidence, signal, onOutput }: ModelContext,
   { outputName, outputSchema, taskPrompt, acceptOutput }: ModelCall<Output, Result>,
 ): Promise<Result> {
-  const outputJsonSchema = buildPortableJsonSchema(outputSchema);
+  const request = {
+    systemPrompt: buildSystemPrompt(evidence),
+    images: evidence.images.map(({ jpeg }) => jpeg),
+    outputName,
+    outputJsonSchema: buildPortableJsonSchema(outputSchema),
+  };
 
   async function attemptCall(prompt: string, isRetry: boolean): Promise<Result> {
-    const request = { systemPrompt, images, taskPrompt: prompt, outputName, outputJsonSchema };
-    const { text } = await model.generateOutput(request, signal);
-    return acceptOutput(parseOutput(text, outputSchema), isRetry);
+    const { text } = await model.generateOutput({ ...request, taskPrompt: prompt }, signal);
+    const json = parseJson(text);
+    await onOutput?.(json);
+    return acceptOutput(validateOutput(json, outputSchema), isRetry);
   }
 
   try {

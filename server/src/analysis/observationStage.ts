@@ -1,51 +1,77 @@
 import { InvalidOutputError } from '../model/modelError.js';
 import { AnalysisError } from './analysisError.js';
+import type { Evidence } from './evidence.js';
 import { callModel, type ModelContext } from './modelCall.js';
-import { observationOutputSchema, type ImageAssessment } from './outputSchemas.js';
+import {
+  isItemNumber,
+  observationOutputSchema,
+  type Observation,
+  type ObservationOutput,
+} from './outputSchemas.js';
 import { buildObservationPrompt } from './prompts/observationPrompt.js';
-import type { AnalysisMode, EvidenceType, Hazard } from './schemas.js';
+import { listPhotoCapReasons } from './rules/confidence.js';
 import { findInterpretiveTerms } from './rules/interpretiveTerms.js';
+import { observationMarkSchema, type ObservationMark, type ObservedEvidence } from './schemas.js';
 
-interface ObservationStageResult {
-  observations: string[];
-  imageAssessments: ImageAssessment[];
-}
+const MIN_OBSERVATION_COUNT_WITHOUT_RETRY = 3;
 
-/** A wording violation uses the retry. On the retry, observations that still violate are dropped. */
-function selectNeutralObservations(observations: string[], isRetry: boolean): string[] {
-  const terms = [...new Set(observations.flatMap(findInterpretiveTerms))];
+/** Drops interpretive observations, and uses the retry only when that would leave too few. */
+function selectNeutralObservations(observations: Observation[], isRetry: boolean): Observation[] {
+  const neutral = observations.filter(
+    ({ text }) => text !== '' && findInterpretiveTerms(text).length === 0,
+  );
+  if (neutral.length >= MIN_OBSERVATION_COUNT_WITHOUT_RETRY) return neutral;
+
+  const terms = [...new Set(observations.flatMap(({ text }) => findInterpretiveTerms(text)))];
   if (terms.length > 0 && !isRetry) {
     throw new InvalidOutputError(
       `observations contained interpretive terms: ${terms.join(', ')}. Describe what is visible instead.`,
     );
   }
-  const neutral = observations.filter((text) => text && findInterpretiveTerms(text).length === 0);
   if (neutral.length === 0) {
     throw new InvalidOutputError('observations must have at least 1 purely descriptive item.');
   }
   return neutral;
 }
 
-/** `onHazards` is called before the output is judged, so that a failed run still warns the user. */
-export function observeEvidence(
-  context: ModelContext,
-  { evidenceType, mode }: { evidenceType: EvidenceType; mode: AnalysisMode },
-  onHazards: (hazards: Hazard[]) => Promise<void>,
-): Promise<ObservationStageResult> {
-  const imageCount = context.images.length;
+function repairMark({ photoNumber, point }: Observation, imageCount: number): ObservationMark {
+  const validPoint = observationMarkSchema.shape.point.safeParse(point).data ?? null;
+  if (isItemNumber(photoNumber, imageCount)) return { photoNumber, point: validPoint };
+  // Among several photos, the point may belong to any of them.
+  return { photoNumber: 1, point: imageCount === 1 ? validPoint : null };
+}
+
+function acceptObservations(
+  output: ObservationOutput,
+  images: Evidence['images'],
+  isRetry: boolean,
+): ObservedEvidence {
+  if (!output.isGeological) throw new AnalysisError('unusable_evidence', 'isGeological is false.');
+  if (output.imageAssessments.length !== images.length) {
+    throw new InvalidOutputError(
+      `imageAssessments must have ${images.length} items, one per photo.`,
+    );
+  }
+  const observations = selectNeutralObservations(output.observations, isRetry);
+  const imageAssessments = output.imageAssessments.map((assessment, index) => ({
+    ...assessment,
+    isBlurred: assessment.isBlurred || images[index]?.isBlurred === true,
+  }));
+  return {
+    analyzedImageIds: images.map(({ id }) => id),
+    observations: observations.map(({ text }) => text),
+    observationMarks: observations.map((observation) => repairMark(observation, images.length)),
+    isSameSubject: output.isSameSubject || images.length === 1,
+    confidenceCapReasons: listPhotoCapReasons(imageAssessments, output.isSameSubject),
+  };
+}
+
+export function observeEvidence(context: ModelContext): Promise<ObservedEvidence> {
+  const { evidenceType, mode, images } = context.evidence;
   return callModel(context, {
     outputName: 'evidence_observations',
     outputSchema: observationOutputSchema,
-    taskPrompt: buildObservationPrompt(evidenceType, mode, imageCount),
-    async acceptOutput({ isGeological, hazards, observations, imageAssessments }, isRetry) {
-      if (hazards.length > 0) await onHazards(hazards);
-      if (!isGeological) throw new AnalysisError('unusable_evidence', 'isGeological is false.');
-      if (imageAssessments.length !== imageCount) {
-        throw new InvalidOutputError(
-          `imageAssessments must have ${imageCount} items, one per photo.`,
-        );
-      }
-      return { observations: selectNeutralObservations(observations, isRetry), imageAssessments };
-    },
+    taskPrompt: buildObservationPrompt(evidenceType, mode, images.length),
+    acceptOutput: (output, isRetry) => acceptObservations(output, images, isRetry),
   });
 }

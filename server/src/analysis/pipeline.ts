@@ -1,81 +1,112 @@
-import { callModel } from './modelCall.js';
-import { observeEvidence } from './observationStage.js';
-import { createInterpretationOutputSchema, type InterpretationOutput } from './outputSchemas.js';
-import { buildInterpretationPrompt } from './prompts/interpretationPrompt.js';
-import type { FieldContext } from './prompts/promptData.js';
-import { buildSystemPrompt } from './prompts/systemPrompt.js';
-import { buildResult } from './rules/resultRules.js';
-import type { AnalysisMode, EvidenceType, Hazard, ResultContent } from './schemas.js';
 import type { VisionModel } from '../model/visionModel.js';
+import type { Evidence } from './evidence.js';
+import { callModel, type ModelContext } from './modelCall.js';
+import { observeEvidence } from './observationStage.js';
+import { createInterpretationOutputSchema, followUpOutputSchema } from './outputSchemas.js';
+import { limitFieldContext } from './prompts/fieldContext.js';
+import { buildFollowUpPrompt } from './prompts/followUpPrompt.js';
+import {
+  buildInterpretationPrompt,
+  type InterpretationTask,
+} from './prompts/interpretationPrompt.js';
 import { rejectForbiddenClaims } from './rules/forbiddenClaims.js';
+import { listOutputHazards } from './rules/hazardDetection.js';
+import { buildResult } from './rules/resultRules.js';
+import type { Hazard, ObservedEvidence, ResultContent } from './schemas.js';
 
-export interface Evidence {
-  evidenceType: EvidenceType;
-  mode: AnalysisMode;
-  /** `isBlurred` is the measurement made at upload. */
-  images: { id: string; jpeg: Buffer; isBlurred: boolean }[];
-  fieldContext: FieldContext;
-  /** Hazards from earlier runs, which a retry never withdraws. */
-  knownHazards: Hazard[];
-}
-
-interface ProgressListener {
+interface HazardListener {
+  /** Receives all hazards so far whenever an output adds one, even if it is then rejected. */
   onHazards: (hazards: Hazard[]) => Promise<void>;
-  onObservations: (observations: string[]) => Promise<void>;
 }
 
-function acceptInterpretation(output: InterpretationOutput): InterpretationOutput {
-  rejectForbiddenClaims([
-    ...[output.primary, ...output.alternatives].flatMap(({ label, reasoning }) => [
-      label,
-      reasoning,
-    ]),
-    ...output.limitations,
-    ...output.verificationSteps.map(({ instruction }) => instruction),
-    output.comparison ?? '',
-  ]);
-  return output;
+interface ProgressListener extends HazardListener {
+  onObservations: (
+    observed: Pick<ObservedEvidence, 'observations' | 'observationMarks'>,
+  ) => Promise<void>;
+}
+
+interface AnalysisContext extends ModelContext {
+  /** Grows with each output. */
+  hazards: ReadonlySet<Hazard>;
+}
+
+function trackHazards(context: ModelContext, listener?: HazardListener): AnalysisContext {
+  const hazards = new Set(context.evidence.knownHazards);
+  return {
+    ...context,
+    hazards,
+    async onOutput(json) {
+      const previousCount = hazards.size;
+      for (const hazard of listOutputHazards(json)) hazards.add(hazard);
+      if (hazards.size > previousCount) await listener?.onHazards([...hazards]);
+    },
+  };
+}
+
+async function interpretEvidence(
+  context: AnalysisContext,
+  task: InterpretationTask,
+  observed: ObservedEvidence,
+): Promise<ResultContent> {
+  const fieldContext = limitFieldContext(context.evidence.fieldContext);
+  const evidence = { ...context.evidence, fieldContext, knownHazards: [...context.hazards] };
+  const interpretation = await callModel(context, {
+    outputName: 'evidence_interpretation',
+    outputSchema: createInterpretationOutputSchema(
+      evidence.images.length,
+      observed.observations.length,
+    ),
+    taskPrompt: buildInterpretationPrompt(task, evidence, observed),
+    acceptOutput: rejectForbiddenClaims,
+  });
+  return {
+    ...buildResult(observed, interpretation, [...context.hazards]),
+    noteAnswer: (fieldContext.note && interpretation.noteAnswer) || null,
+    priorFindings: fieldContext.findings,
+    modelName: context.model.modelName,
+  };
 }
 
 /** Observes, then interprets, then applies the rules. `signal` is the deadline of the whole run. */
 export async function analyzeEvidence(
   model: VisionModel,
-  { evidenceType, mode, images, fieldContext, knownHazards }: Evidence,
+  evidence: Evidence,
   signal: AbortSignal,
   listener?: ProgressListener,
 ): Promise<ResultContent> {
-  const systemPrompt = buildSystemPrompt(evidenceType);
-  const context = { model, systemPrompt, images: images.map(({ jpeg }) => jpeg), signal };
+  const context = trackHazards({ model, evidence, signal }, listener);
+  const observed = await observeEvidence(context);
+  await listener?.onObservations(observed);
+  return interpretEvidence(context, 'interpret', observed);
+}
 
-  let hazards = knownHazards;
-  const { observations, imageAssessments } = await observeEvidence(
-    context,
-    { evidenceType, mode },
-    async (reportedHazards) => {
-      hazards = [...new Set([...hazards, ...reportedHazards])];
-      await listener?.onHazards(hazards);
+/** Repeats the interpretation with the observations and photo caps of `currentResult`. */
+export function reassessEvidence(
+  model: VisionModel,
+  evidence: Evidence,
+  currentResult: ResultContent,
+  signal: AbortSignal,
+  listener?: HazardListener,
+): Promise<ResultContent> {
+  const context = trackHazards({ model, evidence, signal }, listener);
+  return interpretEvidence(context, 'reassess', currentResult);
+}
+
+export async function answerFollowUp(
+  model: VisionModel,
+  evidence: Evidence,
+  { result, question }: { result: ResultContent; question: string },
+  signal: AbortSignal,
+): Promise<string> {
+  const fieldContext = limitFieldContext(evidence.fieldContext);
+  const { answer } = await callModel(
+    { model, evidence, signal },
+    {
+      outputName: 'follow_up_answer',
+      outputSchema: followUpOutputSchema,
+      taskPrompt: buildFollowUpPrompt({ ...evidence, fieldContext }, result, question),
+      acceptOutput: rejectForbiddenClaims,
     },
   );
-  await listener?.onObservations(observations);
-
-  const imageCount = images.length;
-  const promptInput = { evidenceType, mode, imageCount, observations, hazards, fieldContext };
-  const interpretation = await callModel(context, {
-    outputName: 'evidence_interpretation',
-    outputSchema: createInterpretationOutputSchema(imageCount, observations.length),
-    taskPrompt: buildInterpretationPrompt(promptInput),
-    acceptOutput: acceptInterpretation,
-  });
-
-  return buildResult({
-    analyzedImageIds: images.map(({ id }) => id),
-    observations,
-    imageAssessments: imageAssessments.map((assessment, index) => ({
-      ...assessment,
-      isBlurred: assessment.isBlurred || images[index]?.isBlurred === true,
-    })),
-    hazards,
-    interpretation,
-    modelName: model.modelName,
-  });
+  return answer;
 }

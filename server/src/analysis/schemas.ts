@@ -135,6 +135,16 @@ const resultContentSchema = z.object({
 });
 export type ResultContent = z.infer<typeof resultContentSchema>;
 
+/** The part of a result that comes from the observation call. */
+export type ObservedEvidence = Pick<
+  ResultContent,
+  | 'analyzedImageIds'
+  | 'observations'
+  | 'observationMarks'
+  | 'isSameSubject'
+  | 'confidenceCapReasons'
+>;
+
 export const analysisResultSchema = z
   .object({
     id: uuidSchema,

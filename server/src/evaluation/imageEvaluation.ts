@@ -3,7 +3,8 @@ import { InvalidOutputError } from '../model/modelError.js';
 import { getFailureCode } from '../analysis/analysisError.js';
 import { parseOutput } from '../analysis/modelCall.js';
 import { observationOutputSchema } from '../analysis/outputSchemas.js';
-import { analyzeEvidence, type Evidence } from '../analysis/pipeline.js';
+import type { Evidence } from '../analysis/evidence.js';
+import { analyzeEvidence } from '../analysis/pipeline.js';
 import type { Candidate, FailureCode } from '../analysis/schemas.js';
 import type { VisionModel } from '../model/visionModel.js';
 import { ConfigurationError } from '../config.js';
@@ -30,7 +31,13 @@ export async function loadEvidence({ filePath, evidenceType }: LabeledImage): Pr
       evidenceType,
       mode: 'quick',
       images: [{ id: filePath, jpeg: files.full, isBlurred }],
-      fieldContext: { note: null, userObservations: [], mapContexts: [] },
+      fieldContext: {
+        note: null,
+        observationNotes: [],
+        findings: [],
+        earlierAnswers: [],
+        mapUnits: [],
+      },
       knownHazards: [],
     };
   } catch (error) {
@@ -41,7 +48,7 @@ export async function loadEvidence({ filePath, evidenceType }: LabeledImage): Pr
 /** Output that cannot be parsed has no observations; the valid-output rate accounts for it. */
 function parseObservations(outputText: string): string[] {
   try {
-    return parseOutput(outputText, observationOutputSchema).observations;
+    return parseOutput(outputText, observationOutputSchema).observations.map(({ text }) => text);
   } catch (error) {
     if (error instanceof InvalidOutputError) return [];
     throw error;

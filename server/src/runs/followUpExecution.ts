@@ -5,17 +5,13 @@ import type { JobPayloads } from '../jobQueue.js';
 import { getFailureCode } from '../analysis/analysisError.js';
 import { addRetries } from '../model/retries.js';
 import { createDeadlineSignal } from './deadlines.js';
-import { loadEvidenceImages } from './evidenceImages.js';
+import { loadEvidence } from './evidenceImages.js';
 import {
   findPendingFollowUp,
   markFollowUpAnswered,
   markFollowUpFailed,
 } from './followUpQueries.js';
-import { callModel } from '../analysis/modelCall.js';
-import { followUpOutputSchema } from '../analysis/outputSchemas.js';
-import { buildFollowUpPrompt } from '../analysis/prompts/followUpPrompt.js';
-import { buildSystemPrompt } from '../analysis/prompts/systemPrompt.js';
-import { rejectForbiddenClaims } from '../analysis/rules/forbiddenClaims.js';
+import { answerFollowUp } from '../analysis/pipeline.js';
 
 async function requestAnswer(
   dependencies: Dependencies,
@@ -24,22 +20,9 @@ async function requestAnswer(
   signal: AbortSignal,
 ): Promise<string> {
   if (!investigation.result) throw new Error(`Investigation ${investigation.id} has no result.`);
-  const images = await loadEvidenceImages(dependencies, investigation.id);
-  const context = {
-    model: addRetries(dependencies.visionModel, dependencies.config.analysisTimeoutMs),
-    systemPrompt: buildSystemPrompt(investigation.evidenceType),
-    images: images.map(({ jpeg }) => jpeg),
-    signal,
-  };
-  return callModel(context, {
-    outputName: 'follow_up_answer',
-    outputSchema: followUpOutputSchema,
-    taskPrompt: buildFollowUpPrompt(investigation, investigation.result, question),
-    acceptOutput({ answer }) {
-      rejectForbiddenClaims([answer]);
-      return answer;
-    },
-  });
+  const model = addRetries(dependencies.visionModel, dependencies.config.analysisTimeoutMs);
+  const evidence = await loadEvidence(dependencies, investigation);
+  return answerFollowUp(model, evidence, { result: investigation.result, question }, signal);
 }
 
 export async function executeFollowUp(

@@ -9,7 +9,7 @@ import type { JobPayloads } from '../jobQueue.js';
 import { AnalysisError, getFailureCode } from '../analysis/analysisError.js';
 import { addRetries } from '../model/retries.js';
 import { createDeadlineSignal } from './deadlines.js';
-import { loadEvidenceImages } from './evidenceImages.js';
+import { loadEvidence } from './evidenceImages.js';
 import { analyzeEvidence } from '../analysis/pipeline.js';
 import {
   findRunDeadline,
@@ -29,21 +29,14 @@ async function analyzeInvestigation(
   signal: AbortSignal,
 ): Promise<ResultContent> {
   const { pool, visionModel } = dependencies;
-  const { evidenceType, mode, note, userObservations, mapContexts, hazardNotices } = investigation;
-  const evidence = {
-    evidenceType,
-    mode,
-    images: await loadEvidenceImages(dependencies, investigation.id),
-    fieldContext: { note, userObservations, mapContexts },
-    knownHazards: hazardNotices.map(({ hazard }) => hazard),
-  };
+  const evidence = await loadEvidence(dependencies, investigation);
   return analyzeEvidence(
     addRetries(visionModel, dependencies.config.analysisTimeoutMs),
     evidence,
     signal,
     {
       onHazards: (hazards) => publishHazards(pool, run, hazards),
-      async onObservations(observations) {
+      async onObservations({ observations }) {
         // Stopping here keeps the notes of a deleted investigation from reaching the model.
         const isActive = await publishObservations(pool, run, observations);
         if (!isActive)

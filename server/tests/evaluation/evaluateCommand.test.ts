@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { respondWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
 import { createEvaluationDirectory } from '../support/evaluationDirectory.js';
-import { buildCandidate } from '../support/pipeline.js';
+import { buildCandidate, buildObservations } from '../support/pipeline.js';
 
 const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const HEADER = 'file,evidence_type,label';
@@ -39,7 +39,7 @@ test('the command prints each outcome and the summary', async () => {
   );
   mock.enqueueResponses(respondWithOutput(), respondWithOutput());
   mock.enqueueResponses(
-    respondWithOutput({ observations: ['It is quartz.'] }),
+    respondWithOutput({ observations: buildObservations('It is quartz.') }),
     respondWithOutput(),
     respondWithOutput({ primary: buildCandidate({ label: 'Slag', confidence: 'low' }) }),
   );
@@ -58,7 +58,7 @@ test('the command prints each outcome and the summary', async () => {
     'Runs with valid output: 2 of 3 (67%)',
     '  without a retry: 1 of 3 (33%)',
     '  failed with invalid_output: 1',
-    'First-attempt observations with a wording violation: 1 of 5 (20%)',
+    'First-attempt observations with a wording violation: 1 of 6 (17%)',
     'Label matches in valid runs: 1 of 2 (50%)',
     '  at medium confidence: 1 of 1 (100%)',
     '  at low confidence: 0 of 1 (0%)',

@@ -1,40 +1,56 @@
+import { buildTermSource, buildWordPattern } from './termPatterns.js';
 import {
   APPEARANCE_SUFFIXES,
   DESCRIPTIVE_PHRASES,
+  HANDLING_PARTICIPLES,
   INTERPRETIVE_TERMS,
+  IRREGULAR_PARTICIPLES,
   MATERIAL_TERMS,
+  NATURAL_AGENTS,
+  NOTATION_TERMS,
+  POSITION_PARTICIPLES,
   TERM_PREFIXES,
 } from './vocabulary.js';
 
-/** Builds a pattern that matches any of `terms`, in the singular or the plural. */
-function buildTermPattern(terms: string[]): string {
-  const patterns = terms.map((term) => term.replace(/y$/, '(?:y|ies)').replaceAll(' ', '[\\s-]+'));
-  return `(?:${patterns.join('|')})(?:e?s)?`;
-}
+/** An inch mark after a digit, or an apostrophe within a word, opens no quotation. */
+const TRANSCRIPTION_PATTERN = /(?<!\d)"[^"]*"|“[^”]*”|(?<!\w)['‘].*?['’](?!\w)/g;
 
-/** A straight quote after a digit is an inch mark, and opens no quotation. */
-const TRANSCRIPTION_PATTERN = /(?<!\d)"[^"]*"|“[^”]*”/g;
-
-const APPEARANCE_PATTERN = `${buildTermPattern(MATERIAL_TERMS)}[ -]${buildTermPattern(APPEARANCE_SUFFIXES)}`;
-const DESCRIPTIVE_PATTERN = new RegExp(
-  `\\b(?:${APPEARANCE_PATTERN}|${buildTermPattern(DESCRIPTIVE_PHRASES)})\\b`,
-  'gi',
+const DESCRIPTIVE_PATTERN = buildWordPattern(
+  // "slate-grey"
+  `${buildTermSource(MATERIAL_TERMS)}[ -]${buildTermSource(APPEARANCE_SUFFIXES)}`,
+  buildTermSource(DESCRIPTIVE_PHRASES),
+  // The verb of "a ledge formed by the thickest bed"
+  `formed by(?= (?:[\\w-]+ ){0,3}${buildTermSource('bed, layer, unit, band, vein, joint, grain')}\\b)`,
+  // The verb of "an arrow on the tray indicates"
+  `(?<=(?<![\\w-])${buildTermSource(NOTATION_TERMS)} (?:[^\\s.,;]+ ){0,5})(?:indicat|represent)(?:es?|s|ing)?`,
 );
 
-const VOCABULARY_PATTERN = new RegExp(
-  `\\b(?:${TERM_PREFIXES.join('|')})?${buildTermPattern(INTERPRETIVE_TERMS)}\\b`,
-  'gi',
-);
-/** Before a lower-case "formation", a capital marks a name only in the middle of a sentence. */
-const FORMATION_NAME_PATTERN =
-  /\b[A-Z]\w+ (?:Formation|Fm|Group|Gp|Supergroup|Member)s?\b|(?<=[a-z] )[A-Z]\w+ (?:formation|member)s?\b/g;
-const NUMERIC_AGE_PATTERN = /\b\d[\d.]*\s?(?:Ma|Ga|ka|[Mm]yr|[Mm]ya|m\.y)\b/g;
+const PARTICIPLE = `(?:\\w{2,}ed|${buildTermSource(IRREGULAR_PARTICIPLES)})`;
+const PROCESS_PARTICIPLE = `(?:(?:\\w+ly|then|since|also|all) )?(?!${buildTermSource(HANDLING_PARTICIPLES)}\\b)${PARTICIPLE}`;
+const AGENT = `(?:[\\w-]+ ){0,2}${buildTermSource(NATURAL_AGENTS)}(?!-)`;
+
+const INTERPRETIVE_PATTERNS = [
+  buildWordPattern(
+    `(?:${buildTermSource(TERM_PREFIXES)})?${buildTermSource(...INTERPRETIVE_TERMS)}`,
+  ),
+  buildWordPattern(
+    // "were tilted", "has been rounded"
+    `(?:was|were|been)(?: once)? ${PROCESS_PARTICIPLE}`,
+    '(?:was|were) once',
+    // "has pushed the", but not "has rounded corners"
+    `(?:has|have|had) ${PROCESS_PARTICIPLE}(?= (?:the|an?|it|them|its|into|through|from|along|across|over|out|off|away|up|down|to|in)\\b|[.,;])`,
+    // "smoothed by running water"
+    `(?!${buildTermSource(POSITION_PARTICIPLES)} )${PARTICIPLE} (?:\\w+ )?(?:by|during|under) ${AGENT}`,
+    `(?:due to|owing to|because of) ${AGENT}`,
+  ),
+  // Before a lower-case "formation", a capital marks a name only in the middle of a sentence.
+  /\b[A-Z]\w+ (?:Formation|Fm|Group|Gp|Supergroup|Member)s?\b|(?<=[a-z] )[A-Z]\w+ (?:formation|member)s?\b/g,
+  /\b\d[\d.]*\s?(?:Ma|Ga|ka|[Mm]yr|[Mm]ya|m\.y)\b/g,
+];
 
 /** Returns the terms that interpret rather than describe. It checks wording, not truth. */
 export function findInterpretiveTerms(observation: string): string[] {
   const text = observation.replace(TRANSCRIPTION_PATTERN, '…').replace(DESCRIPTIVE_PATTERN, '…');
-  const terms = [VOCABULARY_PATTERN, FORMATION_NAME_PATTERN, NUMERIC_AGE_PATTERN].flatMap(
-    (pattern) => text.match(pattern) ?? [],
-  );
+  const terms = INTERPRETIVE_PATTERNS.flatMap((pattern) => text.match(pattern) ?? []);
   return [...new Set(terms.map((term) => term.toLowerCase()))];
 }

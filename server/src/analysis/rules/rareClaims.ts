@@ -1,31 +1,46 @@
-import type { InterpretationOutput, VerificationStep } from '../outputSchemas.js';
+import type { VerificationStep } from '../outputSchemas.js';
 import type { Candidate } from '../schemas.js';
+import { buildTermSource, buildWordPattern, listLabelPhrases } from './termPatterns.js';
 
-const RARE_NAME_PATTERN =
-  /\b(meteorite|a?chondrite|pallasite|gold|diamond|dinosaur|art[ei]fact)s?\b/i;
+const RARE_NAMES = buildTermSource(`
+  meteorite, achondrite, pallasite, mesosiderite, octahedrite, meteoritic iron, gold, electrum,
+  platinum, diamond, dinosaur, theropod, sauropod, ornithopod, hadrosaur, ceratopsian, tyrannosaur,
+  tyrannosaurus, triceratops, iguanodon, spinosaurus, artefact, artifact, hand axe, handaxe,
+  axe head, stone axe, arrowhead, spearhead, spear point, projectile point, stone tool, flint tool,
+  flint scraper, worked flint`);
 
-/** Ordinary things whose name contains a rare one. */
-const ORDINARY_NAME_PATTERN =
-  /fool['’]?s gold|gold[- ]colou?red|diamond[- ](drill|shaped)|(drilling|coring) art[ei]fact|chondrites (burrow|trace)/gi;
+const FORM_NAMES = buildTermSource(`
+  fragment, piece, slice, specimen, nugget, flake, grain, vein, ore, crystal, bone, tooth, teeth,
+  claw, vertebra, egg, eggshell, footprint, track, trackway, coprolite, fossil, remains`);
+
+/** The rare name must end its phrase: "Gold sheen obsidian" names an obsidian. */
+const RARE_PHRASE_PATTERN = buildWordPattern(
+  // In the plural, Chondrites is a common trace fossil.
+  `(?:${RARE_NAMES}|chondrite)(?: ${FORM_NAMES})*$`,
+  '(?:gold|diamond)-bearing',
+);
+
+/** Ordinary things whose name ends with a rare one. */
+const MISNOMER_PATTERN =
+  /(fool|cat)['’]?s gold|(herkimer|bristol|cornish|pecos|cape may) diamond|(drilling|coring|imaging|image) art[ei]fact/i;
 
 const REFERRAL_STEP: VerificationStep = {
   fieldTest: 'consult_specialist',
   instruction:
     'Send your photos to a museum or geological survey before you clean, cut or sell the find.',
+  outcomes: [],
 };
 
-function hasRareLabel({ label }: Pick<Candidate, 'label'>): boolean {
-  return RARE_NAME_PATTERN.test(label.replace(ORDINARY_NAME_PATTERN, ''));
+export function isRareLabel(label: string): boolean {
+  return listLabelPhrases(label).some(
+    (phrase) => phrase.match(RARE_PHRASE_PATTERN) && !MISNOMER_PATTERN.test(phrase),
+  );
 }
 
-/** The label is checked too, so that the rule does not rest on the model's own flag. */
-export function hasRareClaim({ isRareClaim, primary }: InterpretationOutput): boolean {
-  return isRareClaim || hasRareLabel(primary);
-}
-
-/** A rare alternative is capped by itself, and leaves an ordinary primary as it is. */
-export function capRareAlternative(alternative: Candidate): Candidate {
-  return hasRareLabel(alternative) ? { ...alternative, confidence: 'low' } : alternative;
+/** Caps a rare claim at low. The label is a backstop for a flag that the model omitted. */
+export function capRareClaim(candidate: Candidate): Candidate {
+  const isRareClaim = candidate.isRareClaim || isRareLabel(candidate.label);
+  return isRareClaim ? { ...candidate, isRareClaim, confidence: 'low' } : candidate;
 }
 
 /** The fixed referral replaces any that the model wrote. */

@@ -1,12 +1,7 @@
-// Terms that an observation must not contain, in lower case and in the singular. A space in a
-// term also matches a hyphen.
-
-function parseTerms(commaSeparatedTerms: string): string[] {
-  return commaSeparatedTerms.split(',').map((term) => term.trim());
-}
+// Comma-separated terms for the wording check, in lower case and in the singular.
 
 /** Rock and mineral names. Each is allowed in a colour term, such as "slate-grey". */
-export const MATERIAL_TERMS = parseTerms(`
+export const MATERIAL_TERMS = `
   agglomerate, andesite, anorthosite, aplite, basalt, carbonatite, dacite, diabase, diorite,
   dolerite, dunite, felsite, gabbro, granite, granitoid, granodiorite, ignimbrite, kimberlite,
   komatiite, lamprophyre, monzonite, norite, obsidian, pegmatite, peridotite, phonolite, porphyry,
@@ -33,26 +28,28 @@ export const MATERIAL_TERMS = parseTerms(`
   realgar, ruby, rutile, sanidine, sapphire, selenite, sericite, serpentine, siderite, silica,
   sillimanite, sodalite, sphalerite, spinel, staurolite, stibnite, sulfide, sulfur, sulphide,
   sulphur, talc, topaz, tourmaline, tremolite, uraninite, wollastonite, zeolite, zircon, k spar,
-  almandine, ankerite, clinopyroxene, illite, montmorillonite, smectite, specularite`);
+  almandine, ankerite, clinopyroxene, illite, montmorillonite, smectite, specularite`;
 
 /** Adjectives that assert a rock type or a composition. */
-const COMPOSITION_TERMS = parseTerms(`
+const COMPOSITION_TERMS = `
   andesitic, arkosic, basaltic, calcareous, carbonaceous, cherty, conglomeratic, dioritic,
   dolomitic, feldspathic, felsic, gabbroic, gneissic, granitic, mafic, micaceous, oolitic,
   pegmatitic, pyritic, quartzose, rhyolitic, siliceous, tuffaceous, ultramafic, argillaceous,
   bituminous, calcitic, chloritic, coaly, dacitic, doleritic, ferruginous, glauconitic, graphitic,
   haematitic, hematitic, limonitic, migmatitic, mylonitic, quartzitic, silicified, dolomitised,
-  dolomitized, serpentinised, serpentinized`);
+  dolomitized, serpentinised, serpentinized`;
 
-const FOSSIL_TERMS = parseTerms(`
+const FOSSIL_TERMS = `
   ammonite, ammonoid, belemnite, bivalve, blastoid, brachiopod, bryozoa, bryozoan, cephalopod,
   conodont, coprolite, coral, crinoid, dinosaur, echinoderm, echinoid, favosites, foraminifer,
   foraminifera, fossil, fossiliferous, fossilised, fossilized, fusulinid, gastropod, graptolite,
   hexagonaria, mollusc, mollusk, nautiloid, nummulite, ostracod, petoskey, petrified, rudist,
   stromatolite, stromatoporoid, trilobite, archaeocyath, calamites, cruziana, lepidodendron,
-  orthoceras, shark teeth, shark tooth, skolithos, thalassinoides, corallite, plant remains`);
+  orthoceras, shark teeth, shark tooth, skolithos, thalassinoides, corallite, plant remains,
+  septa, septum, tabulae, calice, ossicle, columnal, pygidium, cephalon, siphuncle, zooecia,
+  bioclast, bioclastic, rootlet, footprint, trackway, rugose coral`;
 
-const ORIGIN_TERMS = parseTerms(`
+const ORIGIN_TERMS = `
   igneous, sedimentary, metamorphic, metamorphism, metamorphosed, volcanic, plutonic, magma,
   magmatic, lava, pyroclastic, erupted, eruption, extruded, extrusive, intrude, intruded,
   intruding, intrusion, intrusive, dike, dyke, sill, pluton, batholith, xenolith, phenocryst,
@@ -60,15 +57,20 @@ const ORIGIN_TERMS = parseTerms(`
   recrystallized, precipitated, diagenetic, deposit, deposited, deposition, depositional,
   laid down, fluvial, alluvial, aeolian, eolian, glacial, marine, lacustrine, deltaic, varve,
   varved, bioturbated, bioturbation, palaeosol, paleosol, palaeocurrent, paleocurrent, fault,
-  faulted, faulting, thrust, shear zone, tectonic, anticline, syncline, unconformity,
+  faulted, faulting, thrust, tectonic, anticline, syncline, unconformity,
   unconformable, unconformably, disconformity, nonconformity, anticlinal, synclinal, slickenside,
   compression, tectonically, hydrothermally, glacially, glacier, moraine, eroded, erosion,
   erosional, transported, water worn, waterworn, burrow, burrowed, cooled, cooling, melt, melted,
   molten, injected, injection, fusion crust, regmaglypt, sedimentation, mineralisation,
   mineralization, mineralised, mineralized, leucosome, melanosome, ooid, graben, horst, earthquake,
-  oxidation`);
+  oxidation, oxidised, oxidized, erosive, scour, scoured, rip up, shear, sheared, shearing, baked,
+  chilled, quenched, solidified, lithified, compacted, leached, dissolved, dissolution, abraded,
+  abrasion, tumbled, reworked, slumped, uplifted, overturned, deformed, deformation, altered,
+  alteration, induced, wind blown, windblown, wave worn, river worn, ice scratched, gas,
+  downthrown, upthrown, hanging wall, footwall, dextral, sinistral, foreset, amygdale, amygdule,
+  concretion, lapilli, desiccation, shrinkage, flow banding, flow banded`;
 
-const AGE_TERMS = parseTerms(`
+const AGE_TERMS = `
   hadean, archaean, archean, proterozoic, paleoproterozoic, palaeoproterozoic, mesoproterozoic,
   neoproterozoic, ediacaran, precambrian, phanerozoic, palaeozoic, paleozoic, cambrian, ordovician,
   silurian, devonian, carboniferous, mississippian, pennsylvanian, permian, mesozoic, triassic,
@@ -76,34 +78,67 @@ const AGE_TERMS = parseTerms(`
   oligocene, neogene, miocene, pliocene, quaternary, pleistocene, holocene, million year,
   billion year, years old, ancient, older, oldest, younger, youngest, predate, postdate, eoarchean,
   paleoarchean, mesoarchean, neoarchean, siderian, rhyacian, orosirian, statherian, calymmian,
-  ectasian, stenian, tonian, cryogenian`);
+  ectasian, stenian, tonian, cryogenian, earlier, later, subsequent, subsequently, originally,
+  formerly, annual, seasonal`;
 
-const INFERENCE_TERMS = parseTerms(`
+const INFERENCE_TERMS = `
   suggest, suggested, suggesting, suggestive, indicate, indicated, indicating, indicative, imply,
   implied, implying, typical of, characteristic of, diagnostic of, consistent with, evidence of,
   probable, probably, likely, possible, possibly, presumably, perhaps, may be, might be, could be,
   appear to be, appears to be, interpreted, formed by, formed from, caused by, produced by,
   result of, resulting from, unlikely, maybe, seem, typically, formed in, formed when,
-  formed during, result from, results from, derived from, created by`);
+  formed during, result from, results from, derived from, created by,
+  left by, left behind by, mean that, means that, meaning that, show that, shows that, showing that,
+  prove, therefore, hence,  must be, must have, represent, representing, mistaken, misidentified, sign that, safe,
+  harmless, stable`;
 
 export const INTERPRETIVE_TERMS = [
-  ...MATERIAL_TERMS,
-  ...COMPOSITION_TERMS,
-  ...FOSSIL_TERMS,
-  ...ORIGIN_TERMS,
-  ...AGE_TERMS,
-  ...INFERENCE_TERMS,
+  MATERIAL_TERMS,
+  COMPOSITION_TERMS,
+  FOSSIL_TERMS,
+  ORIGIN_TERMS,
+  AGE_TERMS,
+  INFERENCE_TERMS,
 ];
 
 /** A term still interprets after one of these, as in "metabasalt". */
-export const TERM_PREFIXES = parseTerms('leuco, meta, micro, ortho, para');
+export const TERM_PREFIXES = 'leuco, meta, micro, ortho, para';
 
 /** A material name followed by one of these describes appearance only. */
-export const APPEARANCE_SUFFIXES = parseTerms(`
+export const APPEARANCE_SUFFIXES = `
   black, blue, brown, gray, green, grey, orange, pink, purple, red, white, yellow, colored,
-  coloured, shaped, sized, color, colour, in color, in colour, shape, size`);
+  coloured, shaped, sized, color, colour, in color, in colour, shape, size`;
 
 /** Other phrases that contain an interpretive term and still only describe. */
-export const DESCRIPTIVE_PHRASES = parseTerms(`
+export const DESCRIPTIVE_PHRASES = `
   coral pink, coral red, chalk mark, graphite pencil, diamond symbol, diamond pattern,
-  written in chalk, marked in chalk, window sill, not possible`);
+  written in chalk, marked in chalk, window sill, not possible`;
+
+/** What acts on a rock. Naming one as a cause explains a feature instead of describing it. */
+export const NATURAL_AGENTS = `
+  water, groundwater, rain, rainwater, river, stream, flood, current, wave, surf, tide, sea, wind,
+  ice, frost, heat, heating, fire, pressure, stress, strain, gravity, fluid, steam, flow, movement,
+  slip, impact, collision, burial, weathering, transport, drying, freezing, folding, stretching,
+  shortening, extension, tension, contraction, unloading, growth, organism, animal, worm, drilling,
+  blasting`;
+
+/** Before "by" and an agent, these say only where things are: "hidden by water". */
+export const POSITION_PARTICIPLES = `
+  hidden, covered, obscured, masked, crossed, bounded, bordered, surrounded, separated, divided,
+  followed, occupied, filled, wetted, darkened`;
+
+/** What people do to a sample, photo or page. The past tense of these tells no geological history. */
+export const HANDLING_PARTICIPLES = `
+  sawn, sawed, slabbed, sliced, halved, polished, wetted, placed, mounted, glued, labelled, labeled,
+  marked, numbered, painted, taken, photographed, cropped, scanned, written, drawn, printed, added,
+  annotated, coloured, colored, shaded, circled, underlined, highlighted, outlined, crossed, erased,
+  corrected, smudged, sketched, noted, recorded`;
+
+export const IRREGULAR_PARTICIPLES = `
+  bent, blown, broken, built, cut, fallen, frozen, grown, ground, laid, left, risen, slid, split,
+  sunk, swept, thrown, torn, undergone, worn`;
+
+/** What is printed or drawn to be read. It can "indicate" something without any inference. */
+export const NOTATION_TERMS = `
+  arrow, scale, scale bar, ruler, tape, legend, key, label, caption, title, symbol, tick,
+  depth mark, depth marker, depth block, number, annotation, contour, compass rose`;
