@@ -36,7 +36,7 @@ export function readImageDirectory(environment: Environment): string {
   return parseEnvironment(z.object({ IMAGE_DIRECTORY: z.string() }), environment).IMAGE_DIRECTORY;
 }
 
-export const MAX_ANALYSIS_TIMEOUT_MS = 3_600_000;
+const MAX_ANALYSIS_TIMEOUT_MS = 3_600_000;
 
 export interface ServerConfig {
   port: number;
@@ -53,7 +53,7 @@ const serverVariablesSchema = z.object({
     .positive()
     .max(MAX_ANALYSIS_TIMEOUT_MS)
     .default(120_000),
-  WORKER_CONCURRENCY: z.coerce.number().int().positive().default(100),
+  WORKER_CONCURRENCY: z.coerce.number().int().positive().default(16),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });
 

@@ -4,7 +4,7 @@ import { requireMigratedDatabase } from './database/migrate.js';
 import type { Dependencies } from './dependencies.js';
 import { startHttpServer } from './http/httpServer.js';
 import { startMaintenanceTimers } from './jobs/maintenanceTimers.js';
-import { startWorker } from './jobs/worker.js';
+import { startWorkers } from './jobs/worker.js';
 
 interface RunningServer {
   port: number;
@@ -20,14 +20,14 @@ export async function startServer(
   const { config, pool, logger } = dependencies;
   await requireMigratedDatabase(pool);
   const { port, drainConnections } = await startHttpServer(app, config.port);
-  const worker = await startWorker(dependencies);
+  const stopWorkers = await startWorkers(dependencies);
   const stopMaintenanceTimers = startMaintenanceTimers(dependencies);
   logger.info({ port }, 'server listening');
 
   async function stopServer(): Promise<void> {
     const completions = [
       drainConnections(config.analysisTimeoutMs),
-      worker.stop(),
+      stopWorkers(),
       stopMaintenanceTimers(),
     ];
     logger.info('server draining');

@@ -33,6 +33,8 @@ export function handleError(
 ): void {
   if (response.headersSent) return next(error);
   const httpError = convertToHttpError(error);
-  if (httpError.status >= 500) request.log.error({ error }, 'request failed');
+  // A 5xx with Retry-After sheds load by design, and needs no alert.
+  const isFault = httpError.status >= 500 && !httpError.headers['Retry-After'];
+  if (isFault) request.log.error({ error }, 'request failed');
   response.status(httpError.status).set(httpError.headers).json(httpError.getBody());
 }

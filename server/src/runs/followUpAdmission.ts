@@ -1,15 +1,11 @@
-import { lockProfile } from '../accounts/profileQueries.js';
-import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
-import { lockInvestigation } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';
-import { computeDeadline } from './deadlines.js';
+import { authorizeModelUse, reserveModelUse, runAdmissionTransaction } from './admission.js';
 import { insertFollowUp, type NewFollowUp } from './followUpQueries.js';
-import { authorizeModelUse } from './modelAccess.js';
 
 const FOLLOW_UP_LIMIT = 5;
 
@@ -30,25 +26,18 @@ export function submitFollowUp(
   dependencies: Dependencies,
   userId: string,
   investigationId: string,
-  request: NewFollowUp,
+  followUp: NewFollowUp,
 ): Promise<Investigation> {
-  return runTransaction(dependencies.pool, async (transaction) => {
-    const profile = await lockProfile(transaction, userId);
-    await lockInvestigation(transaction, userId, investigationId);
-    const investigation = await getInvestigation(transaction, userId, investigationId);
-    const followUpId = request.id;
-    const isNew = await insertAcceptedRequest(
-      transaction,
-      investigationId,
-      'follow_up',
-      followUpId,
-    );
-    if (!isNew) return investigation;
+  const followUpId = followUp.id;
+  return runAdmissionTransaction(dependencies, userId, investigationId, async (admission) => {
+    const { transaction } = admission;
+    if (!(await insertAcceptedRequest(transaction, investigationId, 'follow_up', followUpId)))
+      return;
 
-    requireFollowUpAllowed(investigation);
-    await authorizeModelUse(transaction, profile);
-    await insertFollowUp(transaction, investigationId, request, computeDeadline(dependencies));
+    requireFollowUpAllowed(await getInvestigation(transaction, userId, investigationId));
+    await authorizeModelUse(admission);
+    const deadlineAt = await reserveModelUse(dependencies, admission, followUpId);
+    await insertFollowUp(transaction, investigationId, followUp, deadlineAt);
     await enqueueJob(transaction, 'answer_follow_up', { userId, investigationId, followUpId });
-    return getInvestigation(transaction, userId, investigationId);
   });
 }

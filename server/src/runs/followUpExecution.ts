@@ -1,46 +1,51 @@
+import { answerFollowUp, reassessEvidence } from '../analysis/pipeline.js';
+import type { Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
-import { getInvestigation } from '../investigations/records.js';
-import type { Investigation } from '../investigations/schemas.js';
 import type { JobPayloads } from '../jobQueue.js';
-import { getFailureCode } from '../analysis/analysisError.js';
-import { addRetries } from '../model/retries.js';
-import { createDeadlineSignal } from './deadlines.js';
-import { loadEvidence } from './evidenceImages.js';
+import { executeModelJob, type ModelJobInput, type StoreOutput } from './execution.js';
 import {
-  findPendingFollowUp,
+  findFollowUpDeadline,
   markFollowUpAnswered,
   markFollowUpFailed,
+  type FollowUpKey,
 } from './followUpQueries.js';
-import { answerFollowUp } from '../analysis/pipeline.js';
+import { addHazards, insertResult } from './runQueries.js';
 
-async function requestAnswer(
-  dependencies: Dependencies,
-  investigation: Investigation,
-  question: string,
-  signal: AbortSignal,
-): Promise<string> {
-  if (!investigation.result) throw new Error(`Investigation ${investigation.id} has no result.`);
-  const model = addRetries(dependencies.visionModel, dependencies.config.analysisTimeoutMs);
-  const evidence = await loadEvidence(dependencies, investigation);
-  return answerFollowUp(model, evidence, { result: investigation.result, question }, signal);
+async function requestFollowUp(
+  pool: Database,
+  key: FollowUpKey,
+  { model, investigation, evidence, signal }: ModelJobInput,
+): Promise<StoreOutput> {
+  const { result, followUps } = investigation;
+  const followUp = followUps.find(({ id }) => id === key.followUpId);
+  if (!result || !followUp)
+    throw new Error(`Follow-up ${key.followUpId} or its result is missing.`);
+
+  if (followUp.kind === 'question') {
+    const { question } = followUp;
+    const answer = await answerFollowUp(model, evidence, { result, question }, signal);
+    return (transaction) => markFollowUpAnswered(transaction, key, answer);
+  }
+
+  const newResult = await reassessEvidence(model, evidence, result, signal, {
+    onHazards: (hazards) => addHazards(pool, investigation, hazards),
+  });
+  return async (transaction) => {
+    await insertResult(transaction, investigation, newResult);
+    await markFollowUpAnswered(transaction, key, `Best fit: ${newResult.primary.label}.`);
+  };
 }
 
-export async function executeFollowUp(
+export function executeFollowUp(
   dependencies: Dependencies,
   { userId, ...key }: JobPayloads['answer_follow_up'],
 ): Promise<void> {
-  const { pool, logger, getCurrentTime } = dependencies;
-  const followUp = await findPendingFollowUp(pool, key);
-  if (!followUp) return;
-
-  const signal = createDeadlineSignal(followUp.deadlineAt, getCurrentTime());
-  try {
-    const investigation = await getInvestigation(pool, userId, key.investigationId);
-    const answer = await requestAnswer(dependencies, investigation, followUp.question, signal);
-    await markFollowUpAnswered(pool, key, answer, getCurrentTime());
-  } catch (error) {
-    const failureCode = getFailureCode(error, signal);
-    logger.warn({ error, failureCode, ...key }, 'follow-up failed');
-    await markFollowUpFailed(pool, key, failureCode);
-  }
+  return executeModelJob(dependencies, {
+    userId,
+    investigationId: key.investigationId,
+    requestId: key.followUpId,
+    findDeadline: (database) => findFollowUpDeadline(database, key),
+    requestOutput: (input) => requestFollowUp(dependencies.pool, key, input),
+    markFailed: (transaction, failureCode) => markFollowUpFailed(transaction, key, failureCode),
+  });
 }

@@ -4,15 +4,10 @@ import type { Investigation } from '../investigations/schemas.js';
 
 export type NewFollowUp = Pick<Investigation['followUps'][number], 'id' | 'kind' | 'question'>;
 
-interface FollowUpKey {
+export interface FollowUpKey {
   investigationId: string;
   followUpId: string;
 }
-
-/** Locks the investigation before its follow-up, in the same order as every other write. */
-const IS_PENDING_FOLLOW_UP = `
-  investigation_id = (SELECT id FROM investigations WHERE id = $1 FOR UPDATE)
-  AND id = $2 AND status = 'pending'`;
 
 /** Asking a failed question again replaces the failed follow-up. */
 export async function insertFollowUp(
@@ -33,38 +28,39 @@ export async function insertFollowUp(
   );
 }
 
-export async function findPendingFollowUp(
+export async function findFollowUpDeadline(
   database: Database,
   followUp: FollowUpKey,
-): Promise<{ question: string; deadlineAt: Date } | undefined> {
-  const { rows } = await database.query<{ question: string; deadlineAt: Date }>(
-    `SELECT question, deadline_at AS "deadlineAt" FROM follow_ups WHERE ${IS_PENDING_FOLLOW_UP}`,
+): Promise<Date | undefined> {
+  const { rows } = await database.query<{ deadlineAt: Date }>(
+    `SELECT deadline_at AS "deadlineAt" FROM follow_ups
+     WHERE investigation_id = $1 AND id = $2 AND status = 'pending'`,
     [followUp.investigationId, followUp.followUpId],
   );
-  return rows[0];
+  return rows[0]?.deadlineAt;
 }
 
-/** An answer after the deadline is discarded; failExpiredFollowUps then fails the follow-up. */
 export async function markFollowUpAnswered(
-  database: Database,
+  transaction: Database,
   followUp: FollowUpKey,
   answer: string,
-  now: Date,
 ): Promise<void> {
-  await database.query(
-    `UPDATE follow_ups SET status = 'answered', answer = $3
-     WHERE ${IS_PENDING_FOLLOW_UP} AND deadline_at > $4`,
-    [followUp.investigationId, followUp.followUpId, answer, now],
+  await transaction.query(
+    "UPDATE follow_ups SET status = 'answered', answer = $3 WHERE investigation_id = $1 AND id = $2",
+    [followUp.investigationId, followUp.followUpId, answer],
   );
 }
 
+/** Locks the investigation before its follow-up, in the same order as every other write. */
 export async function markFollowUpFailed(
   database: Database,
   followUp: FollowUpKey,
   failureCode: FailureCode,
 ): Promise<void> {
   await database.query(
-    `UPDATE follow_ups SET status = 'failed', failure_code = $3 WHERE ${IS_PENDING_FOLLOW_UP}`,
+    `UPDATE follow_ups SET status = 'failed', failure_code = $3
+     WHERE investigation_id = (SELECT id FROM investigations WHERE id = $1 FOR UPDATE)
+       AND id = $2 AND status = 'pending'`,
     [followUp.investigationId, followUp.followUpId, failureCode],
   );
 }

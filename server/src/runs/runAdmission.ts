@@ -1,18 +1,18 @@
-import { lockProfile, type ProfileRow } from '../accounts/profileQueries.js';
 import { countRemainingScans, formatIsoWeek } from '../accounts/scanQuota.js';
-import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
+import type { AnalysisMode } from '../analysis/schemas.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { replaceImageList, requireStoredImages } from '../images/queries.js';
 import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
-import { lockInvestigation, revertToDraft } from '../investigations/queries.js';
-import { getInvestigation } from '../investigations/records.js';
-import type { AnalysisMode } from '../analysis/schemas.js';
+import { revertToDraft } from '../investigations/queries.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';
-import { computeDeadline } from './deadlines.js';
-import { authorizeModelUse } from './modelAccess.js';
+import {
+  authorizeModelUse,
+  reserveModelUse,
+  runAdmissionTransaction,
+  type Admission,
+} from './admission.js';
 import { countReservations, markRunProcessing } from './runQueries.js';
 import type { SubmitRequest } from './schemas.js';
 
@@ -22,8 +22,7 @@ interface Submission extends SubmitRequest {
 }
 
 async function requireUnreservedBalance(
-  transaction: Database,
-  { id: userId, creditBalance }: ProfileRow,
+  { transaction, profile: { id: userId, creditBalance } }: Admission,
   mode: AnalysisMode,
   now: Date,
 ): Promise<void> {
@@ -43,34 +42,28 @@ async function requireUnreservedBalance(
 }
 
 async function admitRun(
-  transaction: Database,
   dependencies: Dependencies,
-  { userId, imageIds, mode: requestedMode, ...run }: Submission,
+  admission: Admission,
+  { userId, imageIds, mode = admission.investigation.mode, ...run }: Submission,
 ): Promise<void> {
-  const profile = await lockProfile(transaction, userId);
-  const investigation = await lockInvestigation(transaction, userId, run.investigationId);
-  const isNew = await insertAcceptedRequest(transaction, investigation.id, 'run', run.runId);
-  if (!isNew) return;
+  const { transaction, investigation } = admission;
+  if (!(await insertAcceptedRequest(transaction, investigation.id, 'run', run.runId))) return;
   // Another runId was admitted earlier, such as a Retry on a second phone.
   if (investigation.status === 'processing' || investigation.status === 'complete') return;
 
   const now = dependencies.getCurrentTime();
-  await authorizeModelUse(transaction, profile);
-  const mode = requestedMode ?? investigation.mode;
+  await authorizeModelUse(admission);
   if (mode === 'quick' && imageIds.length > 1) {
     const message = `imageIds has ${imageIds.length} items; mode "quick" takes 1.`;
     throw new HttpError(400, 'invalid_request', message);
   }
   await requireStoredImages(transaction, investigation.id, imageIds);
-  await requireUnreservedBalance(transaction, profile, mode, now);
+  await requireUnreservedBalance(admission, mode, now);
+  const deadlineAt = await reserveModelUse(dependencies, admission, run.runId);
 
+  // Only an unfinished draft can hold photos that the user has since removed.
   if (!investigation.isPermanent) await replaceImageList(transaction, investigation.id, imageIds);
-  await markRunProcessing(
-    transaction,
-    { ...run, imageIds, mode },
-    formatIsoWeek(now),
-    computeDeadline(dependencies),
-  );
+  await markRunProcessing(transaction, { ...run, imageIds, mode }, formatIsoWeek(now), deadlineAt);
   await enqueueJob(transaction, 'execute_run', { userId, ...run });
 }
 
@@ -80,10 +73,9 @@ export async function submitInvestigation(
 ): Promise<Investigation> {
   const { userId, investigationId } = submission;
   try {
-    return await runTransaction(dependencies.pool, async (transaction) => {
-      await admitRun(transaction, dependencies, submission);
-      return getInvestigation(transaction, userId, investigationId);
-    });
+    return await runAdmissionTransaction(dependencies, userId, investigationId, (admission) =>
+      admitRun(dependencies, admission, submission),
+    );
   } catch (error) {
     if (error instanceof HttpError) await revertToDraft(dependencies.pool, userId, investigationId);
     throw error;

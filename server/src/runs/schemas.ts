@@ -1,16 +1,12 @@
 import { z } from 'zod';
 import { analysisModeSchema } from '../analysis/schemas.js';
 import { textSchema, uuidSchema } from '../commonSchemas.js';
-import { MAX_IMAGE_COUNT } from '../images/schemas.js';
+import { imageIdsSchema } from '../images/schemas.js';
 
 export const submitRequestSchema = z
   .object({
     runId: uuidSchema,
-    imageIds: z
-      .array(uuidSchema)
-      .min(1)
-      .max(MAX_IMAGE_COUNT)
-      .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates'),
+    imageIds: imageIdsSchema.min(1),
     mode: analysisModeSchema.optional(),
   })
   .meta({ id: 'SubmitRequest' });

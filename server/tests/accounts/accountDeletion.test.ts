@@ -60,7 +60,7 @@ test('deletion leaves no row in any table', async () => {
   expect(await countRowsByTable()).toEqual(initialRowCounts);
 });
 
-test('a run in progress writes no row after the deletion', async () => {
+test('a run in progress leaves only its uncharged use after the deletion', async () => {
   const initialRowCounts = await countRowsByTable();
   const model = installPausedModel(server);
   const user = await signInUser(server);
@@ -70,7 +70,7 @@ test('a run in progress writes no row after the deletion', async () => {
   await user.api.delete('/account').expect(200);
   await model.resumeModel();
 
-  expect(await countRowsByTable()).toEqual(initialRowCounts);
+  expect(await countRowsByTable()).toEqual({ ...initialRowCounts, model_uses: 1 });
 });
 
 test('a create that is authenticated just before the deletion commits gets 401', async () => {

@@ -71,3 +71,18 @@ test('a run whose process is killed fails uncharged, and Retry completes it', as
   expect(await waitForRun(user, draft.id)).toMatchObject({ status: 'complete' });
   expect(await getProfile(user)).toMatchObject({ creditBalance: 0 });
 });
+
+test('two processes together admit only WORKER_CONCURRENCY waiting runs', async () => {
+  const { startProcess, startSuspendedRun } = await createTestDeployment();
+  const variables = { WORKER_CONCURRENCY: '1' };
+  const servers = await Promise.all([startProcess(variables), startProcess(variables)]);
+  for (const server of servers) await startSuspendedRun(await signInUser(server));
+  const users = await Promise.all(
+    Array.from({ length: 10 }, (_value, index) => signInUser(servers[index % 2])),
+  );
+  const drafts = await Promise.all(users.map((user) => prepareDraft(user)));
+
+  const responses = await Promise.all(users.map((user, index) => submitDraft(user, drafts[index])));
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, ...Array(9).fill(503)]);
+});

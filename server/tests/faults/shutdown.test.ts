@@ -33,7 +33,7 @@ test('a run that is still queued at SIGTERM completes on the next process', asyn
   const { startProcess, startSuspendedRun } = await createTestDeployment();
   const server = await startProcess({ WORKER_CONCURRENCY: '1' });
   const user = await signInUser(server);
-  const { resumeResponses } = await startSuspendedRun(user);
+  const { resumeResponses } = await startSuspendedRun(await signInUser(server));
   const queuedDraft = await prepareDraft(user);
   await submitDraft(user, queuedDraft).expect(200);
 

@@ -132,6 +132,11 @@ test.each([
     'invalid_output',
     [respondWithOutput(), respondWithProse, respondWithProse],
   ],
+  [
+    'a lone surrogate twice',
+    'invalid_output',
+    [respondWithOutput(), ...Array(2).fill(respondWithOutput({ limitations: ['Cut \ud83d'] }))],
+  ],
   ['truncation twice', 'invalid_output', [respondWithTruncation, respondWithTruncation]],
   [
     'a refusal message',

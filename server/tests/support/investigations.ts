@@ -30,8 +30,8 @@ export async function prepareDraft(user: TestUser, { imageCount = 1, ...fields }
   return { id, imageIds };
 }
 
-export function submitDraft(user: TestUser, { id, imageIds }, runId = randomUUID()) {
-  return user.api.post(`/investigations/${id}/submit`).send({ runId, imageIds });
+export function submitDraft(user: TestUser, { id, imageIds, mode }, runId = randomUUID()) {
+  return user.api.post(`/investigations/${id}/submit`).send({ runId, imageIds, mode });
 }
 
 export async function getInvestigation(user: TestUser, investigationId: string) {
@@ -62,6 +62,10 @@ export function submitFollowUp(user: TestUser, investigationId: string, fields =
   return user.api
     .post(`/investigations/${investigationId}/followups`)
     .send({ id: randomUUID(), question: 'Could it be gneiss?', ...fields });
+}
+
+export function submitReassessment(user: TestUser, investigationId: string, id = randomUUID()) {
+  return user.api.post(`/investigations/${investigationId}/reassessments`).send({ id });
 }
 
 /** Returns the investigation once no follow-up is pending. */

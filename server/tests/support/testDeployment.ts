@@ -22,7 +22,6 @@ export async function createTestDeployment() {
     DATABASE_URL: database.url,
     IMAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'handlens-test-')),
     ...model.environment,
-    WORKER_CONCURRENCY: '4',
   };
   // These hooks run in reverse order, so the processes end first.
   onTestFinished(async () => {

@@ -23,7 +23,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
   const database = await createTestDatabase(inject('templateDatabaseName'));
   const imageDirectory = await mkdtemp(path.join(tmpdir(), 'handlens-test-'));
   const initialDependencies: Dependencies = {
-    config: readServerConfig({ PORT: '0', WORKER_CONCURRENCY: '8' }),
+    config: readServerConfig({ PORT: '0' }),
     pool: await connectPool(database.url, silentLogger),
     logger: silentLogger,
     getCurrentTime: () => new Date(),

@@ -23,3 +23,7 @@ export async function signInUser(
 export async function getProfile(user: TestUser) {
   return (await user.api.get('/account').expect(200)).body;
 }
+
+export function withdrawConsent(user: TestUser) {
+  return user.api.patch('/account').send({ hasAiConsent: false }).expect(200);
+}
