@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { AppRoot } from '@/src/AppRoot';
 import { AppleSignInButton } from '@/src/services/AppleSignInButton';
 import { createGoogleSignInButton } from '@/src/services/GoogleSignInButton';
-import { createPhoneServices } from '@/src/services/phoneServices';
+import { createPhoneServices } from '@/src/phoneServices';
 import { readReleaseConfig } from '@/src/services/releaseConfig';
 import type { Services } from '@/src/services/services';
 import { createStoreBilling } from '@/src/services/storeBilling';

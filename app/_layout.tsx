@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { SessionContext, useSessionStore } from '@/src/context/SessionContext';
+import { SessionContext, useSessionStore } from '@/src/lib/session/SessionContext';
 import { useAppStartup } from '@/src/hooks/useAppStartup';
 import { STACK_OPTIONS } from '@/src/theme/navigation';
 

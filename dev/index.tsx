@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { AppRoot } from '@/src/AppRoot';
-import { createPhoneServices } from '@/src/services/phoneServices';
+import { createPhoneServices } from '@/src/phoneServices';
 import type { Services } from '@/src/services/services';
 import { getDevSettings } from './devSettings';
 import { DevSignInButton } from './DevSignInButton';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SheetProvider } from '@/src/components/ui/SheetProvider';
 import { AccountContext } from '@/src/context/AccountContext';
-import { useSessionStore } from '@/src/context/SessionContext';
+import { useSessionStore } from '@/src/lib/session/SessionContext';
 import { STACK_OPTIONS } from '@/src/theme/navigation';
 
 export default function AccountLayout(): ReactElement | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ChallengeSkeleton } from '@/src/components/learn/ChallengeSkeleton';
 import { DailyChallenge } from '@/src/components/learn/DailyChallenge';
 import { QueryFallback } from '@/src/components/learn/QueryFallback';
-import { useTodayChallenge } from '@/src/hooks/useChallengeQueries';
+import { useTodayChallenge } from '@/src/lib/queries/challenges';
 import { usePinnedChallenge } from '@/src/hooks/usePinnedChallenge';
 import { DAILY_CHALLENGE_TITLE } from '@/src/lib/challenges/labels';
 

@@ -8,26 +8,30 @@ import { ListCard } from '@/src/components/ui/ListCard';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { DeleteAccountDialog } from '@/src/components/profile/DeleteAccountDialog';
 import { SignOutDialog } from '@/src/components/profile/SignOutDialog';
+import { RefreshNotice } from '@/src/components/ui/RefreshNotice';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenContent } from '@/src/components/ui/ScreenContent';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { Section } from '@/src/components/ui/Section';
 import { TextEntryDialog } from '@/src/components/ui/TextEntryDialog';
 import { useAccount } from '@/src/context/AccountContext';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
+import { PROFILE_QUERY_KEY, updateProfile, useProfile } from '@/src/lib/queries/profile';
 import { zDisplayName } from '@/src/lib/api/generated/zod.gen';
 import { spacing } from '@/src/theme';
 
-const PROVIDER_LABELS = { apple: 'Apple', google: 'Google' };
+const PROVIDER_LABELS = { apple: 'Apple', google: 'Google', unknown: 'your account' };
 
 export default function ProfileScreen(): ReactElement {
-  const { profileStore } = useAccount();
+  const account = useAccount();
+  const profileRefresh = useRefreshOnFocus(PROFILE_QUERY_KEY);
   const { displayName, email, provider, creditBalance } = useProfile();
   const [overlay, setOverlay] = useState<'name' | 'signOut' | 'delete' | null>(null);
   return (
     <Screen>
       <ScreenHeader title="Profile" />
       <ScreenContent>
+        <RefreshNotice {...profileRefresh} />
         <View style={styles.identity}>
           <Avatar displayName={displayName} isLarge />
           <AppText variant="title" isCentered style={styles.name}>
@@ -84,7 +88,7 @@ export default function ProfileScreen(): ReactElement {
           label="Display name"
           schema={zDisplayName}
           initialText={displayName}
-          onSave={profileStore.updateDisplayName}
+          onSave={(text) => updateProfile(account, { displayName: text })}
           onClose={() => setOverlay(null)}
         />
       )}

@@ -7,7 +7,7 @@ import { ListCard } from '@/src/components/ui/ListCard';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenContent } from '@/src/components/ui/ScreenContent';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
-import { usePracticeChallenges } from '@/src/hooks/useChallengeQueries';
+import { usePracticeChallenges } from '@/src/lib/queries/challenges';
 import { filterByTopic } from '@/src/lib/challenges/practice';
 
 export default function TopicScreen(): ReactElement {

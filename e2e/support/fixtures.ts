@@ -11,7 +11,27 @@ export interface TestUser {
   api: APIRequestContext;
 }
 
+/**
+ * Runs in the page. Playwright clicks faster than a person, so the app would take two clicks at one
+ * position for a double tap. This dates each click a second later, except the second of a dblclick.
+ */
+function spaceClickTimes() {
+  let offsetMs = 0;
+  addEventListener(
+    'click',
+    (event) => {
+      if (event.detail === 1) offsetMs += 1000;
+      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+    },
+    { capture: true },
+  );
+}
+
 export const test = base.extend<{ user: TestUser; consoleCheck: void }>({
+  async context({ context }, provideFixture) {
+    await context.addInitScript(spaceClickTimes);
+    await provideFixture(context);
+  },
   /** A new account for each test, which either sign-in button opens. */
   user: [
     async ({ context, playwright, request }, provideFixture) => {

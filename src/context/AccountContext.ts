@@ -1,6 +1,33 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
-import type { Account } from '@/src/lib/session/account';
+import type { ApiClient } from '@/src/lib/api/client';
+import type { Profile } from '@/src/lib/api/generated/types.gen';
+import type { DraftStore } from '@/src/lib/drafts/draftStore';
+import type { FieldbookStore } from '@/src/lib/fieldbook/fieldbookStore';
+import type { ImageCache } from '@/src/lib/photos/imageCache';
+import type { PurchaseQueue } from '@/src/lib/purchases/purchaseQueue';
+import type { RetryScheduler } from '@/src/lib/retryScheduler';
 import { useRequiredContext } from './useRequiredContext';
+
+export interface ProfileState {
+  profile: Profile;
+  /** The user has consented, possibly offline, and the server does not know yet. */
+  isConsentPending: boolean;
+}
+
+/** All the state of one signed-in user. The next user gets a new one, so nothing carries over. */
+export interface Account {
+  userId: string;
+  /** The initial data of the profile query. Read the current profile with `useProfile`. */
+  initialProfileState: ProfileState;
+  api: ApiClient;
+  queryClient: QueryClient;
+  retryScheduler: RetryScheduler;
+  imageCache: ImageCache;
+  draftStore: DraftStore;
+  fieldbookStore: FieldbookStore;
+  purchaseQueue: PurchaseQueue;
+}
 
 export const AccountContext = createContext<Account | null>(null);
 

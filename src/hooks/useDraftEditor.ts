@@ -7,8 +7,8 @@ import {
   type DraftEditor,
   type DraftEditorState,
 } from '@/src/lib/drafts/draftEditor';
-import { chooseDefaultMode } from '@/src/lib/session/allowance';
-import { useProfile } from './useProfile';
+import { chooseDefaultMode } from '@/src/lib/allowance';
+import { useProfile } from '../lib/queries/profile';
 
 /** Edits the stored draft `draftId`, or a new one when there is none. */
 export function useDraftEditor(draftId?: string): DraftEditorState & { editor: DraftEditor } {

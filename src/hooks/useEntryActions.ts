@@ -1,7 +1,7 @@
 import { useAccount } from '@/src/context/AccountContext';
 import { isLocked } from '@/src/lib/drafts/draft';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { useRecordActions } from './useRecordActions';
 
 interface EntryActions {

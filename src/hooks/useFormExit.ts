@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { hasContent } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
 import { useNavigateBack } from './useNavigateBack';
-import { useProfile } from './useProfile';
+import { useProfile } from '../lib/queries/profile';
 
 interface FormExit {
   overlay: 'consent' | 'leave' | null;

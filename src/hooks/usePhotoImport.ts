@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
@@ -9,7 +10,6 @@ import {
   type PhotoImportError,
 } from '@/src/lib/drafts/photoImport';
 import type { PickedPhoto } from '@/src/services/photoPicker';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 export interface PhotoImport {
   isImporting: boolean;
@@ -21,7 +21,7 @@ export interface PhotoImport {
 export function usePhotoImport(editor: DraftEditor): PhotoImport {
   const { photoPicker } = useServices();
   const { draftStore } = useAccount();
-  const { mutate, isPending, data, error } = useExclusiveMutation({
+  const { mutate, isPending, data, error } = useMutation({
     mutationFn: async (selectPhotos: () => Promise<PickedPhoto[]>) =>
       importPhotos({ photoPicker, draftStore, editor }, await selectPhotos()),
   });

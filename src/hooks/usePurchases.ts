@@ -5,7 +5,7 @@ import { playHaptic } from '@/src/lib/haptics';
 import { listPurchaseNotices, type PurchaseNotice } from '@/src/lib/purchases/purchaseNotices';
 import { getBusyPackId } from '@/src/lib/purchases/purchaseState';
 import { useAnnouncement } from './useAnnouncement';
-import { useRestore } from './useStoreQueries';
+import { useRestore } from '../lib/queries/credits';
 
 interface Purchases {
   notices: PurchaseNotice[];

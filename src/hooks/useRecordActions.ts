@@ -8,6 +8,7 @@ import type {
 } from '@/src/lib/api/generated/types.gen';
 import * as investigationsApi from '@/src/lib/api/investigations';
 import { getErrorCode } from '@/src/lib/appError';
+import { sendPendingConsent } from '@/src/lib/queries/profile';
 
 interface RecordActions {
   updateRecord: (update: InvestigationUpdate) => Promise<void>;
@@ -26,10 +27,12 @@ interface RecordActions {
 
 /** Each action sends a request and stores the record that the server returns. */
 export function useRecordActions(id: string): RecordActions {
-  const { api, fieldbookStore, profileStore } = useAccount();
+  const account = useAccount();
+  const { api, fieldbookStore } = account;
 
   async function storeResponse(response: Promise<Investigation> | Investigation): Promise<void> {
-    await fieldbookStore.saveRecords([await response]);
+    const snapshot = fieldbookStore.state.getState().records;
+    await fieldbookStore.saveRecords([await response], snapshot);
   }
 
   return {
@@ -37,12 +40,12 @@ export function useRecordActions(id: string): RecordActions {
     addTag: (tag) => storeResponse(investigationsApi.addTag(api, id, tag)),
     removeTag: (tag) => storeResponse(investigationsApi.removeTag(api, id, tag)),
     async retryRun(imageIds) {
-      await profileStore.sendPendingConsent();
+      await sendPendingConsent(account);
       const request = { runId: randomUUID(), imageIds };
       await storeResponse(investigationsApi.submitInvestigation(api, id, request));
     },
     async askFollowUp(request) {
-      await profileStore.sendPendingConsent();
+      await sendPendingConsent(account);
       await storeResponse(investigationsApi.createFollowUp(api, id, request));
     },
     async saveObservation(request) {

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useSessionStore } from '@/src/context/SessionContext';
+import { useSessionStore } from '@/src/lib/session/SessionContext';
 import type { CredentialRequest } from '@/src/services/identity';
 
 interface SignIn {

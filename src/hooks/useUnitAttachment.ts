@@ -3,9 +3,9 @@ import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { createMapContext } from '@/src/lib/api/geology';
 import { createEmptyDraft } from '@/src/lib/drafts/draft';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
-import { addGeoUnit } from '@/src/lib/geology/attachments';
-import { chooseDefaultMode } from '@/src/lib/session/allowance';
-import { useProfile } from './useProfile';
+import { addGeoUnit } from '@/src/lib/fieldbook/attachments';
+import { chooseDefaultMode } from '@/src/lib/allowance';
+import { useProfile } from '../lib/queries/profile';
 
 interface UnitAttachment {
   attachToEntry: (entry: FieldbookEntry) => Promise<void>;

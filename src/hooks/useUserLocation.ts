@@ -1,11 +1,11 @@
 import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { logBackgroundError } from '@/src/lib/appError';
-import { readLocationState, type LocationState } from '@/src/lib/geology/locationState';
+import { readLocationState, type LocationState } from '@/src/lib/location/locationState';
+import { useIsForeground } from '@/src/lib/queryClient';
 
 const QUERY_KEY = ['user-location'];
 const POLL_INTERVAL_MS = 15_000;
@@ -32,8 +32,8 @@ function pauseLocationQuery(queryClient: QueryClient): Promise<void> {
 /** Follows the user while the screen has focus, and reads again on return from Settings. */
 export function useUserLocation(): UserLocation {
   const { location } = useServices();
-  const { deviceStatus, queryClient } = useAccount();
-  const isForeground = useStore(deviceStatus, (status) => status.isForeground);
+  const { queryClient } = useAccount();
+  const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
   const { data, isPending, isStale, refetch } = useQuery({
     queryKey: QUERY_KEY,

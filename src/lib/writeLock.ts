@@ -1,25 +1,26 @@
+import { Mutex } from 'async-mutex';
 import { AppError } from './appError';
-import { createMutex, type Mutex } from './mutex';
 
 interface WriteLock {
   /** Runs writes one at a time. Rejects with "session_closed" once the lock is closed. */
-  runWrite: Mutex;
+  runWrite<Result>(operation: () => Promise<Result>): Promise<Result>;
+  waitForWrites(): Promise<void>;
   /** Resolves when the earlier writes have ended, after which their data can be erased. */
   closeWrites(): Promise<void>;
 }
 
 export function createWriteLock(): WriteLock {
-  const runExclusive = createMutex();
+  const mutex = new Mutex();
   let isClosed = false;
   return {
     runWrite: (operation) =>
-      runExclusive(() => {
-        if (isClosed)
-          throw new AppError('session_closed', 'Write rejected: the session has ended.');
+      mutex.runExclusive(() => {
+        if (isClosed) throw new AppError('session_closed', 'Write rejected: the lock is closed.');
         return operation();
       }),
+    waitForWrites: () => mutex.waitForUnlock(),
     closeWrites: () =>
-      runExclusive(async () => {
+      mutex.runExclusive(() => {
         isClosed = true;
       }),
   };

@@ -1,8 +1,4 @@
-import {
-  chooseDefaultMode,
-  countAvailableRuns,
-  formatResetDate,
-} from '@/src/lib/session/allowance';
+import { chooseDefaultMode, countAvailableRuns, formatResetDate } from '@/src/lib/allowance';
 import { buildProfile, NOW } from '../support/builders';
 
 beforeEach(() => {

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { locateDevice } from '@/src/lib/deviceLocation';
+import { locateDevice } from '@/src/lib/location/deviceLocation';
 import { phoneLocation } from '@/src/services/location';
 
 jest.mock('expo-location', () => ({

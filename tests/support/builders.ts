@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type {
   AnalysisResult,
   EvidenceImage,
+  FollowUp,
   Investigation,
+  LedgerEntry,
   Profile,
+  UserObservation,
 } from '@/src/lib/api/generated/types.gen';
 import { createEmptyDraft, type Draft, type DraftPhoto } from '@/src/lib/drafts/draft';
 import type { PickedPhoto } from '@/src/services/photoPicker';
@@ -11,6 +14,7 @@ import type { PickedPhoto } from '@/src/services/photoPicker';
 /** A Saturday. Screen tests start their clock here. */
 export const NOW = '2027-01-09T09:38:00.000Z';
 export const USER_ID = '11111111-1111-4111-8111-111111111111';
+export const PROCESSING = { status: 'processing', result: null, failureCode: null } as const;
 
 export function buildProfile(fields: Partial<Profile> = {}): Profile {
   return {
@@ -167,6 +171,45 @@ export function buildPickedPhoto(fields: Partial<PickedPhoto> = {}): PickedPhoto
     format: 'jpeg',
     byteCount: 2_000_000,
     exif: {},
+    ...fields,
+  };
+}
+
+/** An answered follow-up. */
+export function buildFollowUp(fields: Partial<FollowUp> = {}): FollowUp {
+  return {
+    id: randomUUID(),
+    investigationId: randomUUID(),
+    kind: 'question',
+    question: 'Is the grey mineral quartz?',
+    answer: 'Its glassy lustre favours quartz.',
+    status: 'answered',
+    failureCode: null,
+    createdAt: NOW,
+    ...fields,
+  };
+}
+
+export function buildUserObservation(fields: Partial<UserObservation> = {}): UserObservation {
+  return {
+    id: randomUUID(),
+    investigationId: randomUUID(),
+    text: 'Feels gritty.',
+    resultId: null,
+    verificationStepIndex: null,
+    createdAt: NOW,
+    ...fields,
+  };
+}
+
+export function buildLedgerEntry(fields: Partial<LedgerEntry> = {}): LedgerEntry {
+  return {
+    id: randomUUID(),
+    userId: USER_ID,
+    delta: 3,
+    reason: 'purchase',
+    storeTransactionId: null,
+    createdAt: NOW,
     ...fields,
   };
 }

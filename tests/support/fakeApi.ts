@@ -17,17 +17,34 @@ export class FakeResponse {
   ) {}
 }
 
+/** Returns a 200 body or a FakeResponse. */
 type RouteHandler = (request: FakeRequest) => unknown;
 
-export function createErrorResponse(status: number, code: string) {
-  return new FakeResponse(status, { code, message: code });
+/** Keyed by a pattern such as "GET /images/:storageKey". */
+export type Routes = Record<string, RouteHandler>;
+
+/** Calls `commitRequest` to let the request take effect, and returns or throws the response. */
+type Interceptor = (commitRequest: () => unknown, request: FakeRequest) => unknown;
+
+export function createErrorResponse(status: number, code: string, retryAfterSeconds = 0) {
+  return new FakeResponse(
+    status,
+    { code, message: code },
+    { 'retry-after': String(retryAfterSeconds) },
+  );
 }
 
 export function throwNetworkError(): never {
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
-/** A handler that never answers, so that the request times out. */
+/** An interceptor: the request takes effect, and its response never arrives. */
+export function loseResponse(commitRequest: () => unknown) {
+  commitRequest();
+  throwNetworkError();
+}
+
+/** A handler that never responds, so that the request times out. */
 export function hangRequest() {
   return new Promise<never>(() => {});
 }
@@ -46,14 +63,14 @@ function applyTimeout(response: unknown, timeoutMs?: number) {
 }
 
 /** Replaces the network of every axios client that is created afterwards. */
-export function installFakeApi() {
-  const handlers = new Map<string, RouteHandler>();
+export function installFakeApi(routes: Routes) {
+  let interceptors: [pattern: string, interceptor: Interceptor][] = [];
   const requests: FakeRequest[] = [];
 
   axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
     if (!fakeApi.isReachable) throwNetworkError();
     const route = `${config.method?.toUpperCase()} ${config.url}`;
-    const [pattern, handler] = [...handlers].find(([key]) => matchRoute(key, route)) ?? [
+    const [pattern, handler] = Object.entries(routes).find(([key]) => matchRoute(key, route)) ?? [
       route,
       () => createErrorResponse(404, 'not_found'),
     ];
@@ -65,16 +82,35 @@ export function installFakeApi() {
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     requests.push(request);
-    const result = await applyTimeout(handler(request), config.timeout);
+
+    /** Copies a JSON body, so that a delayed response does not show later changes. */
+    function commitRequest() {
+      const result = handler(request);
+      return result instanceof FakeResponse ? result : JSON.parse(JSON.stringify(result));
+    }
+    const interceptor = interceptors.find(([key]) => matchRoute(key, route))?.[1] ?? commitRequest;
+    const result = await applyTimeout(interceptor(commitRequest, request), config.timeout);
     const response = result instanceof FakeResponse ? result : new FakeResponse(200, result);
     return { ...response, statusText: '', config };
   };
 
   const fakeApi = {
     isReachable: true,
-    /** `handler` returns a 200 body or a FakeResponse. `pattern` is like "GET /images/:key". */
+    interceptRoute(pattern: string, interceptor: Interceptor) {
+      interceptors.unshift([pattern, interceptor]);
+    },
+    interceptRouteOnce(pattern: string, interceptor: Interceptor) {
+      fakeApi.interceptRoute(pattern, (...parameters) => {
+        fakeApi.restoreRoute(pattern);
+        return interceptor(...parameters);
+      });
+    },
+    /** Responds in place of the server, which does not see the request. */
     setHandler(pattern: string, handler: RouteHandler) {
-      handlers.set(pattern, handler);
+      fakeApi.interceptRoute(pattern, (_commitRequest, request) => handler(request));
+    },
+    restoreRoute(pattern: string) {
+      interceptors = interceptors.filter(([key]) => key !== pattern);
     },
     listRequests: (pattern = '.*') => requests.filter(({ route }) => matchRoute(pattern, route)),
   };

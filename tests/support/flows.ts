@@ -3,7 +3,6 @@ import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native'
 import type { Investigation, Profile } from '@/src/lib/api/generated/types.gen';
 import type { PickedPhoto } from '@/src/services/photoPicker';
 import { buildPickedPhoto, buildRecord } from './builders';
-import { installRecordRoutes } from './recordRoutes';
 import { advanceTime, pressButton, renderApp } from './renderApp';
 import type { TestContext } from './testContext';
 
@@ -12,7 +11,6 @@ export const DISCLAIMER_PATTERN = /^Handlens supports investigation and learning
 /** Opens New Investigation from Home. */
 export async function openForm(profile: Partial<Profile> = {}) {
   const context = await renderApp('/', { profile });
-  installRecordRoutes(context);
   await pressButton('Capture evidence');
   return context;
 }
@@ -20,7 +18,6 @@ export async function openForm(profile: Partial<Profile> = {}) {
 /** Opens a record from Home. */
 export async function openRecord(fields: Partial<Investigation> = {}) {
   const context = await renderApp('/', { records: [buildRecord(fields)] });
-  installRecordRoutes(context);
   await pressButton(/Quarry block/);
   return context;
 }
@@ -31,11 +28,20 @@ export async function pickPhotos({ services }: TestContext, photos: Partial<Pick
   await pressButton('Library');
 }
 
+let tapX = 0;
+
+/** Returns the press event of a finger, at a position that no earlier tap had. */
+export function createTapEvent() {
+  tapX += 100;
+  return { nativeEvent: { pageX: tapX, pageY: 700, timestamp: Date.now() } };
+}
+
 /** Presses twice before any promise or timer of the first press has run. */
 export async function doublePressButton(name: string) {
   const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
+  const tapEvent = createTapEvent();
+  fireEvent.press(button, tapEvent);
+  fireEvent.press(button, tapEvent);
   await advanceTime(0);
 }
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
-import { buildAttempt, buildTodayChallenge } from './challengeBuilders';
-import type { FakeRequest } from './fakeApi';
+import { buildTodayChallenge } from './challengeBuilders';
 import { launchApp, pressButton, pressControl } from './renderApp';
 import { createTestContext } from './testContext';
 
@@ -9,28 +8,15 @@ export const TODAY_ROUTE = 'GET /challenges/today';
 export const PRACTICE_ROUTE = 'GET /challenges/practice';
 export const ATTEMPT_ROUTE = 'POST /challenges/:id/attempts';
 
-/** Adds challenge routes that serve `challenges`. A daily attempt increments the streak. */
 export async function createLearnContext({
   today = buildTodayChallenge(),
   practice = [] as Challenge[],
 } = {}) {
   const context = await createTestContext();
-  const challenges = { today, practice };
-
-  function handleAttempt({ params, body }: FakeRequest) {
-    const attempt = buildAttempt({ challengeId: params.id, answers: body.answers });
-    if (params.id === today.id) {
-      today.attempt = attempt;
-      challenges.today.streak += 1;
-      challenges.today.completedDates.push(today.date);
-    }
-    return { ...attempt, streak: challenges.today.streak };
-  }
-
-  context.api.setHandler(TODAY_ROUTE, () => challenges.today);
-  context.api.setHandler(PRACTICE_ROUTE, () => challenges.practice);
-  context.api.setHandler(ATTEMPT_ROUTE, handleAttempt);
-  return { ...context, challenges, handleAttempt };
+  return {
+    ...context,
+    challenges: Object.assign(context.serverData.challenges, { today, practice }),
+  };
 }
 
 export async function renderLearn(

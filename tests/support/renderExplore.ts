@@ -18,7 +18,7 @@ export async function renderExplore({
   ...options
 }: ExploreOptions = {}) {
   const context = await createTestContext(options);
-  context.api.setHandler('GET /geounits', () => units);
+  context.serverData.geoUnits = units;
   configure?.(context);
   await launchApp(context, '/explore');
   await flushQueries();

@@ -1,10 +1,8 @@
 import { queueDraft } from '@/src/lib/drafts/draftEdits';
+import { syncFieldbook } from '@/src/lib/queries/fieldbook';
 import { createSessionStore } from '@/src/lib/session/sessionStore';
 import { buildDraft, NOW } from './builders';
-import { createTestContext, type TestOptions } from './testContext';
-import { installUploadServer } from './uploadServer';
-
-export type UploadContext = Awaited<ReturnType<typeof createUploadContext>>;
+import { createTestContext, type TestContext, type TestOptions } from './testContext';
 
 let stopRunningSession: (() => void) | undefined;
 
@@ -34,17 +32,15 @@ export function createDeferred<Value = void>() {
   return { promise, resolve };
 }
 
-export async function createUploadContext({
-  isOnline = true,
-  ...options
-}: TestOptions & { isOnline?: boolean } = {}) {
+/** A context whose runs complete at once. */
+export async function createUploadContext(options?: TestOptions) {
   const context = await createTestContext(options);
-  context.setOnline(isOnline);
-  return { ...context, server: installUploadServer(context) };
+  context.serverData.hasInstantRuns = true;
+  return context;
 }
 
 /** Starts the app's stores and background tasks without screens. A second call is a cold start. */
-export async function launchSession({ services }: UploadContext) {
+export async function launchSession({ services }: TestContext) {
   stopRunningSession?.();
   const sessionStore = createSessionStore(services);
   stopRunningSession = sessionStore.stopSession;
@@ -54,6 +50,7 @@ export async function launchSession({ services }: UploadContext) {
   return {
     ...account,
     sessionStore,
+    syncRecords: () => syncFieldbook(account),
     listDrafts: () => [...account.draftStore.state.getState().drafts.values()],
     listRecords: () => [...account.fieldbookStore.state.getState().records.values()],
   };

@@ -12,24 +12,29 @@ import { StorageNotices } from '@/src/components/fieldbook/StorageNotices';
 import { Screen } from '@/src/components/ui/Screen';
 import { TabHeader } from '@/src/components/ui/TabHeader';
 import { useAccount } from '@/src/context/AccountContext';
-import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
+import {
+  FIELDBOOK_QUERY_KEY,
+  useFieldbookEntries,
+  useSyncStatus,
+} from '@/src/lib/queries/fieldbook';
 import { useFieldbookSearch } from '@/src/hooks/useFieldbookSearch';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useSyncOnFocus } from '@/src/hooks/useSyncOnFocus';
+import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { EMPTY_FILTER, type FieldbookFilter } from '@/src/lib/fieldbook/search';
-import { refreshAccount } from '@/src/lib/session/backgroundTasks';
+import { useIsOnline } from '@/src/lib/queryClient';
+import { refreshAccount } from '@/src/lib/session/account';
 
 export default function FieldbookScreen(): ReactElement {
   const account = useAccount();
   const isOnline = useIsOnline();
-  const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('capturedAt');
+  const entries = useFieldbookEntries('capturedAt');
+  const { isSyncing, syncErrorCode } = useSyncStatus();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const matches = useFieldbookSearch(entries, filter);
   const listRef = useRef<FlashListRef<FieldbookEntry>>(null);
   const hasEntries = entries.length > 0;
   const hasControls = hasEntries || isSyncing;
-  useSyncOnFocus();
+  useRefreshOnFocus(FIELDBOOK_QUERY_KEY);
 
   function changeFilter(newFilter: FieldbookFilter): void {
     listRef.current?.scrollToTop({ animated: false });

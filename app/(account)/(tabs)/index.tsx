@@ -10,20 +10,25 @@ import { PullToRefresh } from '@/src/components/ui/PullToRefresh';
 import { Screen } from '@/src/components/ui/Screen';
 import { ScreenContent } from '@/src/components/ui/ScreenContent';
 import { useAccount } from '@/src/context/AccountContext';
-import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
-import { TODAY_QUERY_KEY } from '@/src/lib/challenges/challengeCache';
-import { refreshAccount } from '@/src/lib/session/backgroundTasks';
+import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
+import { TODAY_QUERY_KEY } from '@/src/lib/queries/challenges';
+import {
+  FIELDBOOK_QUERY_KEY,
+  useFieldbookEntries,
+  useSyncStatus,
+} from '@/src/lib/queries/fieldbook';
+import { PROFILE_QUERY_KEY } from '@/src/lib/queries/profile';
+import { refreshAccount } from '@/src/lib/session/account';
 
 export default function HomeScreen(): ReactElement {
   const account = useAccount();
-  const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('createdAt');
+  const entries = useFieldbookEntries('createdAt');
+  const { isSyncing, syncErrorCode } = useSyncStatus();
+  const { refresh } = useRefreshOnFocus(PROFILE_QUERY_KEY, FIELDBOOK_QUERY_KEY, TODAY_QUERY_KEY);
   const hasNoEntries = entries.length === 0 && !isSyncing;
 
   function refreshHome(): Promise<unknown> {
-    return Promise.all([
-      refreshAccount(account),
-      account.queryClient.invalidateQueries({ queryKey: TODAY_QUERY_KEY }),
-    ]);
+    return Promise.all([refreshAccount(account), refresh()]);
   }
 
   return (

@@ -4,12 +4,14 @@ import { DraftDetail } from '@/src/components/result/DraftDetail';
 import { EntryOverlays, type EntryOverlay } from '@/src/components/result/EntryOverlays';
 import { MissingRecord } from '@/src/components/result/MissingRecord';
 import { RecordDetail } from '@/src/components/result/RecordDetail';
-import { useFieldbookEntry } from '@/src/hooks/useFieldbookEntry';
+import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
+import { FIELDBOOK_QUERY_KEY, useFieldbookEntry } from '@/src/lib/queries/fieldbook';
 
 export default function InvestigationScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const entry = useFieldbookEntry(id);
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
+  useRefreshOnFocus(FIELDBOOK_QUERY_KEY);
   if (!entry) return <MissingRecord />;
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChallengeSkeleton } from '@/src/components/learn/ChallengeSkeleton';
 import { PracticeChallenge } from '@/src/components/learn/PracticeChallenge';
 import { QueryFallback } from '@/src/components/learn/QueryFallback';
-import { usePracticeChallenges } from '@/src/hooks/useChallengeQueries';
+import { usePracticeChallenges } from '@/src/lib/queries/challenges';
 
 export default function PracticeScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,7 +4,7 @@ import { zNote } from '@/src/lib/api/generated/zod.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
 import { removeGeoUnit } from '@/src/lib/drafts/draftEdits';
-import { addGeoUnit } from '@/src/lib/geology/attachments';
+import { addGeoUnit } from '@/src/lib/fieldbook/attachments';
 import { findTextError } from '@/src/lib/textLimits';
 import { UnitSuggestion } from '../explore/UnitSuggestion';
 import { MapContextSection } from '../explore/MapContextSection';

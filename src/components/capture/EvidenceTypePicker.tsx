@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
-import { zEvidenceType } from '@/src/lib/api/generated/zod.gen';
-import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
+import { EVIDENCE_LABELS, EVIDENCE_TYPES } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
 import { Chip } from '../ui/Chip';
 import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
@@ -20,7 +19,7 @@ export function EvidenceTypePicker({ selectedType, onSelect }: Props): ReactElem
   return (
     <Section title="Evidence">
       <View role="radiogroup" style={styles.chips}>
-        {zEvidenceType.options.map((evidenceType) => (
+        {EVIDENCE_TYPES.map((evidenceType) => (
           <Chip
             key={evidenceType}
             label={EVIDENCE_LABELS[evidenceType]}

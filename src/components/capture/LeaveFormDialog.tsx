@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { AppErrorCode } from '@/src/lib/appError';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 
 interface Props {
-  saveErrorCode: string | null;
+  saveErrorCode: AppErrorCode | null;
   isImporting: boolean;
   onKeepDraft: () => void;
   onDiscard: () => void;

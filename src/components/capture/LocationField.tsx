@@ -1,9 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/context/ServicesContext';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { getErrorCode } from '@/src/lib/appError';
-import { locateDevice } from '@/src/lib/deviceLocation';
+import { locateDevice } from '@/src/lib/location/deviceLocation';
 import type { DraftLocation } from '@/src/lib/drafts/draft';
 import { formatCoordinates } from '@/src/lib/formatting';
 import { colors, radius, spacing } from '@/src/theme';
@@ -27,7 +27,7 @@ function describeSource({ photoId, accuracyMeters }: DraftLocation): string {
 
 export function LocationField({ location, onChange }: Props): ReactElement {
   const services = useServices();
-  const { mutate, isPending, error } = useExclusiveMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: () => locateDevice(services.location),
     onSuccess: (position) => onChange({ ...position, photoId: null }),
   });

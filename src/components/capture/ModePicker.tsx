@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import { PHOTO_LIMITS, type Draft } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
 import { filterPhotos } from '@/src/lib/drafts/draftEdits';
 import { MODE_LABELS } from '@/src/lib/investigations/labels';
-import { countAvailableRuns, formatResetDate } from '@/src/lib/session/allowance';
+import { countAvailableRuns, formatResetDate } from '@/src/lib/allowance';
 import { spacing } from '@/src/theme';
 import { ModeCard } from './ModeCard';
 import { QuickPhotoDialog } from './QuickPhotoDialog';

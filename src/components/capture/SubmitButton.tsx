@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import { hasContent, isSubmittable, type Draft } from '@/src/lib/drafts/draft';
 import { COST_LABELS } from '@/src/lib/investigations/labels';
-import { countAvailableRuns } from '@/src/lib/session/allowance';
+import { countAvailableRuns } from '@/src/lib/allowance';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 

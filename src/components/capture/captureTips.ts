@@ -22,4 +22,5 @@ export const CAPTURE_TIPS: Record<EvidenceType, { title: string; advice: string 
     title: 'One page at a time',
     advice: 'Lay it flat, fill the frame, and keep your shadow off it.',
   },
+  unknown: { title: 'Fill the frame', advice: 'Use even light, and add something for scale.' },
 };

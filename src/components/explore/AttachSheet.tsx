@@ -1,7 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useAccount } from '@/src/context/AccountContext';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useFieldbookEntries } from '@/src/hooks/useFieldbookEntries';
+import { useFieldbookEntries, useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
@@ -27,10 +26,10 @@ interface Props {
 }
 
 export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props): ReactElement {
-  const { fieldbookSync } = useAccount();
-  const { entries, isSyncing, syncErrorCode } = useFieldbookEntries('createdAt');
+  const entries = useFieldbookEntries('createdAt');
+  const { isSyncing, syncErrorCode, syncNow } = useSyncStatus();
   const { attachToNewDraft } = useUnitAttachment(unit);
-  const draftCreation = useExclusiveMutation({
+  const draftCreation = useMutation({
     mutationFn: attachToNewDraft,
     onSuccess: onDraftCreated,
   });
@@ -76,7 +75,7 @@ export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props
         <LoadFailure
           title="Your Fieldbook didn’t load"
           errorCode={syncErrorCode}
-          onRetry={() => fieldbookSync.syncRecords()}
+          onRetry={syncNow}
         />
       )}
     </Sheet>

@@ -1,24 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
-import { describeError } from '@/src/lib/errorMessages';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatDateTime } from '@/src/lib/formatting';
 import {
   findAttachmentBlocker,
   MAX_ATTACHMENT_COUNT,
   type AttachmentBlocker,
-} from '@/src/lib/geology/attachments';
+} from '@/src/lib/fieldbook/attachments';
 import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
+import { ErrorNotice } from '../ui/ErrorNotice';
 import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
 import { Icon } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
 import { Photo } from '../ui/Photo';
 import { Touchable } from '../ui/Touchable';
 
@@ -29,11 +28,6 @@ const BLOCKER_LABELS: Record<AttachmentBlocker, string> = {
   offline: 'Needs a connection',
 };
 
-const REJECTION_MESSAGES: Record<string, string> = {
-  geo_unit_not_found: 'This map has been updated. Move the map to reload it, then try again.',
-  map_context_limit: `An investigation holds up to ${MAX_ATTACHMENT_COUNT} map units. Remove one first.`,
-};
-
 interface Props {
   entry: FieldbookEntry;
   unit: GeoUnit;
@@ -41,7 +35,7 @@ interface Props {
 }
 
 export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElement {
-  const { mutate, isPending, error } = useExclusiveMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: useUnitAttachment(unit).attachToEntry,
   });
   const blocker = findAttachmentBlocker(entry, unit.id, useIsOnline());
@@ -76,12 +70,7 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
           <Icon name="checkmark-circle" size={24} color="success" />
         )}
       </Touchable>
-      {error && (
-        <Notice
-          tone="error"
-          message={REJECTION_MESSAGES[getErrorCode(error)] ?? describeError(error)}
-        />
-      )}
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
     </View>
   );
 }

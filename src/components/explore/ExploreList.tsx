@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useNearbyUnits } from '@/src/hooks/useNearbyUnits';
+import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { Notice } from '../ui/Notice';

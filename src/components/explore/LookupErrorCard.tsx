@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { LookupStatus, NearbyUnits } from '@/src/hooks/useNearbyUnits';
+import type { LookupStatus, NearbyUnits } from '@/src/lib/queries/geoUnits';
 import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
 import { spacing, type ColorName } from '@/src/theme';
 import { AppText } from '../ui/AppText';

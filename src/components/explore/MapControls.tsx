@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { NearbyUnits } from '@/src/hooks/useNearbyUnits';
+import type { NearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../ui/AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnitAt } from '@/src/hooks/useNearbyUnits';
+import { useUnitAt } from '@/src/lib/queries/geoUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { formatAge } from '@/src/lib/geology/ages';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { NearbyUnits } from '@/src/hooks/useNearbyUnits';
+import type { NearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { formatAge, sortYoungestFirst } from '@/src/lib/geology/ages';
 import { Icon } from '../ui/Icon';

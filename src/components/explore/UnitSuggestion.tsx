@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useUnitAt } from '@/src/hooks/useNearbyUnits';
+import { useUnitAt } from '@/src/lib/queries/geoUnits';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { createDraftEntry } from '@/src/lib/fieldbook/entries';
-import { findAttachmentBlocker } from '@/src/lib/geology/attachments';
+import { findAttachmentBlocker } from '@/src/lib/fieldbook/attachments';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { radius, spacing } from '@/src/theme';
 import { Card } from '../ui/Card';
 import { TextButton } from '../ui/TextButton';

@@ -1,4 +1,4 @@
-import type { NearbyUnits } from '@/src/hooks/useNearbyUnits';
+import type { NearbyUnits } from '@/src/lib/queries/geoUnits';
 import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
 import { formatCount } from '@/src/lib/formatting';
 

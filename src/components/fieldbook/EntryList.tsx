@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
-import { useLocalDate } from '@/src/hooks/useLocalDate';
+import { useLocalDate } from '@/src/lib/challenges/localDate';
 import { getDayHeading } from '@/src/lib/fieldbook/dayGroups';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatTime } from '@/src/lib/formatting';

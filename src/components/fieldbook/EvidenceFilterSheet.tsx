@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
-import { zEvidenceType } from '@/src/lib/api/generated/zod.gen';
-import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
+import { EVIDENCE_LABELS, EVIDENCE_TYPES } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
 import { Chip } from '../ui/Chip';
 import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
@@ -22,7 +21,7 @@ export function EvidenceFilterSheet({ selectedType, onSelect, onClose }: Props):
   return (
     <Sheet title="Evidence type" onClose={onClose}>
       <View role="radiogroup" style={styles.options}>
-        {[null, ...zEvidenceType.options].map((evidenceType) => (
+        {[null, ...EVIDENCE_TYPES].map((evidenceType) => (
           <Chip
             key={evidenceType}
             label={getEvidenceFilterLabel(evidenceType)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { AppErrorCode } from '@/src/lib/appError';
 import { spacing } from '@/src/theme';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadFailure } from '../ui/LoadFailure';
@@ -11,7 +12,7 @@ const SKELETON_ROW_COUNT = 6;
 
 interface Props {
   isSyncing: boolean;
-  syncErrorCode: string | null;
+  syncErrorCode: AppErrorCode | null;
   onRetry: () => void;
 }
 

@@ -26,7 +26,7 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
         contentContainerStyle={styles.content}
       >
         <View role="radiogroup" aria-label="Mode" style={styles.modes}>
-          {[null, ...zAnalysisMode.options].map((mode) => (
+          {[null, ...zAnalysisMode.unwrap().options].map((mode) => (
             <Chip
               key={mode}
               label={mode ? SHORT_MODE_LABELS[mode] : 'All'}

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import type { AnalysisMode } from '@/src/lib/api/generated/types.gen';
 import { describeQueueShortfall } from '@/src/lib/drafts/queueCost';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { Notice } from '../ui/Notice';
 
 const STORE_ACTION = { label: 'Go to Store', onPress: () => router.navigate('/store') };

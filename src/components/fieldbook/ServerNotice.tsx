@@ -1,20 +1,26 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
-import { useIsServerFailing } from '@/src/hooks/useIsServerFailing';
-import { refreshAccount } from '@/src/lib/session/backgroundTasks';
-import { Notice } from '../ui/Notice';
+import { getErrorCode } from '@/src/lib/appError';
+import { getSendAttempt } from '@/src/lib/drafts/draftStatus';
+import { useSyncStatus } from '@/src/lib/queries/fieldbook';
+import { refreshAccount } from '@/src/lib/session/account';
+import { RefreshNotice } from '../ui/RefreshNotice';
 
-export function ServerNotice(): ReactElement | null {
+/** Shown when the latest sync, poll or upload got no usable response. */
+export function ServerNotice(): ReactElement {
   const account = useAccount();
-  const isServerFailing = useIsServerFailing();
-  const { mutate, isPending } = useMutation({ mutationFn: () => refreshAccount(account) });
-  if (!isServerFailing && !isPending) return null;
+  const { syncErrorCode } = useSyncStatus();
+  const drafts = useStore(account.draftStore.state, (state) => state.drafts);
+  const hasUploadFailed = useStore(account.retryScheduler.attempts, (attempts) =>
+    [...drafts.values()].some(
+      (draft) => getErrorCode(getSendAttempt(draft, attempts).failure?.error) === 'unreachable',
+    ),
+  );
   return (
-    <Notice
-      tone="offline"
-      message="Handlens can’t be reached right now. Nothing is lost, and it will keep trying."
-      action={{ label: isPending ? 'Trying…' : 'Try now', onPress: mutate }}
+    <RefreshNotice
+      hasFailed={syncErrorCode !== null || hasUploadFailed}
+      refresh={() => refreshAccount(account)}
     />
   );
 }

@@ -2,14 +2,23 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { formatCount } from '@/src/lib/formatting';
+import { useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { Notice } from '../ui/Notice';
 
 export function StorageNotices(): ReactElement {
   const { draftStore, fieldbookStore } = useAccount();
   const unreadableCount = useStore(draftStore.state, (state) => state.unreadableCount);
   const hasFailedWrite = useStore(fieldbookStore.state, (state) => state.hasFailedWrite);
+  const { missingCount, syncErrorCode } = useSyncStatus();
   return (
     <>
+      {missingCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(missingCount, 'record')} missing from this phone`}
+          message={`Everything is safe in your account. ${syncErrorCode ? 'Loading carries on when Handlens can be reached.' : 'Update Handlens to see it all.'}`}
+        />
+      )}
       {unreadableCount > 0 && (
         <Notice
           tone="warning"

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import { formatCount } from '@/src/lib/formatting';
-import { countAvailableRuns, formatResetDate } from '@/src/lib/session/allowance';
+import { countAvailableRuns, formatResetDate } from '@/src/lib/allowance';
 import { spacing } from '@/src/theme';
 import { StatCard } from '../ui/StatCard';
 

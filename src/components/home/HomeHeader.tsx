@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';

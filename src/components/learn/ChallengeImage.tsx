@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUri } from '@/src/hooks/usePhotoUri';
+import { usePhotoUri, getPhotoQueryKey } from '@/src/lib/queries/photos';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
-import { getPhotoQueryKey } from '@/src/lib/photos/imageCache';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';

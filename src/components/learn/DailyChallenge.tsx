@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useAttemptMutation } from '@/src/hooks/useChallengeQueries';
-import { useLocalDate } from '@/src/hooks/useLocalDate';
+import { useLocalDate } from '@/src/lib/challenges/localDate';
+import { useAttemptMutation } from '@/src/lib/queries/challenges';
 import type { TodayChallenge } from '@/src/lib/api/generated/types.gen';
 import { DAILY_CHALLENGE_TITLE } from '@/src/lib/challenges/labels';
 import { formatCount, formatDate } from '@/src/lib/formatting';

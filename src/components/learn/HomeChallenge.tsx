@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTodayChallenge } from '@/src/hooks/useChallengeQueries';
+import { useTodayChallenge } from '@/src/lib/queries/challenges';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAttemptMutation } from '@/src/hooks/useChallengeQueries';
+import { useAttemptMutation } from '@/src/lib/queries/challenges';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { formatProgress } from '@/src/lib/challenges/labels';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import { FeatureRow } from '../ui/FeatureRow';
 
 export function AiDisclosure(): ReactElement {

@@ -1,7 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useProfile } from '@/src/hooks/useProfile';
+import {
+  grantConsent,
+  sendPendingConsent,
+  updateProfile,
+  useProfile,
+} from '@/src/lib/queries/profile';
 import { getErrorCode } from '@/src/lib/appError';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -9,10 +14,13 @@ import { Card } from '../ui/Card';
 import { ErrorNotice } from '../ui/ErrorNotice';
 
 export function ConsentCard(): ReactElement {
-  const { grantConsent, sendPendingConsent, withdrawConsent } = useAccount().profileStore;
+  const account = useAccount();
   const { hasAiConsent } = useProfile();
-  const { mutate, isPending, error } = useExclusiveMutation({
-    mutationFn: () => (hasAiConsent ? withdrawConsent() : grantConsent().then(sendPendingConsent)),
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () =>
+      hasAiConsent
+        ? updateProfile(account, { hasAiConsent: false })
+        : grantConsent(account).then(() => sendPendingConsent(account)),
   });
   return (
     <Card>

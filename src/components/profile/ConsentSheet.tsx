@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { getErrorCode } from '@/src/lib/appError';
+import { grantConsent } from '@/src/lib/queries/profile';
 import { AiDisclosure } from './AiDisclosure';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -14,9 +15,9 @@ interface Props {
 }
 
 export function ConsentSheet({ onConsent, onKeepDraft, onClose }: Props): ReactElement {
-  const { profileStore } = useAccount();
-  const { mutate, isPending, error } = useExclusiveMutation({
-    mutationFn: profileStore.grantConsent,
+  const account = useAccount();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => grantConsent(account),
     onSuccess: onConsent,
   });
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import { useSessionStore } from '@/src/context/SessionContext';
+import { useSessionStore } from '@/src/lib/session/SessionContext';
 import { useDraftCount } from '@/src/hooks/useDraftCount';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import { formatCount, formatList } from '@/src/lib/formatting';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

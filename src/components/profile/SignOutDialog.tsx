@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSessionStore } from '@/src/context/SessionContext';
+import { useSessionStore } from '@/src/lib/session/SessionContext';
 import { useDraftCount } from '@/src/hooks/useDraftCount';
 import { formatCount } from '@/src/lib/formatting';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

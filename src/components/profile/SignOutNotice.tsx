@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useSessionStore } from '@/src/context/SessionContext';
+import { useSessionStore } from '@/src/lib/session/SessionContext';
 import type { SignOutReason } from '@/src/lib/session/sessionStore';
 import { Notice } from '../ui/Notice';
 

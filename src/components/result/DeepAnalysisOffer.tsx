@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { createDeepDraft } from '@/src/lib/drafts/deepDraft';
@@ -17,7 +17,7 @@ interface Props {
 
 export function DeepAnalysisOffer({ record }: Props): ReactElement {
   const { draftStore, imageCache } = useAccount();
-  const { mutate, isPending, error } = useExclusiveMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: () => createDeepDraft(draftStore, imageCache, record),
     onSuccess: (draftId) => openDraftForm(draftId, 'new'),
   });

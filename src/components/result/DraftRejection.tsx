@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import { useProfile } from '@/src/hooks/useProfile';
-import { getErrorCode } from '@/src/lib/appError';
+import { useProfile } from '@/src/lib/queries/profile';
+import { getErrorCode, type AppErrorCode } from '@/src/lib/appError';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { queueDraft } from '@/src/lib/drafts/draftEdits';
 import { getRejectionRecovery } from '@/src/lib/drafts/rejectionRecovery';
@@ -23,7 +23,7 @@ const READY_HEADING = { icon: 'cloud-upload-outline', title: 'Ready to submit' }
 
 interface Props {
   draft: Draft;
-  refusalCode: string;
+  refusalCode: AppErrorCode;
 }
 
 export function DraftRejection({ draft, refusalCode }: Props): ReactElement {

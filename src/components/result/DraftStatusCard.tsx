@@ -20,7 +20,7 @@ export function DraftStatusCard({ draft, status }: Props): ReactElement {
   if (draft.refusalCode) return <DraftRejection draft={draft} refusalCode={draft.refusalCode} />;
   if (status.kind === 'uploading') {
     return (
-      <UploadProgress photoCount={draft.photos.length}>
+      <UploadProgress draft={draft}>
         {!isLocked(draft) && <QueuedDraftActions draft={draft} />}
       </UploadProgress>
     );

@@ -1,14 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zFollowUpQuestion } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { describeErrorCode } from '@/src/lib/errorMessages';
 import { countRemainingFollowUps, hasPendingFollowUp } from '@/src/lib/investigations/followUps';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { findTextError } from '@/src/lib/textLimits';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
@@ -25,7 +25,7 @@ interface Props {
 export function FollowUpComposer({ record }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const { mutate, isPending, error, variables } = useExclusiveMutation({
+  const { mutate, isPending, error, variables } = useMutation({
     mutationFn: useRecordActions(record.id).askFollowUp,
     onSuccess: () => setText(''),
   });

@@ -1,8 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import type { View } from 'react-native';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
@@ -11,6 +10,7 @@ import {
   FOLLOW_UP_LIMIT,
   hasPendingFollowUp,
 } from '@/src/lib/investigations/followUps';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function FollowUpsSection({ record, onScrollRequest }: Props): ReactElement {
-  const retry = useExclusiveMutation({ mutationFn: useRecordActions(record.id).askFollowUp });
+  const retry = useMutation({ mutationFn: useRecordActions(record.id).askFollowUp });
   const isOnline = useIsOnline();
   const remainingCount = countRemainingFollowUps(record);
   const canRetry =

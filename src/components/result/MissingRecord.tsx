@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useAccount } from '@/src/context/AccountContext';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
+import { useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { radius } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { Disclaimer } from '../ui/Disclaimer';
@@ -14,14 +13,13 @@ import { Skeleton } from '../ui/Skeleton';
 
 /** Shown for an ID that the phone does not have: it is not synced yet, or it was deleted. */
 export function MissingRecord(): ReactElement {
-  const { fieldbookSync } = useAccount();
-  const { hasAttempted, errorCode } = useStore(fieldbookSync.state);
+  const { isSyncing, syncErrorCode: errorCode, syncNow } = useSyncStatus();
   const navigateBack = useNavigateBack();
   return (
     <Screen>
       <ScreenHeader title="Investigation" />
       <ScreenContent>
-        {!hasAttempted && (
+        {isSyncing && (
           <>
             <Skeleton height={200} borderRadius={radius.lg} />
             <Skeleton width="60%" height={28} />
@@ -29,13 +27,9 @@ export function MissingRecord(): ReactElement {
           </>
         )}
         {errorCode !== null && (
-          <LoadFailure
-            title="This didn’t load"
-            errorCode={errorCode}
-            onRetry={fieldbookSync.syncRecords}
-          />
+          <LoadFailure title="This didn’t load" errorCode={errorCode} onRetry={syncNow} />
         )}
-        {hasAttempted && errorCode === null && (
+        {!isSyncing && errorCode === null && (
           <EmptyState
             icon="book-outline"
             title="Not in your Fieldbook"

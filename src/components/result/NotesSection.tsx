@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

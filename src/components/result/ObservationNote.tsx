@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { UserObservation } from '@/src/lib/api/generated/types.gen';
 import { formatDateTime } from '@/src/lib/formatting';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

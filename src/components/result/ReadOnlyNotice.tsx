@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { Notice } from '../ui/Notice';
 
 export function ReadOnlyNotice(): ReactElement | null {

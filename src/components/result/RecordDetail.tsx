@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import { useResultFeedback } from '@/src/hooks/useResultFeedback';
 import type { RecordEntry } from '@/src/lib/fieldbook/entries';
 import { formatDateTime } from '@/src/lib/formatting';
+import { useIsOnline } from '@/src/lib/queryClient';
+import { ServerNotice } from '../fieldbook/ServerNotice';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { DeepAnalysisOffer } from './DeepAnalysisOffer';
@@ -72,10 +73,11 @@ export function RecordDetail({ entry, onOpenOverlay }: Props): ReactElement {
       }
       footer={acceptsFollowUps && <FollowUpComposer record={record} />}
     >
-      {record.hazardNotices.map(({ hazard, title, message }) => (
-        <Notice key={hazard} tone="warning" title={title} message={message} />
+      {record.hazardNotices.map(({ title, message }) => (
+        <Notice key={title} tone="warning" title={title} message={message} />
       ))}
       <ReadOnlyNotice />
+      <ServerNotice />
       {record.status === 'processing' && <RunProgress record={record} />}
       {failureCode !== null && <RunFailure record={record} failureCode={failureCode} />}
       {result && (

@@ -1,12 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { FAILURE_TEXTS } from '@/src/lib/investigations/failures';
 import { NO_CHARGE_LABELS } from '@/src/lib/investigations/labels';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -18,7 +18,7 @@ interface Props {
 
 export function RunFailure({ record, failureCode }: Props): ReactElement {
   const { retryRun } = useRecordActions(record.id);
-  const { mutate, isPending, error } = useExclusiveMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: () => retryRun(record.images.map(({ id }) => id)),
   });
   const isOnline = useIsOnline();

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Share } from 'react-native';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
 import { logBackgroundError } from '@/src/lib/appError';
 import { buildShareText } from '@/src/lib/investigations/shareText';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function ShareButton({ record, result }: Props): ReactElement {
-  const { mutate } = useExclusiveMutation({
+  const { mutate } = useMutation({
     mutationFn: () =>
       Share.share({ message: buildShareText(record, result) }).catch(logBackgroundError),
   });

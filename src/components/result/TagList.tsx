@@ -1,11 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRecordActions } from '@/src/hooks/useRecordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zTag } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
@@ -22,9 +22,7 @@ export function TagList({ record }: Props): ReactElement {
   const { tags } = record;
   const { addTag, removeTag } = useRecordActions(record.id);
   const [isAdding, setIsAdding] = useState(false);
-  const removal = useExclusiveMutation({
-    mutationFn: removeTag,
-  });
+  const removal = useMutation({ mutationFn: removeTag });
   const isOnline = useIsOnline();
   const isDisabled = !isOnline || removal.isPending;
 

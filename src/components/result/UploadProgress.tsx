@@ -2,24 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
+import type { Draft } from '@/src/lib/drafts/draft';
+import { getSendAttempt } from '@/src/lib/drafts/draftStatus';
 import { formatCount } from '@/src/lib/formatting';
 import { colors, radius } from '@/src/theme';
 import { EmptyState } from '../ui/EmptyState';
 
 interface Props {
-  photoCount: number;
+  draft: Draft;
   children: ReactNode;
 }
 
-export function UploadProgress({ photoCount, children }: Props): ReactElement {
-  const percent = useStore(useAccount().uploadQueue.state, ({ activeUpload }) =>
-    Math.round((activeUpload?.fraction ?? 0) * 100),
+export function UploadProgress({ draft, children }: Props): ReactElement {
+  const percent = useStore(useAccount().retryScheduler.attempts, (attempts) =>
+    Math.round((getSendAttempt(draft, attempts).progress ?? 0) * 100),
   );
   return (
     <EmptyState
       icon="cloud-upload-outline"
       color="observation"
-      title={`Uploading ${formatCount(photoCount, 'photo')}`}
+      title={`Uploading ${formatCount(draft.photos.length, 'photo')}`}
       message="You can leave. If the signal drops, it carries on later."
     >
       <View

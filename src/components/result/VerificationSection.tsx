@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
 import { formatIndexLetter } from '@/src/lib/investigations/labels';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/ListCard';

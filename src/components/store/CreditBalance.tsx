@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile } from '@/src/lib/queries/profile';
 import { PHOTO_LIMITS } from '@/src/lib/drafts/draft';
 import { FOLLOW_UP_LIMIT } from '@/src/lib/investigations/followUps';
 import { spacing } from '@/src/theme';

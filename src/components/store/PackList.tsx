@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useOffers } from '@/src/hooks/useStoreQueries';
-import { getErrorCode } from '@/src/lib/appError';
-import { describeStoreError } from '@/src/lib/purchases/purchaseNotices';
+import { describeError } from '@/src/lib/errorMessages';
+import { useOffers } from '@/src/lib/queries/credits';
+import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -49,7 +48,7 @@ export function PackList({ busyPackId, onBuy }: Props): ReactElement {
         icon="storefront-outline"
         color="textMuted"
         title="Packs are unavailable"
-        message={describeStoreError(getErrorCode(error))}
+        message={describeError(error)}
       >
         <Button label="Retry" icon="refresh" variant="secondary" onPress={() => refetch()} />
       </EmptyState>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useLedger } from '@/src/hooks/useStoreQueries';
-import { describeError } from '@/src/lib/errorMessages';
+import { getErrorCode } from '@/src/lib/appError';
+import { useLedger } from '@/src/lib/queries/credits';
+import { useIsOnline } from '@/src/lib/queryClient';
+import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListCard } from '../ui/ListCard';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
@@ -29,11 +30,10 @@ export function PurchaseHistory({ isRestoring, onRestore }: Props): ReactElement
         <Notice tone="offline" message="Your history will load when you’re back online." />
       )}
       {isOnline && error && (
-        <Notice
-          tone="error"
+        <ErrorNotice
           title="Your history didn’t load"
-          message={describeError(error)}
-          action={{ label: 'Retry', onPress: refetch }}
+          errorCode={getErrorCode(error)}
+          onRetry={refetch}
         />
       )}
       {isOnline && isPending && (

@@ -1,7 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { usePurchases } from '@/src/hooks/usePurchases';
+import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
+import { PROFILE_QUERY_KEY } from '@/src/lib/queries/profile';
 import { Notice } from '../ui/Notice';
+import { RefreshNotice } from '../ui/RefreshNotice';
 import { ScreenContent } from '../ui/ScreenContent';
 import { CreditBalance } from './CreditBalance';
 import { PackList } from './PackList';
@@ -10,6 +13,7 @@ import { PurchaseHistory } from './PurchaseHistory';
 /** Scrolls to the top when the notices change, so that an outcome is never out of view. */
 export function StoreContent(): ReactElement {
   const { notices, busyPackId, isRestoring, buyPack, restorePurchases } = usePurchases();
+  const profileRefresh = useRefreshOnFocus(PROFILE_QUERY_KEY);
   const scrollViewRef = useRef<ScrollView>(null);
   const noticesKey = notices.map(({ message }) => message).join();
 
@@ -20,6 +24,7 @@ export function StoreContent(): ReactElement {
   return (
     <ScreenContent ref={scrollViewRef}>
       <CreditBalance />
+      <RefreshNotice {...profileRefresh} />
       {notices.map((notice) => (
         <Notice key={notice.message} {...notice} />
       ))}

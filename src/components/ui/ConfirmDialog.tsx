@@ -1,5 +1,5 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useExclusiveMutation } from '@/src/hooks/useExclusiveMutation';
 import { describeError } from '@/src/lib/errorMessages';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -23,7 +23,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: Props): ReactElement {
-  const { mutate, isPending, error } = useExclusiveMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: async () => onConfirm(),
     onSuccess: onClose,
   });

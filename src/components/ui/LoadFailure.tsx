@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { AppErrorCode } from '@/src/lib/appError';
 import { describeErrorCode } from '@/src/lib/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface Props {
   title: string;
-  errorCode: string;
+  errorCode: AppErrorCode;
   onRetry: () => void;
 }
 

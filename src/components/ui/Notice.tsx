@@ -14,11 +14,16 @@ const TONES = {
   offline: { color: 'textMuted', icon: 'cloud-offline-outline' },
 } satisfies Record<string, { color: ColorName; icon: IconName }>;
 
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Props {
   tone: keyof typeof TONES;
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
 }
 
 export function Notice({ tone, title, message, action }: Props): ReactElement {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
-import { usePhotoUri } from '@/src/hooks/usePhotoUri';
+import { usePhotoUri } from '@/src/lib/queries/photos';
 import type { PhotoReference } from '@/src/lib/photos/imageCache';
 import { colors } from '@/src/theme';
 import { Icon } from './Icon';

@@ -8,7 +8,7 @@ import {
   type NativeScrollEvent,
 } from 'react-native';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
-import { usePhotoUri } from '@/src/hooks/usePhotoUri';
+import { usePhotoUri } from '@/src/lib/queries/photos';
 import type { Size } from '@/src/lib/investigations/marks';
 import type { PhotoReference } from '@/src/lib/photos/imageCache';
 import { spacing } from '@/src/theme';

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -19,9 +21,20 @@ interface Props {
   children: ReactNode;
 }
 
+/** Closes through a Touchable, so that a double tap does not close the sheet that it opened. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { close } = useBottomSheet();
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.72} />
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      pressBehavior="none"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.72}
+    >
+      <Touchable aria-hidden onPress={close} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -8,4 +8,5 @@ export const EVIDENCE_ICONS: Record<EvidenceType, IconName> = {
   structure: 'pulse-outline',
   map: 'map-outline',
   field_note: 'document-text-outline',
+  unknown: 'image-outline',
 };

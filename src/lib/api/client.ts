@@ -1,11 +1,17 @@
 import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import type { z } from 'zod';
-import { ApiError, createResponseError, UnreachableError } from './apiError';
+import { z } from 'zod';
+import { ApiError, AppError } from '../appError';
+import { parseErrorCode } from '../errorMessages';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+const errorBodySchema = z.object({
+  code: z.string().transform(parseErrorCode),
+  message: z.string(),
+});
+
 export interface ApiClient {
-  /** Resolves for a status below 400. Rejects with an ApiError or an UnreachableError. */
+  /** Resolves for a status below 400. Rejects with an ApiError or as "unreachable". */
   sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>>;
   requestJson<Body>(schema: z.ZodType<Body>, config: AxiosRequestConfig): Promise<Body>;
 }
@@ -20,7 +26,17 @@ interface ApiSession {
 export function parseResponseBody<Body>(schema: z.ZodType<Body>, data: unknown): Body {
   const parsed = schema.safeParse(data);
   if (parsed.success) return parsed.data;
-  throw new UnreachableError('The response body failed validation.', { cause: parsed.error });
+  throw new AppError('unreachable', 'The response body failed validation.', {
+    cause: parsed.error,
+  });
+}
+
+/** A response without the API's error body comes from a proxy or a captive portal. */
+function createResponseError({ status, data, headers }: AxiosResponse<unknown>): AppError {
+  const body = errorBodySchema.safeParse(data).data;
+  if (!body) return new AppError('unreachable', `Status ${status} came without an API error body.`);
+  const retryAfterMs = Number(headers['retry-after']) * 1000 || 0;
+  return new ApiError(body.code, body.message, status, data, retryAfterMs);
 }
 
 export function createApiClient(apiUrl: string, session?: ApiSession): ApiClient {
@@ -34,7 +50,7 @@ export function createApiClient(apiUrl: string, session?: ApiSession): ApiClient
 
   async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     const response = await http.request<unknown>(config).catch((cause: unknown) => {
-      throw new UnreachableError(`No response from ${config.url}: ${String(cause)}`);
+      throw new AppError('unreachable', `No response from ${config.url}: ${String(cause)}`);
     });
     if (response.status < 400) return response;
     const error = createResponseError(response);

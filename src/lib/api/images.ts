@@ -1,4 +1,4 @@
-import { UnreachableError } from './apiError';
+import { AppError } from '../appError';
 import type { ApiClient } from './client';
 import type { EvidenceImage } from './generated/types.gen';
 import { zEvidenceImage } from './generated/zod.gen';
@@ -37,7 +37,10 @@ export async function downloadImage(
     timeout: TRANSFER_TIMEOUT_MS,
   });
   if (headers['content-type'] !== 'image/jpeg') {
-    throw new UnreachableError(`Expected image/jpeg, received ${String(headers['content-type'])}.`);
+    throw new AppError(
+      'unreachable',
+      `Expected image/jpeg, received ${String(headers['content-type'])}.`,
+    );
   }
   return data as ArrayBuffer;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { UnreachableError } from './apiError';
+import { AppError } from '../appError';
 import { parseResponseBody, type ApiClient } from './client';
 import type {
   FollowUpRequest,
@@ -9,16 +9,15 @@ import type {
   ObservationRequest,
   SubmitRequest,
 } from './generated/types.gen';
-import {
-  zInvestigation,
-  zListInvestigationsResponse,
-  zListInvestigationVersionsResponse,
-} from './generated/zod.gen';
+import { zInvestigation, zInvestigationVersion } from './generated/zod.gen';
 
 export const MAX_BATCH_SIZE = 50;
 
+const unparsedRecordsSchema = z.array(z.looseObject({ id: z.string() }));
+
 export const versionListingSchema = z.object({
-  versions: zListInvestigationVersionsResponse,
+  /** A listing that version 1 of the app stored has no `updatedAt`. */
+  versions: z.array(zInvestigationVersion.extend({ updatedAt: z.string().optional() })),
   etag: z.string().optional(),
 });
 export type VersionListing = z.infer<typeof versionListingSchema>;
@@ -40,7 +39,7 @@ async function requestNoContent(
   data?: object,
 ): Promise<void> {
   const { status } = await api.sendRequest({ method, url: `/investigations${path}`, data });
-  if (status !== 204) throw new UnreachableError(`Expected status 204, received ${status}.`);
+  if (status !== 204) throw new AppError('unreachable', `Expected status 204, received ${status}.`);
 }
 
 export function createInvestigation(
@@ -71,17 +70,28 @@ export function addTag(api: ApiClient, id: string, tag: string): Promise<Investi
 }
 
 export function removeTag(api: ApiClient, id: string, tag: string): Promise<Investigation> {
-  return requestInvestigation(api, 'DELETE', `/${id}/tags?tag=${encodeURIComponent(tag)}`);
+  return api.requestJson(zInvestigation, {
+    method: 'DELETE',
+    url: `/investigations/${id}/tags`,
+    params: { tag },
+  });
 }
 
 export function deleteInvestigation(api: ApiClient, id: string): Promise<void> {
   return requestNoContent(api, 'DELETE', `/${id}`);
 }
 
-/** Takes up to MAX_BATCH_SIZE IDs, and omits those that no longer exist. */
-export function listInvestigations(api: ApiClient, ids: string[]): Promise<Investigation[]> {
+/** Takes up to MAX_BATCH_SIZE IDs. A record that cannot be parsed is only in `existingIds`. */
+export async function listInvestigations(
+  api: ApiClient,
+  ids: string[],
+): Promise<{ records: Investigation[]; existingIds: string[] }> {
   const params = { ids: ids.join(',') };
-  return api.requestJson(zListInvestigationsResponse, { url: '/investigations', params });
+  const items = await api.requestJson(unparsedRecordsSchema, { url: '/investigations', params });
+  return {
+    records: items.flatMap((item) => zInvestigation.safeParse(item).data ?? []),
+    existingIds: items.map(({ id }) => id),
+  };
 }
 
 /** Resolves to `knownListing` itself when the server's list has not changed. */
@@ -96,7 +106,7 @@ export async function listInvestigationVersions(
     headers: { 'If-None-Match': knownListing?.etag, 'Cache-Control': 'max-age=0' },
   });
   if (status === 304 && knownListing) return knownListing;
-  const versions = parseResponseBody(zListInvestigationVersionsResponse, data);
+  const versions = parseResponseBody(versionListingSchema.shape.versions, data);
   return { versions, etag: headers.etag?.toString() };
 }
 

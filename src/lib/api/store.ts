@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError } from './apiError';
+import { ApiError } from '../appError';
 import { parseResponseBody, type ApiClient } from './client';
 import type {
   CreditPack,

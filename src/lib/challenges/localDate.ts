@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import type { DeviceStatusStore } from '../deviceStatus';
+import { useSyncExternalStore } from 'react';
 
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -8,7 +9,7 @@ export function getLocalDate(): string {
 }
 
 /** Calls `listener` whenever the local date may have changed. Returns a function that unsubscribes. */
-export function watchLocalDate(deviceStatus: DeviceStatusStore, listener: () => void): () => void {
+export function watchLocalDate(listener: () => void): () => void {
   let timer = startMidnightTimer();
 
   function startMidnightTimer(): ReturnType<typeof setTimeout> {
@@ -23,9 +24,14 @@ export function watchLocalDate(deviceStatus: DeviceStatusStore, listener: () => 
   }
 
   // Timers are suspended in the background, where the time zone can also change.
-  const unsubscribe = deviceStatus.subscribe(notifyListener);
+  const unsubscribe = focusManager.subscribe(notifyListener);
   return () => {
     clearTimeout(timer);
     unsubscribe();
   };
+}
+
+/** Returns the phone's date as "YYYY-MM-DD", and renders again when it changes. */
+export function useLocalDate(): string {
+  return useSyncExternalStore(watchLocalDate, getLocalDate);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { AnalysisMode, InvestigationDraft } from '../api/generated/types.gen';
 import { zAnalysisMode, zEvidenceType, zNote } from '../api/generated/zod.gen';
+import { parseErrorCode } from '../errorMessages';
 import { formatDateTime } from '../formatting';
 import { EVIDENCE_LABELS } from '../investigations/labels';
 import { findTextError } from '../textLimits';
@@ -53,7 +54,7 @@ export const draftSchema = z.object({
   geoUnits: z.array(draftGeoUnitSchema),
   queueEntry: queueEntrySchema.nullable(),
   /** The error code with which the last submit was rejected. */
-  refusalCode: z.string().nullable(),
+  refusalCode: z.string().transform(parseErrorCode).nullable(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;

@@ -1,5 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getErrorCode, logBackgroundError, throwStorageError } from '../appError';
+import {
+  getErrorCode,
+  logBackgroundError,
+  throwStorageError,
+  type AppErrorCode,
+} from '../appError';
 import { hasContent, isSubmittable, type Draft } from './draft';
 import { queueDraft, unqueueDraft } from './draftEdits';
 import type { DraftStore } from './draftStore';
@@ -7,7 +12,7 @@ import type { DraftStore } from './draftStore';
 export interface DraftEditorState {
   /** What the form shows. It is ahead of the stored draft while a write is pending or failed. */
   draft: Draft;
-  saveErrorCode: string | null;
+  saveErrorCode: AppErrorCode | null;
 }
 
 export interface DraftEditor {

@@ -1,38 +1,24 @@
 import type { PhotoStorage } from '@/src/services/photoStorage';
-import { ApiError } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import type { Investigation } from '../api/generated/types.gen';
 import { uploadImage } from '../api/images';
 import { createInvestigation, submitInvestigation } from '../api/investigations';
-import { AppError, getErrorCode, logBackgroundError } from '../appError';
-import type { FieldbookStore } from '../fieldbook/fieldbookStore';
+import { AppError, getErrorCode, isRejection, isRetryable, logBackgroundError } from '../appError';
 import type { ImageCache } from '../photos/imageCache';
-import type { ProfileStore } from '../session/profileStore';
 import { buildCreateRequest, type Draft, type QueuedDraft } from './draft';
 import { isDraftCurrent, type DraftStore } from './draftStore';
-
-const TEMPORARY_ERROR_CODES = ['unauthorized', 'rate_limited', 'balance_reserved'];
 
 export interface SenderDependencies {
   api: ApiClient;
   draftStore: DraftStore;
-  fieldbookStore: FieldbookStore;
-  profileStore: ProfileStore;
   imageCache: ImageCache;
   photoStorage: PhotoStorage;
+  saveRecord: (record: Investigation) => Promise<void>;
+  sendPendingConsent: () => Promise<void>;
+  refreshProfile: () => Promise<void>;
 }
 
 type ProgressListener = (fraction: number) => void;
-
-/** A 5xx is not a rejection: the request may have been committed. */
-function isRejection(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500;
-}
-
-function isPermanentFailure(error: unknown): boolean {
-  if (isRejection(error)) return !TEMPORARY_ERROR_CODES.includes(error.code);
-  return getErrorCode(error) === 'photo_missing';
-}
 
 /** Stops early when the user edits, unqueues or deletes the draft. */
 async function uploadMissingPhotos(
@@ -58,7 +44,7 @@ async function uploadMissingPhotos(
 
 /** The draft is deleted last, so that an interruption at any step loses nothing. */
 async function replaceDraftWithRecord(
-  { draftStore, fieldbookStore, imageCache }: SenderDependencies,
+  { draftStore, imageCache, saveRecord }: SenderDependencies,
   draft: Draft,
   record: Investigation,
 ): Promise<void> {
@@ -68,7 +54,7 @@ async function replaceDraftWithRecord(
     // The server has the photo, so a full disk must not keep the draft, whose deletion frees space.
     await imageCache.storeDraftPhoto(photo.draftPath, storageKey).catch(logBackgroundError);
   }
-  await fieldbookStore.saveRecords([record]);
+  await saveRecord(record);
   await draftStore.deleteSubmittedDraft(draft.id);
 }
 
@@ -81,13 +67,13 @@ export async function sendDraft(
   queuedDraft: QueuedDraft,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { api, draftStore, profileStore } = dependencies;
+  const { api, draftStore, sendPendingConsent, refreshProfile } = dependencies;
   const { runId } = queuedDraft.queueEntry;
   const lockedDraft = { ...queuedDraft, queueEntry: { runId, isSubmitUnanswered: true } };
   let draft = queuedDraft;
 
   try {
-    await profileStore.sendPendingConsent();
+    await sendPendingConsent();
     let record = await createInvestigation(api, buildCreateRequest(draft));
     if (record.status === 'uploading') {
       const storedImageIds = record.images.map(({ id }) => id);
@@ -103,11 +89,11 @@ export async function sendDraft(
       await draftStore.deleteSubmittedDraft(draft.id);
       return;
     }
-    if (isPermanentFailure(error)) {
+    if (!isRetryable(error)) {
       const refusalCode = getErrorCode(error);
       await draftStore.compareAndSwap(draft, { ...draft, queueEntry: null, refusalCode });
       // The rejection may mean that the cached balance or consent is stale.
-      profileStore.refreshProfile().catch(logBackgroundError);
+      refreshProfile().catch(logBackgroundError);
       return;
     }
     if (isRejection(error) && draft === lockedDraft) {

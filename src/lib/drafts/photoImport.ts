@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { PhotoPicker, PickedPhoto } from '@/src/services/photoPicker';
-import { AppError, getErrorCode } from '../appError';
+import { AppError, getErrorCode, type AppErrorCode } from '../appError';
 import { readExifPosition, readExifTime } from '../photos/exif';
 import { hasPngTransparency } from '../photos/png';
 import { PHOTO_LIMITS } from './draft';
@@ -20,7 +20,7 @@ interface ImportDependencies {
 
 export interface PhotoImportError {
   fileName: string | null;
-  errorCode: string;
+  errorCode: AppErrorCode;
 }
 
 export function countFreePhotoSlots(editor: DraftEditor): number {

@@ -1,6 +1,6 @@
 import type { AnalysisMode, Investigation, Profile } from '../api/generated/types.gen';
 import { formatCount } from '../formatting';
-import { countAvailableRuns } from '../session/allowance';
+import { countAvailableRuns } from '../allowance';
 import { isQueued, type Draft } from './draft';
 
 const COST_UNITS: Record<AnalysisMode, string> = { quick: 'free scan', deep: 'credit' };

@@ -1,10 +1,11 @@
 import type { Profile } from '../api/generated/types.gen';
+import type { AppErrorCode } from '../appError';
 import { describeErrorCode } from '../errorMessages';
 import { COST_LABELS, NO_CHARGE_LABELS } from '../investigations/labels';
-import { countAvailableRuns, formatResetDate } from '../session/allowance';
+import { countAvailableRuns, formatResetDate } from '../allowance';
 import { isSubmittable, type Draft } from './draft';
 
-const BALANCE_ERROR_CODES = ['quota_exhausted', 'insufficient_credit'];
+const BALANCE_ERROR_CODES: AppErrorCode[] = ['quota_exhausted', 'insufficient_credit'];
 
 interface RejectionRecovery {
   message: string;
@@ -15,7 +16,7 @@ interface RejectionRecovery {
 /** Returns why `draft` was rejected, and the next step that the current `profile` allows. */
 export function getRejectionRecovery(
   draft: Draft,
-  refusalCode: string,
+  refusalCode: AppErrorCode,
   profile: Profile,
 ): RejectionRecovery {
   const message = `${describeErrorCode(refusalCode)} ${NO_CHARGE_LABELS[draft.mode]}, and your draft is saved.`;

@@ -1,80 +1,54 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import {
   listInvestigations,
   listInvestigationVersions,
   MAX_BATCH_SIZE,
 } from '../api/investigations';
-import { getErrorCode, logBackgroundError } from '../appError';
-import { createMutex } from '../mutex';
-import type { FieldbookStore } from './fieldbookStore';
+import { isSameVersion, type FieldbookStore } from './fieldbookStore';
 
-interface SyncState {
-  /** False until the first attempt since launch has ended. */
-  hasAttempted: boolean;
-  /** Set when the latest attempt failed. */
-  errorCode: string | null;
+interface SyncDependencies {
+  api: ApiClient;
+  fieldbookStore: FieldbookStore;
 }
 
-export interface FieldbookSync {
-  state: StoreApi<SyncState>;
-  /** Never rejects: a failure is reported in `state`. */
-  syncRecords(): Promise<void>;
-  /** Treats a failed attempt as not made. */
-  clearError(): void;
-}
-
-/** Fetches `ids` into the store, and deletes those that the server no longer has. */
+/**
+ * Fetches `ids` into the store, and deletes those that the server no longer has. Resolves to the
+ * number of records that could not be parsed, which stay as they were.
+ */
 export async function fetchRecords(
-  api: ApiClient,
-  fieldbookStore: FieldbookStore,
+  { api, fieldbookStore }: SyncDependencies,
   ids: string[],
-): Promise<void> {
-  for (let start = 0; start < ids.length; start += MAX_BATCH_SIZE) {
+  signal?: AbortSignal,
+): Promise<number> {
+  let unreadableCount = 0;
+  for (let start = 0; start < ids.length && !signal?.aborted; start += MAX_BATCH_SIZE) {
     const batchIds = ids.slice(start, start + MAX_BATCH_SIZE);
-    const records = await listInvestigations(api, batchIds);
-    await fieldbookStore.saveRecords(records);
-    await fieldbookStore.deleteRecords(
-      batchIds.filter((id) => !records.some((record) => record.id === id)),
-    );
+    const snapshot = fieldbookStore.state.getState().records;
+    const { records, existingIds } = await listInvestigations(api, batchIds);
+    await fieldbookStore.saveRecords(records, snapshot);
+    await fieldbookStore.deleteRecords(batchIds.filter((id) => !existingIds.includes(id)));
+    unreadableCount += existingIds.length - records.length;
   }
+  return unreadableCount;
 }
 
-export function createFieldbookSync(api: ApiClient, fieldbookStore: FieldbookStore): FieldbookSync {
-  const state = createStore<SyncState>(() => ({ hasAttempted: false, errorCode: null }));
-  const runExclusive = createMutex();
+/** Makes the store match the server. Resolves as `fetchRecords` does. */
+export async function syncRecords(
+  dependencies: SyncDependencies,
+  signal: AbortSignal,
+): Promise<number> {
+  const { api, fieldbookStore } = dependencies;
+  // Read before the request: a record that is stored meanwhile can be missing from the response.
+  const { records: snapshot, listing: knownListing } = fieldbookStore.state.getState();
+  const listing = await listInvestigationVersions(api, knownListing);
+  if (listing !== knownListing) await fieldbookStore.saveListing(listing);
 
-  async function applyServerChanges(): Promise<void> {
-    // Read before the request: a record that is cached meanwhile can be missing from the response.
-    const cachedRecords = fieldbookStore.state.getState().records;
-    const knownListing = fieldbookStore.getListing();
-    const listing = await listInvestigationVersions(api, knownListing);
-    if (listing !== knownListing) await fieldbookStore.saveListing(listing);
-
-    // Compared after a 304 too, because the cache can change while the server's list does not.
-    const listedIds = new Set(listing.versions.map(({ id }) => id));
-    await fieldbookStore.deleteRecords(
-      [...cachedRecords.keys()].filter((id) => !listedIds.has(id)),
-    );
-    const changedIds = listing.versions
-      .filter(({ id, version }) => version > (cachedRecords.get(id)?.version ?? 0))
-      .map(({ id }) => id);
-    await fetchRecords(api, fieldbookStore, changedIds);
-  }
-
-  async function syncRecords(): Promise<void> {
-    try {
-      await runExclusive(applyServerChanges);
-      state.setState({ hasAttempted: true, errorCode: null });
-    } catch (error) {
-      state.setState({ hasAttempted: true, errorCode: getErrorCode(error) });
-      logBackgroundError(error);
-    }
-  }
-
-  function clearError(): void {
-    if (state.getState().errorCode !== null) state.setState(state.getInitialState());
-  }
-
-  return { state, syncRecords, clearError };
+  // Compared after a 304 too, because the store can change while the server's list does not.
+  const listedIds = new Set(listing.versions.map(({ id }) => id));
+  await fieldbookStore.deleteRecords([...snapshot.keys()].filter((id) => !listedIds.has(id)));
+  const { records } = fieldbookStore.state.getState();
+  const changedIds = listing.versions
+    .filter((listed) => !isSameVersion(records.get(listed.id), listed))
+    .map(({ id }) => id);
+  return fetchRecords(dependencies, changedIds, signal);
 }

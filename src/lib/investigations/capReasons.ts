@@ -13,6 +13,8 @@ function describeCapReason({ code, photoNumbers }: ConfidenceCapReason): string 
       return `${photos} ${isPlural ? 'have' : 'has'} no scale`;
     case 'rare_claim':
       return 'finds like this are rare';
+    case 'unknown':
+      return 'the evidence is limited';
   }
 }
 

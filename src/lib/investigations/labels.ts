@@ -1,4 +1,5 @@
 import type { AnalysisMode, Confidence, EvidenceType } from '../api/generated/types.gen';
+import { zEvidenceType } from '../api/generated/zod.gen';
 
 export const DISCLAIMER =
   'Handlens supports investigation and learning only. It does not replace field verification, laboratory work, regulatory assessment or qualified judgement.';
@@ -12,7 +13,11 @@ export const EVIDENCE_LABELS: Record<EvidenceType, string> = {
   structure: 'Structure',
   map: 'Map',
   field_note: 'Field note',
+  unknown: 'Evidence',
 };
+
+/** The types that a user can choose. */
+export const EVIDENCE_TYPES = zEvidenceType.unwrap().exclude(['unknown']).options;
 
 export const MODE_LABELS: Record<AnalysisMode, string> = {
   quick: 'Quick Scan',

@@ -20,10 +20,6 @@ export interface ImageCache {
   closeWrites(): Promise<void>;
 }
 
-export function getPhotoQueryKey(photo: PhotoReference, size: ImageSize): string[] {
-  return ['photo', 'draftPath' in photo ? photo.draftPath : photo.storageKey, size];
-}
-
 function getImageDirectory(userId: string): string {
   return `${userId}/images`;
 }

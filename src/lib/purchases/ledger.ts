@@ -2,8 +2,6 @@ import type { LedgerEntry } from '../api/generated/types.gen';
 import { formatCount } from '../formatting';
 import { MODE_LABELS } from '../investigations/labels';
 
-export const LEDGER_QUERY_KEY = ['store', 'ledger'];
-
 export function describeLedgerEntry({ reason, delta }: LedgerEntry): string {
   switch (reason) {
     case 'purchase':
@@ -12,6 +10,8 @@ export function describeLedgerEntry({ reason, delta }: LedgerEntry): string {
       return MODE_LABELS.deep;
     case 'refund':
       return delta > 0 ? 'Refund reversed' : 'Purchase refunded';
+    case 'unknown':
+      return 'Balance adjusted';
   }
 }
 

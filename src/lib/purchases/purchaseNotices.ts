@@ -1,6 +1,4 @@
-import { Platform } from 'react-native';
-import { getErrorCode } from '../appError';
-import { describeErrorCode } from '../errorMessages';
+import { describeError, describeErrorCode } from '../errorMessages';
 import { formatCount } from '../formatting';
 import type { PurchaseState, TrackedPurchase } from './purchaseState';
 
@@ -14,23 +12,6 @@ interface RestoreOutcome {
   isSuccess: boolean;
   error: Error | null;
 }
-
-const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'the App Store';
-
-const STORE_ERROR_MESSAGES: Record<string, string> = {
-  billing_unavailable: `Handlens can’t connect to ${STORE_NAME}. Check that you are signed in there and that purchases are allowed on this phone.`,
-  checkout_failed: `Check your payment method in ${STORE_NAME} and try again. If you were charged, tap Restore.`,
-  pack_unfinished:
-    'An earlier purchase of this pack had not been completed, so you were not charged again.',
-  account_mismatch:
-    'A purchase on this phone belongs to another Handlens account. Sign in with that account to get its credits.',
-  store_unavailable: `Handlens got no answer from ${STORE_NAME}, and will try again shortly.`,
-  purchase_pending: 'A payment is still waiting for approval.',
-  purchase_refunded: 'A purchase on this phone was refunded or cancelled.',
-  sandbox_limit: 'Test purchases can add at most 30 credits to an account.',
-  invalid_receipt: `A purchase could not be confirmed. Tap Restore to try again, or ask ${STORE_NAME} for a refund.`,
-  unknown_product: `A purchase is not one of our credit packs. Ask ${STORE_NAME} for a refund.`,
-};
 
 const APPROVAL_NOTICE: PurchaseNotice = {
   tone: 'info',
@@ -56,10 +37,6 @@ const RESTORED_NOTICE: PurchaseNotice = {
   message: 'Your balance and history are up to date.',
 };
 
-export function describeStoreError(errorCode: string): string {
-  return STORE_ERROR_MESSAGES[errorCode] ?? describeErrorCode(errorCode);
-}
-
 function getSuccessNotice({ addedCreditCount }: PurchaseState): PurchaseNotice | null {
   if (addedCreditCount === 0) return null;
   const message = `${formatCount(addedCreditCount, 'credit')} added. Deep Analysis is ready to use.`;
@@ -69,14 +46,14 @@ function getSuccessNotice({ addedCreditCount }: PurchaseState): PurchaseNotice |
 function getCheckoutNotice({ checkout }: PurchaseState): PurchaseNotice | null {
   if (checkout?.status === 'deferred') return APPROVAL_NOTICE;
   if (checkout?.status !== 'failed') return null;
-  const message = describeStoreError(checkout.errorCode);
+  const message = describeErrorCode(checkout.errorCode);
   return { tone: 'error', title: 'The purchase didn’t go through', message };
 }
 
 function getRestoreNotice({ isSuccess, error }: RestoreOutcome): PurchaseNotice | null {
   if (isSuccess) return RESTORED_NOTICE;
   if (!error) return null;
-  const message = describeStoreError(getErrorCode(error));
+  const message = describeError(error);
   return { tone: 'error', title: 'Restore didn’t finish', message };
 }
 
@@ -92,7 +69,7 @@ function getStatusNotice({
     case 'unverified':
       return UNVERIFIED_NOTICE;
     case 'rejected':
-      return { tone: 'error', title: 'Credits not added', message: describeStoreError(errorCode) };
+      return { tone: 'error', title: 'Credits not added', message: describeErrorCode(errorCode) };
     case 'credited':
     case 'finished':
       return null;

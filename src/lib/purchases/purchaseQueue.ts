@@ -3,9 +3,7 @@ import type { Billing } from '@/src/services/billing';
 import type { ApiClient } from '../api/client';
 import { verifyPurchase } from '../api/store';
 import { getErrorCode, logBackgroundError } from '../appError';
-import { getBackoffMs } from '../backoff';
-import { createMutex } from '../mutex';
-import type { ProfileStore } from '../session/profileStore';
+import type { RetryScheduler } from '../retryScheduler';
 import {
   getBusyPackId,
   getFailureStatus,
@@ -16,33 +14,44 @@ import {
   type TrackedPurchase,
 } from './purchaseState';
 
+interface PurchaseDependencies {
+  userId: string;
+  api: ApiClient;
+  billing: Billing;
+  retryScheduler: RetryScheduler;
+  refreshCredits: () => Promise<void>;
+}
+
 export interface PurchaseQueue {
   state: StoreApi<PurchaseState>;
-  /** Sends purchases as the store reports them. Returns a function that stops the queue. */
-  startQueue(): () => void;
+  /** Sends purchases as the store reports them. Returns a function that unsubscribes. */
+  watchPurchases(): () => void;
   /** Opens the store's payment sheet. Never rejects: `state` holds the outcome. */
   buyPack(packId: string): Promise<void>;
-  /** Sends every unfinished purchase. On a retryable failure it sets the retry timer and rejects. */
+  /** Queues a check of the store's unfinished purchases. */
+  scheduleSync(): void;
+  /** Sends every unfinished purchase now. A retryable failure schedules a retry, and rejects. */
   syncPurchases(): Promise<void>;
   /** Clears the success and the checkout failure, once the user has seen them. */
   clearOutcome(): void;
 }
 
 /** The queue persists nothing: the app store keeps each purchase until it is finished. */
-export function createPurchaseQueue(
-  api: ApiClient,
-  billing: Billing,
-  profileStore: ProfileStore,
-): PurchaseQueue {
+export function createPurchaseQueue({
+  userId,
+  api,
+  billing,
+  retryScheduler,
+  refreshCredits,
+}: PurchaseDependencies): PurchaseQueue {
   const state = createStore<PurchaseState>(() => ({
     checkout: null,
     purchases: new Map(),
     addedCreditCount: 0,
+    isSyncDue: false,
   }));
-  const runExclusive = createMutex();
-  let isStarted = false;
-  let retryCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const sync = { key: 'purchases', send: settleAllPurchases };
+  const sendNow = retryScheduler.addQueue(state, () => (state.getState().isSyncDue ? [sync] : []));
 
   function updatePurchase(purchase: TrackedPurchase): void {
     state.setState((current) => setPurchase(current, purchase));
@@ -53,7 +62,7 @@ export function createPurchaseQueue(
     try {
       const { creditsAdded } = await verifyPurchase(api, purchase);
       // Success is shown only with the new balance, which is what enables Deep Analysis.
-      await profileStore.refreshProfile();
+      await refreshCredits();
       state.setState((current) => ({
         ...setPurchase(current, { ...purchase, status: 'credited' }),
         addedCreditCount: current.addedCreditCount + creditsAdded,
@@ -82,49 +91,35 @@ export function createPurchaseQueue(
 
   /** One failure does not block the other purchases. */
   async function settleAllPurchases(): Promise<void> {
-    clearTimeout(retryTimer);
+    state.setState({ isSyncDue: false });
     const errors: unknown[] = [];
     await loadUnfinishedPurchases().catch((error: unknown) => errors.push(error));
     for (const purchase of state.getState().purchases.values()) {
       await settlePurchase(purchase).catch((error: unknown) => errors.push(error));
     }
-    if (errors.length === 0) {
-      retryCount = 0;
-      return;
-    }
-    if (isStarted) retryTimer = setTimeout(syncInBackground, getBackoffMs(retryCount));
-    retryCount += 1;
+    if (errors.length === 0) return;
+    state.setState({ isSyncDue: true });
     throw errors[0];
   }
 
-  function syncPurchases(): Promise<void> {
-    return runExclusive(settleAllPurchases);
-  }
-
   function syncInBackground(): void {
-    syncPurchases().catch(logBackgroundError);
+    sendNow(sync).catch(logBackgroundError);
   }
 
   return {
     state,
-    syncPurchases,
-    startQueue() {
-      isStarted = true;
-      const unwatchPurchases = billing.watchPurchases((purchase) => {
+    scheduleSync: () => state.setState({ isSyncDue: true }),
+    syncPurchases: () => sendNow(sync),
+    watchPurchases: () =>
+      billing.watchPurchases((purchase) => {
         state.setState((current) => trackPurchase(current, purchase));
         syncInBackground();
-      });
-      return () => {
-        isStarted = false;
-        clearTimeout(retryTimer);
-        unwatchPurchases();
-      };
-    },
+      }),
     async buyPack(packId) {
       if (getBusyPackId(state.getState())) return;
       state.setState({ checkout: { status: 'open', packId }, addedCreditCount: 0 });
       try {
-        const outcome = await billing.buy(packId, profileStore.state.getState().profile.id);
+        const outcome = await billing.buy(packId, userId);
         state.setState({ checkout: outcome === 'deferred' ? { status: outcome, packId } : null });
       } catch (error) {
         state.setState({ checkout: { status: 'failed', packId, errorCode: getErrorCode(error) } });

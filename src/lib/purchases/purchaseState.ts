@@ -1,5 +1,5 @@
 import type { StorePurchase } from '@/src/services/billing';
-import { ApiError } from '../api/apiError';
+import { getErrorCode, isRetryable, type AppErrorCode } from '../appError';
 
 /**
  * - pending: not paid yet.
@@ -13,12 +13,12 @@ type PurchaseStatus = 'pending' | 'verifying' | 'unverified' | 'rejected' | 'cre
 export interface TrackedPurchase extends StorePurchase {
   status: PurchaseStatus;
   /** The error code of the last failed verification. */
-  errorCode?: string;
+  errorCode?: AppErrorCode;
 }
 
 type Checkout =
   | { status: 'open' | 'deferred'; packId: string }
-  | { status: 'failed'; packId: string; errorCode: string };
+  | { status: 'failed'; packId: string; errorCode: AppErrorCode };
 
 export interface PurchaseState {
   /** The last payment sheet. Null once it is cancelled or has produced a paid purchase. */
@@ -27,16 +27,13 @@ export interface PurchaseState {
   purchases: ReadonlyMap<string, TrackedPurchase>;
   /** Credits added since the user last left the Store or opened a checkout. */
   addedCreditCount: number;
+  /** True while the retry scheduler has a sync to send. */
+  isSyncDue: boolean;
 }
 
-const FAILURE_STATUSES: Record<number, PurchaseStatus> = {
-  402: 'pending',
-  403: 'rejected',
-  422: 'rejected',
-};
-
 export function getFailureStatus(error: unknown): PurchaseStatus {
-  return (error instanceof ApiError && FAILURE_STATUSES[error.status]) || 'unverified';
+  if (getErrorCode(error) === 'purchase_pending') return 'pending';
+  return isRetryable(error) ? 'unverified' : 'rejected';
 }
 
 export function setPurchase(state: PurchaseState, purchase: TrackedPurchase): PurchaseState {

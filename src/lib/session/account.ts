@@ -1,64 +1,123 @@
-import { QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { Account, ProfileState } from '@/src/context/AccountContext';
 import type { Services } from '@/src/services/services';
 import type { ApiClient } from '../api/client';
-import { createDeviceStatusStore, type DeviceStatusStore } from '../deviceStatus';
-import { loadDraftStore, type DraftStore } from '../drafts/draftStore';
-import { createUploadQueue, type UploadQueue } from '../drafts/uploadQueue';
-import { loadFieldbookStore, type FieldbookStore } from '../fieldbook/fieldbookStore';
-import { createFieldbookSync, type FieldbookSync } from '../fieldbook/fieldbookSync';
-import { createImageCache, type ImageCache } from '../photos/imageCache';
-import { createPurchaseQueue, type PurchaseQueue } from '../purchases/purchaseQueue';
-import { createProfileStore, type ProfileState, type ProfileStore } from './profileStore';
-
-/** All the state of one signed-in user. The next user gets a new one, so nothing carries over. */
-export interface Account {
-  userId: string;
-  api: ApiClient;
-  queryClient: QueryClient;
-  deviceStatus: DeviceStatusStore;
-  profileStore: ProfileStore;
-  imageCache: ImageCache;
-  draftStore: DraftStore;
-  uploadQueue: UploadQueue;
-  fieldbookStore: FieldbookStore;
-  fieldbookSync: FieldbookSync;
-  purchaseQueue: PurchaseQueue;
-}
-
-/** Requests fail at once when offline, instead of pausing, so that a screen can say so. */
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-}
+import { logBackgroundError } from '../appError';
+import { loadDraftStore } from '../drafts/draftStore';
+import { addUploadQueue } from '../drafts/uploadQueue';
+import { loadFieldbookStore } from '../fieldbook/fieldbookStore';
+import { createImageCache } from '../photos/imageCache';
+import { createPurchaseQueue } from '../purchases/purchaseQueue';
+import { refreshCredits } from '../queries/credits';
+import { FIELDBOOK_QUERY_KEY, watchFieldbook } from '../queries/fieldbook';
+import { watchThumbnails } from '../queries/photos';
+import {
+  PROFILE_QUERY_KEY,
+  refreshProfile,
+  sendPendingConsent,
+  watchProfile,
+} from '../queries/profile';
+import { createQueryClient, refreshQueries, watchDevice } from '../queryClient';
+import { createRetryScheduler } from '../retryScheduler';
 
 /** Reads the user's stored data. It sends no request, so it works offline. */
 export async function loadAccount(
-  services: Pick<Services, 'photoStorage' | 'photoCache' | 'billing'>,
+  services: Services,
   api: ApiClient,
-  profileState: ProfileState,
+  initialProfileState: ProfileState,
+  signal: AbortSignal,
 ): Promise<Account> {
-  const { photoStorage } = services;
-  const userId = profileState.profile.id;
-  const deviceStatus = createDeviceStatusStore();
-  const profileStore = createProfileStore(api, profileState);
+  const { photoStorage, billing } = services;
+  const userId = initialProfileState.profile.id;
+  const retryScheduler = createRetryScheduler(signal);
   const imageCache = createImageCache(userId, api, services);
   const [draftStore, fieldbookStore] = await Promise.all([
     loadDraftStore(userId, photoStorage),
-    loadFieldbookStore(userId, imageCache),
+    loadFieldbookStore(userId, imageCache, retryScheduler),
   ]);
-  const stores = { api, profileStore, imageCache, draftStore, fieldbookStore };
-
-  return {
-    ...stores,
+  const account: Account = {
     userId,
-    deviceStatus,
+    initialProfileState,
+    api,
     queryClient: createQueryClient(),
-    uploadQueue: createUploadQueue({ ...stores, photoStorage }, deviceStatus),
-    fieldbookSync: createFieldbookSync(api, fieldbookStore),
-    purchaseQueue: createPurchaseQueue(api, services.billing, profileStore),
+    retryScheduler,
+    imageCache,
+    draftStore,
+    fieldbookStore,
+    purchaseQueue: createPurchaseQueue({
+      userId,
+      api,
+      billing,
+      retryScheduler,
+      refreshCredits: () => refreshCredits(account),
+    }),
+  };
+  addUploadQueue(retryScheduler, {
+    api,
+    draftStore,
+    imageCache,
+    photoStorage,
+    saveRecord: (record) => fieldbookStore.saveRecords([record]),
+    sendPendingConsent: () => sendPendingConsent(account),
+    refreshProfile: () => refreshProfile(account),
+  });
+  return account;
+}
+
+function sendQueuedWrites({ purchaseQueue, retryScheduler }: Account): void {
+  purchaseQueue.scheduleSync();
+  retryScheduler.retryNow();
+}
+
+/** Sends queued writes, and reloads the profile and the Fieldbook. Never rejects. */
+export function refreshAccount(account: Account): Promise<void> {
+  sendQueuedWrites(account);
+  return refreshQueries(account.queryClient, [PROFILE_QUERY_KEY, FIELDBOOK_QUERY_KEY]);
+}
+
+/** A run is charged when it completes. A record that is new to the phone was charged long ago. */
+function refreshCreditsOnCharge(account: Account): () => void {
+  return account.fieldbookStore.state.subscribe(({ records }, previous) => {
+    const { drafts } = account.draftStore.state.getState();
+    const hasCharge = [...records.values()].some(({ id, result }) => {
+      const previousRecord = previous.records.get(id);
+      return result && (previousRecord ? !previousRecord.result : drafts.has(id));
+    });
+    if (hasCharge) refreshCredits(account).catch(logBackgroundError);
+  });
+}
+
+/** A sync can fetch a record whose submit response was lost, which makes its draft redundant. */
+function deleteSubmittedDrafts({ draftStore, fieldbookStore }: Account): void {
+  for (const draftId of draftStore.state.getState().drafts.keys()) {
+    if (!fieldbookStore.state.getState().records.has(draftId)) continue;
+    fieldbookStore
+      .waitForWrites()
+      .then(() => draftStore.deleteSubmittedDraft(draftId))
+      .catch(logBackgroundError);
+  }
+}
+
+/** Starts the work that goes on whichever screen is open. Returns a function that stops it. */
+export function startBackgroundTasks(account: Account, services: Services): () => void {
+  const { queryClient, fieldbookStore } = account;
+  watchDevice(services.connectivity.watchConnection);
+  queryClient.mount();
+  const stopFunctions = [
+    watchProfile(account),
+    watchFieldbook(account),
+    watchThumbnails(account),
+    account.purchaseQueue.watchPurchases(),
+    refreshCreditsOnCharge(account),
+    fieldbookStore.state.subscribe(() => deleteSubmittedDrafts(account)),
+    onlineManager.subscribe((isOnline) => isOnline && sendQueuedWrites(account)),
+    focusManager.subscribe((isFocused) => isFocused && sendQueuedWrites(account)),
+  ];
+  deleteSubmittedDrafts(account);
+  sendQueuedWrites(account);
+  return () => {
+    stopFunctions.forEach((stopTask) => stopTask());
+    queryClient.unmount();
+    queryClient.clear();
   };
 }

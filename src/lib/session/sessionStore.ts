@@ -1,20 +1,15 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Account, ProfileState } from '@/src/context/AccountContext';
 import type { Credential } from '@/src/services/identity';
 import type { Services } from '@/src/services/services';
 import { deleteSession, requestAccountDeletion } from '../api/accounts';
 import { createApiClient } from '../api/client';
 import { AppError, logBackgroundError } from '../appError';
 import { deleteValues } from '../keyValueStorage';
-import { createMutex } from '../mutex';
 import { deleteCachedImages } from '../photos/imageCache';
-import { loadAccount, type Account } from './account';
-import { startBackgroundTasks } from './backgroundTasks';
-import {
-  deleteStoredProfile,
-  readStoredProfile,
-  writeStoredProfile,
-  type ProfileState,
-} from './profileStore';
+import { deleteStoredProfile, readStoredProfile, writeStoredProfile } from '../queries/profile';
+import { loadAccount, startBackgroundTasks } from './account';
 import { exchangeCredential } from './signIn';
 
 export type SignOutReason = 'requested' | 'expired' | 'deleted' | 'deleted_without_revocation';
@@ -40,22 +35,21 @@ export function createSessionStore(services: Services): SessionStore {
   const { apiUrl, tokenStorage, photoStorage } = services;
   const state = createStore<SessionState>(() => ({ account: null, signOutReason: null }));
   // Sessions open and close one at a time, so that a cleanup never erases the next one's data.
-  const runExclusive = createMutex();
+  const mutex = new Mutex();
   let sessionController: AbortController | undefined;
 
   function expireSession(): void {
-    runExclusive(() => closeSession('expired')).catch(logBackgroundError);
+    mutex.runExclusive(() => closeSession('expired')).catch(logBackgroundError);
   }
 
   async function openSession(sessionToken: string, profileState: ProfileState): Promise<void> {
     sessionController = new AbortController();
     const { signal } = sessionController;
     const api = createApiClient(apiUrl, { sessionToken, signal, onUnauthorized: expireSession });
-    const account = await loadAccount(services, api, profileState);
+    const account = await loadAccount(services, api, profileState, signal);
     if (signal.aborted) return;
-    state.setState({ account, signOutReason: null });
     signal.addEventListener('abort', startBackgroundTasks(account, services));
-    signal.addEventListener('abort', () => account.queryClient.clear());
+    state.setState({ account, signOutReason: null });
   }
 
   /** The profile goes last: one without a token marks a cleanup that was interrupted. */
@@ -90,7 +84,7 @@ export function createSessionStore(services: Services): SessionStore {
     async signIn(credential) {
       const { sessionToken, profile } = await exchangeCredential(apiUrl, credential);
       const profileState = { profile, isConsentPending: false };
-      await runExclusive(async () => {
+      await mutex.runExclusive(async () => {
         await tokenStorage.writeToken(sessionToken);
         await writeStoredProfile(profileState);
         await openSession(sessionToken, profileState);
@@ -98,7 +92,7 @@ export function createSessionStore(services: Services): SessionStore {
     },
     async signOut() {
       const sessionToken = await tokenStorage.readToken();
-      await runExclusive(() => closeSession('requested'));
+      await mutex.runExclusive(() => closeSession('requested'));
       // Signing out works offline; a token that is not revoked expires on the server.
       if (sessionToken) {
         deleteSession(createApiClient(apiUrl, { sessionToken })).catch(logBackgroundError);
@@ -111,7 +105,7 @@ export function createSessionStore(services: Services): SessionStore {
       const api = createApiClient(apiUrl, { sessionToken, onUnauthorized: expireSession });
       const { requiresManualRevocation } = await requestAccountDeletion(api);
       const signOutReason = requiresManualRevocation ? 'deleted_without_revocation' : 'deleted';
-      await runExclusive(async () => {
+      await mutex.runExclusive(async () => {
         if (state.getState().account) await closeSession(signOutReason);
         else state.setState({ signOutReason });
         await deleteValues(userId);

@@ -1,15 +1,14 @@
+import { focusManager } from '@tanstack/react-query';
 import { getLocalDate, watchLocalDate } from '@/src/lib/challenges/localDate';
-import { createDeviceStatusStore } from '@/src/lib/deviceStatus';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 function recordDates() {
   jest.useFakeTimers({ now: new Date('2027-01-09T23:59:00') });
-  const deviceStatus = createDeviceStatusStore();
   const dates: string[] = [];
-  const unsubscribe = watchLocalDate(deviceStatus, () => dates.push(getLocalDate()));
-  return { deviceStatus, dates, unsubscribe };
+  const unsubscribe = watchLocalDate(() => dates.push(getLocalDate()));
+  return { dates, unsubscribe };
 }
 
 test('the listener is called at each local midnight', () => {
@@ -19,17 +18,17 @@ test('the listener is called at each local midnight', () => {
 });
 
 test('returning to the foreground reports a date that changed while timers were suspended', () => {
-  const { deviceStatus, dates } = recordDates();
-  deviceStatus.setState({ isForeground: false });
+  const { dates } = recordDates();
+  focusManager.setFocused(false);
   jest.setSystemTime(new Date('2027-01-12T08:00:00'));
-  deviceStatus.setState({ isForeground: true });
+  focusManager.setFocused(true);
   expect(dates.at(-1)).toBe('2027-01-12');
 });
 
 test('the listener is not called after unsubscribing', () => {
-  const { deviceStatus, dates, unsubscribe } = recordDates();
+  const { dates, unsubscribe } = recordDates();
   unsubscribe();
-  deviceStatus.setState({ isForeground: false });
+  focusManager.setFocused(false);
   jest.advanceTimersByTime(DAY_MS);
   expect(dates).toEqual([]);
 });

@@ -3,27 +3,22 @@ import {
   createErrorResponse,
   FakeResponse,
   hangRequest,
-  throwNetworkError,
+  loseResponse,
 } from '../../support/fakeApi';
+import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import {
   buildQueuedDraft,
   buildQueuedStops,
   createUploadContext,
   launchSession,
 } from '../../support/uploadContext';
-import { UPLOAD_ROUTES } from '../../support/uploadServer';
-
-function loseResponse(commitRequest: () => unknown) {
-  commitRequest();
-  throwNetworkError();
-}
 
 test('twelve drafts survive a kill during a hung upload, and are sent afterwards', async () => {
   const context = await createUploadContext({
     drafts: buildQueuedStops(12).map((draft) => ({ ...draft, mode: 'deep' })),
     profile: { creditBalance: 12 },
   });
-  context.server.interceptStepOnce('upload', hangRequest);
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.upload, hangRequest);
   await launchSession(context);
   context.setOnline(false);
 
@@ -37,7 +32,7 @@ test('twelve drafts survive a kill during a hung upload, and are sent afterwards
 
 test('a hung upload times out after two minutes, and is resumed after the next draft', async () => {
   const context = await createUploadContext({ drafts: buildQueuedStops(2) });
-  context.server.interceptStepOnce('upload', hangRequest);
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.upload, hangRequest);
   await launchSession(context);
 
   await jest.advanceTimersByTimeAsync(122_000);
@@ -52,12 +47,12 @@ test.each(['create', 'upload', 'submit'] as const)(
       drafts: [buildQueuedDraft({ mode: 'deep', photoCount: 2 })],
       profile: { creditBalance: 2 },
     });
-    context.server.interceptStepOnce(step, loseResponse);
+    context.api.interceptRouteOnce(UPLOAD_ROUTES[step], loseResponse);
     const { listDrafts } = await launchSession(context);
 
     await jest.advanceTimersByTimeAsync(2000);
 
-    expect(context.server.investigations.size).toBe(1);
+    expect(context.serverData.records).toHaveLength(1);
     expect(context.api.listRequests(UPLOAD_ROUTES.upload)).toHaveLength(2);
     expect(context.serverData.profile.creditBalance).toBe(1);
     expect(listDrafts()).toEqual([]);
@@ -68,7 +63,7 @@ test('after a 500 on image 2 of 3, only the missing images are sent before the s
   const draft = buildQueuedDraft({ mode: 'deep', photoCount: 3 });
   const context = await createUploadContext({ drafts: [draft] });
   let uploadCount = 0;
-  context.server.interceptStep('upload', (commitRequest) =>
+  context.api.interceptRoute(UPLOAD_ROUTES.upload, (commitRequest) =>
     ++uploadCount === 2 ? createErrorResponse(500, 'internal_error') : commitRequest(),
   );
   await launchSession(context);
@@ -84,7 +79,9 @@ test('after a 500 on image 2 of 3, only the missing images are sent before the s
 
 test('a draft that the server rejects stays with its reason, and the next is sent', async () => {
   const context = await createUploadContext({ drafts: buildQueuedStops(2) });
-  context.server.interceptStepOnce('upload', () => createErrorResponse(400, 'invalid_image'));
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.upload, () =>
+    createErrorResponse(400, 'invalid_image'),
+  );
 
   const { listDrafts, listRecords } = await launchSession(context);
 
@@ -110,7 +107,7 @@ test.each([
   ['a captive portal’s 403', new FakeResponse(403, '<html>Log in</html>')],
 ])('a submit answered with %s is tried again', async (_name, response) => {
   const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
-  context.server.interceptStepOnce('submit', () => response);
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () => response);
   const { listRecords } = await launchSession(context);
 
   await jest.advanceTimersByTimeAsync(2000);
@@ -121,8 +118,8 @@ test.each([
 test('a 429 is tried again only after its Retry-After', async () => {
   const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   const body = { code: 'rate_limited', message: 'Limit reached.' };
-  context.server.interceptStepOnce(
-    'submit',
+  context.api.interceptRouteOnce(
+    UPLOAD_ROUTES.submit,
     () => new FakeResponse(429, body, { 'retry-after': '600' }),
   );
   const { listRecords } = await launchSession(context);
@@ -137,15 +134,15 @@ test('a 429 is tried again only after its Retry-After', async () => {
 test('a record deleted after its submit response was lost is not submitted again', async () => {
   const draft = buildQueuedDraft();
   const context = await createUploadContext({ drafts: [draft] });
-  context.server.interceptStepOnce('submit', loseResponse);
-  const { api, fieldbookStore, fieldbookSync } = await launchSession(context);
-  await fieldbookSync.syncRecords();
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, loseResponse);
+  const { api, fieldbookStore, syncRecords } = await launchSession(context);
+  await syncRecords();
 
   await deleteInvestigation(api, draft.id);
   await fieldbookStore.deleteRecords([draft.id]);
   await jest.advanceTimersByTimeAsync(600_000);
 
-  expect(context.server.investigations.size).toBe(0);
+  expect(context.serverData.records).toHaveLength(0);
 });
 
 test('an accepted draft is deleted although the disk has no room to cache its photo', async () => {

@@ -1,12 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 import { hangRequest, throwNetworkError } from '../../support/fakeApi';
-import {
-  buildQueuedDraft,
-  createUploadContext,
-  launchSession,
-  type UploadContext,
-} from '../../support/uploadContext';
+import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
+import type { TestContext } from '../../support/testContext';
+import { buildQueuedDraft, createUploadContext, launchSession } from '../../support/uploadContext';
 import { interceptWrites, restoreWrites } from '../../support/storageFaults';
 
 const FAULTS = ['drop_request', 'lose_response', 'restart_before', 'restart_after'] as const;
@@ -18,7 +15,7 @@ const faultArbitrary = fc.oneof(
 );
 
 /** Applies one of `faults` to each upload request and storage write, until the queue is idle. */
-async function runQueueWithFaults(context: UploadContext, faults: Fault[]) {
+async function runQueueWithFaults(context: TestContext, faults: Fault[]) {
   let stepIndex = 0;
   let isKilled = false;
 
@@ -35,7 +32,7 @@ async function runQueueWithFaults(context: UploadContext, faults: Fault[]) {
 
   interceptWrites(applyFault);
   for (const step of ['create', 'upload', 'submit'] as const)
-    context.server.interceptStep(step, applyFault);
+    context.api.interceptRoute(UPLOAD_ROUTES[step], applyFault);
   do {
     isKilled = false;
     await launchSession(context);
@@ -58,12 +55,13 @@ test('whatever fails or restarts, each draft ends as one investigation with one 
 
         await runQueueWithFaults(context, faults);
 
+        const { records, acceptedRequests } = context.serverData;
         const expectedIds = drafts.map(({ id }) => id).sort();
-        expect([...context.server.investigations.keys()].sort()).toEqual(expectedIds);
-        expect([...context.server.acceptedRuns.values()].sort()).toEqual(expectedIds);
+        expect(records.map(({ id }) => id).sort()).toEqual(expectedIds);
+        expect([...acceptedRequests.values()].sort()).toEqual(expectedIds);
         for (const { id, photos } of drafts) {
           const expectedImages = photos.map((photo) => ({ id: photo.id }));
-          expect(context.server.investigations.get(id)?.images).toMatchObject(expectedImages);
+          expect(records.find((record) => record.id === id)?.images).toMatchObject(expectedImages);
         }
 
         context.setOnline(false);

@@ -1,5 +1,6 @@
 import { unqueueDraft } from '@/src/lib/drafts/draftEdits';
 import { buildDraft } from '../../support/builders';
+import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import {
   buildQueuedDraft,
   buildQueuedStops,
@@ -7,14 +8,15 @@ import {
   createUploadContext,
   launchSession,
 } from '../../support/uploadContext';
-import { UPLOAD_ROUTES, type UploadStep } from '../../support/uploadServer';
 
 /** Launches with one queued draft, whose request for `step` is held until `resumeStep`. */
-async function launchWithPausedStep(step: UploadStep) {
+async function launchWithPausedStep(step: keyof typeof UPLOAD_ROUTES) {
   const draft = buildQueuedDraft({ title: 'Stop 1' });
   const context = await createUploadContext({ drafts: [draft] });
   const deferred = createDeferred();
-  context.server.interceptStepOnce(step, (commitRequest) => deferred.promise.then(commitRequest));
+  context.api.interceptRouteOnce(UPLOAD_ROUTES[step], (commitRequest) =>
+    deferred.promise.then(commitRequest),
+  );
   async function resumeStep() {
     deferred.resolve();
     await jest.advanceTimersByTimeAsync(0);

@@ -1,5 +1,5 @@
 import { createDraftEntry } from '@/src/lib/fieldbook/entries';
-import { addGeoUnit, findAttachmentBlocker } from '@/src/lib/geology/attachments';
+import { addGeoUnit, findAttachmentBlocker } from '@/src/lib/fieldbook/attachments';
 import { buildDraft } from '../../support/builders';
 import { buildGeoUnit, DAKOTA_GROUP } from '../../support/geoUnits';
 

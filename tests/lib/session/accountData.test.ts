@@ -1,18 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { refreshProfile } from '@/src/lib/queries/profile';
 import { buildDraft, buildRecord, USER_ID } from '../../support/builders';
 import { createErrorResponse, FakeResponse } from '../../support/fakeApi';
+import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
+import type { TestContext } from '../../support/testContext';
 import {
   buildQueuedDraft,
   createDeferred,
   createUploadContext,
   launchSession,
-  type UploadContext,
 } from '../../support/uploadContext';
 
 const CREDENTIAL = { provider: 'apple', subject: '1', identityToken: 'identity-token' } as const;
 
 /** Returns every storage key and file path on the phone. */
-async function listStoredData({ services }: UploadContext) {
+async function listStoredData({ services }: TestContext) {
   return [
     ...(await AsyncStorage.getAllKeys()),
     ...services.photoStorage.paths,
@@ -67,7 +69,6 @@ test('a sign-out that was interrupted is finished at the next launch', async () 
 
 test('nothing can be written for an account after its deletion', async () => {
   const context = await createUploadContext({ drafts: [buildDraft()], records: [buildRecord()] });
-  context.api.setHandler('DELETE /account', () => ({ requiresManualRevocation: false }));
   const session = await launchSession(context);
 
   await session.sessionStore.deleteAccount(session);
@@ -76,7 +77,7 @@ test('nothing can be written for an account after its deletion', async () => {
     session.draftStore.storePhoto('draft-1', 'photo-1', 'file:///picked.jpg'),
     session.fieldbookStore.saveRecords([buildRecord()]),
     session.imageCache.storeThumbnail('a.jpg'),
-    session.profileStore.refreshProfile(),
+    refreshProfile(session),
   ]);
 
   expect(await listStoredData(context)).toEqual([]);
@@ -92,7 +93,7 @@ test('deletion erases the drafts although a 401 to another request arrives first
   );
 
   const deletion = session.sessionStore.deleteAccount(session);
-  await session.fieldbookSync.syncRecords();
+  await session.syncRecords();
   await jest.advanceTimersByTimeAsync(0);
   response.resolve({ requiresManualRevocation: false });
   await deletion;
@@ -103,7 +104,9 @@ test('deletion erases the drafts although a 401 to another request arrives first
 
 test('a 401 pauses the queue, and signing in again resumes it', async () => {
   const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
-  context.server.interceptStepOnce('submit', () => createErrorResponse(401, 'unauthorized'));
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () =>
+    createErrorResponse(401, 'unauthorized'),
+  );
   const { sessionStore } = await launchSession(context);
   await jest.advanceTimersByTimeAsync(600_000);
   expect(context.serverData.records).toHaveLength(0);

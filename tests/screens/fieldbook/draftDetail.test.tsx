@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { buildDraft } from '../../support/builders';
 import { hangRequest, throwNetworkError } from '../../support/fakeApi';
+import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import { buildQueuedDraft, createDeferred, createUploadContext } from '../../support/uploadContext';
 import { setAppState } from '../../support/flows';
 import { advanceTime, enterText, launchApp, pressButton } from '../../support/renderApp';
@@ -64,14 +65,14 @@ test('a rename on a full disk says so and keeps what was typed', async () => {
 });
 
 test('a draft that is removed from the queue is not sent when the signal returns', async () => {
-  const { server, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
+  const { api, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
 
   await pressButton('Remove from queue');
   act(() => setOnline(true));
   await advanceTime(0);
 
   expect(screen.getByText('Not analysed yet')).toBeOnTheScreen();
-  expect(server.investigations.size).toBe(0);
+  expect(api.listRequests(UPLOAD_ROUTES.create)).toEqual([]);
 });
 
 test('a draft is deleted offline with its photos, after a confirmation', async () => {
@@ -86,8 +87,8 @@ test('a draft is deleted offline with its photos, after a confirmation', async (
 });
 
 test('a draft can be edited while its upload hangs', async () => {
-  const { server, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
-  server.interceptStep('upload', hangRequest);
+  const { api, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
+  api.interceptRoute(UPLOAD_ROUTES.upload, hangRequest);
 
   act(() => setOnline(true));
   await advanceTime(0);
@@ -106,10 +107,10 @@ test('a draft whose submit is unanswered cannot be changed, and says why', async
 });
 
 test('"Try now" sends a draft without waiting for its backoff', async () => {
-  const { server, serverData, setOnline } = await openDraft(buildQueuedDraft(), {
+  const { api, serverData, setOnline } = await openDraft(buildQueuedDraft(), {
     isOnline: false,
   });
-  server.interceptStepOnce('create', throwNetworkError);
+  api.interceptRouteOnce(UPLOAD_ROUTES.create, throwNetworkError);
   act(() => setOnline(true));
   await advanceTime(0);
 
@@ -119,11 +120,11 @@ test('"Try now" sends a draft without waiting for its backoff', async () => {
 });
 
 test('an upload that fails in the background is resumed on return to the app', async () => {
-  const { server, serverData, setOnline } = await openDraft(buildQueuedDraft(), {
+  const { api, serverData, setOnline } = await openDraft(buildQueuedDraft(), {
     isOnline: false,
   });
   const disconnection = createDeferred();
-  server.interceptStepOnce('upload', () => disconnection.promise.then(throwNetworkError));
+  api.interceptRouteOnce(UPLOAD_ROUTES.upload, () => disconnection.promise.then(throwNetworkError));
   act(() => setOnline(true));
   await setAppState('background');
   disconnection.resolve();

@@ -71,11 +71,11 @@ test('closing while the answers are being sent says that they may still count', 
 });
 
 test('the same answers can be sent again after a failure', async () => {
-  const { api, handleAttempt } = await openChallenge();
+  const { api } = await openChallenge();
   api.setHandler(ATTEMPT_ROUTE, throwNetworkError);
   await submitAnswers();
   await screen.findByText(/^Your answers are still here/);
-  api.setHandler(ATTEMPT_ROUTE, handleAttempt);
+  api.restoreRoute(ATTEMPT_ROUTE);
   await pressButton('Send again');
 
   expect(await screen.findByLabelText('Scored 2 of 3')).toBeOnTheScreen();

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { buildUserObservation } from '../../support/builders';
 import { createErrorResponse, throwNetworkError } from '../../support/fakeApi';
+import { updateServerRecord } from '../../support/fakeInvestigations';
 import { doublePressButton, listRequestBodies, openRecord, setAppState } from '../../support/flows';
-import {
-  buildUserObservation,
-  installRecordRoutes,
-  updateServerRecord,
-} from '../../support/recordRoutes';
 import { enterText, pressButton } from '../../support/renderApp';
 
 const NOTE_LABEL = 'What you saw or measured';
@@ -145,7 +142,7 @@ describe('a note that another phone deletes while it is edited', () => {
   test('saving again adds the text under a new ID', async () => {
     const context = await editDeletedNote();
     await pressButton('Save');
-    installRecordRoutes(context);
+    context.api.restoreRoute('POST /investigations/:id/observations');
 
     await pressButton('Save');
 

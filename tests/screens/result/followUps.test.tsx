@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import type { FollowUp } from '@/src/lib/api/generated/types.gen';
+import { buildFollowUp } from '../../support/builders';
 import { throwNetworkError } from '../../support/fakeApi';
+import { updateServerRecord } from '../../support/fakeInvestigations';
 import { doublePressButton, listRequestBodies, openRecord } from '../../support/flows';
-import { buildFollowUp, updateServerRecord } from '../../support/recordRoutes';
 import { advanceTime, enterText, pressButton } from '../../support/renderApp';
-import type { TestContext } from '../../support/testContext';
+import { type TestContext } from '../../support/testContext';
 
 const FOLLOW_UP_ROUTE = 'POST /investigations/:id/followups';
 const QUESTION_LABEL = 'Follow-up question';

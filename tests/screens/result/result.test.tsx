@@ -1,13 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Share } from 'react-native';
-import { buildImage, buildResult } from '../../support/builders';
+import { buildImage, buildResult, PROCESSING } from '../../support/builders';
+import { updateServerRecord } from '../../support/fakeInvestigations';
 import {
   DISCLAIMER_PATTERN,
   doublePressButton,
   listHeadings,
   openRecord,
 } from '../../support/flows';
-import { PROCESSING, updateServerRecord } from '../../support/recordRoutes';
 import { advanceTime, pressButton } from '../../support/renderApp';
 
 const RESULT_HEADINGS = [

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '@/src/lib/appError';
+import { buildLedgerEntry } from '../../support/builders';
 import { createErrorResponse } from '../../support/fakeApi';
 import { launchApp, pressButton } from '../../support/renderApp';
 import {
-  buildLedgerEntry,
   BUY_LABEL,
   createStoreContext,
   findBalance,

@@ -1,5 +1,5 @@
 import type { DevicePosition, LocationService } from '@/src/services/location';
-import { AppError } from './appError';
+import { AppError } from '../appError';
 
 const POSITION_TIMEOUT_MS = 20_000;
 

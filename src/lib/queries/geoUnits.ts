@@ -1,12 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
-import { listGeoUnits } from '@/src/lib/api/geology';
-import { getErrorCode } from '@/src/lib/appError';
-import type { Coordinates } from '@/src/lib/formatting';
-import { findUnitAt, wrapLongitude } from '@/src/lib/geology/geometry';
-import { useIsOnline } from './useIsOnline';
+import type { GeoUnit } from '../api/generated/types.gen';
+import { listGeoUnits } from '../api/geology';
+import { getErrorCode } from '../appError';
+import type { Coordinates } from '../formatting';
+import { findUnitAt, wrapLongitude } from '../geology/geometry';
+import { useIsOnline } from '../queryClient';
 
 const STALE_TIME_MS = 10 * 60_000;
 /** Short, because each pan leaves a response with all its geometry in the cache. */

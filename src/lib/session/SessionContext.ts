@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import type { SessionStore } from '@/src/lib/session/sessionStore';
-import { useRequiredContext } from './useRequiredContext';
+import type { SessionStore } from './sessionStore';
+import { useRequiredContext } from '../../context/useRequiredContext';
 
 export const SessionContext = createContext<SessionStore | null>(null);
 

@@ -1,14 +1,14 @@
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
-import { createPhoneConnectivity } from './connectivity';
-import { SystemDateTimeField } from './DateTimeField';
-import { phoneLocation } from './location';
-import { createMapboxMap } from './mapbox/MapboxMap';
-import { systemPhotoPicker } from './photoPicker';
-import { createFilePhotoStorage } from './photoStorage';
-import type { Services } from './services';
-import { createPhoneSharing } from './sharing';
-import { secureTokenStorage } from './tokenStorage';
+import { createPhoneConnectivity } from './services/connectivity';
+import { SystemDateTimeField } from './services/DateTimeField';
+import { phoneLocation } from './services/location';
+import { createMapboxMap } from './services/mapbox/MapboxMap';
+import { systemPhotoPicker } from './services/photoPicker';
+import { createFilePhotoStorage } from './services/photoStorage';
+import type { Services } from './services/services';
+import { createPhoneSharing } from './services/sharing';
+import { secureTokenStorage } from './services/tokenStorage';
 
 type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButton' | 'billing'>;
 

@@ -1,6 +1,6 @@
 import type { DevicePosition, LocationService } from '@/src/services/location';
 import { logBackgroundError } from '../appError';
-import { readPosition } from '../deviceLocation';
+import { readPosition } from './deviceLocation';
 
 export type LocationErrorCode = 'undetermined' | 'denied' | 'disabled' | 'unavailable';
 

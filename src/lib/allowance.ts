@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { AnalysisMode, Profile } from '../api/generated/types.gen';
+import type { AnalysisMode, Profile } from './api/generated/types.gen';
 
 /** Returns the runs that the last known profile pays for. The weekly reset applies offline too. */
 export function countAvailableRuns(profile: Profile, mode: AnalysisMode): number {

@@ -1,7 +1,7 @@
 import type { GeoUnit } from '../api/generated/types.gen';
 import { isLocked, type Draft } from '../drafts/draft';
 import { removeGeoUnit } from '../drafts/draftEdits';
-import type { FieldbookEntry } from '../fieldbook/entries';
+import type { FieldbookEntry } from './entries';
 
 export const MAX_ATTACHMENT_COUNT = 50;
 

@@ -1,0 +1,90 @@
+import {
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
+import { useAccount } from '@/src/context/AccountContext';
+import { getTodayChallenge, listPracticeChallenges, submitAttempt } from '../api/challenges';
+import type {
+  AttemptResult,
+  Challenge,
+  ChallengeAnswers,
+  TodayChallenge,
+} from '../api/generated/types.gen';
+import { formatScore } from '../challenges/labels';
+import { useLocalDate } from '../challenges/localDate';
+import { playHaptic } from '../haptics';
+import { getRetryInterval } from '../queryClient';
+
+/** A prefix: the full key ends with the local date. */
+export const TODAY_QUERY_KEY = ['challenges', 'today'];
+export const PRACTICE_QUERY_KEY = ['challenges', 'practice'];
+
+const STALE_TIME_MS = 60_000;
+const CLOCK_SKEW_POLL_INTERVAL_MS = 30_000;
+
+export type AttemptMutation = UseMutationResult<AttemptResult, Error, ChallengeAnswers>;
+
+/** `data` is null when the server has no challenge to offer. */
+export function useTodayChallenge(): UseQueryResult<TodayChallenge | null> {
+  const { api } = useAccount();
+  const localDate = useLocalDate();
+  return useQuery({
+    queryKey: [...TODAY_QUERY_KEY, localDate],
+    queryFn: () => getTodayChallenge(api),
+    staleTime: STALE_TIME_MS,
+    // The server's clock decides the date, and it can reach midnight after the phone's.
+    refetchInterval: (query) =>
+      query.state.data && query.state.data.date < localDate
+        ? CLOCK_SKEW_POLL_INTERVAL_MS
+        : getRetryInterval(query),
+  });
+}
+
+export function usePracticeChallenges(): UseQueryResult<Challenge[]> {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: PRACTICE_QUERY_KEY,
+    queryFn: () => listPracticeChallenges(api),
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+function storeDailyAttempt(queryClient: QueryClient, { streak, ...attempt }: AttemptResult): void {
+  queryClient.setQueriesData<TodayChallenge | null>({ queryKey: TODAY_QUERY_KEY }, (challenge) => {
+    if (challenge?.id !== attempt.challengeId) return challenge;
+    const completedDates = challenge.completedDates.concat(attempt.isLate ? [] : challenge.date);
+    return { ...challenge, attempt, streak, completedDates };
+  });
+  // An attempt sent after midnight also changes the streak of the next date's challenge.
+  void queryClient.invalidateQueries({ queryKey: TODAY_QUERY_KEY });
+}
+
+async function storePracticeAttempt(
+  queryClient: QueryClient,
+  attempt: AttemptResult,
+): Promise<void> {
+  // A list requested before the attempt would overwrite it.
+  await queryClient.cancelQueries({ queryKey: PRACTICE_QUERY_KEY });
+  queryClient.setQueryData<Challenge[]>(PRACTICE_QUERY_KEY, (challenges) =>
+    challenges?.map((challenge) =>
+      challenge.id === attempt.challengeId ? { ...challenge, attempt } : challenge,
+    ),
+  );
+}
+
+export function useAttemptMutation({ id, date }: Challenge): AttemptMutation {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (answers) => submitAttempt(api, id, answers),
+    onSuccess: async (result) => {
+      if (date === null) await storePracticeAttempt(queryClient, result);
+      else storeDailyAttempt(queryClient, result);
+      playHaptic('success');
+      AccessibilityInfo.announceForAccessibility(formatScore(result));
+    },
+  });
+}

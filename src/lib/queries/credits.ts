@@ -1,0 +1,45 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAccount, type Account } from '@/src/context/AccountContext';
+import { useServices } from '@/src/context/ServicesContext';
+import type { LedgerEntry } from '../api/generated/types.gen';
+import { listLedgerEntries } from '../api/store';
+import { listOffers, type PackOffer } from '../purchases/offers';
+import { refreshProfile } from './profile';
+
+const LEDGER_QUERY_KEY = ['credits', 'ledger'];
+
+/** Reloads the balance, and then the ledger in the background. */
+export async function refreshCredits(account: Account): Promise<void> {
+  await refreshProfile(account);
+  void account.queryClient.invalidateQueries({ queryKey: LEDGER_QUERY_KEY });
+}
+
+export function useOffers(): UseQueryResult<PackOffer[]> {
+  const { api } = useAccount();
+  const { billing } = useServices();
+  return useQuery({ queryKey: ['credits', 'offers'], queryFn: () => listOffers(api, billing) });
+}
+
+export function useLedger(): UseQueryResult<LedgerEntry[]> {
+  const { api } = useAccount();
+  return useQuery({ queryKey: LEDGER_QUERY_KEY, queryFn: () => listLedgerEntries(api) });
+}
+
+/** Resends unfinished purchases, and reloads the balance and the ledger even if that fails. */
+export function useRestore(): UseMutationResult<unknown, Error, void> {
+  const account = useAccount();
+  const { purchaseQueue, queryClient } = account;
+  return useMutation({
+    mutationFn: () =>
+      Promise.all([
+        purchaseQueue.syncPurchases(),
+        refreshProfile(account),
+        queryClient.invalidateQueries({ queryKey: LEDGER_QUERY_KEY }, { throwOnError: true }),
+      ]),
+  });
+}

@@ -1,0 +1,83 @@
+import { noop, QueryObserver, useQuery } from '@tanstack/react-query';
+import { useAccount, type Account } from '@/src/context/AccountContext';
+import type { ImageSize } from '../api/images';
+import type { PhotoReference } from '../photos/imageCache';
+
+/** This many failures in one pass indicate an outage rather than a bad image. */
+const MAX_FAILURES_PER_PASS = 3;
+
+interface PhotoUri {
+  uri: string | undefined;
+  isUnavailable: boolean;
+}
+
+export function getPhotoQueryKey(photo: PhotoReference, size: ImageSize): string[] {
+  return ['photo', 'draftPath' in photo ? photo.draftPath : photo.storageKey, size];
+}
+
+/** Returns a local URI. The thumbnail is the fallback until the full size has loaded. */
+export function usePhotoUri(photo: PhotoReference, size: ImageSize): PhotoUri {
+  const { imageCache } = useAccount();
+  const thumbnail = useQuery({
+    queryKey: getPhotoQueryKey(photo, 'thumbnail'),
+    queryFn: () => imageCache.getPhotoUri(photo, 'thumbnail'),
+    staleTime: Infinity,
+  });
+  const full = useQuery({
+    queryKey: getPhotoQueryKey(photo, 'full'),
+    queryFn: () => imageCache.getPhotoUri(photo, 'full'),
+    staleTime: Infinity,
+    enabled: size === 'full',
+  });
+  const uri = size === 'full' ? (full.data ?? thumbnail.data) : thumbnail.data;
+  return { uri, isUnavailable: uri === undefined && thumbnail.isError };
+}
+
+/** Keeps a thumbnail of every photo on the phone, for reading offline. Returns a stop function. */
+export function watchThumbnails({ fieldbookStore, imageCache, queryClient }: Account): () => void {
+  const storedKeys = new Set<string>();
+  const failureCounts = new Map<string, number>();
+
+  function getFailureCount(storageKey: string): number {
+    return failureCounts.get(storageKey) ?? 0;
+  }
+
+  /** Images that have failed go last, so that they cannot block the others. */
+  function listMissingKeys(): string[] {
+    return [...fieldbookStore.state.getState().records.values()]
+      .flatMap(({ images }) => images.map(({ storageKey }) => storageKey))
+      .filter((storageKey) => !storedKeys.has(storageKey))
+      .sort((first, second) => getFailureCount(first) - getFailureCount(second));
+  }
+
+  async function storeThumbnails(signal: AbortSignal): Promise<number> {
+    const errors: unknown[] = [];
+    for (const storageKey of listMissingKeys()) {
+      if (signal.aborted || errors.length === MAX_FAILURES_PER_PASS) break;
+      try {
+        await imageCache.storeThumbnail(storageKey);
+        storedKeys.add(storageKey);
+      } catch (error) {
+        failureCounts.set(storageKey, getFailureCount(storageKey) + 1);
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) throw errors[0];
+    return storedKeys.size;
+  }
+
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['thumbnails'],
+    queryFn: ({ signal }) => storeThumbnails(signal),
+    networkMode: 'online',
+    initialData: 0,
+  });
+  const unsubscribeQuery = observer.subscribe(noop);
+  const unsubscribeRecords = fieldbookStore.state.subscribe(({ records }, previous) => {
+    if (records !== previous.records) void observer.refetch();
+  });
+  return () => {
+    unsubscribeQuery();
+    unsubscribeRecords();
+  };
+}
