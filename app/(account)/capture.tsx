@@ -69,7 +69,8 @@ export default function CaptureScreen(): ReactElement {
       {formExit.overlay === 'consent' && (
         <ConsentSheet
           onConsent={formExit.submitAndLeave}
-          onKeepDraft={formExit.saveAndLeave}
+          declineLabel="Keep draft"
+          onDecline={formExit.saveAndLeave}
           onClose={formExit.closeOverlay}
         />
       )}

@@ -9,23 +9,24 @@ import { ErrorNotice } from '../ui/ErrorNotice';
 import { Sheet } from '../ui/Sheet';
 
 interface Props {
+  declineLabel: string;
   onConsent: () => void;
-  onKeepDraft: () => void;
+  onDecline: () => void;
   onClose: () => void;
 }
 
-export function ConsentSheet({ onConsent, onKeepDraft, onClose }: Props): ReactElement {
+export function ConsentSheet({ declineLabel, onConsent, onDecline, onClose }: Props): ReactElement {
   const account = useAccount();
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => grantConsent(account),
     onSuccess: onConsent,
   });
   return (
-    <Sheet title="Before your first analysis" onClose={onClose}>
+    <Sheet title="Before the AI model sees this" onClose={onClose}>
       <AiDisclosure />
       {error && <ErrorNotice errorCode={getErrorCode(error)} />}
       <Button label="Agree and submit" haptic="medium" isBusy={isPending} onPress={mutate} />
-      <Button label="Keep draft" variant="secondary" onPress={onKeepDraft} />
+      <Button label={declineLabel} variant="secondary" onPress={onDecline} />
     </Sheet>
   );
 }
