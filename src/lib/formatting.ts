@@ -11,8 +11,8 @@ export function formatCount(count: number, singularNoun: string): string {
 }
 
 /** Returns "1", "1 and 2" or "1, 2 and 3". */
-export function formatList(items: (string | number)[]): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+export function formatList(items: (string | number)[], conjunction: 'and' | 'or' = 'and'): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(` ${conjunction} `);
 }
 
 /** Returns "7 Jan", with the year when it is not the current one. */

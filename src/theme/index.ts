@@ -25,6 +25,7 @@ export const colors = {
   observation: '#4DA3FF',
   interpretation: '#D4AF37',
   verification: '#32D74B',
+  verificationBorder: '#1E7A2C',
   success: '#32D74B',
   warning: '#FFD60A',
   error: '#FF6961',

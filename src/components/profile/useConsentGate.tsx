@@ -20,7 +20,10 @@ function isConsentError(error: unknown): boolean {
 }
 
 /** `declineAction` replaces the sheet's "Not now" button. */
-export function useConsentGate(declineAction?: { label: string; onPress: () => void }): ConsentGate {
+export function useConsentGate(declineAction?: {
+  label: string;
+  onPress: () => void;
+}): ConsentGate {
   const account = useAccount();
   const { hasAiConsent } = useProfile();
   const [blocked, setBlocked] = useState<{ action: () => void } | null>(null);

@@ -53,7 +53,8 @@ export function DraftRejection({ draft, refusalCode }: Props): ReactElement {
       {isAskingConsent && (
         <ConsentSheet
           onConsent={actionHandlers.submit}
-          onKeepDraft={closeConsentSheet}
+          declineLabel="Keep draft"
+          onDecline={closeConsentSheet}
           onClose={closeConsentSheet}
         />
       )}

@@ -6,11 +6,12 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Variant = 'primary' | 'secondary' | 'destructive';
+type Variant = 'primary' | 'secondary' | 'verification' | 'destructive';
 
 const LABEL_COLORS: Record<Variant, ColorName> = {
   primary: 'onAccent',
   secondary: 'text',
+  verification: 'verification',
   destructive: 'error',
 };
 
@@ -78,5 +79,9 @@ const styles = StyleSheet.create({
   compact: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.pill },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },
   secondary: { backgroundColor: colors.control, borderColor: colors.border },
+  verification: {
+    backgroundColor: getTint('verification'),
+    borderColor: colors.verificationBorder,
+  },
   destructive: { backgroundColor: getTint('error'), borderColor: getTint('error') },
 });

@@ -10,8 +10,8 @@ import { Icon } from './Icon';
 
 interface Props {
   photo: PhotoReference;
-  /** "thumbnail" and "cover" fill the frame; "zoomable" shows the whole photo at full resolution. */
-  variant: 'thumbnail' | 'cover' | 'zoomable';
+  /** "thumbnail" and "cover" fill the frame; the others show the whole photo, "zoomable" at full resolution. */
+  variant: 'thumbnail' | 'cover' | 'whole' | 'zoomable';
   style: StyleProp<ViewStyle>;
 }
 
@@ -19,11 +19,11 @@ export function Photo({ photo, variant, style }: Props): ReactElement {
   const { uri, isUnavailable } = usePhotoUri(photo, variant === 'thumbnail' ? 'thumbnail' : 'full');
   const [loadedImage, setLoadedImage] = useState<{ uri: string; aspectRatio: number }>();
   const [frameSize, handleLayout] = useLayoutSize();
-  const isZoomable = variant === 'zoomable';
+  const isWhole = variant === 'whole' || variant === 'zoomable';
   return (
     <View
-      onLayout={isZoomable ? handleLayout : undefined}
-      style={[styles.frame, !isZoomable && styles.placeholder, style]}
+      onLayout={isWhole ? handleLayout : undefined}
+      style={[styles.frame, !isWhole && styles.placeholder, style]}
     >
       {isUnavailable && <Icon name="image-outline" size={24} color="textMuted" />}
       {uri !== undefined && (
@@ -33,14 +33,14 @@ export function Photo({ photo, variant, style }: Props): ReactElement {
           alt=""
           // The file is already local, and a second copy would outlive sign-out.
           cachePolicy="memory"
-          contentFit={isZoomable ? 'contain' : 'cover'}
-          allowDownscaling={!isZoomable}
+          contentFit={isWhole ? 'contain' : 'cover'}
+          allowDownscaling={variant !== 'zoomable'}
           draggable={false}
           onLoad={({ source }) =>
             setLoadedImage({ uri, aspectRatio: source.width / source.height })
           }
           style={[
-            isZoomable && loadedImage
+            isWhole && loadedImage
               ? fitContainer(loadedImage.aspectRatio, frameSize)
               : StyleSheet.absoluteFill,
             loadedImage?.uri === uri && styles.matte,

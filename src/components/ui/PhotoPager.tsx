@@ -71,7 +71,7 @@ export function PhotoPager<PagedPhoto extends PhotoReference & Partial<Size>>({
               onPress={() => onOpen(index)}
             >
               <BlurredCopy photo={photo} />
-              <Photo photo={photo} variant="zoomable" style={frame} />
+              <Photo photo={photo} variant="whole" style={frame} />
             </Touchable>
             {renderOverlay?.(photo, frame)}
           </View>

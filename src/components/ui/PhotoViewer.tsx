@@ -8,6 +8,7 @@ import type { PhotoReference } from '@/src/lib/photos/imageCache';
 import { colors } from '@/src/theme';
 import { Badge } from './Badge';
 import { Photo } from './Photo';
+import { PreviewBadge } from './PreviewBadge';
 import { ScreenHeader } from './ScreenHeader';
 
 interface Props {
@@ -21,6 +22,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
+  const currentPhoto = photos[photoIndex];
   return (
     <Modal
       statusBarTranslucent
@@ -43,6 +45,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
               <Badge label={`${photoIndex + 1} / ${photos.length}`} isOverPhoto />
             )}
           </ScreenHeader>
+          {currentPhoto && <PreviewBadge photo={currentPhoto} />}
         </View>
       </GestureHandlerRootView>
     </Modal>

@@ -17,6 +17,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** Shown above the title. */
+  overline?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -39,7 +41,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /** A titled sheet over a backdrop. Open while it is mounted. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, overline, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const registerSheet = useRegisterSheet();
   useAnnouncement(title);
@@ -51,9 +53,12 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       <BottomSheetScrollView testID="sheet" onAccessibilityEscape={onClose}>
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </AppText>
+            <View style={styles.titles}>
+              {overline}
+              <AppText role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </AppText>
+            </View>
             <IconButton icon="close" label="Close sheet" onPress={onClose} />
           </View>
           {children}
@@ -65,6 +70,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  titles: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,8 +39,8 @@ const BADGE_SPACING = 44;
 const BADGE_ORBIT_RADIUS = RING_DIAMETER / 2 + 3;
 /** Clockwise from the right, in order of preference. */
 const BADGE_ANGLES_DEGREES = [-45, -135, 45, 135, -90, 0, 180, 90];
-/** The side of a crop, as a fraction of the side of a square with the photo's area. */
-const CROP_FRACTION = 0.13;
+/** The size of a feature, as a fraction of the side of a square with the photo's area. */
+const FEATURE_FRACTION = 0.13;
 /** How far a crop may shift from its point on each axis, as a fraction of its diameter. */
 const MAX_CROP_SHIFT = 0.25;
 
@@ -126,22 +126,24 @@ export function layOutMarks(
   return marks;
 }
 
+/** Returns how much of `photo` a crop or the spotlight shows, in the units of `photo`. */
+export function measureFeatureDiameter({ width, height }: Size): number {
+  return FEATURE_FRACTION * Math.sqrt(width * height);
+}
+
 /**
- * Returns where to draw `photo` behind a round window of `diameter` to magnify `point`, or to show
- * the whole subject when it is null. Near an edge the window shifts inwards, but never so far that
- * the point leaves the circle.
+ * Returns where to draw `photo` behind a round window of `diameter` to magnify `point`. Near an edge
+ * the window shifts inwards, but never so far that the point leaves the circle.
  */
-export function layOutCrop(photo: Size, point: Point | null, diameter: number): Rect {
-  const shortSide = Math.min(photo.width, photo.height);
-  const magnifiedSide = Math.min(shortSide, CROP_FRACTION * Math.sqrt(photo.width * photo.height));
-  const scale = diameter / (point ? magnifiedSide : shortSide);
+export function layOutCrop(photo: Size, point: Point, diameter: number): Rect {
+  const scale = diameter / measureFeatureDiameter(photo);
   const width = photo.width * scale;
   const height = photo.height * scale;
-  const getOffset = (length: number, thousandths = POINT_RANGE / 2): number => {
+  const getOffset = (length: number, thousandths: number): number => {
     const centeredOffset = diameter / 2 - (thousandths / POINT_RANGE) * length;
     const coveringOffset = clamp(centeredOffset, diameter - length, 0);
     const maxShift = diameter * MAX_CROP_SHIFT;
     return clamp(coveringOffset, centeredOffset - maxShift, centeredOffset + maxShift);
   };
-  return { left: getOffset(width, point?.x), top: getOffset(height, point?.y), width, height };
+  return { left: getOffset(width, point.x), top: getOffset(height, point.y), width, height };
 }

@@ -5,6 +5,7 @@ import type {
   TestOutcome,
   VerificationTest,
 } from '../api/generated/types.gen';
+import { formatCount } from '../formatting';
 
 export type FindingEffect = 'fits' | 'against' | 'neutral';
 
@@ -81,6 +82,15 @@ export function listLabelsByEffect(
   effect: FindingEffect,
 ): string[] {
   return ranking.filter(({ effects }) => effects[stepIndex] === effect).map(({ label }) => label);
+}
+
+/** Returns "Fits 2 tests", "1 counts against it" or "Fits 1 test, 2 count against it". */
+export function describeFit({ fitCount, againstCount }: RankedCandidate): string {
+  const parts: string[] = [];
+  if (fitCount > 0) parts.push(`Fits ${formatCount(fitCount, 'test')}`);
+  if (againstCount > 0)
+    parts.push(`${againstCount} ${againstCount === 1 ? 'counts' : 'count'} against it`);
+  return parts.join(', ') || 'Not tested';
 }
 
 export const UNCLEAR_FINDING_LABEL = 'I couldn’t tell';

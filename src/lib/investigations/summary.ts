@@ -1,5 +1,11 @@
-import type { AnalysisResult, Confidence, Investigation } from '../api/generated/types.gen';
+import type {
+  AnalysisResult,
+  Candidate,
+  Confidence,
+  Investigation,
+} from '../api/generated/types.gen';
 import { formatCount, formatList } from '../formatting';
+import { CONFIDENCE_LABELS } from './labels';
 import {
   getOutcomeEffect,
   listSteps,
@@ -45,8 +51,9 @@ type RecordFindings = Pick<Investigation, 'findings' | 'userObservations'>;
 const RARE_CLAIM_REFERRAL =
   'Finds like this are rare. Ask a museum or geological survey before you clean, cut or sell it.';
 
-function joinLabels(candidates: { label: string }[]): string {
-  return candidates.map(({ label }) => label).join(' or ');
+function joinLabels(candidates: Candidate[], conjunction: 'and' | 'or'): string {
+  const labels = candidates.map(({ label }) => label);
+  return formatList(labels, conjunction);
 }
 
 /** A step is open until it has a finding or a note, unless a hazard disables it. */
@@ -75,7 +82,7 @@ function describeBestFit({ primary, alternatives, priorFindings }: AnalysisResul
     priorFindings.length > 0
       ? `Best fit after ${formatCount(priorFindings.length, 'test')}`
       : 'Best fit · not tested';
-  const detail = `Could also be ${joinLabels(alternatives)}.`;
+  const detail = `Could also be ${joinLabels(alternatives, 'or')}.`;
   return { name: primary.label, heading, caption: heading, detail };
 }
 
@@ -87,7 +94,7 @@ function describeFavored(result: AnalysisResult, favored: RankedCandidate): Word
     caption: 'Your tests favour this',
     detail:
       favored.candidateNumber === 1
-        ? `Your findings count against ${formatList(result.alternatives.map(({ label }) => label))}.`
+        ? `Your findings count against ${joinLabels(result.alternatives, 'and')}.`
         : `${source} suggested ${result.primary.label}.`,
   };
 }
@@ -97,7 +104,7 @@ function describeStillPossible(remaining: RankedCandidate[], hasNextStep: boolea
     ? 'Another test can tell them apart.'
     : 'No listed test can tell them apart.';
   return {
-    name: joinLabels(remaining),
+    name: joinLabels(remaining, 'or'),
     heading: 'Still possible',
     caption: 'Still possible',
     detail:
@@ -156,4 +163,11 @@ export function summarizeRecord(
   if (!reading) return null;
   const { state, name, heading, caption } = reading;
   return { state, name, heading, caption, reading };
+}
+
+/** Returns "Chert (your tests favour this)." or "Granite (best fit, not tested, medium confidence)." */
+export function describeReading({ name, caption, confidence }: ResultSummary): string {
+  const qualifiers = caption.split(' · ');
+  if (confidence) qualifiers.push(`${CONFIDENCE_LABELS[confidence]} confidence`);
+  return `${name} (${qualifiers.join(', ').toLowerCase()}).`;
 }

@@ -9,6 +9,8 @@ const MAX_FAILURES_PER_PASS = 3;
 interface PhotoUri {
   uri: string | undefined;
   isUnavailable: boolean;
+  /** True when `uri` is the thumbnail because the full size failed to load. */
+  isPreview: boolean;
 }
 
 export function getPhotoQueryKey(photo: PhotoReference, size: ImageSize): string[] {
@@ -30,7 +32,11 @@ export function usePhotoUri(photo: PhotoReference, size: ImageSize): PhotoUri {
     enabled: size === 'full',
   });
   const uri = size === 'full' ? (full.data ?? thumbnail.data) : thumbnail.data;
-  return { uri, isUnavailable: uri === undefined && thumbnail.isError };
+  return {
+    uri,
+    isUnavailable: uri === undefined && thumbnail.isError,
+    isPreview: uri !== full.data && full.errorUpdateCount > 0,
+  };
 }
 
 /** Keeps a thumbnail of every photo on the phone, for reading offline. Returns a stop function. */
