@@ -49,6 +49,7 @@ export default defineConfig({
       timeout: 180_000,
       env: {
         PORT: String(API_PORT),
+        PREVIEW_PORT: String(PREVIEW_PORT),
         DATABASE_URL,
         IMAGE_DIRECTORY,
         ANALYSIS_TIMEOUT_MS: '10000',

@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import cors from 'cors';
 import express from 'express';
 import createPrettyStream from 'pino-pretty';
 import {
@@ -20,9 +19,11 @@ import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databaseSetup.js
 import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakeVisionModel } from './fakeVisionModel.js';
+import { createPreviewCors } from './previewCors.js';
 import { loadSampleMap } from './sampleMap.js';
 import { loadSampleProfile } from './sampleProfile.js';
 
+const METRO_PORT = '8081';
 const FAKE_MODEL_DELAY_MS = 1200;
 const DEFAULT_IMAGE_DIRECTORY = fileURLToPath(new URL('../.data/images', import.meta.url));
 
@@ -53,7 +54,6 @@ await runCommand(async () => {
   await loadSampleMap(dependencies.pool);
   await loadSampleProfile(dependencies);
 
-  // The browser preview is served from another origin.
-  const corsHandler = cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 3600 });
+  const corsHandler = createPreviewCors(process.env.PREVIEW_PORT || METRO_PORT);
   await startServer(express().use(corsHandler, createApp(dependencies)), dependencies);
 });

@@ -66,21 +66,16 @@ function parseInput<Value>(schema: z.ZodType<Value> | undefined, value: unknown)
   throw new HttpError(400, 'invalid_request', issueMessages.join('; '));
 }
 
-async function readJsonBody(request: Request, response: Response): Promise<unknown> {
-  await parseJsonBody(request, response);
-  return request.body;
-}
-
 async function readRouteInput<Params, Query, Body>(
   contract: RouteContract<Params, Query, Body>,
   request: Request,
   response: Response,
 ): Promise<RouteInput<Params, Query, Body>> {
-  const readBody = contract.bodyContentType ? readMultipartBody : readJsonBody;
+  await parseJsonBody(request, response);
   return {
     params: parseInput<Params>(contract.params, request.params),
     query: parseInput<Query>(contract.query, request.query),
-    body: parseInput(contract.body, await readBody(request, response)),
+    body: parseInput(contract.body, request.body),
     ipAddress: request.ip,
   };
 }
@@ -97,6 +92,25 @@ export function defineRoute<Params = undefined, Query = undefined, Body = undefi
       const session = await authenticateRequest(request.headers.authorization);
       const input = await readRouteInput(contract, request, response);
       return handler({ ...input, ...session }, dependencies);
+    },
+  };
+}
+
+/** Like defineRoute, for a multipart body, which stays unread until the handler calls `readBody`. */
+export function defineUploadRoute<Params, Body, Result>(
+  contract: RouteContract<Params, undefined, Body, Result>,
+  handler: RouteHandler<{ params: Params; readBody: () => Promise<Body> } & Session, Result>,
+): Route {
+  return {
+    contract: { ...contract, bodyContentType: 'multipart/form-data' },
+    requiresSession: true,
+    async handleRequest(request, response, { dependencies, authenticateRequest }) {
+      async function readBody(): Promise<Body> {
+        return parseInput(contract.body, await readMultipartBody(request, response));
+      }
+      const session = await authenticateRequest(request.headers.authorization);
+      const params = parseInput<Params>(contract.params, request.params);
+      return handler({ params, readBody, ...session }, dependencies);
     },
   };
 }

@@ -7,12 +7,16 @@ import type { ImageFiles } from './imageStore.js';
 const JPEG_SIGNATURE = 'ffd8ff';
 const PNG_SIGNATURE = '89504e470d0a1a0a';
 const MAX_INPUT_PIXELS = 64_000_000;
+const LARGE_INPUT_PIXELS = 16_000_000;
 const MAX_SIDE_PX = 2048;
+const MIN_RESIZED_SIDE_PX = 200;
 /** The threshold of detectBlur is fitted to this size. */
 const THUMBNAIL_SIDE_PX = 400;
 const FIT_INSIDE = { fit: 'inside', withoutEnlargement: true } as const;
 /** Bounds the decoded pixels in memory, and the backlog in the thread pool that file I/O shares. */
-const limitConcurrency = pLimit(3);
+const limitAllImages = pLimit(3);
+/** Decoding a progressive JPEG or an interlaced PNG takes up to 8 bytes for each input pixel. */
+const limitLargeImages = pLimit(1);
 
 interface ProcessedImage {
   files: ImageFiles;
@@ -39,14 +43,16 @@ function validateSignature(file: Buffer): void {
   }
 }
 
-/** Reads only the header, so that a huge image is rejected before any decoding. */
-async function validateDimensions(file: Buffer): Promise<void> {
-  const { width, height } = await sharp(file, { limitInputPixels: false })
-    .metadata()
-    .catch(throwInvalidImage);
+function validateDimensions(width: number, height: number): void {
   if (width * height > MAX_INPUT_PIXELS) {
     const message = `file is ${width}×${height} px; the limit is 64 megapixels.`;
     throw new HttpError(413, 'image_too_large', message);
+  }
+  // A scale of exactly 1 is an image that the phone has already resized.
+  const scale = MAX_SIDE_PX / Math.max(width, height);
+  if (scale <= 1 && Math.round(Math.min(width, height) * scale) < MIN_RESIZED_SIDE_PX) {
+    const message = `file is ${width}×${height} px; at ${MAX_SIDE_PX} px its short side is under ${MIN_RESIZED_SIDE_PX} px. Crop it first.`;
+    throw new HttpError(422, 'image_too_narrow', message);
   }
 }
 
@@ -86,6 +92,12 @@ async function reencodeImage(file: Buffer): Promise<ProcessedImage> {
 /** Re-encodes `file` as an upright JPEG without metadata. It is decoded once for all outputs. */
 export async function processImage(file: Buffer): Promise<ProcessedImage> {
   validateSignature(file);
-  await validateDimensions(file);
-  return limitConcurrency(() => reencodeImage(file));
+  // Reads only the header, so that a huge image is rejected before any decoding.
+  const { width, height } = await sharp(file, { limitInputPixels: false })
+    .metadata()
+    .catch(throwInvalidImage);
+  validateDimensions(width, height);
+
+  if (width * height <= LARGE_INPUT_PIXELS) return limitAllImages(reencodeImage, file);
+  return limitLargeImages(() => limitAllImages(reencodeImage, file));
 }

@@ -36,12 +36,11 @@ export async function createFileImageStore(imageDirectory: string): Promise<Imag
 
   return {
     async saveImage(storageKey, files) {
-      // Flushed, because the phone deletes its copy once the server has accepted the submit.
-      await Promise.all(
-        IMAGE_SIZES.map((size) =>
-          writeFile(getFilePath(storageKey, size), files[size], { flush: true }),
-        ),
-      );
+      // In sequence, so that no write is still running after a failure. Flushed, because the
+      // response tells the phone that the photo is safe.
+      for (const size of IMAGE_SIZES) {
+        await writeFile(getFilePath(storageKey, size), files[size], { flush: true });
+      }
     },
     readImage: (storageKey, size) => readFile(getFilePath(storageKey, size)),
     async deleteImage(storageKey) {

@@ -12,6 +12,11 @@ interface ImageRow {
   isBlurred: boolean;
 }
 
+interface ImageCounts {
+  accountCount: number;
+  investigationCount: number;
+}
+
 export async function findImage(
   database: Database,
   investigationId: string,
@@ -43,6 +48,35 @@ export async function requireStoredImages(
   if (missingIds.length > 0) {
     throw new HttpError(409, 'images_missing', `Images not uploaded: ${missingIds.join(', ')}.`);
   }
+}
+
+export async function countImages(
+  database: Database,
+  userId: string,
+  investigationId: string,
+): Promise<ImageCounts> {
+  return getSingleRow(
+    await database.query<ImageCounts>(
+      `SELECT count(*)::integer AS "accountCount",
+         count(*) FILTER (WHERE investigation_id = $2)::integer AS "investigationCount"
+       FROM evidence_images JOIN investigations ON investigations.id = investigation_id
+       WHERE user_id = $1`,
+      [userId, investigationId],
+    ),
+  );
+}
+
+/** Deletes the files of `storageKey` in an hour, unless cancelFileDeletion commits first. */
+export async function scheduleFileDeletion(database: Database, storageKey: string): Promise<void> {
+  await database.query(
+    `SELECT graphile_worker.add_job('delete_image', $1,
+       job_key => $2, run_at => now() + interval '1 hour')`,
+    [{ storageKey }, storageKey],
+  );
+}
+
+export async function cancelFileDeletion(transaction: Database, storageKey: string): Promise<void> {
+  await transaction.query('SELECT graphile_worker.remove_job($1)', [storageKey]);
 }
 
 /** The order is provisional: an edited draft can hold replaced images until it is submitted. */
