@@ -91,7 +91,12 @@ export async function storeUploadedImage(
       if (concurrentImage) return concurrentImage;
 
       await cancelFileDeletion(transaction, storageKey);
-      insertedImage = await insertImage(transaction, { id, investigationId, storageKey, ...measurements });
+      insertedImage = await insertImage(transaction, {
+        id,
+        investigationId,
+        storageKey,
+        ...measurements,
+      });
       return insertedImage;
     });
   } finally {

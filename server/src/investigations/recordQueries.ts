@@ -9,13 +9,13 @@ export type InvestigationRow = Omit<
 > & {
   /** Newest first. */
   results: AnalysisResult[];
-  hazards: Hazard[];
+  storedHazards: Hazard[];
 };
 
 // One statement reads one snapshot, so the children always match the version.
 const SELECT_INVESTIGATIONS = `
   SELECT i.id, i.user_id AS "userId", i.version, i.title, i.evidence_type AS "evidenceType",
-    i.mode, i.status, i.note, i.lat, i.lon, i.tags, i.hazards, i.determination,
+    i.mode, i.status, i.note, i.lat, i.lon, i.tags, i.hazards AS "storedHazards", i.determination,
     i.accuracy_meters AS "accuracyMeters", i.utc_offset_minutes AS "utcOffsetMinutes",
     i.source_investigation_id AS "sourceInvestigationId", to_json(i.saved_at) AS "savedAt",
     i.analyzed_image_ids AS "analyzedImageIds",

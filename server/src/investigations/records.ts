@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { findLabelHazards } from '../analysis/rules/hazardDetection.js';
 import { disableUnsafeTests, listHazardNotices } from '../analysis/rules/hazards.js';
 import type { AnalysisResult } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
@@ -12,7 +13,10 @@ import type { Investigation } from './schemas.js';
 /** Bounds the tombstones and request IDs, which no other limit counts. */
 const WRITE_LIMIT: RateLimit = { name: 'record_write', maxCount: 20_000, windowSeconds: 3600 };
 
-function buildInvestigation({ hazards, results, ...row }: InvestigationRow): Investigation {
+function buildInvestigation({ storedHazards, results, ...row }: InvestigationRow): Investigation {
+  // Checked at every read, so that the name list also covers results that are older than its entries.
+  const candidates = results.flatMap(({ primary, alternatives }) => [primary, ...alternatives]);
+  const hazards = [...storedHazards, ...findLabelHazards(candidates.map(({ label }) => label))];
   const [result = null, ...previousResults] = results.map((stored) =>
     disableUnsafeTests(stored, hazards),
   );

@@ -10,6 +10,13 @@ import {
   submitFollowUp,
   uploadImage,
 } from '../support/investigations.js';
+import {
+  addTag,
+  buildFindingPath,
+  saveDraft,
+  sendReport,
+  setFinding,
+} from '../support/recordEdits.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser, type TestUser } from '../support/users.js';
 
@@ -34,11 +41,16 @@ const requestsByOperationId = {
   createInvestigation: () => createInvestigation(otherUser, { id }),
   getInvestigation: () => otherUser.api.get(url),
   updateInvestigation: () => otherUser.api.patch(url).send({ title: 'Changed' }),
+  saveInvestigation: () => saveDraft(otherUser, { id, imageIds: [] }),
+  addTag: () => addTag(otherUser, id, 'scree'),
+  removeTag: () => otherUser.api.delete(`${url}/tags?tag=scree`),
+  setFinding: () => setFinding(otherUser, investigation, 0, { kind: 'unclear' }),
+  deleteFinding: () => otherUser.api.delete(buildFindingPath(investigation, 0)),
   deleteInvestigation: () => otherUser.api.delete(url),
   uploadImage: () => uploadImage(otherUser, id, { id: images[0].id }),
   submitInvestigation: () => submitDraft(otherUser, { id, imageIds: [images[0].id] }),
   createFollowUp: () => submitFollowUp(otherUser, id),
-  createReport: () => otherUser.api.post(`${url}/reports`).send({ reason: 'Wrong.' }),
+  createReport: () => sendReport(otherUser, id),
   createObservation: () => addObservation(otherUser, id),
   updateObservation: () =>
     otherUser.api.patch(`${url}/observations/${observationId}`).send({ text: 'Changed' }),

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createFileImageStore } from '../../src/images/imageStore.js';
 import { deleteExpiredRows } from '../../src/jobs/retention.js';
+import { createLogger } from '../../src/logger.js';
 import { createSolidImage } from '../support/images.js';
 import {
   getInvestigation,
@@ -15,11 +16,14 @@ import {
 import { startTestServer } from '../support/testServer.js';
 import { signInUser, type TestUser } from '../support/users.js';
 
-const server = await startTestServer();
+let logEntries = [];
+const logger = createLogger({ write: (line) => logEntries.push(JSON.parse(line)) });
+const server = await startTestServer({ logger });
 let user: TestUser;
 let imageDirectory: string;
 
 beforeEach(async () => {
+  logEntries = [];
   user = await signInUser(server);
   imageDirectory = await mkdtemp(path.join(server.imageDirectory, 'test-'));
   server.dependencies.imageStore = await createFileImageStore(imageDirectory);
@@ -28,6 +32,34 @@ beforeEach(async () => {
 async function listImageFiles() {
   const filePaths = await readdir(imageDirectory, { recursive: true });
   return filePaths.filter((filePath) => filePath.endsWith('.jpg')).sort();
+}
+
+function runAfterFileWrite(operation) {
+  const { imageStore } = server.dependencies;
+  const { saveImage } = imageStore;
+  imageStore.saveImage = async (storageKey, files) => {
+    await saveImage(storageKey, files);
+    await operation();
+  };
+}
+
+/** Adds a foreign key that no image satisfies. IMMEDIATE fails the insert, DEFERRED the commit. */
+async function rejectImageRows(checkTime: 'IMMEDIATE' | 'DEFERRED') {
+  await server.pool.query(
+    `ALTER TABLE evidence_images ADD CONSTRAINT injected_fault FOREIGN KEY (storage_key)
+     REFERENCES challenge_images DEFERRABLE INITIALLY ${checkTime} NOT VALID`,
+  );
+  onTestFinished(async () => {
+    await server.pool.query('ALTER TABLE evidence_images DROP CONSTRAINT injected_fault');
+  });
+}
+
+async function runScheduledJobs() {
+  const selectJobIds = 'SELECT id FROM graphile_worker.jobs';
+  await server.pool.query(
+    `SELECT graphile_worker.reschedule_jobs(ARRAY(${selectJobIds}), run_at => now())`,
+  );
+  await expect.poll(async () => (await server.pool.query(selectJobIds)).rows).toEqual([]);
 }
 
 test('a repeated upload returns the first image and changes nothing', async () => {
@@ -67,25 +99,64 @@ test('simultaneous uploads of six images get distinct orders', async () => {
 
 test('an upload whose investigation is deleted meanwhile leaves no file', async () => {
   const { id } = await prepareDraft(user, { imageCount: 0 });
-  const { imageStore } = server.dependencies;
-  const { saveImage } = imageStore;
-  imageStore.saveImage = async (storageKey, files) => {
-    await saveImage(storageKey, files);
-    await user.api.delete(`/investigations/${id}`).expect(204);
-  };
+  runAfterFileWrite(() => user.api.delete(`/investigations/${id}`).expect(204));
 
   await uploadImage(user, id).expect(404);
 
   expect(await listImageFiles()).toEqual([]);
 });
 
-test('an upload that cannot be written to disk leaves no row', async () => {
+describe('when the disk fills during an upload', () => {
+  let id: string;
+
+  beforeEach(async () => {
+    ({ id } = await prepareDraft(user, { imageCount: 0 }));
+    runAfterFileWrite(() =>
+      Promise.reject(Object.assign(new Error('no space'), { code: 'ENOSPC' })),
+    );
+    await uploadImage(user, id).expect(500);
+  });
+
+  test('no row remains', async () => {
+    expect((await getInvestigation(user, id)).images).toEqual([]);
+  });
+
+  test('no file remains', async () => {
+    expect(await listImageFiles()).toEqual([]);
+  });
+
+  test('the cause is logged at error level', () => {
+    expect(logEntries.filter(({ level }) => level === 50)).toMatchObject([
+      { error: { code: 'ENOSPC' } },
+    ]);
+  });
+});
+
+test('an upload whose insert fails leaves no file', async () => {
   const { id } = await prepareDraft(user, { imageCount: 0 });
-  server.dependencies.imageStore.saveImage = () => Promise.reject(new Error('ENOSPC'));
+  await rejectImageRows('IMMEDIATE');
 
   await uploadImage(user, id).expect(500);
 
-  expect((await getInvestigation(user, id)).images).toEqual([]);
+  expect(await listImageFiles()).toEqual([]);
+});
+
+test('a scheduled job removes the files of an upload whose commit fails', async () => {
+  const { id } = await prepareDraft(user, { imageCount: 0 });
+  await rejectImageRows('DEFERRED');
+  await uploadImage(user, id).expect(500);
+
+  await runScheduledJobs();
+
+  expect(await listImageFiles()).toEqual([]);
+});
+
+test('no scheduled job removes the files of a stored upload', async () => {
+  await prepareDraft(user);
+
+  await runScheduledJobs();
+
+  expect(await listImageFiles()).toHaveLength(2);
 });
 
 test.each([

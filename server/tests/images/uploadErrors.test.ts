@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { createNoiseImage, sampleJpeg } from '../support/images.js';
+import { createNoiseImage, createSolidImage, sampleJpeg } from '../support/images.js';
 import { createInvestigation, getInvestigation, uploadImage } from '../support/investigations.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser } from '../support/users.js';
@@ -43,7 +43,7 @@ test('rejects an empty file', async () => {
 test.each([
   ['JPEG', createNoiseImage().jpeg()],
   ['progressive JPEG', createNoiseImage().jpeg({ progressive: true })],
-  ['JPEG that needs resizing', createNoiseImage(4200, 200).jpeg()],
+  ['JPEG that needs resizing', createNoiseImage(4200, 420).jpeg()],
   ['rotated JPEG', createNoiseImage().withMetadata({ orientation: 6 }).jpeg()],
   ['PNG', createNoiseImage().png()],
 ])('rejects a truncated %s', async (_name, source) => {
@@ -86,6 +86,16 @@ test.each([
     code: 'image_too_large',
     message: `file is ${width}×${height} px; the limit is 64 megapixels.`,
   });
+});
+
+test.each([
+  [800, 30_000],
+  [20_000, 2],
+  [199, 2048],
+])('rejects a %i×%i px image as too narrow', async (width, height) => {
+  const file = await createSolidImage(width, height).jpeg().toBuffer();
+
+  expect(await uploadFile(file)).toMatchObject({ status: 422, code: 'image_too_narrow' });
 });
 
 test('stores no row and no file for a rejected upload', async () => {

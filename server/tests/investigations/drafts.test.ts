@@ -19,7 +19,13 @@ beforeEach(async () => {
 });
 
 test('a create stores the draft as uploading', async () => {
-  const fields = { note: 'From the scree.', lat: 50.625, lon: -115.25 };
+  const fields = {
+    note: 'From the scree.',
+    lat: 50.625,
+    lon: -115.25,
+    accuracyMeters: 4.5,
+    utcOffsetMinutes: -360,
+  };
 
   const { body } = await createInvestigation(user, fields).expect(200);
 
@@ -59,6 +65,13 @@ test.each([
   [{ evidenceType: 'mineral' }, 'evidenceType: '],
   [{ capturedAt: 'yesterday' }, 'capturedAt: '],
   [{ capturedAt: '0000-01-01T00:00:00Z' }, 'capturedAt: '],
+  [{ capturedAt: '0001-01-01T00:00:00+14:00' }, 'capturedAt: must be in the years 1000 to 9998'],
+  [{ capturedAt: '9999-12-31T23:59:59-12:00' }, 'capturedAt: must be in the years 1000 to 9998'],
+  [{ utcOffsetMinutes: 2 ** 31 }, 'utcOffsetMinutes: '],
+  [{ utcOffsetMinutes: 0.5 }, 'utcOffsetMinutes: '],
+  [{ accuracyMeters: 5 }, 'accuracyMeters needs lat and lon'],
+  [{ lat: 0, lon: 0, accuracyMeters: -1 }, 'accuracyMeters: '],
+  [{ lat: 0, lon: 0, accuracyMeters: 1e300 }, 'accuracyMeters: '],
   [{ title: '   ' }, 'title: '],
   [{ id: '42' }, 'id: '],
 ])('a create with %j is rejected with the cause', async (fields, expectedMessage) => {
@@ -134,4 +147,17 @@ test('a capturedAt with any valid UTC offset is stored in UTC', async () => {
   const { body } = await createInvestigation(user, { capturedAt: '2026-07-01T20:00:00+18:00' });
 
   expect(body.capturedAt).toBe('2026-07-01T02:00:00+00:00');
+});
+
+test.each([
+  ['1000-01-01T00:00:00Z', '1000-01-01T00:00:00+00:00'],
+  ['9998-12-31T23:59:59.9999999Z', '9998-12-31T23:59:59.999+00:00'],
+])('capturedAt %s is stored', async (capturedAt, expectedTime) => {
+  expect((await createInvestigation(user, { capturedAt })).body.capturedAt).toBe(expectedTime);
+});
+
+test('subnormal numbers are stored', async () => {
+  const position = { lat: 5e-324, lon: -5e-324, accuracyMeters: 5e-324 };
+
+  expect((await createInvestigation(user, position)).body).toMatchObject(position);
 });

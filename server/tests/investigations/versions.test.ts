@@ -8,6 +8,7 @@ import {
   submitFollowUp,
   waitForFollowUp,
 } from '../support/investigations.js';
+import { addTag, setFinding } from '../support/recordEdits.js';
 import { insertMapContext } from '../support/serverState.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser, type TestUser } from '../support/users.js';
@@ -37,7 +38,11 @@ test('the version list holds submitted investigations, newest capture first', as
 
 test.each([
   ['a rename', (id) => user.api.patch(`/investigations/${id}`).send({ title: 'Stop 2' })],
-  ['a new tag', (id) => user.api.patch(`/investigations/${id}`).send({ tags: ['scree'] })],
+  ['a new tag', (id) => addTag(user, id, 'scree')],
+  [
+    'a finding',
+    async (id) => setFinding(user, await getInvestigation(user, id), 0, { kind: 'unclear' }),
+  ],
   ['a new note', (id) => addObservation(user, id)],
   [
     'an edited note',
