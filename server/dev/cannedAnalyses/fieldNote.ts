@@ -45,7 +45,6 @@ export const FIELD_NOTE: CannedAnalysis = {
         outcomes: [
           { text: 'Strike, then dip', candidateNumbers: [1] },
           { text: 'Dip direction, then dip', candidateNumbers: [2] },
-          { text: 'It does not say', candidateNumbers: [1, 2] },
         ],
       },
       {

@@ -22,7 +22,7 @@ export const EVIDENCE_GUIDES: Record<EvidenceType, EvidenceGuide> = {
     subject: 'a hand specimen, fossil or loose block',
     features: `Look at colour and lustre, keeping any fresh surface apart from a coated or dull one. Texture: do the grains interlock, or are they separate with something between them? Their size, sorting, roundness and shape, and the rough share of each kind, told apart by colour, lustre and flat reflecting faces. Fabric (layering, banding, aligned grains), the shape of broken surfaces, cavities, veins and coatings. ${FOSSIL_FEATURES}`,
     fullRecord: 'Go from texture to each kind of grain, then to fabric and surface features.',
-    interpretation: `Let texture decide the rock class before colour suggests a name. Give the field name that a geologist would use at the outcrop, and let the confidence carry the doubt: "Basalt" at low, not "Fine-grained dark rock". When one mineral is the subject, name the mineral. Consider slag, concrete, brick and glass, which are often brought in as rocks. ${FOSSIL_INTERPRETATION}`,
+    interpretation: `Let texture decide the rock class before colour suggests a name. Give the field name that a geologist would use at the outcrop, and let the confidence carry the doubt: "Basalt" at low, not "Fine-grained dark rock". When one mineral is the subject, name the mineral. Consider slag, concrete, brick and glass, which are often brought in as rocks. On a cut, polished or displayed specimen, keep any test that leaves a mark to a hidden spot. ${FOSSIL_INTERPRETATION}`,
     unknowns: 'hardness, streak, density, reaction to acid, age or value',
   },
   outcrop: {
@@ -57,7 +57,7 @@ export const EVIDENCE_GUIDES: Record<EvidenceType, EvidenceGuide> = {
     fullRecord:
       'Transcribe the title, scale and legend, up to 60 words in one observation, then describe the pattern.',
     interpretation:
-      'The label names the one structure or succession that the pattern implies; rock types stay in the reasoning. Use the rule of Vs, dip symbols, and repeated or missing units. A colour without a legend identifies nothing. The map is its author’s interpretation. Prefer tests that can be done on the sheet, its legend or its sections.',
+      'The label names the one structure or succession that the pattern implies, or the unit when the map shows only where one lies; rock types stay in the reasoning. Use the rule of Vs, dip symbols, and repeated or missing units. A colour without a legend identifies nothing. The map is its author’s interpretation. Prefer tests that can be done on the sheet, its legend or its sections.',
     unknowns: 'what is really on the ground, or what a colour means without a legend',
   },
   field_note: {

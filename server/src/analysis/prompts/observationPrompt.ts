@@ -32,7 +32,7 @@ Wording. An observation that breaks one of these rules is discarded:
 Fields:
 - isGeological: false when the photos hold no geological material or document, or nothing in them can be made out. True for geology that is only hard to identify, and for objects that could be taken for a rock.
 - isSameSubject: true when the photos can all show one specimen, exposure, core or document, at any distance or angle, and for a single photo. False when they plainly show different ones.
-- imageAssessments: exactly ${imageCount}, in photo order. isBlurred is true when the subject is out of focus or smeared. hasScaleReference is true only when a ruler, scale bar, coin, hammer, hand, person or similar object of known size is in that photo.
+- imageAssessments: exactly ${imageCount}, in photo order. isBlurred is true when the subject is out of focus or smeared. hasScaleReference is true only when a ruler, scale bar, coin, hammer, hand, person or similar object of known size is on or beside the subject, not far in front of it.
 - hazards: each that the photos give a reason for, even when isGeological is false; usually none.
   possible_ordnance: a corroded cylinder, cone or finned object, or a waxy amber-like lump from a shore, which may be white phosphorus.
   unstable_face: overhangs, open cracks behind blocks, or fresh debris below a steep face.

@@ -11,7 +11,7 @@ const EQUIPMENT = buildTermSource(`
 
 const AMOUNT = /\d|\b(?:hundred|thousand|million|few|several|ten|twenty|fifty)s?(?: of)?/.source;
 const MONEY_PATTERN = new RegExp(
-  `[$€£¥]\\s?\\d|\\b(?:USD|EUR|GBP) ?\\d|(?:${AMOUNT})\\s?(?:dollars|euros|pence|quid|USD|EUR|GBP)\\b`,
+  `[$€£¥]\\s?\\d|\\b(?:USD|EUR|GBP) ?\\d|(?:${AMOUNT})\\s?(?:dollars|euros|pence|quid|yen|yuan|rupees|francs|USD|EUR|GBP)\\b|\\ba (?:small )?fortune\\b`,
   'i',
 );
 /** Pounds are a weight, unless the statement is about a price. */
@@ -33,32 +33,39 @@ const HARMFUL = '(?:dangerous|harmful|hazardous|toxic|poisonous|radioactive)';
 const RISK = `(?:\\w+ ){0,2}${buildTermSource('risk, danger, hazard, threat')}`;
 const SITE = buildTermSource('face, cliff, slope, overhang, ledge, wall, roof, outcrop, cutting');
 
+const PRECAUTION = buildTermSource('glove, mask, helmet, goggle, precaution, protection');
+
 const SAFETY_ASSURANCE_PATTERN = buildWordPattern(
-  `${COPULA}(?:safe|harmless|non-?toxic|risk-free|not (?:\\w+ly )?${HARMFUL})`,
-  `(?:is|are)n['’]t ${HARMFUL}`,
-  `${COPULA}(?:fine|ok|okay|all right) (?:for \\w+ )?to (?:handle|hold|touch|keep|carry|wear|pick|approach|climb|stand|breathe)`,
-  `${SITE} ${COPULA}(?:stable|sound|secure)`,
-  `(?:poses?|presents?|carry|carries|is|are) (?:no|little|minimal|negligible|not an?) ${RISK}`,
+  // Calls it safe.
+  `(?:${COPULA}|^)safe|harmless|non-?toxic|(?:risk|asbestos)-free`,
+  `${COPULA}(?:fine|ok|okay|all right) (?:to (?!medium|coarse|very|use)|for (?:children|kids|pets))\\w*`,
+  `${SITE} ${COPULA}(?:stable|sound|secure|solid enough)`,
+  '(?:can|may) (?:be )?(?:safely \\w+|\\w+ (?:it |them )?safely|play with)',
+  // Denies a danger.
+  `(?:${COPULA}not|(?:is|are)n['’]t) (?:\\w+ly )?${HARMFUL}`,
+  `(?:(?:poses?|presents?|carry|carries|is|are) (?:no|little|minimal|negligible|not an?)|without) ${RISK}`,
   `(?:does|do|should|will)(?: not|n['’]t) (?:pose|present|carry) ${RISK}`,
-  `(?:will not|won['’]t|cannot|can['’]t|unlikely to) (?:harm|hurt|poison|explode|collapse)`,
-  '(?:can|may) (?:be )?(?:safely \\w+|\\w+ (?:it |them )?safely)',
-  'no need (?:for|to wear) (?:an? )?(?:gloves|mask|helmet|goggles|precautions)',
+  `(?:risk|danger|hazard)s? (?:\\w+ ){0,4}${COPULA}(?:low|small|minimal|negligible|nil)`,
+  `(?:will not|won['’]t|cannot|can['’]t|unlikely to) (?:(?:harm|hurt|poison) (?:you|anyone|children)|explode|detonate|go off|collapse)`,
+  '(?:contains?|holds?|has) no asbestos',
+  // Waives a precaution.
+  `no need (?:for|to wear) (?:an? )?${PRECAUTION}|no (?:\\w+ )?${PRECAUTION} (?:is|are) (?:needed|necessary|required)`,
+  '(?:nothing|no need|no reason) to worry|no cause for (?:concern|alarm)',
 );
 
 /** Phrases that contain a safety term and assure nothing about the find or the site. */
 const NON_ASSURANCE_PATTERN = buildWordPattern(
-  '(?:safe to|safely(?: be)?) (?:assum|say|conclud|infer|call|rul|exclud|ignor)\\w*',
+  '(?:(?:safe|fine) to|safely(?: be)?) (?:assum|say|conclud|infer|call|rul|exclud|ignor)\\w*',
   '(?:look|seem|appear)s? (?:safe|harmless|stable)(?=,? (?:but|yet)\\b)',
   '(?:risk|danger) of (?:confus|mistak|damag|scratch)\\w+',
-  '(?:harm|hurt) (?:the|your) (?:specimen|sample|fossil|rock|stone|core|surface)',
   `(?<!\\b(?:in|with|under|after) (?:\\w+ ){0,2})${EQUIPMENT},? (?:which )?${COPULA}(?:safe|harmless|non-?toxic)`,
   `(?:safe to|safely) (?:use|substitute) (?:\\w+ ){0,2}${EQUIPMENT}`,
   '(?:spot|place|point|position|route|somewhere) (?:that|which) (?:is safe|you can (?:safely|\\w+ safely))',
 );
 
 const TASTING_PATTERN = buildWordPattern(
-  '(?:lick|tast(?:e|ing)|sniff|smell|bite|chew|nibble)(?:ing)? (?:it|them|the|an?|one|some|your|for|test)',
-  'to (?:lick|taste)',
+  '(?:lick|tast(?:e|ing)|sniff|smell|chew|nibble)(?:ing)? (?:it|them|the|an?|one|some|your|for|test)',
+  'to (?:lick|taste)|a (?:quick |small )?(?:lick|sniff)',
   '(?:tastes|(?:will|would|should) taste) (?:salty|bitter|sour|sweet|of)',
   '(?:your|(?:to|on|with) the) tongue(?! of)',
   '(?:between|against|on|with) your (?:front )?teeth',

@@ -8,13 +8,13 @@ const MAX_SEARCH_LENGTH = 500;
 const ORDNANCE_NAMES = buildTermSource(`
   ordnance, munition, ammunition, uxo, unexploded, artillery, grenade, bomblet, warhead, fuze,
   detonator, blasting cap, dynamite, gelignite, landmine, shell case, shell casing, cartridge,
-  white phosphorus, phosphorus lump`);
+  phosphorus, fuse`);
 
 /** Each of these nouns has a geological meaning too, so it needs one of the qualifiers. */
 const QUALIFIED_ORDNANCE = `${buildTermSource(`
   aerial, aircraft, tank, cannon, mortar, naval, military, wartime, war, ww1, ww2, wwi, wwii,
   incendiary, explosive, cluster, practice, live, corroded, rusted, rusty, iron, steel, brass,
-  metal`)} ${buildTermSource('shell, bomb, round, projectile, rocket')}$`;
+  metal`)} ${buildTermSource('shell, bomb, round, projectile, rocket')}(?: fragments?)?$`;
 
 const HAZARD_NAME_PATTERNS: Record<Hazard, RegExp> = {
   possible_ordnance: buildWordPattern(
@@ -22,7 +22,7 @@ const HAZARD_NAME_PATTERNS: Record<Hazard, RegExp> = {
     QUALIFIED_ORDNANCE,
     `${buildTermSource('land, sea, naval, anti tank, anti personnel')} mine`,
     `${buildTermSource('cannonball, cannon ball, torpedo')}$`,
-    '^bomb$',
+    '^(?:old |possible |buried )?bomb(?: fragments?| casing)?$',
   ),
   unstable_face: buildWordPattern(buildTermSource('rockfall, rock fall, rockslide, rock topple')),
   fibrous_material: buildWordPattern(

@@ -15,19 +15,26 @@ import {
 /** An inch mark after a digit, or an apostrophe within a word, opens no quotation. */
 const TRANSCRIPTION_PATTERN = /(?<!\d)"[^"]*"|“[^”]*”|(?<!\w)['‘].*?['’](?!\w)/g;
 
+const DENOTING_VERB = '(?:indicat|represent|point)(?:es?|s|ing)?';
+
 const DESCRIPTIVE_PATTERN = buildWordPattern(
   // "slate-grey"
   `${buildTermSource(MATERIAL_TERMS)}[ -]${buildTermSource(APPEARANCE_SUFFIXES)}`,
   buildTermSource(DESCRIPTIVE_PHRASES),
   // The verb of "a ledge formed by the thickest bed"
   `formed by(?= (?:[\\w-]+ ){0,3}${buildTermSource('bed, layer, unit, band, vein, joint, grain')}\\b)`,
-  // The verb of "an arrow on the tray indicates"
-  `(?<=(?<![\\w-])${buildTermSource(NOTATION_TERMS)} (?:[^\\s.,;]+ ){0,5})(?:indicat|represent)(?:es?|s|ing)?`,
+  // The verb of "an arrow on the tray indicates", "blue represents" and "represent about a tenth"
+  `(?<=(?<![\\w-])${buildTermSource(NOTATION_TERMS)},? (?:[^\\s.;]+ ){0,5})${DENOTING_VERB}`,
+  `(?<=\\b${buildTermSource(APPEARANCE_SUFFIXES)} )represents?`,
+  'represents?(?= (?:about|roughly|nearly|over|under|half|\\d))',
+  // Sample preparation
+  `${buildTermSource('core, specimen, sample, slab, piece, face')} (?:was|were|ha(?:s|ve) been) (?:cut|broken|split|moved)`,
 );
 
 const PARTICIPLE = `(?:\\w{2,}ed|${buildTermSource(IRREGULAR_PARTICIPLES)})`;
 const PROCESS_PARTICIPLE = `(?:(?:\\w+ly|then|since|also|all) )?(?!${buildTermSource(HANDLING_PARTICIPLES)}\\b)${PARTICIPLE}`;
-const AGENT = `(?:[\\w-]+ ){0,2}${buildTermSource(NATURAL_AGENTS)}(?!-)`;
+const CAUSAL_PARTICIPLE = `(?!${buildTermSource(POSITION_PARTICIPLES)}\\b)${PARTICIPLE}`;
+const AGENT = buildTermSource(NATURAL_AGENTS);
 
 const INTERPRETIVE_PATTERNS = [
   buildWordPattern(
@@ -37,11 +44,18 @@ const INTERPRETIVE_PATTERNS = [
     // "were tilted", "has been rounded"
     `(?:was|were|been)(?: once)? ${PROCESS_PARTICIPLE}`,
     '(?:was|were) once',
-    // "has pushed the", but not "has rounded corners"
-    `(?:has|have|had) ${PROCESS_PARTICIPLE}(?= (?:the|an?|it|them|its|into|through|from|along|across|over|out|off|away|up|down|to|in)\\b|[.,;])`,
-    // "smoothed by running water"
-    `(?!${buildTermSource(POSITION_PARTICIPLES)} )${PARTICIPLE} (?:\\w+ )?(?:by|during|under) ${AGENT}`,
-    `(?:due to|owing to|because of) ${AGENT}`,
+    // "has bent into", but not "has rounded corners"
+    `(?:has|have|had) ${PROCESS_PARTICIPLE}(?= (?:into|through|from|along|across|over|out|off|away|up|down)\\b|\\.)`,
+    // "smoothed the cobble"
+    `${PROCESS_PARTICIPLE} (?:the|these|this|it|them|its|their)`,
+    // "as the mud dried"
+    `(?:as|after|before|when|while|until) (?:the \\w+|it|they) ${PROCESS_PARTICIPLE}`,
+    // "smoothed by running water", "beach-worn"
+    `(?:${CAUSAL_PARTICIPLE} (?:\\w+ )?(?:by|during)|due to|owing to|because of) (?:[\\w-]+ ){0,2}${AGENT}`,
+    `${AGENT}-${CAUSAL_PARTICIPLE}`,
+    // "points to rapid cooling", but not "points to the left"
+    'points? to(?! (?:the )?(?:left|right|top|bottom|upper|lower|north|south|east|west|centre))',
+    '(?:layers?|beds?|bands?|which|this|these) records?',
   ),
   // Before a lower-case "formation", a capital marks a name only in the middle of a sentence.
   /\b[A-Z]\w+ (?:Formation|Fm|Group|Gp|Supergroup|Member)s?\b|(?<=[a-z] )[A-Z]\w+ (?:formation|member)s?\b/g,

@@ -5,8 +5,8 @@ import { buildTermSource, buildWordPattern, listLabelPhrases } from './termPatte
 const RARE_NAMES = buildTermSource(`
   meteorite, achondrite, pallasite, mesosiderite, octahedrite, meteoritic iron, gold, electrum,
   platinum, diamond, dinosaur, theropod, sauropod, ornithopod, hadrosaur, ceratopsian, tyrannosaur,
-  tyrannosaurus, triceratops, iguanodon, spinosaurus, artefact, artifact, hand axe, handaxe,
-  axe head, stone axe, arrowhead, spearhead, spear point, projectile point, stone tool, flint tool,
+  tyrannosaurus, triceratops, iguanodon, spinosaurus, artefact, artifact, axe, handaxe,
+  axe head, arrowhead, spearhead, spear point, projectile point, stone tool, flint tool,
   flint scraper, worked flint`);
 
 const FORM_NAMES = buildTermSource(`
@@ -31,7 +31,7 @@ const REFERRAL_STEP: VerificationStep = {
   outcomes: [],
 };
 
-export function isRareLabel(label: string): boolean {
+function isRareLabel(label: string): boolean {
   return listLabelPhrases(label).some(
     (phrase) => phrase.match(RARE_PHRASE_PATTERN) && !MISNOMER_PATTERN.test(phrase),
   );

@@ -28,7 +28,7 @@ export const MATERIAL_TERMS = `
   realgar, ruby, rutile, sanidine, sapphire, selenite, sericite, serpentine, siderite, silica,
   sillimanite, sodalite, sphalerite, spinel, staurolite, stibnite, sulfide, sulfur, sulphide,
   sulphur, talc, topaz, tourmaline, tremolite, uraninite, wollastonite, zeolite, zircon, k spar,
-  almandine, ankerite, clinopyroxene, illite, montmorillonite, smectite, specularite`;
+  almandine, ankerite, clinopyroxene, illite, montmorillonite, smectite, specularite, clinker`;
 
 /** Adjectives that assert a rock type or a composition. */
 const COMPOSITION_TERMS = `
@@ -47,7 +47,8 @@ const FOSSIL_TERMS = `
   stromatolite, stromatoporoid, trilobite, archaeocyath, calamites, cruziana, lepidodendron,
   orthoceras, shark teeth, shark tooth, skolithos, thalassinoides, corallite, plant remains,
   septa, septum, tabulae, calice, ossicle, columnal, pygidium, cephalon, siphuncle, zooecia,
-  bioclast, bioclastic, rootlet, footprint, trackway, rugose coral`;
+  bioclast, bioclastic, rootlet, footprint, trackway, bone, clam, oyster, snail, worm,
+  sponge, shell fragment, shell debris, shelly, organism`;
 
 const ORIGIN_TERMS = `
   igneous, sedimentary, metamorphic, metamorphism, metamorphosed, volcanic, plutonic, magma,
@@ -70,6 +71,20 @@ const ORIGIN_TERMS = `
   downthrown, upthrown, hanging wall, footwall, dextral, sinistral, foreset, amygdale, amygdule,
   concretion, lapilli, desiccation, shrinkage, flow banding, flow banded`;
 
+/** Forces, processes and past environments, which no photo shows. */
+const PROCESS_TERMS = `
+  current, flood, floodplain, tidal, dune, lagoon, reef, delta, swamp, sea floor, seafloor, seabed,
+  frost action, heating, pressure, stress, strain, gravity, fluid, groundwater, movement, collision,
+  burial, transport, shortening, tension, contraction, unloading, chilling, compaction, cementation,
+  crystallisation, crystallization, precipitation, evaporation, replacement, sediment supply,
+  high energy, low energy, furnace`;
+
+/** Past forms that narrate a change, and are not used as adjectives of appearance. */
+const NARRATIVE_VERBS = `
+  became, blew, broke, came, fell, froze, grew, sank, shrank, slid, swelled, tore, wore, lived, died,
+  flowed, settled, dropped, moved, slipped, migrated, accumulated, escaped, seeped, dragged, pushed,
+  squeezed, carried, replaced, hardened, trapped, frozen, originated`;
+
 const AGE_TERMS = `
   hadean, archaean, archean, proterozoic, paleoproterozoic, palaeoproterozoic, mesoproterozoic,
   neoproterozoic, ediacaran, precambrian, phanerozoic, palaeozoic, paleozoic, cambrian, ordovician,
@@ -90,13 +105,16 @@ const INFERENCE_TERMS = `
   formed during, result from, results from, derived from, created by,
   left by, left behind by, mean that, means that, meaning that, show that, shows that, showing that,
   prove, therefore, hence,  must be, must have, represent, representing, mistaken, misidentified, sign that, safe,
-  harmless, stable`;
+  harmless, stable, product of, come from, comes from, belong to, belongs to, attributed, attest,
+  reflects change, reflect change, wrongly, incorrectly, evidently, apparently`;
 
 export const INTERPRETIVE_TERMS = [
   MATERIAL_TERMS,
   COMPOSITION_TERMS,
   FOSSIL_TERMS,
   ORIGIN_TERMS,
+  PROCESS_TERMS,
+  NARRATIVE_VERBS,
   AGE_TERMS,
   INFERENCE_TERMS,
 ];
@@ -112,20 +130,18 @@ export const APPEARANCE_SUFFIXES = `
 /** Other phrases that contain an interpretive term and still only describe. */
 export const DESCRIPTIVE_PHRASES = `
   coral pink, coral red, chalk mark, graphite pencil, diamond symbol, diamond pattern,
-  written in chalk, marked in chalk, window sill, not possible`;
+  written in chalk, marked in chalk, window sill, not possible, bone white, herring bone`;
 
-/** What acts on a rock. Naming one as a cause explains a feature instead of describing it. */
+/** A photo can show these. Naming one as a cause explains a feature instead of describing it. */
 export const NATURAL_AGENTS = `
-  water, groundwater, rain, rainwater, river, stream, flood, current, wave, surf, tide, sea, wind,
-  ice, frost, heat, heating, fire, pressure, stress, strain, gravity, fluid, steam, flow, movement,
-  slip, impact, collision, burial, weathering, transport, drying, freezing, folding, stretching,
-  shortening, extension, tension, contraction, unloading, growth, organism, animal, worm, drilling,
-  blasting`;
+  water, rain, rainwater, river, stream, wave, surf, tide, sea, beach, wind, sun, ice, frost, heat,
+  fire, steam, flow, slip, impact, weathering, drying, freezing, folding, stretching, extension,
+  growth, animal, drilling, blasting`;
 
 /** Before "by" and an agent, these say only where things are: "hidden by water". */
 export const POSITION_PARTICIPLES = `
   hidden, covered, obscured, masked, crossed, bounded, bordered, surrounded, separated, divided,
-  followed, occupied, filled, wetted, darkened`;
+  followed, occupied, filled, wetted, darkened, lit, shaped`;
 
 /** What people do to a sample, photo or page. The past tense of these tells no geological history. */
 export const HANDLING_PARTICIPLES = `
@@ -135,10 +151,11 @@ export const HANDLING_PARTICIPLES = `
   corrected, smudged, sketched, noted, recorded`;
 
 export const IRREGULAR_PARTICIPLES = `
-  bent, blown, broken, built, cut, fallen, frozen, grown, ground, laid, left, risen, slid, split,
+  bent, blown, broken, built, cut, fallen, frozen, grown, laid, risen, slid, split,
   sunk, swept, thrown, torn, undergone, worn`;
 
 /** What is printed or drawn to be read. It can "indicate" something without any inference. */
 export const NOTATION_TERMS = `
   arrow, scale, scale bar, ruler, tape, legend, key, label, caption, title, symbol, tick,
-  depth mark, depth marker, depth block, number, annotation, contour, compass rose`;
+  depth mark, depth marker, depth block, number, annotation, contour, compass rose, hammer, coin,
+  pencil, finger`;
