@@ -14,13 +14,10 @@ import { listOutputHazards } from './rules/hazardDetection.js';
 import { buildResult } from './rules/resultRules.js';
 import type { Hazard, ObservedEvidence, ResultContent } from './schemas.js';
 
-interface HazardListener {
+interface ProgressListener {
   /** Receives all hazards so far whenever an output adds one, even if it is then rejected. */
-  onHazards: (hazards: Hazard[]) => Promise<void>;
-}
-
-interface ProgressListener extends HazardListener {
-  onObservations: (
+  onHazards: (hazards: Hazard[]) => Promise<void> | void;
+  onObservations?: (
     observed: Pick<ObservedEvidence, 'observations' | 'observationMarks'>,
   ) => Promise<void>;
 }
@@ -30,7 +27,7 @@ interface AnalysisContext extends ModelContext {
   hazards: ReadonlySet<Hazard>;
 }
 
-function trackHazards(context: ModelContext, listener?: HazardListener): AnalysisContext {
+function trackHazards(context: ModelContext, listener?: ProgressListener): AnalysisContext {
   const hazards = new Set(context.evidence.knownHazards);
   return {
     ...context,
@@ -76,7 +73,7 @@ export async function analyzeEvidence(
 ): Promise<ResultContent> {
   const context = trackHazards({ model, evidence, signal }, listener);
   const observed = await observeEvidence(context);
-  await listener?.onObservations(observed);
+  await listener?.onObservations?.(observed);
   return interpretEvidence(context, 'interpret', observed);
 }
 
@@ -86,7 +83,7 @@ export function reassessEvidence(
   evidence: Evidence,
   currentResult: ResultContent,
   signal: AbortSignal,
-  listener?: HazardListener,
+  listener?: ProgressListener,
 ): Promise<ResultContent> {
   const context = trackHazards({ model, evidence, signal }, listener);
   return interpretEvidence(context, 'reassess', currentResult);

@@ -1,16 +1,14 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
   createChatCompletionsModel,
   readVisionModelConfig,
 } from '../model/chatCompletionsModel.js';
 import { ConfigurationError, readServerConfig } from '../config.js';
-import {
-  evaluateImage,
-  loadEvidence,
-  type ImageEvaluation,
-} from '../evaluation/imageEvaluation.js';
+import { evaluateImage, loadImage, type ImageEvaluation } from '../evaluation/imageEvaluation.js';
 import { readLabeledImages } from '../evaluation/labelsFile.js';
 import { formatEvaluation, formatSummary } from '../evaluation/report.js';
+import { renderReportPage } from '../evaluation/reportPage.js';
 import { addRetries } from '../model/retries.js';
 import { runCommand } from '../runCommand.js';
 
@@ -22,9 +20,10 @@ await runCommand(async () => {
   const model = createChatCompletionsModel(readVisionModelConfig(process.env));
   const { analysisTimeoutMs } = readServerConfig(process.env);
   // npm runs scripts in the package directory, and sets INIT_CWD to where the command was typed.
-  const images = await readLabeledImages(path.resolve(process.env.INIT_CWD ?? '.', directory));
+  const workingDirectory = process.env.INIT_CWD ?? '.';
+  const images = await readLabeledImages(path.resolve(workingDirectory, directory));
   // An unusable image stops the command before the first model call is paid for.
-  for (const image of images) await loadEvidence(image);
+  for (const image of images) await loadImage(image);
 
   console.log(`Model: ${model.modelName}\n`);
   const evaluations: ImageEvaluation[] = [];
@@ -39,5 +38,10 @@ await runCommand(async () => {
     evaluations.push(evaluation);
   }
   console.log(`\n${formatSummary(evaluations).join('\n')}`);
+
+  const pageName = `evaluation-${model.modelName.replace(/[^\w.]+/g, '-')}.html`;
+  const pagePath = path.resolve(workingDirectory, pageName);
+  await writeFile(pagePath, renderReportPage(model.modelName, evaluations));
+  console.log(`\nPhotos, marks and results: ${pagePath}`);
   if (evaluations.every(({ failure }) => failure)) process.exitCode = 1;
 });

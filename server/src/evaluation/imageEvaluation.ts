@@ -1,45 +1,40 @@
 import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { InvalidOutputError } from '../model/modelError.js';
 import { getFailureCode } from '../analysis/analysisError.js';
 import { parseOutput } from '../analysis/modelCall.js';
 import { observationOutputSchema } from '../analysis/outputSchemas.js';
 import type { Evidence } from '../analysis/evidence.js';
 import { analyzeEvidence } from '../analysis/pipeline.js';
-import type { Candidate, FailureCode } from '../analysis/schemas.js';
-import type { VisionModel } from '../model/visionModel.js';
+import type { FailureCode, Hazard, ResultContent } from '../analysis/schemas.js';
+import type { ModelOutput, TokenUsage, VisionModel } from '../model/visionModel.js';
 import { ConfigurationError } from '../config.js';
 import { processImage } from '../images/imageProcessing.js';
 import type { LabeledImage } from './labelsFile.js';
 
+const PREVIEW_SIDE_PX = 800;
+
 export interface ImageEvaluation {
   image: LabeledImage;
+  previewJpeg: Buffer;
+  hazards: Hazard[];
   /** Present when the run completed. */
-  primary?: Candidate;
+  result?: ResultContent;
   /** Present when the run failed. */
   failure?: { code: FailureCode; message: string };
   callCount: number;
+  /** One for each call whose usage the model server reported. */
+  usages: TokenUsage[];
   /** The observations of the first output, before the wording check corrected them. */
   firstObservations: string[];
   durationMs: number;
 }
 
-/** Prepares the image as an upload would, as a Quick Scan without a note. */
-export async function loadEvidence({ filePath, evidenceType }: LabeledImage): Promise<Evidence> {
+/** Prepares the image as an upload would. */
+export async function loadImage({ filePath }: LabeledImage): Promise<Evidence['images'][number]> {
   try {
     const { files, isBlurred } = await processImage(await readFile(filePath));
-    return {
-      evidenceType,
-      mode: 'quick',
-      images: [{ id: filePath, jpeg: files.full, isBlurred }],
-      fieldContext: {
-        note: null,
-        observationNotes: [],
-        findings: [],
-        earlierAnswers: [],
-        mapUnits: [],
-      },
-      knownHazards: [],
-    };
+    return { id: filePath, jpeg: files.full, isBlurred };
   } catch (error) {
     throw new ConfigurationError(`Cannot use ${filePath} (${String(error)})`, { cause: error });
   }
@@ -60,32 +55,57 @@ export async function evaluateImage(
   image: LabeledImage,
   timeoutMs: number,
 ): Promise<ImageEvaluation> {
-  const evidence = await loadEvidence(image);
+  const photo = await loadImage(image);
+  const previewJpeg = await sharp(photo.jpeg)
+    .resize(PREVIEW_SIDE_PX, PREVIEW_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .toBuffer();
+  const evidence: Evidence = {
+    evidenceType: image.evidenceType,
+    mode: 'quick',
+    images: [photo],
+    fieldContext: {
+      note: null,
+      observationNotes: [],
+      findings: [],
+      earlierAnswers: [],
+      mapUnits: [],
+    },
+    knownHazards: [],
+  };
+
   let callCount = 0;
-  let firstObservations: string[] = [];
+  let hazards: Hazard[] = [];
+  const outputs: ModelOutput[] = [];
   const recordingModel: VisionModel = {
     ...model,
     async generateOutput(request, signal) {
       callCount += 1;
       const output = await model.generateOutput(request, signal);
-      if (callCount === 1) firstObservations = parseObservations(output.text);
+      outputs.push(output);
       return output;
     },
   };
 
   const signal = AbortSignal.timeout(timeoutMs);
   const startTime = performance.now();
-  const outcome = await analyzeEvidence(recordingModel, evidence, signal).then(
-    ({ primary }) => ({ primary }),
+  const outcome = await analyzeEvidence(recordingModel, evidence, signal, {
+    onHazards(reportedHazards) {
+      hazards = reportedHazards;
+    },
+  }).then(
+    (result) => ({ result }),
     (error: Error) => ({
       failure: { code: getFailureCode(error, signal), message: error.message },
     }),
   );
   return {
     image,
+    previewJpeg,
+    hazards,
     ...outcome,
-    callCount,
-    firstObservations,
     durationMs: performance.now() - startTime,
+    callCount,
+    usages: outputs.flatMap(({ usage }) => usage ?? []),
+    firstObservations: parseObservations(outputs[0]?.text ?? ''),
   };
 }

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { respondWithOutput, startChatCompletionsMock } from '../support/chatCompletionsMock.js';
@@ -10,32 +11,21 @@ const HEADER = 'file,evidence_type,label';
 
 const mock = await startChatCompletionsMock();
 
-/** Runs the command from the parent of `directory`, with a relative path as its argument. */
+/** Runs the command in `directory`, with a relative path as its argument. */
 function runEvaluate(directory: string) {
-  const commandArguments = [
-    'run',
-    '--silent',
-    '--prefix',
-    SERVER_DIRECTORY,
-    'evaluate',
-    '--',
-    path.basename(directory),
-  ];
+  const commandArguments = ['run', '--silent', '--prefix', SERVER_DIRECTORY, 'evaluate', '--', '.'];
   // The empty key overrides one in a developer's .env file.
   const env = { ...process.env, ...mock.environment, VISION_MODEL_API_KEY: '' };
   return new Promise((resolve) => {
-    execFile(
-      'npm',
-      commandArguments,
-      { cwd: path.dirname(directory), env },
-      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
+    execFile('npm', commandArguments, { cwd: directory, env }, (error, stdout, stderr) =>
+      resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
     );
   });
 }
 
 test('the command prints each outcome and the summary', async () => {
   const directory = await createEvaluationDirectory(
-    `${HEADER}\na.jpg,rock,granite\nb.jpg,rock,basalt\na.jpg,map,fold`,
+    `${HEADER}\na.jpg,rock,granite\nb.jpg,rock,syenite\na.jpg,map,fold`,
   );
   mock.enqueueResponses(respondWithOutput(), respondWithOutput());
   mock.enqueueResponses(
@@ -52,7 +42,7 @@ test('the command prints each outcome and the summary', async () => {
     'Model: mock-vision-1',
     '',
     'a.jpg: match: "Granite" (medium), expected "granite"',
-    'b.jpg: no match: "Slag" (low), expected "basalt"',
+    'b.jpg: match in an alternative: "Slag" (low), expected "syenite"',
     expect.stringMatching(/^a\.jpg: failed with invalid_output: .* at hazards$/),
     '',
     'Runs with valid output: 2 of 3 (67%)',
@@ -62,8 +52,21 @@ test('the command prints each outcome and the summary', async () => {
     'Label matches in valid runs: 1 of 2 (50%)',
     '  at medium confidence: 1 of 1 (100%)',
     '  at low confidence: 0 of 1 (0%)',
+    'Label among the candidates in valid runs: 2 of 2 (100%)',
+    'Tokens: not reported by the model server',
     expect.stringMatching(/^Latency of valid runs: p50 [\d.]+ s, p95 [\d.]+ s$/),
+    '',
+    expect.stringMatching(/^Photos, marks and results: .*evaluation-mock-vision-1\.html$/),
   ]);
+});
+
+test('the command writes its page to the working directory', async () => {
+  const directory = await createEvaluationDirectory(`${HEADER}\na.jpg,rock,basalt`);
+
+  await runEvaluate(directory);
+
+  const page = await readFile(path.join(directory, 'evaluation-mock-vision-1.html'), 'utf8');
+  expect(page).toContain('a.jpg: no match: &quot;Granite&quot; (medium)');
 });
 
 test('the command fails with the cause when no run completes', async () => {
