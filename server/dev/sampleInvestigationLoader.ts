@@ -1,28 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { AnalysisError } from '../src/analysis/analysisError.js';
+import dayjs from 'dayjs';
 import { submitFollowUp } from '../src/runs/followUpAdmission.js';
 import { executeFollowUp } from '../src/runs/followUpExecution.js';
 import { submitInvestigation } from '../src/runs/runAdmission.js';
 import { executeRun } from '../src/runs/runExecution.js';
-import type { VisionModel } from '../src/model/visionModel.js';
+import type { NewFollowUp } from '../src/runs/followUpQueries.js';
+import { REASSESSMENT_QUESTION } from '../src/runs/routes.js';
+import type { Database } from '../src/database/pool.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { listGeoUnits } from '../src/geology/geoUnitQueries.js';
 import { storeUploadedImage } from '../src/investigations/imageUpload.js';
-import { storeDraft } from '../src/investigations/drafts.js';
+import { saveInvestigation, storeDraft } from '../src/investigations/drafts.js';
+import { updateInvestigation } from '../src/investigations/edits.js';
+import { setFinding } from '../src/investigations/findings.js';
 import { addObservation } from '../src/investigations/observations.js';
 import { changeInvestigation } from '../src/investigations/records.js';
+import type { Investigation } from '../src/investigations/schemas.js';
 import { addTag } from '../src/investigations/tags.js';
-import { createFakeVisionModel } from './fakeVisionModel.js';
 import type { SampleInvestigation } from './sampleInvestigations.js';
+import { createSampleModel } from './sampleModel.js';
 
 const ILLUSTRATION_DIRECTORY = new URL('../content/illustrations/', import.meta.url);
-
-const instantModel = createFakeVisionModel(0);
-const unavailableModel: VisionModel = {
-  ...instantModel,
-  generateOutput: () => Promise.reject(new AnalysisError('model_unavailable', 'Simulated outage.')),
-};
+const POSITION_ACCURACY_METERS = 5;
 
 interface InvestigationKey {
   userId: string;
@@ -34,12 +34,14 @@ async function createDraft(
   { userId, investigationId }: InvestigationKey,
   { draft, position }: SampleInvestigation,
 ): Promise<void> {
-  const geoUnits = position ? await listGeoUnits(pool, { ...position, radiusKm: 1 }) : [];
+  const geoUnits = await listGeoUnits(pool, { ...position, radiusKm: 1 });
   await storeDraft(pool, userId, {
     ...draft,
     ...position,
     id: investigationId,
     capturedAt: getCurrentTime().toISOString(),
+    utcOffsetMinutes: dayjs(getCurrentTime()).utcOffset(),
+    accuracyMeters: POSITION_ACCURACY_METERS,
     geoUnitIds: geoUnits.slice(0, 1).map(({ id }) => id),
   });
 }
@@ -53,8 +55,34 @@ async function uploadIllustration(
   return (await storeUploadedImage(dependencies, { ...key, imageId: randomUUID(), file })).id;
 }
 
+async function applyUserEdits(
+  transaction: Database,
+  stored: Investigation,
+  { tags, observationNote, determination, findings = [] }: SampleInvestigation,
+): Promise<void> {
+  for (const tag of tags) await addTag(transaction, stored, tag);
+  if (observationNote) {
+    await addObservation(transaction, stored, { id: randomUUID(), text: observationNote });
+  }
+  if (determination) await updateInvestigation(transaction, stored, { determination });
+  if (!stored.result) return;
+  for (const { stepIndex, ...finding } of findings) {
+    await setFinding(transaction, stored, { resultId: stored.result.id, stepIndex }, finding);
+  }
+}
+
+async function runFollowUp(
+  dependencies: Dependencies,
+  key: InvestigationKey,
+  { kind, question }: Omit<NewFollowUp, 'id'>,
+): Promise<void> {
+  const id = randomUUID();
+  await submitFollowUp(dependencies, key.userId, key.investigationId, { id, kind, question });
+  await executeFollowUp(dependencies, { ...key, followUpId: id });
+}
+
 /**
- * Takes `sample` through the real pipeline, with the fake model even if a real one is configured.
+ * Takes `sample` through the real pipeline, with its own text even if a real model is configured.
  * Jobs are executed here rather than by the worker, which later finds them already done.
  */
 export async function loadSampleInvestigation(
@@ -62,8 +90,11 @@ export async function loadSampleInvestigation(
   userId: string,
   sample: SampleInvestigation,
 ): Promise<void> {
-  const visionModel = sample.isFailed ? unavailableModel : instantModel;
-  const dependencies = { ...serverDependencies, visionModel };
+  const { pool } = serverDependencies;
+  const visionModel = { ...serverDependencies.visionModel, ...createSampleModel(sample) };
+  // The error of the run that fails on purpose would look like a fault in the setup.
+  const logger = serverDependencies.logger.child({}, sample.analysis ? {} : { level: 'silent' });
+  const dependencies = { ...serverDependencies, visionModel, logger };
   const investigationId = randomUUID();
   const key = { userId, investigationId };
 
@@ -71,24 +102,22 @@ export async function loadSampleInvestigation(
   const imageIds = await Promise.all(
     sample.imageNames.map((imageName) => uploadIllustration(dependencies, key, imageName)),
   );
-  const run = { ...key, runId: randomUUID() };
-  await submitInvestigation(dependencies, { ...run, imageIds });
-  await executeRun(dependencies, run);
+  if (sample.isSavedOnly) {
+    await changeInvestigation(pool, userId, investigationId, (transaction) =>
+      saveInvestigation(transaction, investigationId, imageIds),
+    );
+  } else {
+    const run = { ...key, runId: randomUUID() };
+    await submitInvestigation(dependencies, { ...run, imageIds });
+    await executeRun(dependencies, run);
+  }
 
-  await changeInvestigation(
-    dependencies.pool,
-    userId,
-    investigationId,
-    async (transaction, stored) => {
-      for (const tag of sample.tags ?? []) await addTag(transaction, stored, tag);
-      for (const observation of sample.observations ?? []) {
-        await addObservation(transaction, stored, { ...observation, id: randomUUID() });
-      }
-    },
+  await changeInvestigation(pool, userId, investigationId, (transaction, stored) =>
+    applyUserEdits(transaction, stored, sample),
   );
-  if (sample.followUpQuestion) {
-    const request = { id: randomUUID(), question: sample.followUpQuestion };
-    await submitFollowUp(dependencies, userId, investigationId, { ...request, kind: 'question' });
-    await executeFollowUp(dependencies, { ...key, followUpId: request.id });
+  if (sample.followUp)
+    await runFollowUp(dependencies, key, { kind: 'question', ...sample.followUp });
+  if (sample.isReassessed) {
+    await runFollowUp(dependencies, key, { kind: 'reassessment', question: REASSESSMENT_QUESTION });
   }
 }

@@ -10,7 +10,7 @@ import { loadSampleInvestigation } from './sampleInvestigationLoader.js';
 import { SAMPLE_INVESTIGATIONS } from './sampleInvestigations.js';
 
 const SAMPLE_AUTH_SUBJECT = 'apple:sample';
-const PURCHASED_CREDIT_COUNT = 3;
+const PURCHASED_CREDIT_COUNT = 10;
 const STREAK_DAYS = 3;
 
 function replaceClock(dependencies: Dependencies, time: Dayjs): Dependencies {
@@ -30,15 +30,13 @@ async function completeDailyChallenge(dependencies: Dependencies, userId: string
  * Does nothing if the profile exists. Call it after loading the starter challenges and the sample
  * map, and before starting the server, whose deadline timer would fail the backdated runs.
  */
-export async function loadSampleProfile(serverDependencies: Dependencies): Promise<void> {
-  const { pool, logger, getCurrentTime } = serverDependencies;
+export async function loadSampleProfile(dependencies: Dependencies): Promise<void> {
+  const { pool, getCurrentTime } = dependencies;
   const { rows } = await pool.query('SELECT FROM profiles WHERE auth_subject = $1', [
     SAMPLE_AUTH_SUBJECT,
   ]);
   if (rows.length > 0) return;
 
-  // One run fails on purpose, and its warning would look like a fault in the setup.
-  const dependencies = { ...serverDependencies, logger: logger.child({}, { level: 'error' }) };
   const now = dayjs(getCurrentTime());
   const { profile } = await signInUser(dependencies, {
     provider: 'apple',

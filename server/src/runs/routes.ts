@@ -10,7 +10,7 @@ import {
 } from './schemas.js';
 
 /** A reassessment is listed among the follow-ups, each of which has a question. */
-const REASSESSMENT_QUESTION = 'Reassess with my findings';
+export const REASSESSMENT_QUESTION = 'Reassess with my findings';
 
 const MODEL_USE_ERRORS = {
   403: '`consent_required`',

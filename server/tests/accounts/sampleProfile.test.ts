@@ -4,15 +4,16 @@ import path from 'node:path';
 import { afterAll, expect, inject, test, vi } from 'vitest';
 import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
 import { fakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
+import { SAMPLE_INVESTIGATIONS } from '../../dev/sampleInvestigations.js';
 import { loadSampleMap } from '../../dev/sampleMap.js';
 import { loadSampleProfile } from '../../dev/sampleProfile.js';
 import { signInUser } from '../../src/accounts/signIn.js';
 import { loadStarterChallenges } from '../../src/challenges/starterContent.js';
 import { readServerConfig } from '../../src/config.js';
-import { selectLedgerEntriesJson } from '../../src/credits/ledgerQueries.js';
+import { listLedgerEntries } from '../../src/credits/ledgerQueries.js';
 import { connectPool } from '../../src/database/pool.js';
 import { createFileImageStore } from '../../src/images/imageStore.js';
-import { selectVersionsJson } from '../../src/investigations/queries.js';
+import { listVersions } from '../../src/investigations/queries.js';
 import { listInvestigations } from '../../src/investigations/records.js';
 import { createTestDatabase, silentLogger } from '../support/databases.js';
 
@@ -47,44 +48,77 @@ const { profile } = await signInUser(dependencies, {
 });
 
 async function listRecords() {
-  const versions = JSON.parse(String(await selectVersionsJson(pool, profile.id)));
+  const versions = await listVersions(pool, profile.id);
   const ids = versions.map(({ id }) => id);
   return listInvestigations(pool, profile.id, ids);
 }
 
-test('the sample profile has 2 credits, 4 scans and a 3-day streak that ended yesterday', () => {
+test('the sample profile has 8 credits, 4 scans and a 3-day streak that ended yesterday', () => {
   expect(profile).toMatchObject({
-    creditBalance: 2,
+    creditBalance: 8,
     quickScansRemaining: 4,
     streak: 3,
     lastChallengeDate: '2027-01-05',
   });
 });
 
-test('its history is a purchase of 3 credits and one Deep run', async () => {
-  const entries = JSON.parse(String(await selectLedgerEntriesJson(pool, profile.id)));
+test('its history is a purchase of 10 credits and two Deep runs', async () => {
+  const entries = await listLedgerEntries(pool, profile.id, 1);
 
   expect(entries).toMatchObject([
     { reason: 'deep_used', delta: -1 },
-    { reason: 'purchase', delta: 3 },
+    { reason: 'deep_used', delta: -1 },
+    { reason: 'purchase', delta: 10 },
   ]);
 });
 
-test('it has four complete investigations and a failed one', async () => {
-  const statuses = (await listRecords()).map(({ status }) => status);
+async function getRecord(title: string) {
+  return (await listRecords()).find((record) => record.title === title);
+}
 
-  expect(statuses.sort()).toEqual(['complete', 'complete', 'complete', 'complete', 'failed']);
-});
+test.each(SAMPLE_INVESTIGATIONS.filter(({ analysis }) => analysis))(
+  '$draft.title keeps each observation with its mark',
+  async ({ draft, analysis }) => {
+    const observations =
+      draft.mode === 'quick' ? analysis.observations.slice(0, 5) : analysis.observations;
 
-test('its Deep Analysis has tags, a map unit, a finding and an answered follow-up', async () => {
-  const record = (await listRecords()).find(({ title }) => title === 'Canyon wall, stop 4');
+    const { result } = await getRecord(draft.title);
 
-  expect(record).toMatchObject({
-    tags: ['ridge traverse', 'palaeocurrents'],
-    mapContexts: [{ name: 'Lyons Sandstone', isAddedAfterAnalysis: false }],
-    userObservations: [{ verificationStepIndex: 0 }, { verificationStepIndex: null }],
-    followUps: [{ status: 'answered' }],
-  });
+    expect(observations).toMatchObject(result.observationMarks);
+  },
+);
+
+test.each([
+  ['a failed run', 'Slabs below the ridge', { status: 'failed', failureCode: 'model_unavailable' }],
+  [
+    'a saved-only stop',
+    'Contact above the car park',
+    { savedAt: expect.any(String), result: null },
+  ],
+  ['a hazard', 'Road cut, km 12', { hazardNotices: [{ hazard: 'unstable_face' }] }],
+  ['a determination', 'Canyon wall, stop 4', { determination: 'River-channel sandstone' }],
+  ['an answered follow-up', 'Canyon wall, stop 4', { followUps: [{ status: 'answered' }] }],
+  ['tags', 'Canyon wall, stop 4', { tags: ['ridge traverse', 'palaeocurrents'] }],
+  [
+    'a map unit',
+    'Canyon wall, stop 4',
+    { mapContexts: [{ name: 'Lyons Sandstone', isAddedAfterAnalysis: false }] },
+  ],
+  [
+    'findings',
+    'Veined block',
+    { findings: [{ text: 'The steel cuts a groove' }, { text: 'No fizz, even as powder' }] },
+  ],
+  [
+    'a reassessment',
+    'Spotted pebble',
+    {
+      result: { primary: { label: 'Oolitic chert' } },
+      previousResults: [{ primary: { label: 'Oolitic limestone' } }],
+    },
+  ],
+])('it has %s in %j', async (_description, title, expectedFields) => {
+  expect(await getRecord(title)).toMatchObject(expectedFields);
 });
 
 test('loading never calls the configured model', () => {
@@ -94,5 +128,5 @@ test('loading never calls the configured model', () => {
 test('loading again adds nothing', async () => {
   await loadSampleProfile(dependencies);
 
-  expect(await listRecords()).toHaveLength(5);
+  expect(await listRecords()).toHaveLength(8);
 });

@@ -75,7 +75,7 @@ test('the command fails with the cause when no run completes', async () => {
 
   expect(await runEvaluate(directory)).toMatchObject({
     exitCode: 1,
-    stdout: expect.stringMatching(/failed with model_unavailable: .*status 401/),
+    stdout: expect.stringMatching(/failed with model_unavailable: .*HTTP 401/),
   });
 });
 

@@ -64,7 +64,11 @@ const INTERPRETIVE_PATTERNS = [
 
 /** Returns the terms that interpret rather than describe. It checks wording, not truth. */
 export function findInterpretiveTerms(observation: string): string[] {
-  const text = observation.replace(TRANSCRIPTION_PATTERN, '…').replace(DESCRIPTIVE_PATTERN, '…');
-  const terms = INTERPRETIVE_PATTERNS.flatMap((pattern) => text.match(pattern) ?? []);
-  return [...new Set(terms.map((term) => term.toLowerCase()))];
+  let text = observation.replace(TRANSCRIPTION_PATTERN, '…').replace(DESCRIPTIVE_PATTERN, '…');
+  const terms = new Set<string>();
+  for (const pattern of INTERPRETIVE_PATTERNS) {
+    for (const term of text.match(pattern) ?? []) terms.add(term.toLowerCase());
+    text = text.replace(pattern, '…');
+  }
+  return [...terms];
 }
