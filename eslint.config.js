@@ -30,6 +30,7 @@ const IMPORT_ORDER = [
   'src/components/profile/**',
   'src/components/store/**',
   'src/components/learn/**',
+  'src/components/export/**',
   'src/components/fieldbook/**',
   'src/components/explore/**',
   'src/components/capture/**',

@@ -44,7 +44,7 @@ export function RecordDetail({ entry, onOpenOverlay }: Props): ReactElement {
       ref={layoutRef}
       headerActions={
         <>
-          {result && <ShareButton record={record} result={result} />}
+          <ShareButton record={record} />
           <IconButton
             icon="ellipsis-horizontal"
             label="More actions"

@@ -1,13 +1,13 @@
 import type { AnalysisMode, EvidenceType, Investigation } from '../api/generated/types.gen';
 import { getCaptureTime, getDraftTitle, type Draft } from '../drafts/draft';
+import type { CaptureTime } from '../investigations/captureTime';
 import type { PhotoReference } from '../photos/imageCache';
 
-interface EntryFields {
+interface EntryFields extends CaptureTime {
   id: string;
   title: string;
   evidenceType: EvidenceType;
   mode: AnalysisMode;
-  capturedAt: string;
   createdAt: string;
   photos: PhotoReference[];
 }
@@ -21,13 +21,12 @@ export type FieldbookEntry = DraftEntry | RecordEntry;
 export function createDraftEntry(draft: Draft): DraftEntry {
   const { id, evidenceType, mode, createdAt, photos } = draft;
   const title = getDraftTitle(draft);
-  const capturedAt = getCaptureTime(draft);
-  return { kind: 'draft', draft, id, title, evidenceType, mode, capturedAt, createdAt, photos };
+  const time = { capturedAt: getCaptureTime(draft), utcOffsetMinutes: null };
+  return { kind: 'draft', draft, id, title, evidenceType, mode, ...time, createdAt, photos };
 }
 
 export function createRecordEntry(record: Investigation): RecordEntry {
-  const { id, title, evidenceType, mode, capturedAt, createdAt, images: photos } = record;
-  return { kind: 'record', record, id, title, evidenceType, mode, capturedAt, createdAt, photos };
+  return { ...record, kind: 'record', record, photos: record.images };
 }
 
 /** A record replaces its draft, which the queue may not have deleted yet. */

@@ -12,6 +12,8 @@ type PhotoServices = Pick<Services, 'photoStorage' | 'photoCache'>;
 export interface ImageCache {
   /** Returns a local URI, after downloading the image if the phone does not have it. */
   getPhotoUri(photo: PhotoReference, size: ImageSize): Promise<string>;
+  /** Never downloads. */
+  findPhotoUri(photo: PhotoReference, size: ImageSize): Promise<string | null>;
   /** Downloads the thumbnail to permanent storage unless it is there, and returns its URI. */
   storeThumbnail(storageKey: string): Promise<string>;
   /** Keeps an uploaded draft photo as the full-size copy, which saves downloading it. */
@@ -89,6 +91,10 @@ export function createImageCache(
         findOrDownloadImage(photo.storageKey, size)
       );
     },
+    findPhotoUri: (photo, size) =>
+      'draftPath' in photo
+        ? photoStorage.findPhotoUri(photo.draftPath)
+        : storageBySize[size].findPhotoUri(getPath(photo.storageKey)),
     storeThumbnail: (storageKey) => findOrDownloadImage(storageKey, 'thumbnail'),
     storeDraftPhoto: (draftPath, storageKey) =>
       runWrite(async () => {

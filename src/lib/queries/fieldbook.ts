@@ -28,6 +28,8 @@ interface SyncStatus {
   syncErrorCode: AppErrorCode | null;
   /** Records that the server lists and the phone lacks. It is 0 while they are being fetched. */
   missingCount: number;
+  /** False only once the phone is known to have every record. */
+  isIncomplete: boolean;
   syncNow: () => Promise<void>;
 }
 
@@ -90,7 +92,7 @@ export function useSyncStatus(): SyncStatus {
   const pendingIds = useStore(state, useShallow(listPendingIds));
   const missingCount = useStore(
     state,
-    ({ listing, records }) => listing?.versions.filter(({ id }) => !records.has(id)).length ?? 0,
+    ({ listing, records }) => listing?.versions.filter(({ id }) => !records.has(id)).length,
   );
   const sync = useQuery({ ...getSyncQuery(account), enabled: false });
   const poll = useQuery({ ...getPollQuery(account, pendingIds), enabled: false });
@@ -99,7 +101,8 @@ export function useSyncStatus(): SyncStatus {
   return {
     isSyncing: isLoading && sync.dataUpdatedAt === 0,
     syncErrorCode: sync.isPaused ? 'unreachable' : error && getErrorCode(error),
-    missingCount: isLoading ? 0 : missingCount,
+    missingCount: isLoading ? 0 : (missingCount ?? 0),
+    isIncomplete: missingCount !== 0,
     syncNow: () => syncFieldbook(account),
   };
 }

@@ -56,6 +56,7 @@ export function createSessionStore(services: Services): SessionStore {
   async function deleteCachedData(userId: string): Promise<void> {
     await deleteValues(`${userId}/cache`);
     await deleteCachedImages(userId, services);
+    await services.sharing.deleteFiles();
     await deleteStoredProfile();
   }
 

@@ -1,0 +1,82 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useProfile } from '@/src/lib/queries/profile';
+import { getErrorCode } from '@/src/lib/appError';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { createNotebook, type ExportFormat } from '@/src/lib/fieldbook/export/exporter';
+import { MAX_PDF_PHOTO_COUNT } from '@/src/lib/fieldbook/export/pdfPhotos';
+import { formatCount } from '@/src/lib/formatting';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
+import { ExportProgress } from './ExportProgress';
+import { FormatPicker, type FormatOption } from './FormatPicker';
+import { useExport } from './useExport';
+
+interface Props {
+  entries: FieldbookEntry[];
+  formatOptions: FormatOption[];
+  actionLabel: string;
+  includesLocationByDefault: boolean;
+  isIncomplete: boolean;
+  onShared: () => void;
+  /** Shown above the formats. */
+  children?: ReactNode;
+}
+
+export function ExportForm({
+  entries,
+  formatOptions,
+  actionLabel,
+  includesLocationByDefault,
+  isIncomplete,
+  onShared,
+  children,
+}: Props): ReactElement {
+  const authorName = useProfile().displayName;
+  const [format, setFormat] = useState<ExportFormat>('pdf');
+  const [includesLocation, setIncludesLocation] = useState(includesLocationByDefault);
+  const { state, startExport, cancelExport } = useExport(onShared);
+  if (state.status !== 'idle' && state.status !== 'failed') {
+    return <ExportProgress state={state} onCancel={cancelExport} />;
+  }
+
+  const photoCount = entries.flatMap(({ photos }) => photos).length;
+  const hasTooManyPhotos = format === 'pdf' && photoCount > MAX_PDF_PHOTO_COUNT;
+  return (
+    <>
+      {children}
+      <FormatPicker options={formatOptions} selectedFormat={format} onSelect={setFormat} />
+      <SwitchRow
+        label={entries.length === 1 ? 'Include location' : 'Include locations'}
+        description={
+          includesLocation
+            ? `Anyone you send it to can find ${entries.length === 1 ? 'this place' : 'these places'}.`
+            : 'Positions and map units are left out.'
+        }
+        isOn={includesLocation}
+        onChange={setIncludesLocation}
+      />
+      {hasTooManyPhotos && (
+        <Notice
+          tone="error"
+          message={`A PDF holds up to ${MAX_PDF_PHOTO_COUNT} photos, and these records have ${formatCount(photoCount, 'photo')}. Narrow the dates.`}
+        />
+      )}
+      {state.status === 'failed' && (
+        <ErrorNotice title="Nothing was shared" errorCode={getErrorCode(state.error)} />
+      )}
+      <Button
+        label={actionLabel}
+        icon="share-outline"
+        isDisabled={entries.length === 0 || hasTooManyPhotos}
+        onPress={() =>
+          startExport(
+            format,
+            createNotebook(entries, { includesLocation, authorName, isIncomplete }),
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { getDayRange, isInDayRange, type DayRange } from '@/src/lib/fieldbook/dayRange';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { formatCount } from '@/src/lib/formatting';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { DayRangeField } from './DayRangeField';
+import { ExportForm } from './ExportForm';
+import type { FormatOption } from './FormatPicker';
+
+const FORMAT_OPTIONS: FormatOption[] = [
+  { format: 'pdf', title: 'Notebook (PDF)', description: 'Photos, results, findings and notes' },
+  { format: 'csv', title: 'Table (CSV)', description: 'For a spreadsheet' },
+  { format: 'geojson', title: 'Map layer (GeoJSON)', description: 'For QGIS or ArcGIS' },
+];
+
+interface Props {
+  /** What the search and the filters show. */
+  entries: FieldbookEntry[];
+  /** True when the account has records that this phone does not. */
+  isIncomplete: boolean;
+  onClose: () => void;
+}
+
+export function ExportSheet({ entries, isIncomplete, onClose }: Props): ReactElement {
+  const [chosenRange, setChosenRange] = useState<DayRange>();
+  const range = chosenRange ?? getDayRange(entries);
+  const entriesInRange = entries.filter((entry) => isInDayRange(entry, range));
+  return (
+    <Sheet title={`Export ${formatCount(entriesInRange.length, 'record')}`} onClose={onClose}>
+      <ExportForm
+        entries={entriesInRange}
+        formatOptions={FORMAT_OPTIONS}
+        actionLabel="Export"
+        includesLocationByDefault
+        isIncomplete={isIncomplete}
+        onShared={onClose}
+      >
+        {isIncomplete && (
+          <Notice
+            tone="offline"
+            message="Some records haven’t reached this phone yet, so they won’t be in the file."
+          />
+        )}
+        <DayRangeField range={range} onChange={setChosenRange} />
+        {entriesInRange.length === 0 && (
+          <Notice tone="info" message="There are no records on these days. Widen the dates." />
+        )}
+      </ExportForm>
+    </Sheet>
+  );
+}

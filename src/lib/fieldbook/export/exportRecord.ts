@@ -1,0 +1,131 @@
+import type { AnalysisMode, AnalysisResult, Investigation } from '../../api/generated/types.gen';
+import { formatAccuracy, formatCoordinates, type Coordinates } from '../../formatting';
+import { formatCaptureTime, formatUtcOffset } from '../../investigations/captureTime';
+import { EVIDENCE_LABELS, MODE_LABELS } from '../../investigations/labels';
+import { listMarkedObservations, type MarkedObservation } from '../../investigations/marks';
+import { formatFinding } from '../../investigations/ranking';
+import type { PhotoReference } from '../../photos/imageCache';
+import type { FieldbookEntry } from '../entries';
+
+/** What a stop has only once it is a record. */
+const EMPTY_RECORD_FIELDS = {
+  isNoteChangedAfterAnalysis: false,
+  tags: [],
+  determination: null,
+  result: null,
+  previousResults: [],
+  findings: [],
+  hazardNotices: [],
+  userObservations: [],
+  followUps: [],
+};
+
+type Position = Coordinates & { accuracyMeters: number | null };
+
+/** A draft or a record, in the one shape that every format reads. */
+export interface ExportRecord
+  extends
+    Pick<Investigation, 'id' | 'title' | 'evidenceType' | 'capturedAt' | 'utcOffsetMinutes'>,
+    Pick<Investigation, 'note' | keyof typeof EMPTY_RECORD_FIELDS> {
+  /** Null without a result. */
+  mode: AnalysisMode | null;
+  position: Position | null;
+  mapUnits: { name: string; ageName: string | null; sourceCitation?: string }[];
+  /** The analysed ones come first, so that the model's photo numbers hold. */
+  photos: (PhotoReference & { id: string })[];
+  observations: MarkedObservation[];
+}
+
+function convertEntry(entry: FieldbookEntry): ExportRecord {
+  if (entry.kind === 'draft') {
+    const { note, photos, location: position, geoUnits: mapUnits } = entry.draft;
+    const fields = { note, photos, position, mapUnits, mode: null, observations: [] };
+    return { ...entry, ...EMPTY_RECORD_FIELDS, ...fields };
+  }
+  const { result, images, lat, lon, accuracyMeters, mode, mapContexts } = entry.record;
+  const analyzedImages = (result?.analyzedImageIds ?? []).flatMap((imageId) =>
+    images.filter(({ id }) => id === imageId),
+  );
+  return {
+    ...entry.record,
+    mode: result && mode,
+    position: lat === null || lon === null ? null : { lat, lon, accuracyMeters },
+    mapUnits: mapContexts,
+    photos: [...new Set([...analyzedImages, ...images])],
+    observations: result ? listMarkedObservations(entry.record) : [],
+  };
+}
+
+/** The model was shown the map units, so its text may name them too. */
+function removeLocation(record: ExportRecord): ExportRecord {
+  // A name of one word, such as "Granite", is a rock type and locates nothing.
+  const unitNames = record.mapUnits.map(({ name }) => name).filter((name) => name.includes(' '));
+
+  function redactText(text: string): string {
+    return unitNames.reduce((redacted, name) => redacted.replaceAll(name, '[map unit]'), text);
+  }
+
+  function redactResult(result: AnalysisResult): AnalysisResult {
+    const { primary, alternatives, limitations, comparison, noteAnswer } = result;
+    return {
+      ...result,
+      primary: { ...primary, reasoning: redactText(primary.reasoning) },
+      alternatives: alternatives.map((item) => ({
+        ...item,
+        reasoning: redactText(item.reasoning),
+      })),
+      limitations: limitations.map(redactText),
+      comparison: comparison && redactText(comparison),
+      noteAnswer: noteAnswer && redactText(noteAnswer),
+    };
+  }
+
+  return {
+    ...record,
+    position: null,
+    mapUnits: [],
+    result: record.result && redactResult(record.result),
+    previousResults: record.previousResults.map(redactResult),
+    followUps: record.followUps.map((followUp) => ({
+      ...followUp,
+      answer: followUp.answer && redactText(followUp.answer),
+    })),
+  };
+}
+
+export function createExportRecord(entry: FieldbookEntry, includesLocation: boolean): ExportRecord {
+  const record = convertEntry(entry);
+  return includesLocation ? record : removeLocation(record);
+}
+
+/** Returns "Rock · Quick Scan · 9 Jan 2027, 09:38 (UTC−7)". */
+export function formatCaptureDetails(record: ExportRecord): string {
+  const time = `${formatCaptureTime(record)} (${formatUtcOffset(record)})`;
+  const modeLabel = record.mode && MODE_LABELS[record.mode];
+  return [EVIDENCE_LABELS[record.evidenceType], modeLabel, time].filter(Boolean).join(' · ');
+}
+
+export function formatPosition(position: Position): string {
+  const accuracy = position.accuracyMeters === null ? '' : formatAccuracy(position.accuracyMeters);
+  return `${formatCoordinates(position)} ${accuracy}`.trimEnd();
+}
+
+/** Returns "Dilute acid: No fizz" for the findings of every result, inherited ones too. */
+export function listFindingTexts({ findings }: Pick<ExportRecord, 'findings'>): string[] {
+  return findings.map((finding) => `${finding.testName}: ${formatFinding(finding)}`);
+}
+
+export function listHazardTexts({ hazardNotices }: ExportRecord): string[] {
+  return hazardNotices.map(({ title, message }) => `${title}. ${message}`);
+}
+
+/** A note that was recorded under a verification step starts with the name of its test. */
+export function listNoteTexts(record: ExportRecord): string[] {
+  const results = [record.result, ...record.previousResults];
+  const texts = record.userObservations.map(({ text, resultId, verificationStepIndex }) => {
+    const tests = results.find((result) => result?.id === resultId)?.verificationTests;
+    const test = tests?.find((_, index) => index === verificationStepIndex);
+    return test ? `${test.name}: ${text}` : text;
+  });
+  return record.note?.trim() ? [record.note, ...texts] : texts;
+}
