@@ -4,6 +4,7 @@ import type { ApiClient } from '@/src/lib/api/client';
 import type { Profile } from '@/src/lib/api/generated/types.gen';
 import type { DraftStore } from '@/src/lib/drafts/draftStore';
 import type { FieldbookStore } from '@/src/lib/fieldbook/fieldbookStore';
+import type { SendFindings } from '@/src/lib/fieldbook/findingQueue';
 import type { ImageCache } from '@/src/lib/photos/imageCache';
 import type { PurchaseQueue } from '@/src/lib/purchases/purchaseQueue';
 import type { RetryScheduler } from '@/src/lib/retryScheduler';
@@ -26,6 +27,7 @@ export interface Account {
   imageCache: ImageCache;
   draftStore: DraftStore;
   fieldbookStore: FieldbookStore;
+  sendFindings: SendFindings;
   purchaseQueue: PurchaseQueue;
 }
 

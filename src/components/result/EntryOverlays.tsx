@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useEntryActions } from '@/src/hooks/useEntryActions';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import { zReportReason, zTitle } from '@/src/lib/api/generated/zod.gen';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { navigateBack } from '@/src/lib/navigation';

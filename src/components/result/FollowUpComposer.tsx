@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zFollowUpQuestion } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';
@@ -25,7 +24,7 @@ interface Props {
 export function FollowUpComposer({ record }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const { mutate, isPending, error, variables } = useMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: useRecordActions(record.id).askFollowUp,
     onSuccess: () => setText(''),
   });
@@ -38,9 +37,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
 
   function sendQuestion(): void {
     Keyboard.dismiss();
-    // A resent question keeps its ID, in case the first request arrived and only its response was lost.
-    const isResend = error !== null && variables.question === question;
-    mutate(isResend ? variables : { id: randomUUID(), question });
+    mutate(question);
   }
 
   return (

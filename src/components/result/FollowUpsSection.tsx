@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import type { View } from 'react-native';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import {
@@ -47,11 +46,7 @@ export function FollowUpsSection({ record, onScrollRequest }: Props): ReactEleme
         <FollowUpExchange
           key={followUp.id}
           followUp={followUp}
-          onRetry={
-            canRetry
-              ? () => retry.mutate({ id: randomUUID(), question: followUp.question })
-              : undefined
-          }
+          onRetry={canRetry ? () => retry.mutate(followUp.question) : undefined}
           onScrollRequest={onScrollRequest}
         />
       ))}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { Investigation, UserObservation } from '@/src/lib/api/generated/types.gen';
 import { zObservationText } from '@/src/lib/api/generated/zod.gen';
 import { AppError, getErrorCode } from '@/src/lib/appError';
@@ -22,9 +22,9 @@ export function ObservationDialog({ record, observation, onClose }: Props): Reac
   const verificationStepIndex = observation.verificationStepIndex ?? undefined;
   const isFinding = verificationStepIndex !== undefined;
 
-  async function saveText(text: string): Promise<void> {
+  async function saveText(text: string, expectedText: string): Promise<void> {
     try {
-      await saveObservation({ id, text, verificationStepIndex });
+      await saveObservation({ id, text, verificationStepIndex }, expectedText);
     } catch (error) {
       if (getErrorCode(error) !== 'not_found' || id !== observation.id) throw error;
       // The server never accepts a deleted note's ID again.

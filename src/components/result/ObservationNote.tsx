@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { UserObservation } from '@/src/lib/api/generated/types.gen';
 import { formatDateTime } from '@/src/lib/formatting';
 import { useIsOnline } from '@/src/lib/queryClient';

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import { useResultFeedback } from '@/src/hooks/useResultFeedback';
 import type { RecordEntry } from '@/src/lib/fieldbook/entries';
 import { formatDateTime } from '@/src/lib/formatting';

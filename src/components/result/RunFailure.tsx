@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { FAILURE_TEXTS } from '@/src/lib/investigations/failures';
@@ -17,9 +17,9 @@ interface Props {
 }
 
 export function RunFailure({ record, failureCode }: Props): ReactElement {
-  const { retryRun } = useRecordActions(record.id);
+  const { startRun } = useRecordActions(record.id);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => retryRun(record.images.map(({ id }) => id)),
+    mutationFn: () => startRun({ imageIds: record.analyzedImageIds }),
   });
   const isOnline = useIsOnline();
   const { title, advice } = FAILURE_TEXTS[failureCode];

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecordActions } from '@/src/hooks/useRecordActions';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zTag } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { z } from 'zod';
+import { getErrorCode } from '@/src/lib/appError';
 import { describeError } from '@/src/lib/errorMessages';
 import { findTextError } from '@/src/lib/textLimits';
 import { Button } from './Button';
+import { ConflictNotice } from './ConflictNotice';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 import { TextField } from './TextField';
@@ -13,11 +15,15 @@ interface Props {
   message?: string;
   label: string;
   schema: z.ZodString;
+  /** The saved text. Keep it current while the dialog is open: a conflict shows it. */
   initialText?: string;
   isMultiline?: boolean;
   saveLabel?: string;
-  /** Receives trimmed text. The dialog closes when this resolves, and keeps the text otherwise. */
-  onSave: (text: string) => Promise<void>;
+  /**
+   * Receives the trimmed text, and the saved text that the user knows it replaces. The dialog closes
+   * when this resolves, and keeps the text otherwise.
+   */
+  onSave: (text: string, expectedText: string) => Promise<void>;
   onClose: () => void;
 }
 
@@ -33,6 +39,8 @@ export function TextEntryDialog({
   onClose,
 }: Props): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [textAtOpening] = useState(initialText);
+  const [hasConflict, setHasConflict] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { text: initialText },
   });
@@ -44,9 +52,10 @@ export function TextEntryDialog({
   const { isDirty, isSubmitting, errors } = formState;
 
   const saveText = handleSubmit(({ text }) =>
-    onSave(text.trim()).then(onClose, (error) =>
-      setError('root', { message: describeError(error) }),
-    ),
+    onSave(text.trim(), hasConflict ? initialText : textAtOpening).then(onClose, (error) => {
+      if (getErrorCode(error) === 'edit_conflict') setHasConflict(true);
+      else setError('root', { message: describeError(error) });
+    }),
   );
 
   function requestClose(): void {
@@ -77,8 +86,13 @@ export function TextEntryDialog({
         onChangeText={field.onChange}
         onSubmitEditing={isMultiline || isSubmitting ? undefined : () => saveText()}
       />
+      {hasConflict && <ConflictNotice savedText={initialText} />}
       {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
-      <Button label={saveLabel} isBusy={isSubmitting} onPress={saveText} />
+      <Button
+        label={hasConflict ? 'Replace with mine' : saveLabel}
+        isBusy={isSubmitting}
+        onPress={saveText}
+      />
       <Button label="Cancel" variant="secondary" isDisabled={isSubmitting} onPress={requestClose} />
     </Dialog>
   );

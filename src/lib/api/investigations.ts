@@ -2,11 +2,14 @@ import { z } from 'zod';
 import { AppError } from '../appError';
 import { parseResponseBody, type ApiClient } from './client';
 import type {
+  Finding,
+  FindingRequest,
   FollowUpRequest,
   Investigation,
   InvestigationDraft,
   InvestigationUpdate,
   ObservationRequest,
+  ObservationUpdate,
   SubmitRequest,
 } from './generated/types.gen';
 import { zInvestigation, zInvestigationVersion } from './generated/zod.gen';
@@ -24,7 +27,7 @@ export type VersionListing = z.infer<typeof versionListingSchema>;
 
 function requestInvestigation(
   api: ApiClient,
-  method: 'POST' | 'PATCH' | 'DELETE',
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
   path: string,
   data?: object,
 ): Promise<Investigation> {
@@ -118,6 +121,27 @@ export function createFollowUp(
   return requestInvestigation(api, 'POST', `/${id}/followups`, request);
 }
 
+export function createReassessment(
+  api: ApiClient,
+  id: string,
+  requestId: string,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', `/${id}/reassessments`, { id: requestId });
+}
+
+/** A null `request` clears the finding. */
+export function setFinding(
+  api: ApiClient,
+  id: string,
+  { resultId, stepIndex }: Pick<Finding, 'resultId' | 'stepIndex'>,
+  request: FindingRequest | null,
+): Promise<Investigation> {
+  const path = `/${id}/results/${resultId}/findings/${stepIndex}`;
+  return request
+    ? requestInvestigation(api, 'PUT', path, request)
+    : requestInvestigation(api, 'DELETE', path);
+}
+
 export function createObservation(
   api: ApiClient,
   id: string,
@@ -130,9 +154,9 @@ export function updateObservation(
   api: ApiClient,
   id: string,
   observationId: string,
-  text: string,
+  update: ObservationUpdate,
 ): Promise<Investigation> {
-  return requestInvestigation(api, 'PATCH', `/${id}/observations/${observationId}`, { text });
+  return requestInvestigation(api, 'PATCH', `/${id}/observations/${observationId}`, update);
 }
 
 export function deleteObservation(

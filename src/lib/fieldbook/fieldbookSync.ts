@@ -1,4 +1,5 @@
 import type { ApiClient } from '../api/client';
+import type { Investigation } from '../api/generated/types.gen';
 import {
   listInvestigations,
   listInvestigationVersions,
@@ -6,9 +7,18 @@ import {
 } from '../api/investigations';
 import { isSameVersion, type FieldbookStore } from './fieldbookStore';
 
-interface SyncDependencies {
+export interface SyncDependencies {
   api: ApiClient;
   fieldbookStore: FieldbookStore;
+}
+
+/** Sends a request, and stores the record in its response. */
+export async function storeResponse(
+  { fieldbookStore }: SyncDependencies,
+  sendRequest: () => Promise<Investigation>,
+): Promise<void> {
+  const snapshot = fieldbookStore.state.getState().serverRecords;
+  await fieldbookStore.saveRecords([await sendRequest()], snapshot);
 }
 
 /**
@@ -23,7 +33,7 @@ export async function fetchRecords(
   let unreadableCount = 0;
   for (let start = 0; start < ids.length && !signal?.aborted; start += MAX_BATCH_SIZE) {
     const batchIds = ids.slice(start, start + MAX_BATCH_SIZE);
-    const snapshot = fieldbookStore.state.getState().records;
+    const snapshot = fieldbookStore.state.getState().serverRecords;
     const { records, existingIds } = await listInvestigations(api, batchIds);
     await fieldbookStore.saveRecords(records, snapshot);
     await fieldbookStore.deleteRecords(batchIds.filter((id) => !existingIds.includes(id)));

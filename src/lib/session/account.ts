@@ -6,6 +6,7 @@ import { logBackgroundError } from '../appError';
 import { loadDraftStore } from '../drafts/draftStore';
 import { addUploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore } from '../fieldbook/fieldbookStore';
+import { addFindingQueue } from '../fieldbook/findingQueue';
 import { createImageCache } from '../photos/imageCache';
 import { createPurchaseQueue } from '../purchases/purchaseQueue';
 import { refreshCredits } from '../queries/credits';
@@ -44,6 +45,7 @@ export async function loadAccount(
     imageCache,
     draftStore,
     fieldbookStore,
+    sendFindings: addFindingQueue(retryScheduler, { api, fieldbookStore }),
     purchaseQueue: createPurchaseQueue({
       userId,
       api,

@@ -1,0 +1,157 @@
+import { useAccount, type Account } from '@/src/context/AccountContext';
+import type {
+  ExpectedFields,
+  Finding,
+  FindingRequest,
+  FollowUp,
+  Investigation,
+  ObservationRequest,
+  SubmitRequest,
+} from '../api/generated/types.gen';
+import { createMapContext } from '../api/geology';
+import * as investigationsApi from '../api/investigations';
+import { AppError, getErrorCode, logBackgroundError } from '../appError';
+import { fetchRecords, storeResponse } from '../fieldbook/fieldbookSync';
+import { syncFieldbook } from './fieldbook';
+import { refreshProfile, sendPendingConsent } from './profile';
+
+/**
+ * After any failure the record has been fetched again, if that was possible. So after "edit_conflict"
+ * it holds the other value, and after "investigation_deleted" it has left the store.
+ */
+interface RecordActions {
+  /** `expected` holds the values that the user saw in the fields of `changes`. */
+  updateRecord: (changes: ExpectedFields, expected: ExpectedFields) => Promise<void>;
+  /** An empty text stands for null. */
+  updateText: (
+    field: 'title' | 'determination' | 'note',
+    text: string,
+    expectedText: string,
+  ) => Promise<void>;
+  addTag: (tag: string) => Promise<void>;
+  removeTag: (tag: string) => Promise<void>;
+  /** Creates the note, or replaces `expectedText` if its ID exists. */
+  saveObservation: (request: ObservationRequest, expectedText: string) => Promise<void>;
+  deleteObservation: (observationId: string) => Promise<void>;
+  attachGeoUnit: (geoUnitId: string) => Promise<void>;
+  deleteMapContext: (mapContextId: string) => Promise<void>;
+  /** Works offline: it resolves once the finding is queued. A null `request` clears the finding. */
+  setFinding: (
+    step: Pick<Finding, 'resultId' | 'stepIndex'>,
+    request: FindingRequest | null,
+  ) => Promise<void>;
+  /** Retries a failed run, or analyses a saved record. */
+  startRun: (options: Omit<SubmitRequest, 'runId'>) => Promise<void>;
+  /** These two also retry one that failed. */
+  askFollowUp: (question: string) => Promise<void>;
+  requestReassessment: () => Promise<void>;
+  reportOutput: (reason: string) => Promise<void>;
+  /** Calls `onDeleted` once the server has deleted it, before it leaves the store. */
+  deleteRecord: (onDeleted: () => void) => Promise<void>;
+}
+
+export function createRecordActions(account: Account, id: string): RecordActions {
+  const { api, fieldbookStore } = account;
+
+  function getRecord(): Investigation {
+    const record = fieldbookStore.state.getState().records.get(id);
+    if (!record) throw new AppError('investigation_deleted', `Record ${id} is not in the store.`);
+    return record;
+  }
+
+  /** If the record cannot be fetched either, the sync query keeps trying and reports the failure. */
+  async function refetchAndThrow(error: unknown): Promise<never> {
+    await fetchRecords(account, [id]).catch(() => void syncFieldbook(account));
+    const isDeleted = !fieldbookStore.state.getState().records.has(id);
+    throw isDeleted ? new AppError('investigation_deleted', `Record ${id} was deleted.`) : error;
+  }
+
+  function sendEdit(sendRequest: () => Promise<Investigation>): Promise<void> {
+    return storeResponse(account, sendRequest).catch(refetchAndThrow);
+  }
+
+  /** Every attempt with the same `intent` has the same request ID, until one is known to be accepted. */
+  async function sendModelRequest(
+    intent: string,
+    sendRequest: (requestId: string) => Promise<Investigation>,
+  ): Promise<void> {
+    await sendPendingConsent(account);
+    await account.sendFindings(id);
+    const requestId = await fieldbookStore.reserveRequestId(id, intent);
+    try {
+      await sendEdit(() => sendRequest(requestId));
+    } catch (error) {
+      // The balance or the consent may have changed.
+      refreshProfile(account).catch(logBackgroundError);
+      if (!getRecord().followUps.some((followUp) => followUp.id === requestId)) throw error;
+    }
+    await fieldbookStore.releaseRequestIds(id);
+  }
+
+  /** Retrying a follow-up that has failed is a new intent. */
+  function findFailedId(predicate: (followUp: FollowUp) => boolean): string | undefined {
+    return getRecord().followUps.findLast(
+      (followUp) => followUp.status === 'failed' && predicate(followUp),
+    )?.id;
+  }
+
+  function updateRecord(changes: ExpectedFields, expected: ExpectedFields): Promise<void> {
+    return sendEdit(() => investigationsApi.updateInvestigation(api, id, { ...changes, expected }));
+  }
+
+  return {
+    updateRecord,
+    updateText: (field, text, expectedText) =>
+      updateRecord({ [field]: text || null }, { [field]: expectedText || null }),
+    addTag: (tag) => sendEdit(() => investigationsApi.addTag(api, id, tag)),
+    removeTag: (tag) => sendEdit(() => investigationsApi.removeTag(api, id, tag)),
+    saveObservation: (request, expectedText) =>
+      sendEdit(async () => {
+        // A repeated create changes nothing, so different text needs an update.
+        const record = await investigationsApi.createObservation(api, id, request);
+        const stored = record.userObservations.find((observation) => observation.id === request.id);
+        if (stored?.text === request.text) return record;
+        const update = { text: request.text, expectedText: expectedText || undefined };
+        return investigationsApi.updateObservation(api, id, request.id, update);
+      }),
+    deleteObservation: (observationId) =>
+      sendEdit(() => investigationsApi.deleteObservation(api, id, observationId)),
+    attachGeoUnit: (geoUnitId) => sendEdit(() => createMapContext(api, id, geoUnitId)),
+    deleteMapContext: (mapContextId) =>
+      sendEdit(() => investigationsApi.deleteMapContext(api, id, mapContextId)),
+    setFinding({ resultId, stepIndex }, request) {
+      const createdAt = new Date().toISOString();
+      return fieldbookStore.queueFinding({ recordId: id, resultId, stepIndex, request, createdAt });
+    },
+    startRun: async (options) =>
+      sendModelRequest(`run/${getRecord().version}`, (runId) =>
+        investigationsApi.submitInvestigation(api, id, { ...options, runId }),
+      ),
+    async askFollowUp(question) {
+      const failedId = findFailedId((followUp) => followUp.question === question);
+      await sendModelRequest(`question/${failedId}/${question}`, (requestId) =>
+        investigationsApi.createFollowUp(api, id, { id: requestId, question }),
+      );
+    },
+    async requestReassessment() {
+      const failedId = findFailedId(({ kind }) => kind === 'reassessment');
+      await sendModelRequest(`reassessment/${failedId}/${getRecord().result?.id}`, (requestId) =>
+        investigationsApi.createReassessment(api, id, requestId),
+      );
+    },
+    reportOutput: (reason) =>
+      investigationsApi.createReport(api, id, reason).catch(refetchAndThrow),
+    async deleteRecord(onDeleted) {
+      await investigationsApi.deleteInvestigation(api, id).catch((error: unknown) => {
+        // "not_found" means that an earlier attempt or another phone has deleted it.
+        if (getErrorCode(error) !== 'not_found') return refetchAndThrow(error);
+      });
+      onDeleted();
+      await fieldbookStore.deleteRecords([id]);
+    },
+  };
+}
+
+export function useRecordActions(id: string): RecordActions {
+  return createRecordActions(useAccount(), id);
+}
