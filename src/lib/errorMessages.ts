@@ -215,7 +215,7 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
   duplicate_purchase: defineError('none', 'The credits of this purchase have already been added.'),
   purchase_pending: defineError('none', 'A payment is still waiting for approval.'),
   purchase_refunded: defineError('none', 'A purchase on this phone was refunded or cancelled.'),
-  sandbox_limit: defineError('none', 'Test purchases can add at most 30 credits to an account.'),
+  sandbox_limit: defineError('none', 'Test purchases can add at most 200 credits to an account.'),
   invalid_receipt: defineError(
     'none',
     `A purchase could not be confirmed. Tap Restore to try again, or ask ${STORE_NAME} for a refund.`,
@@ -228,7 +228,7 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
   no_challenge: defineError('none', 'There is no challenge today.'),
   challenge_changed: defineError(
     'none',
-    'This question has been updated. Open it again from Learn.',
+    'This question was updated while you were answering, so nothing was scored. Please answer it again.',
   ),
 };
 

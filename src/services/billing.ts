@@ -28,7 +28,7 @@ export interface Billing {
   buy(packId: string, userId: string): Promise<CheckoutOutcome>;
   /** Lists the unfinished purchases, which the store keeps across launches. */
   restore(): Promise<StorePurchase[]>;
-  /** Removes the purchase from the store permanently: call it only after it is credited. */
+  /** Removes the purchase from the store permanently: call it only once no credit is owed for it. */
   finishPurchase(transactionId: string): Promise<void>;
   /** Reports each new or updated purchase. Returns a function that unsubscribes. */
   watchPurchases(listener: (purchase: StorePurchase) => void): () => void;

@@ -48,7 +48,7 @@ export function createAccountRoutes(serverData: ServerData): Routes {
 
     'GET /store/packs': () =>
       [3, 10, 30].map((creditCount) => ({ id: `credits_${creditCount}`, creditCount })),
-    'GET /store/history': () => ledger,
+    'GET /store/history': ({ query: { page } }) => ledger.slice((page - 1) * 50, page * 50),
     'POST /store/verify'({ body: { packId, receipt } }) {
       const firstResult = purchaseResults.get(receipt);
       if (firstResult) {

@@ -13,8 +13,11 @@ export function listCreditPacks(api: ApiClient): Promise<CreditPack[]> {
   return api.requestJson(z.array(zCreditPack), { url: '/store/packs' });
 }
 
-export function listLedgerEntries(api: ApiClient): Promise<LedgerEntry[]> {
-  return api.requestJson(z.array(zLedgerEntry), { url: '/store/history' });
+export const LEDGER_PAGE_SIZE = 50;
+
+/** `page` counts from 1, newest entries first. */
+export function listLedgerEntries(api: ApiClient, page: number): Promise<LedgerEntry[]> {
+  return api.requestJson(z.array(zLedgerEntry), { url: '/store/history', params: { page } });
 }
 
 /** A duplicate resolves to the first result, whose `creditBalance` may be stale. */

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { describeError, describeErrorCode } from '../errorMessages';
 import { formatCount } from '../formatting';
 import type { PurchaseState, TrackedPurchase } from './purchaseState';
@@ -16,7 +17,11 @@ interface RestoreOutcome {
 const APPROVAL_NOTICE: PurchaseNotice = {
   tone: 'info',
   title: 'Waiting for approval',
-  message: 'Your credits will be added once the payment is approved. You can leave this screen.',
+  // Only the app learns of an approval by Google, which refunds a purchase left unacknowledged.
+  message:
+    Platform.OS === 'android'
+      ? 'Open Handlens within three days of the payment being approved to get your credits. After that, Google Play refunds it.'
+      : 'Your credits will be added once the payment is approved. You can leave this screen.',
 };
 
 const VERIFYING_NOTICE: PurchaseNotice = {
@@ -69,6 +74,7 @@ function getStatusNotice({
     case 'unverified':
       return UNVERIFIED_NOTICE;
     case 'rejected':
+    case 'voided':
       return { tone: 'error', title: 'Credits not added', message: describeErrorCode(errorCode) };
     case 'credited':
     case 'finished':
@@ -82,10 +88,9 @@ export function listPurchaseNotices(
   restoreOutcome: RestoreOutcome,
 ): PurchaseNotice[] {
   const notices = [
-    getSuccessNotice(state),
+    getSuccessNotice(state) ?? getRestoreNotice(restoreOutcome),
     getCheckoutNotice(state),
     ...[...state.purchases.values()].map(getStatusNotice),
-    getRestoreNotice(restoreOutcome),
   ].filter((notice) => notice !== null);
   return [...new Map(notices.map((notice) => [notice.message, notice])).values()];
 }

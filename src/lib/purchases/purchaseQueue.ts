@@ -2,17 +2,23 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Billing } from '@/src/services/billing';
 import type { ApiClient } from '../api/client';
 import { verifyPurchase } from '../api/store';
-import { getErrorCode, logBackgroundError } from '../appError';
+import { getErrorCode, logBackgroundError, type AppErrorCode } from '../appError';
 import type { RetryScheduler } from '../retryScheduler';
 import {
+  clearOutcomes,
   getBusyPackId,
   getFailureStatus,
   reconcilePurchases,
-  setPurchase,
   trackPurchase,
+  updatePurchase,
   type PurchaseState,
   type TrackedPurchase,
 } from './purchaseState';
+
+export const PURCHASE_SYNC_KEY = 'purchases';
+
+/** No account can ever be credited for these. Left unfinished, they would block their pack. */
+const FINAL_ERROR_CODES: AppErrorCode[] = ['purchase_refunded', 'sandbox_limit'];
 
 interface PurchaseDependencies {
   userId: string;
@@ -32,7 +38,7 @@ export interface PurchaseQueue {
   scheduleSync(): void;
   /** Sends every unfinished purchase now. A retryable failure schedules a retry, and rejects. */
   syncPurchases(): Promise<void>;
-  /** Clears the success and the checkout failure, once the user has seen them. */
+  /** Call it once the user has seen the notices. */
   clearOutcome(): void;
 }
 
@@ -50,38 +56,38 @@ export function createPurchaseQueue({
     addedCreditCount: 0,
     isSyncDue: false,
   }));
-  const sync = { key: 'purchases', send: settleAllPurchases };
+  const sync = { key: PURCHASE_SYNC_KEY, send: settleAllPurchases };
   const sendNow = retryScheduler.addQueue(state, () => (state.getState().isSyncDue ? [sync] : []));
 
-  function updatePurchase(purchase: TrackedPurchase): void {
-    state.setState((current) => setPurchase(current, purchase));
-  }
-
-  /** Resolves to false when the server rejects the receipt. */
-  async function creditPurchase(purchase: TrackedPurchase): Promise<boolean> {
+  /** Resolves to the error code if the server rejects the receipt. */
+  async function creditPurchase(purchase: TrackedPurchase): Promise<AppErrorCode | null> {
+    const { transactionId } = purchase;
     try {
       const { creditsAdded } = await verifyPurchase(api, purchase);
       // Success is shown only with the new balance, which is what enables Deep Analysis.
       await refreshCredits();
       state.setState((current) => ({
-        ...setPurchase(current, { ...purchase, status: 'credited' }),
+        ...updatePurchase(current, transactionId, { status: 'credited' }),
         addedCreditCount: current.addedCreditCount + creditsAdded,
       }));
-      return true;
+      return null;
     } catch (error) {
-      const status = getFailureStatus(error);
-      updatePurchase({ ...purchase, status, errorCode: getErrorCode(error) });
-      if (status === 'rejected') return false;
+      const failure = { status: getFailureStatus(error), errorCode: getErrorCode(error) };
+      state.setState((current) => updatePurchase(current, transactionId, failure));
+      if (failure.status === 'rejected') return failure.errorCode;
       throw error;
     }
   }
 
   async function settlePurchase(purchase: TrackedPurchase): Promise<void> {
-    if (!purchase.isPaid || purchase.status === 'finished') return;
-    const isCredited = purchase.status === 'credited' || (await creditPurchase(purchase));
-    if (!isCredited) return;
-    await billing.finishPurchase(purchase.transactionId);
-    updatePurchase({ ...purchase, status: 'finished' });
+    const { isPaid, status, transactionId } = purchase;
+    if (!isPaid || status === 'finished' || status === 'voided') return;
+    const errorCode = status === 'credited' ? null : await creditPurchase(purchase);
+    if (errorCode && !FINAL_ERROR_CODES.includes(errorCode)) return;
+    await billing.finishPurchase(transactionId);
+    state.setState((current) =>
+      updatePurchase(current, transactionId, { status: errorCode ? 'voided' : 'finished' }),
+    );
   }
 
   async function loadUnfinishedPurchases(): Promise<void> {
@@ -117,7 +123,7 @@ export function createPurchaseQueue({
       }),
     async buyPack(packId) {
       if (getBusyPackId(state.getState())) return;
-      state.setState({ checkout: { status: 'open', packId }, addedCreditCount: 0 });
+      state.setState({ ...clearOutcomes(state.getState()), checkout: { status: 'open', packId } });
       try {
         const outcome = await billing.buy(packId, userId);
         state.setState({ checkout: outcome === 'deferred' ? { status: outcome, packId } : null });
@@ -127,10 +133,6 @@ export function createPurchaseQueue({
       // When the pack already has an unfinished purchase, the store reports no new one.
       if (!getBusyPackId(state.getState())) syncInBackground();
     },
-    clearOutcome: () =>
-      state.setState(({ checkout }) => ({
-        checkout: checkout?.status === 'failed' ? null : checkout,
-        addedCreditCount: 0,
-      })),
+    clearOutcome: () => state.setState(clearOutcomes),
   };
 }

@@ -6,9 +6,11 @@ import { getErrorCode, isRetryable, type AppErrorCode } from '../appError';
  * - verifying: paid, and the first verification has not ended.
  * - unverified: paid, and the last verification failed with a retryable error.
  * - rejected: the server rejected the receipt.
+ * - voided: rejected for good and finished, with a notice that the user has not seen yet.
  * - credited: in the server's ledger, but still unfinished in the store.
  */
-type PurchaseStatus = 'pending' | 'verifying' | 'unverified' | 'rejected' | 'credited' | 'finished';
+type PurchaseStatus =
+  'pending' | 'verifying' | 'unverified' | 'rejected' | 'voided' | 'credited' | 'finished';
 
 export interface TrackedPurchase extends StorePurchase {
   status: PurchaseStatus;
@@ -36,13 +38,25 @@ export function getFailureStatus(error: unknown): PurchaseStatus {
   return isRetryable(error) ? 'unverified' : 'rejected';
 }
 
-export function setPurchase(state: PurchaseState, purchase: TrackedPurchase): PurchaseState {
+function setPurchase(state: PurchaseState, purchase: TrackedPurchase): PurchaseState {
   return { ...state, purchases: new Map(state.purchases).set(purchase.transactionId, purchase) };
 }
 
-/** Adds a purchase that the store reported, unless it is already tracked as paid. */
+export function updatePurchase(
+  state: PurchaseState,
+  transactionId: string,
+  change: Partial<TrackedPurchase>,
+): PurchaseState {
+  const purchase = state.purchases.get(transactionId);
+  return purchase ? setPurchase(state, { ...purchase, ...change }) : state;
+}
+
+/** Adds a purchase that the store reported. A paid one keeps its status, and takes the new receipt. */
 export function trackPurchase(state: PurchaseState, purchase: StorePurchase): PurchaseState {
-  if (state.purchases.get(purchase.transactionId)?.isPaid) return state;
+  const { transactionId, receipt } = purchase;
+  if (state.purchases.get(transactionId)?.isPaid) {
+    return updatePurchase(state, transactionId, { receipt });
+  }
   if (!purchase.isPaid) return setPurchase(state, { ...purchase, status: 'pending' });
   const checkout = state.checkout?.packId === purchase.packId ? null : state.checkout;
   return setPurchase({ ...state, checkout }, { ...purchase, status: 'verifying' });
@@ -62,7 +76,19 @@ export function reconcilePurchases(
   for (const purchase of state.purchases.values()) {
     const isSettled = purchase.status === 'credited' || purchase.status === 'rejected';
     if (!listedIds.has(purchase.transactionId) && (isSettled || !purchase.isPaid)) {
-      nextState = setPurchase(nextState, { ...purchase, status: 'finished' });
+      nextState = updatePurchase(nextState, purchase.transactionId, { status: 'finished' });
+    }
+  }
+  return nextState;
+}
+
+/** Removes the notices of what has ended: a success, a failed checkout and voided purchases. */
+export function clearOutcomes(state: PurchaseState): PurchaseState {
+  const checkout = state.checkout?.status === 'failed' ? null : state.checkout;
+  let nextState: PurchaseState = { ...state, checkout, addedCreditCount: 0 };
+  for (const { transactionId, status } of state.purchases.values()) {
+    if (status === 'voided') {
+      nextState = updatePurchase(nextState, transactionId, { status: 'finished' });
     }
   }
   return nextState;

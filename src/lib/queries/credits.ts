@@ -1,17 +1,19 @@
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import type { LedgerEntry } from '../api/generated/types.gen';
-import { listLedgerEntries } from '../api/store';
+import { LEDGER_PAGE_SIZE, listLedgerEntries } from '../api/store';
 import { listOffers, type PackOffer } from '../purchases/offers';
 import { refreshProfile } from './profile';
 
-const LEDGER_QUERY_KEY = ['credits', 'ledger'];
+export const LEDGER_QUERY_KEY = ['credits', 'ledger'];
 
 /** Reloads the balance, and then the ledger in the background. */
 export async function refreshCredits(account: Account): Promise<void> {
@@ -25,9 +27,17 @@ export function useOffers(): UseQueryResult<PackOffer[]> {
   return useQuery({ queryKey: ['credits', 'offers'], queryFn: () => listOffers(api, billing) });
 }
 
-export function useLedger(): UseQueryResult<LedgerEntry[]> {
+export function useLedger(): UseInfiniteQueryResult<LedgerEntry[]> {
   const { api } = useAccount();
-  return useQuery({ queryKey: LEDGER_QUERY_KEY, queryFn: () => listLedgerEntries(api) });
+  return useInfiniteQuery({
+    queryKey: LEDGER_QUERY_KEY,
+    queryFn: ({ pageParam }) => listLedgerEntries(api, pageParam),
+    initialPageParam: 1,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length < LEDGER_PAGE_SIZE ? null : pages.length + 1,
+    // An entry that is added between two requests moves an older one onto the next page too.
+    select: ({ pages }) => [...new Map(pages.flat().map((entry) => [entry.id, entry])).values()],
+  });
 }
 
 /** Resends unfinished purchases, and reloads the balance and the ledger even if that fails. */

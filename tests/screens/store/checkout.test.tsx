@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { AppError } from '@/src/lib/appError';
 import { USER_ID } from '../../support/builders';
 import { createErrorResponse, hangRequest } from '../../support/fakeApi';
@@ -170,8 +171,6 @@ test.each([
   [403, 'account_mismatch', /belongs to another Handlens account/],
   [422, 'invalid_receipt', /could not be confirmed/],
   [422, 'unknown_product', /not one of our credit packs/],
-  [422, 'purchase_refunded', /was refunded or cancelled/],
-  [422, 'sandbox_limit', /at most 30 credits/],
 ])(
   '%d %s is explained, and neither finished nor retried',
   async (status, code, expectedMessage) => {
@@ -186,3 +185,50 @@ test.each([
     expect(api.listRequests(VERIFY_ROUTE)).toHaveLength(1);
   },
 );
+
+describe.each([
+  ['purchase_refunded', /was refunded or cancelled/],
+  ['sandbox_limit', /at most 200 credits/],
+])('a purchase rejected with %s', (code, expectedMessage) => {
+  async function buyRejectedPack() {
+    const context = await renderStore();
+    context.api.setHandler(VERIFY_ROUTE, () => createErrorResponse(422, code));
+    await pressButton(BUY_LABEL);
+    await advanceTime(60_000);
+    return context;
+  }
+
+  test('is finished', async () => {
+    const { billing } = await buyRejectedPack();
+
+    expect(billing.finishPurchase.mock.calls).toEqual([['transaction-1']]);
+  });
+
+  test('is explained', async () => {
+    await buyRejectedPack();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('has no notice beside the next purchase', async () => {
+    const { api } = await buyRejectedPack();
+    api.restoreRoute(VERIFY_ROUTE);
+
+    await pressButton(BUY_LABEL);
+
+    await screen.findByText(/^10 credits added/);
+    expect(screen.queryByText(expectedMessage)).toBeNull();
+  });
+});
+
+test('the notice of a pending payment has a deadline on Android only', async () => {
+  const { billing } = await renderStore();
+
+  await act(async () => billing.emitPurchase(buildPurchase({ isPaid: false })));
+
+  const expectedText = Platform.select({
+    android: /^Open Handlens within three days/,
+    ios: /You can leave this screen/,
+  });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

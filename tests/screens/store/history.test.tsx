@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '@/src/lib/appError';
 import { buildLedgerEntry } from '../../support/builders';
 import { createErrorResponse } from '../../support/fakeApi';
-import { launchApp, pressButton } from '../../support/renderApp';
+import { buildPurchase } from '../../support/fakeBilling';
+import { advanceTime, launchApp, pressButton } from '../../support/renderApp';
 import {
   BUY_LABEL,
   createStoreContext,
@@ -31,16 +32,32 @@ test.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
-test('a long history shows 20 entries at a time', async () => {
+test('a long history loads 50 entries at a time', async () => {
   const context = await createStoreContext();
-  context.ledger.push(...Array.from({ length: 21 }, () => buildLedgerEntry()));
+  context.ledger.push(...Array.from({ length: 51 }, () => buildLedgerEntry()));
   await launchApp(context, '/store');
-  expect(await screen.findAllByText('Bought 3 credits')).toHaveLength(20);
+  expect(await screen.findAllByText('Bought 3 credits')).toHaveLength(50);
 
   await pressButton('Show older entries');
 
-  expect(screen.getAllByText('Bought 3 credits')).toHaveLength(21);
+  await waitFor(() => expect(screen.getAllByText('Bought 3 credits')).toHaveLength(51));
   expect(screen.queryByText('Show older entries')).toBeNull();
+});
+
+test('an entry that a new one moves onto the next page is listed once', async () => {
+  const context = await createStoreContext();
+  context.ledger.push(
+    ...Array.from({ length: 50 }, () => buildLedgerEntry()),
+    buildLedgerEntry({ delta: 30 }),
+  );
+  await launchApp(context, '/store');
+  await screen.findByText('Show older entries');
+  context.ledger.unshift(buildLedgerEntry({ delta: 10 }));
+
+  await pressButton('Show older entries');
+
+  await screen.findByText('Bought 30 credits');
+  expect(screen.getAllByText('Bought 3 credits')).toHaveLength(50);
 });
 
 test('Retry reloads a history that failed', async () => {
@@ -88,6 +105,34 @@ test('Restore reports a history that failed to reload', async () => {
   await pressButton('Restore');
 
   expect(await screen.findByText('Restore didn’t finish')).toBeOnTheScreen();
+});
+
+describe('the notice of a failed Restore', () => {
+  async function failRestore() {
+    const context = await renderStore();
+    context.billing.restore.mockRejectedValue(new AppError('billing_unavailable', ''));
+    await pressButton('Restore');
+    await screen.findByText('Restore didn’t finish');
+    return context;
+  }
+
+  test('goes when the retry timer succeeds', async () => {
+    const { billing } = await failRestore();
+    billing.restore.mockResolvedValue([]);
+
+    await advanceTime(30_000);
+
+    expect(screen.queryByText('Restore didn’t finish')).toBeNull();
+  });
+
+  test('is not shown beside added credits', async () => {
+    const { billing } = await failRestore();
+
+    await act(async () => billing.emitPurchase(buildPurchase()));
+
+    await screen.findByText(/^10 credits added/);
+    expect(screen.queryByText('Restore didn’t finish')).toBeNull();
+  });
 });
 
 test('a checkout clears the notice of an earlier Restore', async () => {

@@ -200,3 +200,15 @@ test('another account’s purchase is credited when that account signs in', asyn
   expect(await findHomeBalance(10)).toBeOnTheScreen();
   expect(context.billing.unfinishedPurchases.size).toBe(0);
 });
+
+test.each([
+  ['an unverified', throwNetworkError],
+  ['a rejected', () => createErrorResponse(422, 'invalid_receipt')],
+])('%s purchase is resent with the store’s refreshed receipt', async (_name, failRequest) => {
+  const { api, billing } = await buyWithFailedVerification(failRequest);
+  billing.unfinishedPurchases.set('transaction-1', buildPurchase({ receipt: 'refreshed' }));
+
+  await pressButton('Restore');
+
+  expect(api.listRequests(VERIFY_ROUTE).at(-1).body.receipt).toBe('refreshed');
+});
