@@ -28,7 +28,8 @@ function createMap(container: HTMLElement): MapLibre {
 }
 
 export function MapLibreMap(props: GeologyMapProps): ReactElement {
-  const { unitFeatures, selectedUnitId, userPosition, cameraTarget, bottomInset } = props;
+  const { unitFeatures, selectedUnitId, cameraTarget, bottomInset } = props;
+  const { userPosition, stopPositions, selectedStopPosition } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibre | null>(null);
 
@@ -54,8 +55,16 @@ export function MapLibreMap(props: GeologyMapProps): ReactElement {
 
   useEffect(() => {
     // setStyle applies only the difference from the current style.
-    loadedMap?.setStyle(buildMapLibreStyle({ unitFeatures, selectedUnitId, userPosition }));
-  }, [loadedMap, unitFeatures, selectedUnitId, userPosition]);
+    loadedMap?.setStyle(
+      buildMapLibreStyle({
+        unitFeatures,
+        selectedUnitId,
+        userPosition,
+        stopPositions,
+        selectedStopPosition,
+      }),
+    );
+  }, [loadedMap, unitFeatures, selectedUnitId, userPosition, stopPositions, selectedStopPosition]);
 
   useEffect(() => {
     if (!loadedMap || !cameraTarget) return;

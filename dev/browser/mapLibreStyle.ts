@@ -1,23 +1,45 @@
-import type { StyleSpecification } from 'maplibre-gl';
-import { buildPositionFeatures } from '@/src/lib/geology/mapFeatures';
-import { buildFillColor, buildSelectionFilter, MAP_STYLE } from '@/src/lib/geology/mapStyle';
+import type { CircleLayerSpecification, StyleSpecification } from 'maplibre-gl';
+import { buildPointFeatures } from '@/src/lib/geology/mapFeatures';
+import {
+  buildFillColor,
+  buildSelectionFilter,
+  listPointSources,
+  MAP_STYLE,
+  type MapPoints,
+  type PointSource,
+} from '@/src/lib/geology/mapStyle';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
 
-const { backgroundColor, contact, selection, positionHalo, positionDot } = MAP_STYLE;
+const { backgroundColor, contact, selection } = MAP_STYLE;
 
-type MapContent = Pick<GeologyMapProps, 'unitFeatures' | 'selectedUnitId' | 'userPosition'>;
+type MapContent = MapPoints & Pick<GeologyMapProps, 'unitFeatures' | 'selectedUnitId'>;
+
+function buildCircleLayers({ id, circles }: PointSource): CircleLayerSpecification[] {
+  return circles.map(({ color, radius }, index) => ({
+    id: `${id}-${index}`,
+    type: 'circle',
+    source: id,
+    paint: { 'circle-color': color, 'circle-radius': radius },
+  }));
+}
 
 /** The phone's layers without the topography, so that the preview requests no tiles. */
 export function buildMapLibreStyle({
   unitFeatures,
   selectedUnitId,
-  userPosition,
+  ...mapPoints
 }: MapContent): StyleSpecification {
+  const pointSources = listPointSources(mapPoints);
   return {
     version: 8,
     sources: {
       units: { type: 'geojson', data: unitFeatures },
-      position: { type: 'geojson', data: buildPositionFeatures(userPosition) },
+      ...Object.fromEntries(
+        pointSources.map(({ id, points }) => [
+          id,
+          { type: 'geojson', data: buildPointFeatures(points) },
+        ]),
+      ),
     },
     layers: [
       { id: 'background', type: 'background', paint: { 'background-color': backgroundColor } },
@@ -41,27 +63,7 @@ export function buildMapLibreStyle({
         layout: { 'line-join': 'round' },
         paint: { 'line-color': selection.color, 'line-width': selection.width },
       },
-      {
-        id: 'position-halo',
-        type: 'circle',
-        source: 'position',
-        paint: {
-          'circle-color': positionHalo.color,
-          'circle-radius': positionHalo.radius,
-          'circle-opacity': positionHalo.opacity,
-        },
-      },
-      {
-        id: 'position-dot',
-        type: 'circle',
-        source: 'position',
-        paint: {
-          'circle-color': positionDot.color,
-          'circle-radius': positionDot.radius,
-          'circle-stroke-color': positionDot.strokeColor,
-          'circle-stroke-width': positionDot.strokeWidth,
-        },
-      },
+      ...pointSources.flatMap(buildCircleLayers),
     ],
   };
 }

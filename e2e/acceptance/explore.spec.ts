@@ -1,5 +1,5 @@
 import { getInvestigation, runInvestigation } from '../support/api';
-import { dragMap, openExplore, tapMap, waitForUnits } from '../support/explore';
+import { dragMap, GEO_UNITS_URL, openExplore, tapMap, waitForUnits } from '../support/explore';
 import { expect, test } from '../support/fixtures';
 import { getButton, getVisibleText } from '../support/pages';
 
@@ -59,4 +59,44 @@ test('a unit that is attached from the map shows on the record and can be remove
 
   await expect(getVisibleText(page, 'Added after the analysis')).toBeHidden();
   expect((await getInvestigation(user, id)).mapContexts).toEqual([]);
+});
+
+for (const delay of [0, 60, 120]) {
+  test(`a double tap on Attach, with presses of ${delay} ms, only opens the picker`, async ({
+    page,
+    user,
+  }) => {
+    await runInvestigation(user);
+    await openExplore(page);
+    await getButton(page, 'Mapped where you stand: Morrison Formation').click();
+
+    await getButton(page, 'Attach to investigation').dblclick({ delay });
+
+    await getButton(page, /^Quarry block, Rock/).click();
+    await expect(page.getByTestId('unit-sheet')).toContainText(
+      /Morrison Formation.*Attached to “Quarry block”/,
+    );
+  });
+}
+
+test('a tap on a stop shows its card, which opens the record', async ({ page, user }) => {
+  const { id } = await runInvestigation(user, { lat: 39.67, lon: -105.19 });
+  await openExplore(page);
+  await waitForUnits(page);
+
+  await tapMap(page, 58);
+  await getButton(page, /Quarry block/).click();
+
+  await expect(page).toHaveURL(`/investigation/${id}`);
+});
+
+test('an area is drawn from storage after a restart without the server', async ({ page }) => {
+  await openExplore(page);
+  await waitForUnits(page);
+  await page.route(GEO_UNITS_URL, (route) => route.abort());
+
+  await page.reload();
+
+  await expect(getVisibleText(page, /^Showing what you loaded on /)).toBeVisible();
+  await expect(getButton(page, 'Mapped where you stand: Morrison Formation')).toBeVisible();
 });

@@ -47,6 +47,29 @@ test('the map, its list and a unit', async ({ page }) => {
   await captureMapState(page, 'unit-precambrian', 'Mesoproterozoic');
 });
 
+test('stops on the map', async ({ page, user }) => {
+  for (const [title, lat, lon] of [
+    ['Stop 3, ridge crest', 39.68, -105.215],
+    ['Stop 4, road cut on the north side of the hogback, lower bed', 39.67, -105.21],
+    ['Stop 5, road cut on the north side of the hogback, upper bed', 39.67, -105.21],
+    ['Stop 6, by the bridge', 39.67, -105.19],
+  ]) {
+    await runInvestigation(user, { title, lat, lon });
+  }
+  await openExplore(page);
+  await waitForUnits(page);
+  await tapMap(page, 58);
+  await captureMapState(page, 'stop', /^Stop 6/);
+  await tapMap(page, -116);
+  await captureMapState(page, 'stops-overlapping', '1 of 2 here');
+});
+
+test('standing outside the map', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('dev/position', '{"lat":40.018}'));
+  await openExplore(page);
+  await captureMapState(page, 'unmapped', 'Nothing is mapped where you stand');
+});
+
 test('a unit with long texts and a wide age range', async ({ page }) => {
   await overrideUnderfootUnit(page, LONG_TEXT_FIELDS);
   await openExplore(page);
@@ -87,6 +110,14 @@ test('attaching a unit', async ({ page, user }) => {
   await captureMapState(page, 'attach', 'Already attached');
   await getButton(page, /^Road cut.*, Rock/).click();
   await captureMapState(page, 'attached', 'View investigation');
+  await getButton(page, 'View investigation').click();
+  await getButton(page, /^Morrison Formation, /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'result-map-context');
+  await getButton(page, /^Morrison Formation, /).click();
+  await captureScreen(page, 'result-map-context-unit');
+  await getButton(page, 'Close sheet').click();
+  await getButton(page, 'Remove Morrison Formation').click();
+  await captureScreen(page, 'result-map-context-removal');
 });
 
 test('the form offers the unit at its location', async ({ page }) => {

@@ -12,7 +12,7 @@ export async function openExplore(page: Page, locationScenario = 'granted') {
 }
 
 export function getUnitListButton(page: Page) {
-  return getButton(page, /^List \d+ units within 10 km$/);
+  return getButton(page, /^List .*\d+ units/);
 }
 
 export async function waitForMapIdle(page: Page) {

@@ -5,6 +5,7 @@ import type { Profile } from '@/src/lib/api/generated/types.gen';
 import type { DraftStore } from '@/src/lib/drafts/draftStore';
 import type { FieldbookStore } from '@/src/lib/fieldbook/fieldbookStore';
 import type { SendFindings } from '@/src/lib/fieldbook/findingQueue';
+import type { MapAreaStore } from '@/src/lib/geology/mapAreaStore';
 import type { ImageCache } from '@/src/lib/photos/imageCache';
 import type { PurchaseQueue } from '@/src/lib/purchases/purchaseQueue';
 import type { RetryScheduler } from '@/src/lib/retryScheduler';
@@ -28,6 +29,7 @@ export interface Account {
   draftStore: DraftStore;
   fieldbookStore: FieldbookStore;
   sendFindings: SendFindings;
+  mapAreaStore: MapAreaStore;
   purchaseQueue: PurchaseQueue;
 }
 

@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import type { Coordinates } from '@/src/lib/formatting';
-import type { CameraTarget, MapViewport } from '@/src/services/geologyMap';
+import type { MapViewport } from '@/src/lib/geology/mapScale';
+import type { CameraTarget } from '@/src/services/geologyMap';
 
 /** The search area fills a phone's screen at this zoom. */
 const LOCAL_ZOOM = 12;
@@ -10,11 +12,16 @@ const DEBOUNCE_MS = 300;
 /** About 100 m. */
 const FOLLOW_TOLERANCE_DEGREES = 0.001;
 
-interface MapCamera {
+export interface MapCamera {
   cameraTarget: CameraTarget | null;
   /** Where the camera came to rest; null before that and when it is zoomed too far out. */
   searchCenter: Coordinates | null;
+  /** Changes on every frame of a movement, so it is a store and renders only its subscribers. */
+  liveViewport: StoreApi<MapViewport | null>;
+  getZoom: () => number;
   moveCamera: (target: CameraTarget) => void;
+  /** Also zooms in from a view that is too wide for a lookup. */
+  centerOnPoint: (center: Coordinates) => void;
   /** Takes effect as soon as there is a position. */
   centerOnUser: () => void;
   handleViewportChange: (viewport: MapViewport) => void;
@@ -29,7 +36,12 @@ export function useMapCamera(userPosition: Coordinates | null): MapCamera {
   const [cameraTarget, setCameraTarget] = useState<CameraTarget | null>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [centeredPosition, setCenteredPosition] = useState<Coordinates | null>(null);
+  const [liveViewport] = useState(() => createStore<MapViewport | null>(() => null));
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function getZoom(): number {
+    return liveViewport.getState()?.zoom ?? LOCAL_ZOOM;
+  }
 
   function centerCamera(center: Coordinates, zoom: number): void {
     setCenteredPosition(center);
@@ -49,9 +61,16 @@ export function useMapCamera(userPosition: Coordinates | null): MapCamera {
   return {
     cameraTarget,
     searchCenter: viewport && viewport.zoom >= MIN_SEARCH_ZOOM ? viewport.center : null,
+    liveViewport,
+    getZoom,
     moveCamera: setCameraTarget,
+    centerOnPoint(center) {
+      const zoom = getZoom() < MIN_SEARCH_ZOOM ? LOCAL_ZOOM : getZoom();
+      setCameraTarget({ center, zoom, paddingBottom: 0 });
+    },
     centerOnUser: () => setCenteredPosition(null),
     handleViewportChange(newViewport) {
+      liveViewport.setState(newViewport);
       clearTimeout(debounceTimer.current);
       debounceTimer.current = setTimeout(() => setViewport(newViewport), DEBOUNCE_MS);
     },

@@ -1,10 +1,7 @@
 import type { Coordinates } from '@/src/lib/formatting';
 import type { UnitFeatures } from '@/src/lib/geology/mapFeatures';
-
-export interface MapViewport {
-  center: Coordinates;
-  zoom: number;
-}
+import type { MapViewport } from '@/src/lib/geology/mapScale';
+import type { MapPoints } from '@/src/lib/geology/mapStyle';
 
 /** An omitted `center` or `zoom` keeps its current value. */
 export interface CameraTarget extends Partial<MapViewport> {
@@ -13,10 +10,9 @@ export interface CameraTarget extends Partial<MapViewport> {
 }
 
 /** A view that only draws. Selection, loading and the controls belong to the screen. */
-export interface GeologyMapProps {
+export interface GeologyMapProps extends MapPoints {
   unitFeatures: UnitFeatures;
   selectedUnitId: string | null;
-  userPosition: Coordinates | null;
   /** Each new object moves the camera once. While it is null, the view chooses what to show. */
   cameraTarget: CameraTarget | null;
   /** The height that cards or a sheet cover. The logo and attribution must stay above it. */

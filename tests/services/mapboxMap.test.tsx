@@ -27,6 +27,8 @@ const defaultProps: GeologyMapProps = {
   unitFeatures: buildUnitFeatures([DAKOTA_GROUP]),
   selectedUnitId: null,
   userPosition: null,
+  stopPositions: [],
+  selectedStopPosition: null,
   cameraTarget: null,
   bottomInset: 0,
   onViewportChange: jest.fn(),
@@ -115,6 +117,18 @@ test('the position dot is drawn only while there is a position', async () => {
   rerenderMap({ userPosition: null });
 
   expect(getPropsById('position').shape.features).toEqual([]);
+});
+
+test('stops are drawn, and the selected one has its own marker', async () => {
+  await renderMap({
+    stopPositions: [POSITION, { lat: 1, lon: 2 }],
+    selectedStopPosition: POSITION,
+  });
+
+  expect(getPropsById('stops').shape.features).toHaveLength(2);
+  expect(getPropsById('selected-stop').shape.features).toMatchObject([
+    { geometry: { coordinates: [-105.2, 39.67] } },
+  ]);
 });
 
 test('a press is reported as latitude and longitude', async () => {

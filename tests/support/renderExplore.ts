@@ -3,7 +3,7 @@ import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
 import { setAppState } from './flows';
 import { buildGeoUnit, DAKOTA_GROUP } from './geoUnits';
-import { advanceTime, launchApp } from './renderApp';
+import { advanceTime, launchApp, pressControl } from './renderApp';
 import { createTestContext, type TestContext, type TestOptions } from './testContext';
 
 interface ExploreOptions extends TestOptions {
@@ -56,5 +56,11 @@ export async function panMap(lat: number, lon: number, zoom = 12) {
 export async function returnFromSettings() {
   await setAppState('background');
   await setAppState('active');
+  await flushQueries();
+}
+
+export async function revisitExplore() {
+  await pressControl('tab', 'Learn');
+  await pressControl('tab', 'Explore');
   await flushQueries();
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useUnitAttachment } from '@/src/hooks/useUnitAttachment';
+import { useAccount } from '@/src/context/AccountContext';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
@@ -12,6 +12,7 @@ import {
   type AttachmentBlocker,
 } from '@/src/lib/fieldbook/attachments';
 import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
+import { attachGeoUnit } from '@/src/lib/queries/geoUnits';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
@@ -35,8 +36,9 @@ interface Props {
 }
 
 export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElement {
+  const account = useAccount();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: useUnitAttachment(unit).attachToEntry,
+    mutationFn: () => attachGeoUnit(account, entry, unit),
   });
   const blocker = findAttachmentBlocker(entry, unit.id, useIsOnline());
   const [photo] = entry.photos;
@@ -49,7 +51,7 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
       <Touchable
         aria-label={`${entry.title}, ${caption}`}
         disabled={blocker !== null || isPending}
-        onPress={() => mutate(entry, { onSuccess: () => onAttached(entry) })}
+        onPress={() => mutate(undefined, { onSuccess: () => onAttached(entry) })}
         style={styles.row}
       >
         <View style={styles.thumbnail}>

@@ -5,19 +5,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useMapCamera } from '@/src/hooks/useMapCamera';
-import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
+import { useMapStops } from '@/src/hooks/useMapStops';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { Coordinates } from '@/src/lib/formatting';
 import { findNearestPoint, findUnitAt } from '@/src/lib/geology/geometry';
-import type { LocationErrorCode } from '@/src/lib/location/locationState';
 import { buildUnitFeatures } from '@/src/lib/geology/mapFeatures';
 import { playHaptic } from '@/src/lib/haptics';
+import type { LocationErrorCode } from '@/src/lib/location/locationState';
+import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
 import { colors, spacing } from '@/src/theme';
 import { Sheet } from '../ui/Sheet';
 import { LocationErrorCard } from './LocationErrorCard';
 import { MapControls } from './MapControls';
+import { ScaleBar } from './ScaleBar';
+import { StopCard } from './StopCard';
 import { UnderfootCard } from './UnderfootCard';
 import { UnitList } from './UnitList';
 import { UnitOverlays } from './UnitOverlays';
@@ -41,6 +44,7 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
   const camera = useMapCamera(location.position);
   const nearby = useNearbyUnits(camera.searchCenter);
   const unitFeatures = useMemo(() => buildUnitFeatures(nearby.units), [nearby.units]);
+  const stops = useMapStops(camera);
   const [selectedUnit, setSelectedUnit] = useState<GeoUnit | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
   const [dismissedErrorCode, setDismissedErrorCode] = useState<LocationErrorCode | null>(null);
@@ -48,6 +52,7 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
   /** Moves the unit's nearest point to `origin` into the area above the sheet. */
   function selectUnit(unit: GeoUnit, origin: Coordinates | null): void {
     setIsListOpen(false);
+    stops.clearStop();
     setSelectedUnit(unit);
     if (!origin) return;
     camera.moveCamera({ center: findNearestPoint(unit, origin), paddingBottom: maxSheetHeight });
@@ -59,8 +64,13 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
   }
 
   function handleMapPress(point: Coordinates): void {
-    const unit = findUnitAt(nearby.units, point);
-    if (unit) {
+    const stop = stops.selectStopAt(point);
+    // While a stop's card is open, a tap on a unit only closes that card.
+    const unit = stops.selectedStop ? undefined : findUnitAt(nearby.units, point);
+    if (stop) {
+      playHaptic('selection');
+      setSelectedUnit(null);
+    } else if (unit) {
       playHaptic('selection');
       selectUnit(unit, point);
     } else if (selectedUnit) {
@@ -70,6 +80,7 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
 
   function recenterMap(): void {
     setDismissedErrorCode(null);
+    stops.clearStop();
     camera.centerOnUser();
     location.requestLocation();
   }
@@ -80,6 +91,8 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
         unitFeatures={unitFeatures}
         selectedUnitId={selectedUnit?.id ?? null}
         userPosition={location.position}
+        stopPositions={stops.positions}
+        selectedStopPosition={stops.selectedStop?.position ?? null}
         cameraTarget={camera.cameraTarget}
         bottomInset={selectedUnit ? sheetHeight : cardBottom + cardSize.height}
         onViewportChange={camera.handleViewportChange}
@@ -97,19 +110,24 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
               location={location}
               onOpenList={() => setIsListOpen(true)}
               onRecenter={recenterMap}
-            />
+            >
+              <ScaleBar liveViewport={camera.liveViewport} />
+            </MapControls>
           </View>
           <View style={[styles.overlay, { bottom: cardBottom }]} onLayout={handleCardLayout}>
-            {location.errorCode !== dismissedErrorCode && (
+            <StopCard stops={stops} />
+            {!stops.selectedStop && location.errorCode !== dismissedErrorCode && (
               <LocationErrorCard
                 location={location}
                 onDismiss={() => setDismissedErrorCode(location.errorCode)}
               />
             )}
-            <UnderfootCard
-              location={location}
-              onSelect={(unit) => selectUnit(unit, location.position)}
-            />
+            {!stops.selectedStop && (
+              <UnderfootCard
+                location={location}
+                onSelect={(unit) => selectUnit(unit, location.position)}
+              />
+            )}
           </View>
         </>
       )}

@@ -2,8 +2,9 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { LookupStatus, NearbyUnits } from '@/src/lib/queries/geoUnits';
 import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
+import { formatDate } from '@/src/lib/formatting';
+import type { LookupStatus, NearbyUnits } from '@/src/lib/queries/geoUnits';
 import { spacing, type ColorName } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { GlassPanel } from '../ui/GlassPanel';
@@ -28,7 +29,13 @@ const ERROR_CONTENT: Partial<Record<LookupStatus, ErrorContent>> = {
     icon: 'cloud-offline-outline',
     color: 'textMuted',
     title: 'Map data unavailable offline',
-    message: 'Check your connection. You can still capture evidence.',
+    message: 'You can still capture evidence.',
+  },
+  rate_limited: {
+    icon: 'time-outline',
+    color: 'textMuted',
+    title: 'Too many areas in a short time',
+    message: 'The map will load again by itself, within the hour.',
   },
   failed: {
     icon: 'alert-circle-outline',
@@ -57,8 +64,13 @@ export function LookupErrorCard({ nearby }: Props): ReactElement | null {
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {content.message}
         </AppText>
+        {nearby.units.length > 0 && nearby.loadedAt !== undefined && (
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+            Showing what you loaded on {formatDate(nearby.loadedAt)}
+          </AppText>
+        )}
         {nearby.status !== 'empty' && (
-          <TextButton label="Retry" onPress={nearby.retryLookup} style={styles.retry} />
+          <TextButton label="Retry" onPress={nearby.retryLookups} style={styles.retry} />
         )}
       </View>
     </GlassPanel>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { NearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
@@ -9,13 +9,15 @@ import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { LookupErrorCard } from './LookupErrorCard';
-import { formatUnitCount } from './unitCount';
+import { formatUnitCount } from './UnitList';
 
 interface Props {
   nearby: NearbyUnits;
   location: UserLocation;
   onOpenList: () => void;
   onRecenter: () => void;
+  /** Shown below the lookup's status. */
+  children: ReactNode;
 }
 
 /** Shows a spinner when it has no `icon`. */
@@ -30,7 +32,13 @@ function StatusPill({ label, icon }: { label: string; icon?: IconName }): ReactE
   );
 }
 
-export function MapControls({ nearby, location, onOpenList, onRecenter }: Props): ReactElement {
+export function MapControls({
+  nearby,
+  location,
+  onOpenList,
+  onRecenter,
+  children,
+}: Props): ReactElement {
   const isLoading = nearby.status === 'loading';
 
   function renderPill(): ReactElement | null {
@@ -54,6 +62,7 @@ export function MapControls({ nearby, location, onOpenList, onRecenter }: Props)
       <View style={styles.statuses}>
         {renderPill()}
         <LookupErrorCard nearby={nearby} />
+        {children}
       </View>
       <IconButton
         icon={location.position ? 'navigate' : 'navigate-outline'}

@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnitAt } from '@/src/lib/queries/geoUnits';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
+import type { Coordinates } from '@/src/lib/formatting';
 import { formatAge } from '@/src/lib/geology/ages';
+import {
+  computeDistanceMeters,
+  findCompassDirection,
+  findNearestPoint,
+  findUnitAt,
+} from '@/src/lib/geology/geometry';
+import { formatDistance } from '@/src/lib/geology/mapScale';
+import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { GlassPanel } from '../ui/GlassPanel';
@@ -20,11 +28,18 @@ interface Props {
   onSelect: (unit: GeoUnit) => void;
 }
 
+/** Returns "6.7 km south". */
+function describeOffset(unit: GeoUnit, origin: Coordinates): string {
+  const point = findNearestPoint(unit, origin);
+  return `${formatDistance(computeDistanceMeters(origin, point))} ${findCompassDirection(origin, point)}`;
+}
+
 export function UnderfootCard({
   location: { position, errorCode },
   onSelect,
 }: Props): ReactElement | null {
-  const { unit, isLoading } = useUnitAt(position);
+  const { units, status } = useNearbyUnits(position);
+  const unit = useMemo(() => position && findUnitAt(units, position), [units, position]);
 
   if (position && unit) {
     const isApproximate = (position.accuracyMeters ?? 0) > MAX_PRECISE_ACCURACY_METERS;
@@ -41,7 +56,28 @@ export function UnderfootCard({
     );
   }
 
-  const isPending = position ? isLoading : !errorCode;
+  // An earlier area is clipped around another point, so only a current one proves a gap.
+  const [nearestUnit] = units;
+  if (position && nearestUnit && status === 'loaded') {
+    return (
+      <Touchable onPress={() => onSelect(nearestUnit)}>
+        <GlassPanel style={styles.card}>
+          <AppText variant="bodyStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            Nothing is mapped where you stand
+          </AppText>
+          <UnitSummary
+            unit={nearestUnit}
+            caption={`Nearest unit · ${describeOffset(nearestUnit, position)}`}
+            isCompact
+          >
+            <Icon name="arrow-forward" color="accent" />
+          </UnitSummary>
+        </GlassPanel>
+      </Touchable>
+    );
+  }
+
+  const isPending = position ? status === 'loading' : !errorCode;
   if (!isPending) return null;
   return (
     <GlassPanel style={styles.card}>

@@ -1,9 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
-import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
+import { listAttachedUnitIds } from '@/src/lib/fieldbook/attachments';
 import { playHaptic } from '@/src/lib/haptics';
 import { openDraftForm } from '@/src/lib/navigation';
+import { useFieldbookEntry } from '@/src/lib/queries/fieldbook';
 import { Notice } from '../ui/Notice';
 import { AttachSheet } from './AttachSheet';
 import { UnitDetails } from './UnitDetails';
@@ -16,11 +17,32 @@ interface Props {
   onClose: () => void;
 }
 
+interface Attachment {
+  unitId: string;
+  entryId: string;
+}
+
+/** Shown only while the entry exists and still holds the unit. */
+function AttachmentNotice({ unitId, entryId }: Attachment): ReactElement | null {
+  const entry = useFieldbookEntry(entryId);
+  if (!entry || !listAttachedUnitIds(entry).includes(unitId)) return null;
+  return (
+    <Notice
+      tone="success"
+      message={`Attached to “${entry.title}”`}
+      action={{
+        label: 'View investigation',
+        onPress: () => router.navigate(`/investigation/${entryId}`),
+      }}
+    />
+  );
+}
+
 /** The selected unit's sheet, which the attachment picker replaces while it is open. */
 export function UnitOverlays({ unit, onClose, ...sheetProps }: Props): ReactElement | null {
   const isFocused = useIsFocused();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [attachment, setAttachment] = useState<{ unitId: string; entry: FieldbookEntry }>();
+  const [attachment, setAttachment] = useState<Attachment>();
   const openPicker = useCallback(() => setIsPickerOpen(true), []);
 
   // Sheets are drawn above the navigator, where they would cover the next screen.
@@ -32,7 +54,7 @@ export function UnitOverlays({ unit, onClose, ...sheetProps }: Props): ReactElem
         unit={unit}
         onAttached={(entry) => {
           playHaptic('success');
-          setAttachment({ unitId: unit.id, entry });
+          setAttachment({ unitId: unit.id, entryId: entry.id });
           setIsPickerOpen(false);
         }}
         onDraftCreated={(draftId) => {
@@ -46,16 +68,7 @@ export function UnitOverlays({ unit, onClose, ...sheetProps }: Props): ReactElem
   return (
     <UnitSheet {...sheetProps} unitId={unit.id} onAttach={openPicker} onClose={onClose}>
       <UnitDetails unit={unit} onClose={onClose}>
-        {attachment?.unitId === unit.id && (
-          <Notice
-            tone="success"
-            message={`Attached to “${attachment.entry.title}”`}
-            action={{
-              label: 'View investigation',
-              onPress: () => router.navigate(`/investigation/${attachment.entry.id}`),
-            }}
-          />
-        )}
+        {attachment?.unitId === unit.id && <AttachmentNotice {...attachment} />}
       </UnitDetails>
     </UnitSheet>
   );

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnitAt } from '@/src/lib/queries/geoUnits';
+import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { createDraftEntry } from '@/src/lib/fieldbook/entries';
 import { findAttachmentBlocker } from '@/src/lib/fieldbook/attachments';
 import { useIsOnline } from '@/src/lib/queryClient';
+import { findUnitAt } from '@/src/lib/geology/geometry';
 import { radius, spacing } from '@/src/theme';
 import { Card } from '../ui/Card';
 import { TextButton } from '../ui/TextButton';
@@ -18,7 +19,9 @@ interface Props {
 
 /** Offers the unit at the draft's location. It is optional, so a failed lookup shows nothing. */
 export function UnitSuggestion({ draft, onAttach }: Props): ReactElement | null {
-  const { unit } = useUnitAt(draft.location);
+  const { location } = draft;
+  const { units } = useNearbyUnits(location);
+  const unit = useMemo(() => location && findUnitAt(units, location), [units, location]);
   const isOnline = useIsOnline();
   if (!unit || findAttachmentBlocker(createDraftEntry(draft), unit.id, isOnline)) return null;
   return (

@@ -4,6 +4,8 @@ import type { GeoUnit, Investigation } from './generated/types.gen';
 import { zCreateMapContextResponse, zListGeoUnitsResponse } from './generated/zod.gen';
 
 export const SEARCH_RADIUS_KM = 10;
+/** A lookup returns at most this many units, nearest first. */
+export const MAX_UNIT_COUNT = 50;
 
 export function listGeoUnits(
   api: ApiClient,

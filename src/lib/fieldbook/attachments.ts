@@ -7,14 +7,15 @@ export const MAX_ATTACHMENT_COUNT = 50;
 
 export type AttachmentBlocker = 'attached' | 'full' | 'locked' | 'offline';
 
-/** Stores the unit's summary without its geometry. Adding it again leaves one copy. */
-export function addGeoUnit(draft: Draft, unit: GeoUnit): Draft {
-  const { id, name, ageName, ageTop_Ma, ageBottom_Ma, color } = unit;
-  const { geoUnits } = removeGeoUnit(draft, id);
-  return {
-    ...draft,
-    geoUnits: [...geoUnits, { id, name, ageName, ageTop_Ma, ageBottom_Ma, color }],
-  };
+/** Stores the unit's text without its geometry. Adding it again leaves one copy. */
+export function addGeoUnit(draft: Draft, { geometry, distanceKm, ...unit }: GeoUnit): Draft {
+  return { ...draft, geoUnits: [...removeGeoUnit(draft, unit.id).geoUnits, unit] };
+}
+
+export function listAttachedUnitIds(entry: FieldbookEntry): string[] {
+  return entry.kind === 'draft'
+    ? entry.draft.geoUnits.map(({ id }) => id)
+    : entry.record.mapContexts.map(({ geoUnitId }) => geoUnitId);
 }
 
 /** Returns why `geoUnitId` cannot be attached to `entry`, or null when it can. */
@@ -23,10 +24,7 @@ export function findAttachmentBlocker(
   geoUnitId: string,
   isOnline: boolean,
 ): AttachmentBlocker | null {
-  const attachedIds =
-    entry.kind === 'draft'
-      ? entry.draft.geoUnits.map(({ id }) => id)
-      : entry.record.mapContexts.map((mapContext) => mapContext.geoUnitId);
+  const attachedIds = listAttachedUnitIds(entry);
   if (attachedIds.includes(geoUnitId)) return 'attached';
   if (attachedIds.length >= MAX_ATTACHMENT_COUNT) return 'full';
   if (entry.kind === 'draft') return isLocked(entry.draft) ? 'locked' : null;

@@ -34,8 +34,13 @@ export function buildUnitFeatures(units: GeoUnit[]): UnitFeatures {
   };
 }
 
-export function buildPositionFeatures(position: Coordinates | null): FeatureCollection<Point> {
-  if (!position) return { type: 'FeatureCollection', features: [] };
-  const geometry: Point = { type: 'Point', coordinates: [position.lon, position.lat] };
-  return { type: 'FeatureCollection', features: [{ type: 'Feature', properties: {}, geometry }] };
+export function buildPointFeatures(points: Coordinates[]): FeatureCollection<Point> {
+  return {
+    type: 'FeatureCollection',
+    features: points.map(({ lat, lon }) => ({
+      type: 'Feature',
+      properties: {},
+      geometry: { type: 'Point', coordinates: [lon, lat] },
+    })),
+  };
 }

@@ -1,24 +1,33 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
-import { useAccount } from '@/src/context/AccountContext';
+import { useState } from 'react';
+import { useAccount, type Account } from '@/src/context/AccountContext';
 import type { GeoUnit } from '../api/generated/types.gen';
-import { listGeoUnits } from '../api/geology';
-import { getErrorCode } from '../appError';
+import { createMapContext, listGeoUnits } from '../api/geology';
+import { getErrorCode, logBackgroundError } from '../appError';
+import { addGeoUnit } from '../fieldbook/attachments';
+import type { FieldbookEntry } from '../fieldbook/entries';
 import type { Coordinates } from '../formatting';
-import { findUnitAt, wrapLongitude } from '../geology/geometry';
-import { useIsOnline } from '../queryClient';
+import { wrapLongitude } from '../geology/geometry';
+import { isAreaInView, type MapArea } from '../geology/mapAreaStore';
+import { refreshQueries, useIsOnline } from '../queryClient';
+
+export const GEO_UNITS_QUERY_KEY = ['geo-units'];
 
 const STALE_TIME_MS = 10 * 60_000;
 /** Short, because each pan leaves a response with all its geometry in the cache. */
 const CACHE_TIME_MS = 30_000;
+const NO_UNITS: GeoUnit[] = [];
 
-export type LookupStatus = 'idle' | 'loading' | 'loaded' | 'empty' | 'offline' | 'failed';
+export type LookupStatus =
+  'idle' | 'loading' | 'loaded' | 'empty' | 'offline' | 'rate_limited' | 'failed';
 
 export interface NearbyUnits {
-  /** The last response, which stays while the next area loads or fails to. */
+  /** While a lookup is pending or has failed, these are from the previous or a stored area. */
   units: GeoUnit[];
+  loadedAt: string | undefined;
   status: LookupStatus;
-  retryLookup: () => void;
+  /** Repeats every lookup on the screen, the one at the user's position included. */
+  retryLookups: () => Promise<void>;
 }
 
 /** Rounds to about 100 m, so that the jitter of a position sends no new request. */
@@ -26,38 +35,62 @@ function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(3)), lon: Number(wrapLongitude(lon).toFixed(3)) };
 }
 
-/** Each `center` has its own query, so a late response for an earlier one is never shown. */
-export function useNearbyUnits(center: Coordinates | null): NearbyUnits {
-  const { api } = useAccount();
+async function fetchArea(
+  { api, mapAreaStore }: Account,
+  center: Coordinates,
+  signal: AbortSignal,
+): Promise<MapArea> {
+  const units = await listGeoUnits(api, center, signal);
+  const area = { center, units, loadedAt: new Date().toISOString() };
+  if (units.length > 0) mapAreaStore.saveArea(area).catch(logBackgroundError);
+  return area;
+}
+
+/** Each `point` has its own query, so a late response for an earlier one is never shown. */
+export function useNearbyUnits(point: Coordinates | null): NearbyUnits {
+  const account = useAccount();
   const isOnline = useIsOnline();
-  const searchCenter = center && roundCoordinates(center);
-  const { data, error, refetch } = useQuery({
-    queryKey: ['geo-units', searchCenter],
-    queryFn: searchCenter ? ({ signal }) => listGeoUnits(api, searchCenter, signal) : skipToken,
+  const center = point && roundCoordinates(point);
+  const [latestArea, setLatestArea] = useState<MapArea | null>(null);
+  const area = latestArea && (!center || isAreaInView(latestArea, center)) ? latestArea : null;
+
+  const lookup = useQuery({
+    queryKey: [...GEO_UNITS_QUERY_KEY, center],
+    queryFn: center ? ({ signal }) => fetchArea(account, center, signal) : skipToken,
     staleTime: STALE_TIME_MS,
     gcTime: CACHE_TIME_MS,
   });
-  const [units, setUnits] = useState<GeoUnit[]>([]);
-  if (data && data !== units) setUnits(data);
+  const stored = useQuery({
+    queryKey: ['stored-map-area', center],
+    queryFn: center ? () => account.mapAreaStore.findArea(center) : skipToken,
+    // An empty map does not wait for the lookup to fail, which is slow on a weak signal.
+    enabled: !lookup.data && (lookup.isError || !area),
+    gcTime: 0,
+  });
+  const availableArea = lookup.data ?? stored.data;
+  if (availableArea && availableArea !== latestArea) setLatestArea(availableArea);
 
   function getStatus(): LookupStatus {
-    if (!isOnline) return 'offline';
-    if (!searchCenter) return 'idle';
-    if (data) return data.length > 0 ? 'loaded' : 'empty';
-    if (error) return getErrorCode(error) === 'unreachable' ? 'offline' : 'failed';
-    return 'loading';
+    const errorCode = lookup.error && getErrorCode(lookup.error);
+    if (!isOnline || errorCode === 'unreachable') return 'offline';
+    if (errorCode) return errorCode === 'rate_limited' ? errorCode : 'failed';
+    if (lookup.data) return lookup.data.units.length > 0 ? 'loaded' : 'empty';
+    return center ? 'loading' : 'idle';
   }
 
-  function retryLookup(): void {
-    if (searchCenter) void refetch();
-  }
-
-  return { units, status: getStatus(), retryLookup };
+  return {
+    units: area?.units ?? NO_UNITS,
+    loadedAt: area?.loadedAt,
+    status: getStatus(),
+    retryLookups: () => refreshQueries(account.queryClient, [GEO_UNITS_QUERY_KEY]),
+  };
 }
 
-/** Returns the unit that is mapped at `point`, once it is known. */
-export function useUnitAt(point: Coordinates | null): { unit?: GeoUnit; isLoading: boolean } {
-  const { units, status } = useNearbyUnits(point);
-  const unit = useMemo(() => (point ? findUnitAt(units, point) : undefined), [units, point]);
-  return { unit, isLoading: status === 'loading' };
+export async function attachGeoUnit(
+  { api, draftStore, fieldbookStore }: Account,
+  { kind, id }: FieldbookEntry,
+  unit: GeoUnit,
+): Promise<void> {
+  if (kind === 'draft') await draftStore.updateDraft(id, (draft) => addGeoUnit(draft, unit));
+  else await fieldbookStore.saveRecords([await createMapContext(api, id, unit.id)]);
 }

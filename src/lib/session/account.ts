@@ -7,6 +7,7 @@ import { loadDraftStore } from '../drafts/draftStore';
 import { addUploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore } from '../fieldbook/fieldbookStore';
 import { addFindingQueue } from '../fieldbook/findingQueue';
+import { createMapAreaStore } from '../geology/mapAreaStore';
 import { createImageCache } from '../photos/imageCache';
 import { createPurchaseQueue } from '../purchases/purchaseQueue';
 import { refreshCredits } from '../queries/credits';
@@ -46,6 +47,7 @@ export async function loadAccount(
     draftStore,
     fieldbookStore,
     sendFindings: addFindingQueue(retryScheduler, { api, fieldbookStore }),
+    mapAreaStore: createMapAreaStore(userId),
     purchaseQueue: createPurchaseQueue({
       userId,
       api,

@@ -69,6 +69,7 @@ export function createSessionStore(services: Services): SessionStore {
     await account.draftStore.closeWrites();
     await account.fieldbookStore.closeWrites();
     await account.imageCache.closeWrites();
+    await account.mapAreaStore.closeWrites();
     await deleteCachedData(account.userId);
   }
 

@@ -4,11 +4,11 @@ import type { Position } from 'geojson';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Coordinates } from '@/src/lib/formatting';
-import { MAP_STYLE } from '@/src/lib/geology/mapStyle';
+import { listPointSources, MAP_STYLE } from '@/src/lib/geology/mapStyle';
 import { spacing } from '@/src/theme';
 import type { GeologyMapProps } from '../geologyMap';
 import { MapCamera } from './MapCamera';
-import { PositionLayers } from './PositionLayers';
+import { PointLayers } from './PointLayers';
 import { TopographyLayers } from './TopographyLayers';
 import { UnitLayers } from './UnitLayers';
 
@@ -40,6 +40,8 @@ function MapboxMap(props: GeologyMapProps): ReactElement {
       styleJSON={STYLE_JSON}
       // Android's SurfaceView does not follow the transitions between screens.
       surfaceView={false}
+      // The app's scale bar assumes this projection, north up and without pitch.
+      projection="mercator"
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
@@ -55,7 +57,9 @@ function MapboxMap(props: GeologyMapProps): ReactElement {
       <MapCamera target={props.cameraTarget} />
       <UnitLayers features={props.unitFeatures} selectedUnitId={props.selectedUnitId} />
       <TopographyLayers />
-      <PositionLayers position={props.userPosition} />
+      {listPointSources(props).map((source) => (
+        <PointLayers key={source.id} source={source} />
+      ))}
     </MapView>
   );
 }

@@ -3,12 +3,15 @@ import { addGeoUnit, findAttachmentBlocker } from '@/src/lib/fieldbook/attachmen
 import { buildDraft } from '../../support/builders';
 import { buildGeoUnit, DAKOTA_GROUP } from '../../support/geoUnits';
 
-test('a draft stores one summary of a unit, without its geometry', () => {
+test('a draft stores one copy of a unit, without its geometry', () => {
   const draft = addGeoUnit(addGeoUnit(buildDraft(), DAKOTA_GROUP), DAKOTA_GROUP);
   expect(draft.geoUnits).toEqual([
     {
       id: 'dakota-group',
       name: 'Dakota Group',
+      lithology: 'sandstone, mudstone',
+      description: 'Floodplain mudstone with channel sandstone.',
+      sourceCitation: 'Example Survey 2020',
       ageName: 'Early Cretaceous',
       ageTop_Ma: 100.5,
       ageBottom_Ma: 113,

@@ -1,4 +1,4 @@
-import { findNearestPoint, findUnitAt } from '@/src/lib/geology/geometry';
+import { findCompassDirection, findNearestPoint, findUnitAt } from '@/src/lib/geology/geometry';
 import { buildUnitFeatures } from '@/src/lib/geology/mapFeatures';
 import { buildGeoUnit, buildRing } from '../../support/geoUnits';
 
@@ -66,10 +66,24 @@ describe('findNearestPoint', () => {
     expect(findNearestPoint(multipartGranite, { lat: 3, lon: 8 })).toEqual({ lat: 4, lon: 6 });
   });
 
+  test('returns a point between the vertices of a long edge', () => {
+    expect(findNearestPoint(gneiss, { lat: 11, lon: 5 })).toEqual({ lat: 10, lon: 5 });
+  });
+
   test('measures across longitude 180', () => {
     const unit = buildGeoUnit({ rings: [buildRing(-180, 0, -179, 1)] });
     expect(findNearestPoint(unit, { lat: 0, lon: 179.9 })).toEqual({ lat: 0, lon: -180 });
   });
+});
+
+test.each([
+  [60.1, 0, 'north'],
+  [59.9, 0, 'south'],
+  [59.9, -0.01, 'south'],
+  [60, -0.1, 'west'],
+  [60.1, 0.3, 'north-east'],
+])('from latitude 60, longitude 0, the point %d, %d lies %s', (lat, lon, expectedDirection) => {
+  expect(findCompassDirection({ lat: 60, lon: 0 }, { lat, lon })).toBe(expectedDirection);
 });
 
 describe('buildUnitFeatures', () => {

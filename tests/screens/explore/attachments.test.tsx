@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { loadDraftStore } from '@/src/lib/drafts/draftStore';
 import { buildDraft, buildRecord, USER_ID } from '../../support/builders';
 import { createErrorResponse } from '../../support/fakeApi';
+import { updateServerRecord } from '../../support/fakeInvestigations';
 import { doublePressButton } from '../../support/flows';
 import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
 import { pressButton } from '../../support/renderApp';
-import { flushQueries, renderExplore, tapMap } from '../../support/renderExplore';
+import { flushQueries, renderExplore, revisitExplore, tapMap } from '../../support/renderExplore';
 import type { TestOptions } from '../../support/testContext';
 
 const ATTACH_ROUTE = 'POST /investigations/:id/map-contexts';
@@ -29,11 +30,6 @@ async function openFormWithLocation() {
 test('a unit attached to a saved investigation shows on its record', async () => {
   const record = buildRecord();
   const { api } = await openPicker({ records: [record] });
-  api.setHandler(ATTACH_ROUTE, () => ({
-    ...record,
-    version: 2,
-    mapContexts: [buildMapContext(DAKOTA_GROUP)],
-  }));
 
   await pressButton(/^Quarry block/);
   await pressButton('View investigation');
@@ -42,6 +38,17 @@ test('a unit attached to a saved investigation shows on its record', async () =>
     { params: { id: record.id }, body: { geoUnitId: 'dakota-group' } },
   ]);
   expect(await screen.findByText('Added after the analysis')).toBeOnTheScreen();
+});
+
+test('"Attached to" is gone once the unit has been removed from the record', async () => {
+  const context = await openPicker({ records: [buildRecord()] });
+  await pressButton(/^Quarry block/);
+  expect(await screen.findByText('Attached to “Quarry block”')).toBeOnTheScreen();
+  updateServerRecord(context, { mapContexts: [] });
+
+  await revisitExplore();
+
+  expect(screen.getByTestId('unit-sheet')).not.toHaveTextContent(/Attached to/);
 });
 
 test('offline, a draft accepts the unit and a saved investigation does not', async () => {

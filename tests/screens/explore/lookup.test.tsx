@@ -1,10 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, hangRequest, throwNetworkError } from '../../support/fakeApi';
-import { buildGeoUnit, DAKOTA_GROUP } from '../../support/geoUnits';
+import { buildGeoUnit, buildRing, DAKOTA_GROUP } from '../../support/geoUnits';
 import { advanceTime, pressButton } from '../../support/renderApp';
-import { getMapProps, listDrawnUnitIds, panMap, renderExplore } from '../../support/renderExplore';
+import {
+  getMapProps,
+  listDrawnUnitIds,
+  panMap,
+  renderExplore,
+  revisitExplore,
+} from '../../support/renderExplore';
 
-const STATUS_PATTERN = /^(Loading map|No mapped units|Map data unavailable|The map units didn’t)/;
+const STATUS_PATTERN =
+  /^(Loading map|No mapped units|Map data unavailable|The map units didn’t|Too many)/;
 
 function renderWithResponse(handler: () => unknown) {
   return renderExplore({ configure: ({ api }) => api.setHandler('GET /geounits', handler) });
@@ -25,6 +32,11 @@ test.each([
   ['an empty response', () => [], 'No mapped units here'],
   ['an unreachable server', throwNetworkError, 'Map data unavailable offline'],
   ['a server error', () => createErrorResponse(500, 'internal_error'), 'The map units didn’t load'],
+  [
+    'a rate limit',
+    () => createErrorResponse(429, 'rate_limited', 60),
+    'Too many areas in a short time',
+  ],
 ])('%s shows its own status and no other', async (_description, handler, expectedStatus) => {
   await renderWithResponse(handler);
 
@@ -38,6 +50,71 @@ test('Retry loads the units after a server error', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('1 unit within 10 km')).toBeOnTheScreen();
+});
+
+test('Retry after a pan also reloads the unit underfoot', async () => {
+  const { api } = await renderWithResponse(() => createErrorResponse(503, 'internal_error', 600));
+  await panMap(39.7, -105.1);
+  api.restoreRoute('GET /geounits');
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByLabelText('Mapped where you stand: Morrison Formation'),
+  ).toBeOnTheScreen();
+});
+
+test('a rate-limited lookup is repeated once, after Retry-After', async () => {
+  const { api } = await renderWithResponse(() => createErrorResponse(429, 'rate_limited', 60));
+  api.restoreRoute('GET /geounits');
+
+  await advanceTime(61_000);
+
+  expect(screen.getByText('2 units within 10 km')).toBeOnTheScreen();
+  expect(api.listRequests('GET /geounits')).toHaveLength(2);
+});
+
+test('"No mapped units here" is replaced on focus once a map has been imported', async () => {
+  const { serverData } = await renderExplore({ units: [] });
+  serverData.geoUnits = [DAKOTA_GROUP];
+
+  await revisitExplore();
+
+  expect(screen.queryByText('No mapped units here')).toBeNull();
+  expect(listDrawnUnitIds()).toEqual(['dakota-group']);
+});
+
+test.each([
+  [49, '49 units within 10 km'],
+  [50, 'The nearest 50 units'],
+])('a response of %d units is labelled "%s"', async (length, expectedLabel) => {
+  await renderExplore({
+    units: Array.from({ length }, (_, index) => buildGeoUnit({ name: `Unit ${index}` })),
+  });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+describe('6.7 km north of the edge of the map', () => {
+  const units = [buildGeoUnit({ rings: [buildRing(-105.3, 39.5, -105.1, 39.61)] })];
+
+  test('the card gives the distance and direction of the nearest unit', async () => {
+    await renderExplore({ units });
+
+    expect(screen.getByText('Nothing is mapped where you stand')).toBeOnTheScreen();
+    expect(screen.getByText('Nearest unit · 6.7 km south')).toBeOnTheScreen();
+  });
+
+  test('the card selects that unit and moves the camera to it', async () => {
+    await renderExplore({ units });
+
+    await pressButton(/Nothing is mapped where you stand/);
+
+    expect(getMapProps()).toMatchObject({
+      selectedUnitId: 'morrison-formation',
+      cameraTarget: { center: { lat: 39.61, lon: expect.closeTo(-105.2, 5) } },
+    });
+  });
 });
 
 test('the units load by themselves when the connection returns', async () => {
