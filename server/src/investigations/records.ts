@@ -5,7 +5,7 @@ import type { AnalysisResult } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import { NotFoundError } from '../http/httpError.js';
-import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
+import { consumeRateLimit, createConcurrencyLimit, type RateLimit } from '../http/rateLimits.js';
 import { lockInvestigation } from './queries.js';
 import { selectInvestigationRows, type InvestigationRow } from './recordQueries.js';
 import type { Investigation } from './schemas.js';
@@ -56,14 +56,19 @@ export function findResult(
   return result?.id === resultId ? result : previousResults.find(({ id }) => id === resultId);
 }
 
+/** An account's writes wait here, because waiting for a row lock would hold a connection. */
+const queueWrite = createConcurrencyLimit({ maxActiveCount: 1, maxWaitingCount: 100, errorCode: 'rate_limited' });
+
 /** Runs `operation` in a transaction, and counts it against the write limit of `userId`. */
-export async function runRecordWrite<Result>(
+export function runRecordWrite<Result>(
   pool: Pool,
   userId: string,
   operation: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  await consumeRateLimit(pool, WRITE_LIMIT, userId);
-  return runTransaction(pool, operation);
+  return queueWrite(userId, async () => {
+    await consumeRateLimit(pool, WRITE_LIMIT, userId);
+    return runTransaction(pool, operation);
+  });
 }
 
 /** Runs `applyChange` on a locked investigation that `userId` owns, and returns the new record. */

@@ -1,25 +1,17 @@
 import { hasModelConsent } from '../accounts/consent.js';
 import { lockProfile, type ProfileRow } from '../accounts/profileQueries.js';
 import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
-import { consumeRateLimit, createConcurrencyLimit, type RateLimit } from '../http/rateLimits.js';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
 import { lockInvestigation, type LockedInvestigation } from '../investigations/queries.js';
-import { getInvestigation } from '../investigations/records.js';
+import { getInvestigation, runRecordWrite } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { countModelUses, insertModelUse, lockModelUses } from './modelUseQueries.js';
 
 const MODEL_USE_LIMIT: RateLimit = { name: 'model_use', maxCount: 60, windowSeconds: 3600 };
 const MAX_UNCHARGED_USES = 20;
 const BUSY_RETRY_SECONDS = 5;
-
-/** An account's admissions queue here, because waiting for its profile lock holds a connection. */
-const limitAdmissions = createConcurrencyLimit({
-  maxActiveCount: 1,
-  maxWaitingCount: 30,
-  errorCode: 'rate_limited',
-});
 
 export interface Admission {
   transaction: Database;
@@ -34,14 +26,12 @@ export function runAdmissionTransaction(
   investigationId: string,
   admitRequest: (admission: Admission) => Promise<void>,
 ): Promise<Investigation> {
-  return limitAdmissions(userId, () =>
-    runTransaction(pool, async (transaction) => {
+  return runRecordWrite(pool, userId, async (transaction) => {
       const profile = await lockProfile(transaction, userId);
       const investigation = await lockInvestigation(transaction, userId, investigationId);
       await admitRequest({ transaction, profile, investigation });
       return getInvestigation(transaction, userId, investigationId);
-    }),
-  );
+  });
 }
 
 export async function authorizeModelUse({ transaction, profile }: Admission): Promise<void> {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { lockProfile } from '../../src/accounts/profileQueries.js';
 import { readServerConfig } from '../../src/config.js';
 import { runTransaction } from '../../src/database/transaction.js';
+import { lockInvestigation } from '../../src/investigations/queries.js';
 import {
   prepareDraft,
   runInvestigation,
@@ -114,13 +114,16 @@ test("a deleted record's request counts against its account until it returns", a
   expect(await submitDraft(user, await prepareDraft(user))).toMatchObject(MODEL_BUSY);
 });
 
-test("submits that wait for one profile's lock leave connections for other accounts", async () => {
-  const { user, sendSubmit } = await prepareSubmission();
+test.each([
+  ['submits', ({ sendSubmit }) => sendSubmit()],
+  ['edits', ({ user, draft }) => user.api.patch(`/investigations/${draft.id}`).send({ note: 'A' })],
+])('%s that wait for one row lock leave connections for other accounts', async (_name, sendRequest) => {
+  const submission = await prepareSubmission();
   let responses;
 
   const otherRun = await runTransaction(server.pool, async (transaction) => {
-    await lockProfile(transaction, user.id);
-    responses = Promise.all(Array.from({ length: 20 }, sendSubmit));
+    await lockInvestigation(transaction, submission.user.id, submission.draft.id);
+    responses = Promise.all(Array.from({ length: 20 }, () => sendRequest(submission)));
     return runInvestigation(await signInUser(server));
   });
   await responses;
