@@ -57,7 +57,11 @@ export function findResult(
 }
 
 /** An account's writes wait here, because waiting for a row lock would hold a connection. */
-const queueWrite = createConcurrencyLimit({ maxActiveCount: 1, maxWaitingCount: 100, errorCode: 'rate_limited' });
+const queueWrite = createConcurrencyLimit({
+  maxActiveCount: 1,
+  maxWaitingCount: 100,
+  errorCode: 'rate_limited',
+});
 
 /** Runs `operation` in a transaction, and counts it against the write limit of `userId`. */
 export function runRecordWrite<Result>(

@@ -27,10 +27,10 @@ export function runAdmissionTransaction(
   admitRequest: (admission: Admission) => Promise<void>,
 ): Promise<Investigation> {
   return runRecordWrite(pool, userId, async (transaction) => {
-      const profile = await lockProfile(transaction, userId);
-      const investigation = await lockInvestigation(transaction, userId, investigationId);
-      await admitRequest({ transaction, profile, investigation });
-      return getInvestigation(transaction, userId, investigationId);
+    const profile = await lockProfile(transaction, userId);
+    const investigation = await lockInvestigation(transaction, userId, investigationId);
+    await admitRequest({ transaction, profile, investigation });
+    return getInvestigation(transaction, userId, investigationId);
   });
 }
 

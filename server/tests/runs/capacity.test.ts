@@ -117,20 +117,23 @@ test("a deleted record's request counts against its account until it returns", a
 test.each([
   ['submits', ({ sendSubmit }) => sendSubmit()],
   ['edits', ({ user, draft }) => user.api.patch(`/investigations/${draft.id}`).send({ note: 'A' })],
-])('%s that wait for one row lock leave connections for other accounts', async (_name, sendRequest) => {
-  const submission = await prepareSubmission();
-  let responses;
+])(
+  '%s that wait for one row lock leave connections for other accounts',
+  async (_name, sendRequest) => {
+    const submission = await prepareSubmission();
+    let responses;
 
-  const otherRun = await runTransaction(server.pool, async (transaction) => {
-    await lockInvestigation(transaction, submission.user.id, submission.draft.id);
-    responses = Promise.all(Array.from({ length: 20 }, () => sendRequest(submission)));
-    return runInvestigation(await signInUser(server));
-  });
-  await responses;
-  await waitForEmptyJobQueue(server);
+    const otherRun = await runTransaction(server.pool, async (transaction) => {
+      await lockInvestigation(transaction, submission.user.id, submission.draft.id);
+      responses = Promise.all(Array.from({ length: 20 }, () => sendRequest(submission)));
+      return runInvestigation(await signInUser(server));
+    });
+    await responses;
+    await waitForEmptyJobQueue(server);
 
-  expect(otherRun.status).toBe('complete');
-});
+    expect(otherRun.status).toBe('complete');
+  },
+);
 
 test('a run completes while image deletions occupy every background worker', async () => {
   let resumeDeletions;
