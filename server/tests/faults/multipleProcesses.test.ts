@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { prepareDraft, submitDraft, waitForRun } from '../support/investigations.js';
+import { prepareDraft, prepareDrafts, submitDraft, waitForRun } from '../support/investigations.js';
 import { connectUser, createTestDeployment } from '../support/testDeployment.js';
 import { getProfile, signInUser } from '../support/users.js';
 
@@ -18,9 +18,7 @@ test.each([
   '20 %s submits across two processes complete exactly %i',
   async (mode, expectedCount, expectedProfile) => {
     const { user, clients } = await startTwoProcesses(1);
-    const drafts = await Promise.all(
-      Array.from({ length: 20 }, () => prepareDraft(user, { mode })),
-    );
+    const drafts = await prepareDrafts(user, 20, { mode });
 
     const outcomes = await Promise.all(
       drafts.map(async (draft, index) => {

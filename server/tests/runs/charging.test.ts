@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
   getInvestigation,
   prepareDraft,
+  prepareDrafts,
   runInvestigation,
   submitDraft,
   waitForRun,
@@ -19,9 +20,7 @@ test.each([
   'of 20 simultaneous %s submits, exactly %i complete',
   async (mode, expectedCount, expectedProfile) => {
     const user = await signInUser(server, { creditCount: 1 });
-    const drafts = await Promise.all(
-      Array.from({ length: 20 }, () => prepareDraft(user, { mode })),
-    );
+    const drafts = await prepareDrafts(user, 20, { mode });
 
     const responses = await Promise.all(drafts.map((draft) => submitDraft(user, draft)));
     const investigations = await Promise.all(drafts.map(({ id }) => waitForRun(user, id)));

@@ -30,6 +30,13 @@ export async function prepareDraft(user: TestUser, { imageCount = 1, ...fields }
   return { id, imageIds };
 }
 
+/** One at a time, because an account's simultaneous uploads are limited. */
+export async function prepareDrafts(user: TestUser, draftCount: number, fields = {}) {
+  const drafts = [];
+  while (drafts.length < draftCount) drafts.push(await prepareDraft(user, fields));
+  return drafts;
+}
+
 export function submitDraft(user: TestUser, { id, imageIds, mode }, runId = randomUUID()) {
   return user.api.post(`/investigations/${id}/submit`).send({ runId, imageIds, mode });
 }
