@@ -18,6 +18,8 @@ interface Props {
   title: string;
   challenge: Challenge;
   attempt: ChallengeAttempt;
+  /** True when the server kept a first attempt in place of the answers just sent. */
+  isEarlierAttempt?: boolean;
   /** The StatCard beside the score. */
   progressCard: ReactElement;
   footer: ReactElement;
@@ -27,6 +29,7 @@ export function AttemptReview({
   title,
   challenge,
   attempt,
+  isEarlierAttempt,
   progressCard,
   footer,
 }: Props): ReactElement {
@@ -49,6 +52,12 @@ export function AttemptReview({
           />
           {progressCard}
         </View>
+        {isEarlierAttempt && (
+          <Notice
+            tone="info"
+            message="You had already answered this challenge. These are your first answers, which are the ones that count."
+          />
+        )}
         {isLate && (
           <Notice
             tone="info"

@@ -22,10 +22,11 @@ interface Props {
 }
 
 export function ChallengeCard({ challenge, size }: Props): ReactElement {
-  const { title, imageKey, streak, attempt } = challenge;
+  const { title, imageKey, streak, attempt, isReview } = challenge;
   const labels = [
     DAILY_CHALLENGE_TITLE,
     title,
+    isReview && 'Review',
     formatStreak(streak),
     attempt && formatScore(attempt),
   ];
@@ -38,6 +39,7 @@ export function ChallengeCard({ challenge, size }: Props): ReactElement {
       <Photo photo={{ storageKey: imageKey }} variant="cover" style={StyleSheet.absoluteFill} />
       <View style={styles.badges}>
         <Badge label={formatStreak(streak)} icon="flame" color="accent" isOverPhoto />
+        {isReview && !attempt && <Badge label="Review" icon="repeat" color="accent" isOverPhoto />}
         {attempt && <Badge label={formatScore(attempt)} icon="ribbon" color="accent" isOverPhoto />}
       </View>
       <LinearGradient colors={['transparent', colors.glass]} style={styles.gradient} />

@@ -6,7 +6,7 @@ import { useBackButton } from '@/src/hooks/useBackButton';
 import type { AttemptMutation } from '@/src/lib/queries/challenges';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
-import { zChallengeAnswers } from '@/src/lib/api/generated/zod.gen';
+import { isRejection } from '@/src/lib/appError';
 import { describeSubmitError, OFFLINE_MESSAGE } from '@/src/lib/challenges/labels';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
@@ -32,27 +32,37 @@ interface Props {
   title: string;
   challenge: Challenge;
   mutation: AttemptMutation;
+  isReview?: boolean;
 }
 
-export function ChallengeForm({ title, challenge, mutation }: Props): ReactElement {
+export function ChallengeForm({ title, challenge, mutation, isReview }: Props): ReactElement {
   const { steps } = challenge;
   const { mutate, isPending, error } = mutation;
   const isOnline = useIsOnline();
   const navigateBack = useNavigateBack();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [stepIndex, setStepIndex] = useState(0);
-  const [answers, setAnswers] = useState<(number | undefined)[]>([]);
+  const [requestedStepIndex, setStepIndex] = useState(0);
+  // Kept as text, because a refetch can reorder or replace the options.
+  const [chosenOptions, setChosenOptions] = useState(steps.map(() => ''));
   const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
+  const answers = steps.map(({ options }, index) =>
+    options.findIndex((option) => option === chosenOptions[index]),
+  );
+  const unansweredIndex = answers.indexOf(-1);
+  const stepIndex =
+    unansweredIndex === -1 ? requestedStepIndex : Math.min(requestedStepIndex, unansweredIndex);
   const step = steps[stepIndex] ?? steps[0];
-  const hasAnswers = answers.length > 0;
+  const hasAnswers = chosenOptions.some(Boolean);
+  const mayBeRecorded = isPending || (error !== null && !isRejection(error));
   useAnnouncement(`Step ${stepIndex + 1}. ${step.prompt}`);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [stepIndex]);
 
-  function selectOption(optionIndex: number): void {
-    setAnswers(steps.map((_, index) => (index === stepIndex ? optionIndex : answers[index])));
+  function selectOption(option: string): void {
+    setChosenOptions(chosenOptions.map((chosen, index) => (index === stepIndex ? option : chosen)));
+    setStepIndex(stepIndex);
   }
 
   function requestLeave(): void {
@@ -70,7 +80,7 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
     label: SUBMIT_LABELS[mutation.status],
     isBusy: isPending,
     haptic: 'medium' as const,
-    onPress: () => mutate(zChallengeAnswers.parse(answers)),
+    onPress: () => mutate(chosenOptions),
   };
   const primaryAction = stepIndex === steps.length - 1 ? submitAction : nextAction;
   // The count indicates that more options follow when a small screen shows only some.
@@ -87,6 +97,9 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
       <ScreenHeader title={title} onClose={requestLeave} />
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         {!isOnline && !error && <Notice tone="offline" message={OFFLINE_MESSAGE} />}
+        {isReview && stepIndex === 0 && (
+          <Notice tone="info" message="A review: you have had this question before." />
+        )}
         <ChallengeImage challenge={challenge} />
         <StageProgress currentStageIndex={stepIndex} />
         <AppText role="heading" variant="heading">
@@ -103,18 +116,18 @@ export function ChallengeForm({ title, challenge, mutation }: Props): ReactEleme
         {error && <Notice tone="error" message={describeSubmitError(error)} />}
         <ActionRow
           secondary={stepIndex > 0 ? previousAction : undefined}
-          primary={answers[stepIndex] === undefined ? disabledAction : primaryAction}
+          primary={stepIndex === unansweredIndex ? disabledAction : primaryAction}
         />
       </ScreenFooter>
       {isLeaveDialogOpen && (
         <ConfirmDialog
-          title={isPending ? 'Leave before your score?' : 'Discard your answers?'}
+          title={mayBeRecorded ? 'Leave before your score?' : 'Discard your answers?'}
           message={
-            isPending
-              ? 'They are being checked, and may still count if you leave now.'
+            mayBeRecorded
+              ? 'Your answers may have arrived, and may still count. If they did, Learn will show your score.'
               : 'They haven’t been checked yet. If you leave now, you will start again from the first step.'
           }
-          confirmLabel={isPending ? 'Leave' : 'Discard'}
+          confirmLabel={mayBeRecorded ? 'Leave' : 'Discard'}
           onConfirm={navigateBack}
           onClose={() => setIsLeaveDialogOpen(false)}
         />

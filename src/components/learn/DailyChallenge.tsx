@@ -22,13 +22,25 @@ export function DailyChallenge({ challenge }: Props): ReactElement {
   const { streak } = mutation.data ?? challenge;
 
   if (!attempt) {
-    return <ChallengeForm title={title} challenge={challenge} mutation={mutation} />;
+    return (
+      <ChallengeForm
+        title={title}
+        challenge={challenge}
+        mutation={mutation}
+        isReview={challenge.isReview}
+      />
+    );
   }
+  const isEarlierAttempt = attempt.answers.some(
+    (answer, index) =>
+      mutation.variables && mutation.variables[index] !== attempt.steps[index]?.options[answer],
+  );
   return (
     <AttemptReview
       title={title}
       challenge={challenge}
       attempt={attempt}
+      isEarlierAttempt={isEarlierAttempt}
       progressCard={
         <StatCard
           icon="flame"

@@ -11,7 +11,7 @@ interface Props {
   step: ChallengeStep;
   selectedIndex: number | undefined;
   isDisabled: boolean;
-  onSelect: (optionIndex: number) => void;
+  onSelect: (option: string) => void;
 }
 
 export function StepOptions({
@@ -33,7 +33,7 @@ export function StepOptions({
             aria-checked={isSelected}
             disabled={isDisabled}
             haptic="selection"
-            onPress={() => onSelect(optionIndex)}
+            onPress={() => onSelect(option)}
             style={[styles.option, isSelected && selectedStyle]}
           >
             <AppText variant="mono" color={isSelected ? stage : 'textMuted'}>

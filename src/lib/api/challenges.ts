@@ -1,21 +1,19 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 import { getErrorCode } from '../appError';
 import type { ApiClient } from './client';
-import type {
-  AttemptResult,
-  Challenge,
-  ChallengeAnswers,
-  TodayChallenge,
-} from './generated/types.gen';
+import type { AttemptResult, Challenge, TodayChallenge } from './generated/types.gen';
 import { zAttemptResult, zChallenge, zTodayChallenge } from './generated/zod.gen';
 
-function getTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** The offset serves a server that does not know the zone's name. */
+function getLocalZone(): { timeZone: string; utcOffsetMinutes: number } {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return { timeZone, utcOffsetMinutes: dayjs().utcOffset() };
 }
 
 /** Resolves to null when the server has no challenge to offer. */
 export async function getTodayChallenge(api: ApiClient): Promise<TodayChallenge | null> {
-  const params = { timeZone: getTimeZone() };
+  const params = getLocalZone();
   try {
     return await api.requestJson(zTodayChallenge, { url: '/challenges/today', params });
   } catch (error) {
@@ -30,12 +28,14 @@ export function listPracticeChallenges(api: ApiClient): Promise<Challenge[]> {
 
 export function submitAttempt(
   api: ApiClient,
-  challengeId: string,
-  answers: ChallengeAnswers,
+  { id, steps }: Challenge,
+  chosenOptions: string[],
 ): Promise<AttemptResult> {
+  const shownOptions = steps.map(({ options }) => options);
+  const answers = chosenOptions.map((option, index) => shownOptions[index]?.indexOf(option));
   return api.requestJson(zAttemptResult, {
     method: 'POST',
-    url: `/challenges/${challengeId}/attempts`,
-    data: { answers, timeZone: getTimeZone() },
+    url: `/challenges/${id}/attempts`,
+    data: { answers, shownOptions, ...getLocalZone() },
   });
 }

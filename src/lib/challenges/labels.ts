@@ -33,5 +33,6 @@ export function formatProgress(challenges: Challenge[]): string {
 export function describeSubmitError(error: unknown): string {
   if (getErrorCode(error) === 'not_found')
     return 'This question is no longer available. Close it and choose another in Learn.';
+  if (getErrorCode(error) === 'challenge_changed') return describeError(error);
   return `Your answers are still here. ${describeError(error)}`;
 }

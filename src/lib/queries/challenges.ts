@@ -8,12 +8,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '@/src/context/AccountContext';
 import { getTodayChallenge, listPracticeChallenges, submitAttempt } from '../api/challenges';
-import type {
-  AttemptResult,
-  Challenge,
-  ChallengeAnswers,
-  TodayChallenge,
-} from '../api/generated/types.gen';
+import type { AttemptResult, Challenge, TodayChallenge } from '../api/generated/types.gen';
 import { formatScore } from '../challenges/labels';
 import { useLocalDate } from '../challenges/localDate';
 import { playHaptic } from '../haptics';
@@ -23,10 +18,10 @@ import { getRetryInterval } from '../queryClient';
 export const TODAY_QUERY_KEY = ['challenges', 'today'];
 export const PRACTICE_QUERY_KEY = ['challenges', 'practice'];
 
-const STALE_TIME_MS = 60_000;
 const CLOCK_SKEW_POLL_INTERVAL_MS = 30_000;
 
-export type AttemptMutation = UseMutationResult<AttemptResult, Error, ChallengeAnswers>;
+/** Its variables are the text of the option chosen in each step. */
+export type AttemptMutation = UseMutationResult<AttemptResult, Error, string[]>;
 
 /** `data` is null when the server has no challenge to offer. */
 export function useTodayChallenge(): UseQueryResult<TodayChallenge | null> {
@@ -35,7 +30,6 @@ export function useTodayChallenge(): UseQueryResult<TodayChallenge | null> {
   return useQuery({
     queryKey: [...TODAY_QUERY_KEY, localDate],
     queryFn: () => getTodayChallenge(api),
-    staleTime: STALE_TIME_MS,
     // The server's clock decides the date, and it can reach midnight after the phone's.
     refetchInterval: (query) =>
       query.state.data && query.state.data.date < localDate
@@ -49,7 +43,6 @@ export function usePracticeChallenges(): UseQueryResult<Challenge[]> {
   return useQuery({
     queryKey: PRACTICE_QUERY_KEY,
     queryFn: () => listPracticeChallenges(api),
-    staleTime: STALE_TIME_MS,
   });
 }
 
@@ -76,12 +69,17 @@ async function storePracticeAttempt(
   );
 }
 
-export function useAttemptMutation({ id, date }: Challenge): AttemptMutation {
+export function useAttemptMutation(challenge: Challenge): AttemptMutation {
   const { api, queryClient } = useAccount();
   return useMutation({
-    mutationFn: (answers) => submitAttempt(api, id, answers),
+    mutationFn: (answers) => submitAttempt(api, challenge, answers),
+    // The attempt may have been recorded, or the question changed.
+    onError: () =>
+      void queryClient.invalidateQueries({
+        queryKey: challenge.date === null ? PRACTICE_QUERY_KEY : TODAY_QUERY_KEY,
+      }),
     onSuccess: async (result) => {
-      if (date === null) await storePracticeAttempt(queryClient, result);
+      if (challenge.date === null) await storePracticeAttempt(queryClient, result);
       else storeDailyAttempt(queryClient, result);
       playHaptic('success');
       AccessibilityInfo.announceForAccessibility(formatScore(result));
