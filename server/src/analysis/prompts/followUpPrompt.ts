@@ -42,7 +42,7 @@ export function buildFollowUpPrompt(
     formatHazardWarnings(knownHazards),
     formatPermittedTests(knownHazards),
     formatData('question', question),
-    'Answer the question first. Keep what the photos show apart from what the user reports and from what you infer. When there is new evidence, say which candidate it favours or counts against, and what is still open. The stored result stays as it is: do not restate or rewrite it. Name a test in ordinary words. If the question is not about this evidence or its geology, say so in one sentence.',
+    'Answer the question first. Keep what the photos show apart from what the user reports and from what you infer. When there is new evidence, say which candidate it favours or counts against, and what is still open. The stored result stays as it is: do not restate or rewrite it. Name a test in ordinary words. Asked about safety or value, say that a photo cannot settle it, and give the usual precautions or whom to ask. If the question is not about this evidence or its geology, say so in one sentence.',
     'Fields:\n- answer: at most 150 words.',
   ]);
 }

@@ -12,7 +12,7 @@ import {
 const TASK_INSTRUCTIONS = {
   interpret: 'Task: interpret.',
   reassess:
-    'Task: reassess. The user has worked on this evidence since it was first interpreted. Interpret it afresh with everything below: the best name may be the earlier one, or one that was not considered. Begin the reasoning of the primary with what the user found.',
+    'Task: reassess. The user has worked on this evidence since it was first interpreted. Interpret it afresh with everything below: the best name may be the earlier one, or one that was not considered. Begin the reasoning of the primary with anything that the user has found.',
 };
 export type InterpretationTask = keyof typeof TASK_INSTRUCTIONS;
 

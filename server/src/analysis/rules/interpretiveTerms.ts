@@ -9,6 +9,7 @@ import {
   NATURAL_AGENTS,
   NOTATION_TERMS,
   POSITION_PARTICIPLES,
+  SIMILE_TERMS,
   TERM_PREFIXES,
 } from './vocabulary.js';
 
@@ -19,7 +20,8 @@ const DENOTING_VERB = '(?:indicat|represent|point)(?:es?|s|ing)?';
 
 const DESCRIPTIVE_PATTERN = buildWordPattern(
   // "slate-grey"
-  `${buildTermSource(MATERIAL_TERMS)}[ -]${buildTermSource(APPEARANCE_SUFFIXES)}`,
+  `${buildTermSource(MATERIAL_TERMS, SIMILE_TERMS)}[ -]${buildTermSource(APPEARANCE_SUFFIXES)}`,
+  `${buildTermSource(SIMILE_TERMS)}-like|like an? ${buildTermSource(SIMILE_TERMS)}`,
   buildTermSource(DESCRIPTIVE_PHRASES),
   // The verb of "a ledge formed by the thickest bed"
   `formed by(?= (?:[\\w-]+ ){0,3}${buildTermSource('bed, layer, unit, band, vein, joint, grain')}\\b)`,

@@ -47,8 +47,11 @@ const FOSSIL_TERMS = `
   stromatolite, stromatoporoid, trilobite, archaeocyath, calamites, cruziana, lepidodendron,
   orthoceras, shark teeth, shark tooth, skolithos, thalassinoides, corallite, plant remains,
   septa, septum, tabulae, calice, ossicle, columnal, pygidium, cephalon, siphuncle, zooecia,
-  bioclast, bioclastic, rootlet, footprint, trackway, bone, clam, oyster, snail, worm,
-  sponge, shell fragment, shell debris, shelly, organism`;
+  bioclast, bioclastic, rootlet, footprint, trackway, shell fragment,
+  shell debris, shelly, organism`;
+
+/** Each is allowed in a comparison, such as "worm-like" or "bone-white". */
+export const SIMILE_TERMS = 'bone, clam, oyster, snail, worm, sponge, dune, delta';
 
 const ORIGIN_TERMS = `
   igneous, sedimentary, metamorphic, metamorphism, metamorphosed, volcanic, plutonic, magma,
@@ -73,7 +76,7 @@ const ORIGIN_TERMS = `
 
 /** Forces, processes and past environments, which no photo shows. */
 const PROCESS_TERMS = `
-  current, flood, floodplain, tidal, dune, lagoon, reef, delta, swamp, sea floor, seafloor, seabed,
+  current, flood, floodplain, tidal, lagoon, reef, swamp, sea floor, seafloor, seabed,
   frost action, heating, pressure, stress, strain, gravity, fluid, groundwater, movement, collision,
   burial, transport, shortening, tension, contraction, unloading, chilling, compaction, cementation,
   crystallisation, crystallization, precipitation, evaporation, replacement, sediment supply,
@@ -112,6 +115,7 @@ export const INTERPRETIVE_TERMS = [
   MATERIAL_TERMS,
   COMPOSITION_TERMS,
   FOSSIL_TERMS,
+  SIMILE_TERMS,
   ORIGIN_TERMS,
   PROCESS_TERMS,
   NARRATIVE_VERBS,
@@ -130,7 +134,7 @@ export const APPEARANCE_SUFFIXES = `
 /** Other phrases that contain an interpretive term and still only describe. */
 export const DESCRIPTIVE_PHRASES = `
   coral pink, coral red, chalk mark, graphite pencil, diamond symbol, diamond pattern,
-  written in chalk, marked in chalk, window sill, not possible, bone white, herring bone`;
+  written in chalk, marked in chalk, window sill, not possible, herring bone`;
 
 /** A photo can show these. Naming one as a cause explains a feature instead of describing it. */
 export const NATURAL_AGENTS = `
