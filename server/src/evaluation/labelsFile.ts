@@ -36,9 +36,13 @@ function parseLabeledImage(directory: string, { lineNumber, cells }: TableRow): 
       `${location}: evidence_type is "${evidenceTypeName}"; expected one of ${evidenceTypeSchema.options.join(', ')}.`,
     );
   }
-  const filePath = path.resolve(directory, file);
-  if (!existsSync(filePath))
-    throw new ConfigurationError(`${location}: ${filePath} does not exist.`);
+  // A file name and its cell can encode the same accent differently, as after a copy from macOS.
+  const filePath = [file, file.normalize('NFC'), file.normalize('NFD')]
+    .map((fileName) => path.resolve(directory, fileName))
+    .find(existsSync);
+  if (!filePath) {
+    throw new ConfigurationError(`${location}: ${path.resolve(directory, file)} does not exist.`);
+  }
   return { filePath, evidenceType, label };
 }
 

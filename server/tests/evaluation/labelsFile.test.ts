@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { readLabeledImages } from '../../src/evaluation/labelsFile.js';
@@ -52,4 +53,11 @@ test.each([
   const directory = await createEvaluationDirectory(content);
 
   await expect(readLabeledImages(directory)).rejects.toThrow(expectedMessage);
+});
+
+test('a file name in NFD finds its file in NFC', async () => {
+  const directory = await createEvaluationDirectory(`${HEADER}\ngre\u0300s.jpg,rock,sandstone`);
+  await writeFile(path.join(directory, 'gr\u00e8s.jpg'), '');
+
+  expect(await readLabeledImages(directory)).toHaveLength(1);
 });

@@ -16,7 +16,7 @@ export function buildWordPattern(...sources: string[]): RegExp {
 
 const PHRASE_BOUNDARY_PATTERN = /[,;:()/?–—]|\s(?:-|in|on|with|from|and|but)\s/i;
 const NEGATION_PATTERN =
-  /\b(?:not|no|non|without|rather than|resembling|mimicking|mistaken for|pseudo)\b.*|\S+[ -](?:like|look-?alike|mimic|free|shaped|colou?red)\b/gi;
+  /\b(?:not|no|non|without|rather than|resembling|mimicking|mistaken for|pseudo)\b.*|\b\w+[ -](?:like|look-?alike|mimic|free|shaped|colou?red)\b/gi;
 
 /** Splits a candidate's label into the things that it names, leaving out those that it denies. */
 export function listLabelPhrases(label: string): string[] {
