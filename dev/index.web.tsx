@@ -31,7 +31,10 @@ const services: Services = {
   tokenStorage: browserTokenStorage,
   connectivity: browserConnectivity,
   location: sampleLocation,
-  photoPicker: systemPhotoPicker,
+  photoPicker: {
+    ...systemPhotoPicker,
+    clearCache: async (pickedUris) => pickedUris.forEach((uri) => URL.revokeObjectURL(uri)),
+  },
   photoStorage: createBrowserPhotoStorage('handlens-documents'),
   photoCache: createBrowserPhotoStorage('handlens-cache'),
   sharing: browserSharing,

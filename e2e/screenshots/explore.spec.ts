@@ -104,7 +104,8 @@ test('attaching a unit', async ({ page, user }) => {
   await getButton(page, 'Start a new investigation').click();
   await getButton(page, 'Remove Morrison Formation').scrollIntoViewIfNeeded();
   await captureScreen(page, 'capture-map-context');
-  await getButton(page, 'Save draft').first().click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep draft').click();
   await getButton(page, /^Mapped where you stand/).click();
   await getButton(page, 'Attach to investigation').click();
   await captureMapState(page, 'attach', 'Already attached');

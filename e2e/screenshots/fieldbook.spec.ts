@@ -33,7 +33,8 @@ test('the sample account: list, search, filter and offline', async ({ page, cont
   await openForm(page);
   await page.getByRole('radio', { name: 'Structure' }).click();
   await addPhotos(page, ['en-echelon-veins']);
-  await getButton(page, 'Save draft').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep draft').click();
   await queueInvestigation(page, ['conglomerate']);
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, 'Offline · read-only')).toBeVisible();

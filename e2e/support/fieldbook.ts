@@ -14,6 +14,7 @@ export function getSearchField(page: Page) {
 export async function queueInvestigation(page: Page, photoNames: string[]) {
   await openForm(page);
   await addPhotos(page, photoNames);
-  await getButton(page, /^Submit when online/).click();
+  if (photoNames.length > 1) await page.getByRole('radio', { name: /^Deep Analysis/ }).click();
+  await getButton(page, /^Submit/).click();
   await expect(getVisibleText(page, /^On this phone only/)).toBeVisible();
 }

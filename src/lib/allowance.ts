@@ -14,7 +14,7 @@ export function formatResetDate(profile: Profile): string {
   return dayjs(utcDate).format('ddd D MMM');
 }
 
-export function chooseDefaultMode(profile: Profile): AnalysisMode {
-  const hasOnlyCredits = countAvailableRuns(profile, 'quick') === 0 && profile.creditBalance > 0;
-  return hasOnlyCredits ? 'deep' : 'quick';
+/** Returns "Mon 13:00", in the phone's time zone. */
+export function formatLocalResetTime(profile: Profile): string {
+  return dayjs(profile.quickScansResetAt).format('ddd HH:mm');
 }

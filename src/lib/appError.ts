@@ -12,6 +12,7 @@ type PhoneErrorCode =
   | 'conversion_failed'
   | 'too_many_photos'
   | 'photo_missing'
+  | 'location_not_granted'
   | 'location_denied'
   | 'location_disabled'
   | 'location_unavailable'

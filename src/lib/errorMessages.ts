@@ -174,6 +174,7 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
   follow_up_pending: defineError('none', 'Wait for the answer to your last question.'),
   follow_up_unavailable: defineError('none', 'Follow-ups need a finished Deep Analysis.'),
 
+  location_not_granted: defineError('retry', 'Handlens needs your permission to add a location.'),
   location_denied: defineError(
     'settings',
     'Handlens can’t use your location. You can allow it in Settings.',

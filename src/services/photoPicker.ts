@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   ImageManipulator,
   SaveFormat,
@@ -9,6 +9,9 @@ import * as ImagePicker from 'expo-image-picker';
 import { AppError } from '@/src/lib/appError';
 
 const JPEG_QUALITY = 0.85;
+
+/** Where the picker and the resizer write, under the app's cache directory. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 /** `quality: 1` makes the picker return the original file, with its real size and type. */
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
@@ -26,6 +29,9 @@ export interface PickedPhoto {
   /** A MIME subtype or a file extension, in lower case. */
   format: string;
   byteCount: number;
+  /** In pixels, and 0 when unknown. The two are swapped for some rotated photos. */
+  width: number;
+  height: number;
   exif: Record<string, unknown>;
 }
 
@@ -39,14 +45,18 @@ export interface PhotoPicker {
   /** Both return the URI of a temporary upright image, which is never upscaled. */
   convertToJpeg(uri: string, maxSidePx: number): Promise<string>;
   convertToPng(uri: string, maxSidePx: number): Promise<string>;
+  /** Deletes the copies that picking and converting left, which can hold GPS tags. */
+  clearCache(pickedUris: string[]): Promise<void>;
 }
 
 function listPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
-  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, exif }) => ({
+  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize, width, height, exif }) => ({
     uri,
     fileName: fileName ?? null,
     format: (mimeType ?? uri).replace(/^.*[./]/, '').toLowerCase(),
     byteCount: fileSize ?? new File(uri).size,
+    width,
+    height,
     exif: exif ?? {},
   }));
 }
@@ -101,4 +111,14 @@ export const systemPhotoPicker: PhotoPicker = {
   readBytes: async (uri) => (await fetch(uri)).arrayBuffer(),
   convertToJpeg: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.JPEG),
   convertToPng: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.PNG),
+
+  async clearCache(pickedUris) {
+    // Android's camera leaves a second copy, which it does not report, so whole directories go.
+    const directories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+    // iOS can write to the root of the cache. Any other URI may be the user's own file.
+    const cachedUris = pickedUris.filter((uri) => uri.startsWith(Paths.cache.uri));
+    for (const path of [...directories, ...cachedUris.map((uri) => new File(uri))]) {
+      if (path.exists) path.delete();
+    }
+  },
 };

@@ -25,9 +25,9 @@ export interface Services {
   connectivity: Connectivity;
   location: LocationService;
   photoPicker: PhotoPicker;
-  /** Permanent: holds draft photos and thumbnails. */
+  /** Permanent: holds the photos that were added on this phone, and thumbnails. */
   photoStorage: PhotoStorage;
-  /** The system may clear it: holds full-size copies of photos that the server has. */
+  /** The system may clear it: holds downloaded full-size photos. */
   photoCache: PhotoStorage;
   sharing: Sharing;
 }

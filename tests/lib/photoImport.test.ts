@@ -1,4 +1,3 @@
-import { createEmptyDraft } from '@/src/lib/drafts/draft';
 import { createDraftEditor } from '@/src/lib/drafts/draftEditor';
 import { loadDraftStore } from '@/src/lib/drafts/draftStore';
 import { importPhotos } from '@/src/lib/drafts/photoImport';
@@ -21,15 +20,18 @@ function buildPng(colorType: number, extraChunk: number[] = []) {
   return [...PNG_SIGNATURE, ...header, ...extraChunk, ...buildChunk('IEND', [])];
 }
 
-async function importPng(bytes: number[]) {
+async function importPhoto(fields: Parameters<typeof buildPickedPhoto>[0], bytes: number[] = []) {
   const { photoStorage, photoPicker } = createFakeServices();
   const draftStore = await loadDraftStore(USER_ID, photoStorage);
-  const editor = createDraftEditor(draftStore, createEmptyDraft('quick'));
+  const editor = createDraftEditor(draftStore);
   photoPicker.readBytes.mockResolvedValue(Uint8Array.from(bytes).buffer);
-  const errors = await importPhotos({ draftStore, editor, photoPicker }, [
-    buildPickedPhoto({ format: 'png', fileName: 'map.png' }),
-  ]);
-  return { errors, storedUri: photoStorage.copyPhoto.mock.lastCall?.[0] };
+  photoPicker.pickPhotos.mockResolvedValue([buildPickedPhoto(fields)]);
+  const errors = await importPhotos({ draftStore, editor, photoPicker }, 'library');
+  return { errors, photoPicker, storedUri: photoStorage.copyPhoto.mock.lastCall?.[0] };
+}
+
+function importPng(bytes: number[]) {
+  return importPhoto({ format: 'png', fileName: 'map.png' }, bytes);
 }
 
 test.each([
@@ -52,4 +54,25 @@ test('a truncated PNG is reported as an error', async () => {
   expect((await importPng(PNG_SIGNATURE)).errors).toEqual([
     { fileName: 'map.png', errorCode: 'conversion_failed' },
   ]);
+});
+
+test.each([
+  [800, 30_000, ['image_too_narrow']],
+  [4096, 398, ['image_too_narrow']],
+  [4096, 400, []],
+  [150, 2048, []],
+  [0, 0, []],
+])('an image of %i×%i px gives the errors %j', async (width, height, expectedCodes) => {
+  const { errors } = await importPhoto({ width, height });
+
+  expect(errors.map(({ errorCode }) => errorCode)).toEqual(expectedCodes);
+});
+
+test.each([
+  ['succeeds', 'jpeg'],
+  ['fails', 'gif'],
+])('the cached copies are deleted when the import %s', async (_outcome, format) => {
+  const { photoPicker } = await importPhoto({ format });
+
+  expect(photoPicker.clearCache.mock.calls).toEqual([[['file:///picker/photo.jpg']]]);
 });

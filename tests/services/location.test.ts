@@ -75,3 +75,13 @@ test('a failed fix rejects with location_unavailable', async () => {
 
   await expect(locateDevice(phoneLocation)).rejects.toMatchObject({ code: 'location_unavailable' });
 });
+
+test('a declined prompt that can be shown again rejects with location_not_granted', async () => {
+  nativeLocation.requestForegroundPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+
+  await expect(locateDevice(phoneLocation)).rejects.toMatchObject({ code: 'location_not_granted' });
+});

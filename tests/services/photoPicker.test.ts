@@ -39,6 +39,8 @@ describe('picking', () => {
         fileName: 'IMG_1.HEIC',
         format: 'heic',
         byteCount: 2_000_000,
+        width: 4032,
+        height: 3024,
         exif: { Orientation: 6 },
       },
     ]);
@@ -136,5 +138,41 @@ describe('converting', () => {
     setDecodedSize(4096, 1024);
 
     expect(await systemPhotoPicker.convertToPng('file:///map.png', 2048)).toBe('2048x512.png');
+  });
+});
+
+describe('clearing the cache', () => {
+  function createFile(...path: ConstructorParameters<typeof File>) {
+    const file = new File(...path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    file.write('photo');
+    return file;
+  }
+
+  test.each(['ImagePicker', 'ImageManipulator'])(
+    'an unreported file in %s is deleted',
+    async (directoryName) => {
+      const file = createFile(Paths.cache, directoryName, '1.jpg');
+
+      await systemPhotoPicker.clearCache([]);
+
+      expect(file.exists).toBe(false);
+    },
+  );
+
+  test('a picked file in the root of the cache is deleted', async () => {
+    const file = createFile(Paths.cache, '1.jpg');
+
+    await systemPhotoPicker.clearCache([file.uri]);
+
+    expect(file.exists).toBe(false);
+  });
+
+  test('a picked file outside the cache is kept', async () => {
+    const file = createFile(Paths.document, '1.jpg');
+
+    await systemPhotoPicker.clearCache([file.uri]);
+
+    expect(file.exists).toBe(true);
   });
 });

@@ -146,7 +146,8 @@ function buildDraftPhoto(draftId: string): DraftPhoto {
   return {
     id,
     draftPath: `${USER_ID}/drafts/${draftId}/${id}.jpg`,
-    capturedAt: NOW,
+    addedAt: NOW,
+    time: { capturedAt: NOW, utcOffsetMinutes: 0 },
     position: null,
   };
 }
@@ -156,7 +157,7 @@ export function buildDraft({
   photoCount = 1,
   ...fields
 }: Partial<Draft> & { photoCount?: number } = {}): Draft {
-  const draft = { ...createEmptyDraft('quick'), title: 'Creek bed boulder', ...fields };
+  const draft = { ...createEmptyDraft('rock'), title: 'Creek bed boulder', ...fields };
   return {
     ...draft,
     photos: Array.from({ length: photoCount }, () => buildDraftPhoto(draft.id)),
@@ -170,6 +171,8 @@ export function buildPickedPhoto(fields: Partial<PickedPhoto> = {}): PickedPhoto
     fileName: 'photo.jpg',
     format: 'jpeg',
     byteCount: 2_000_000,
+    width: 4032,
+    height: 3024,
     exif: {},
     ...fields,
   };

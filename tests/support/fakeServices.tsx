@@ -82,6 +82,7 @@ export function createFakeServices() {
       takePhoto: jest.fn(async () => [buildPickedPhoto()]),
       pickPhotos: jest.fn(async (_selectionLimit: number) => [buildPickedPhoto()]),
       getPendingPhotos: jest.fn(async (): Promise<PickedPhoto[]> => []),
+      clearCache: jest.fn(async (_pickedUris: string[]) => {}),
       readBytes: jest.fn(async () => new ArrayBuffer(0)),
       convertToJpeg: jest.fn(async () => 'file:///cache/resized.jpg'),
       convertToPng: jest.fn(async () => 'file:///cache/resized.png'),

@@ -1,4 +1,4 @@
-import { queueDraft } from '@/src/lib/drafts/draftEdits';
+import { queueRun } from '@/src/lib/drafts/draftTransitions';
 import { syncFieldbook } from '@/src/lib/queries/fieldbook';
 import { createSessionStore } from '@/src/lib/session/sessionStore';
 import { buildDraft, NOW } from './builders';
@@ -12,8 +12,10 @@ beforeEach(() => {
 
 afterEach(() => stopRunningSession?.());
 
+/** A Quick Scan with several photos analyses the last. */
 export function buildQueuedDraft(fields: Parameters<typeof buildDraft>[0] = {}) {
-  return queueDraft(buildDraft(fields));
+  const draft = buildDraft(fields);
+  return queueRun(draft, draft.photos.at(-1)?.id ?? null);
 }
 
 /** Returns queued Quick Scans titled "Stop 1", "Stop 2" and so on, created a minute apart. */

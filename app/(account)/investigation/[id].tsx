@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { DraftDetail } from '@/src/components/result/DraftDetail';
+import { DraftDetail } from '@/src/components/capture/DraftDetail';
 import { EntryOverlays, type EntryOverlay } from '@/src/components/result/EntryOverlays';
 import { MissingRecord } from '@/src/components/result/MissingRecord';
 import { RecordDetail } from '@/src/components/result/RecordDetail';
@@ -13,14 +13,11 @@ export default function InvestigationScreen(): ReactElement {
   const [overlay, setOverlay] = useState<EntryOverlay | null>(null);
   useRefreshOnFocus(FIELDBOOK_QUERY_KEY);
   if (!entry) return <MissingRecord />;
+  if (entry.kind === 'draft') return <DraftDetail draft={entry.draft} />;
 
   return (
     <>
-      {entry.kind === 'draft' ? (
-        <DraftDetail entry={entry} onOpenOverlay={setOverlay} />
-      ) : (
-        <RecordDetail entry={entry} onOpenOverlay={setOverlay} />
-      )}
+      <RecordDetail entry={entry} onOpenOverlay={setOverlay} />
       <EntryOverlays entry={entry} overlay={overlay} onChange={setOverlay} />
     </>
   );

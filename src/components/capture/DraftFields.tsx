@@ -1,49 +1,44 @@
 import type { ReactElement } from 'react';
-import type { PhotoImport } from '@/src/hooks/usePhotoImport';
-import { zNote } from '@/src/lib/api/generated/zod.gen';
+import { useAccount } from '@/src/context/AccountContext';
+import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
 import { removeGeoUnit } from '@/src/lib/drafts/draftEdits';
 import { addGeoUnit } from '@/src/lib/fieldbook/attachments';
-import { findTextError } from '@/src/lib/textLimits';
-import { UnitSuggestion } from '../explore/UnitSuggestion';
 import { MapContextSection } from '../explore/MapContextSection';
-import { TextField } from '../ui/TextField';
+import { UnitSuggestion } from '../explore/UnitSuggestion';
 import { EvidenceTypePicker } from './EvidenceTypePicker';
-import { LocationField } from './LocationField';
 import { PhotoSection } from './PhotoSection';
+import { TimeAndPositionField } from './TimeAndPositionField';
+import { TitleAndNoteField } from './TitleAndNoteField';
+import type { FormLocation } from './useFormLocation';
+import type { PhotoImport } from './usePhotoImport';
 
 interface Props {
   draft: Draft;
   editor: DraftEditor;
   photoImport: PhotoImport;
+  formLocation: FormLocation;
 }
 
-export function DraftFields({ draft, editor, photoImport }: Props): ReactElement {
+export function DraftFields({ draft, editor, photoImport, formLocation }: Props): ReactElement {
+  const { draftStore } = useAccount();
+
   function updateFields(fields: Partial<Draft>): void {
     editor.editDraft((current) => ({ ...current, ...fields }));
   }
 
+  function selectEvidenceType(evidenceType: EvidenceType): void {
+    updateFields({ evidenceType });
+    draftStore.saveFormDefaults({ evidenceType });
+  }
+
   return (
     <>
-      <EvidenceTypePicker
-        selectedType={draft.evidenceType}
-        onSelect={(evidenceType) => updateFields({ evidenceType })}
-      />
       <PhotoSection draft={draft} editor={editor} photoImport={photoImport} />
-      <TextField
-        multiline
-        label="Note"
-        placeholder="Add a note (optional)"
-        value={draft.note}
-        characterLimit={zNote.maxLength}
-        errorMessage={findTextError(draft.note, zNote)}
-        onChangeText={(note) => updateFields({ note })}
-      />
-      <LocationField
-        location={draft.location}
-        onChange={(location) => updateFields({ location })}
-      />
+      <EvidenceTypePicker selectedType={draft.evidenceType} onSelect={selectEvidenceType} />
+      <TitleAndNoteField draft={draft} onChange={updateFields} />
+      <TimeAndPositionField draft={draft} editor={editor} formLocation={formLocation} />
       <UnitSuggestion
         draft={draft}
         onAttach={(unit) => editor.editDraft((current) => addGeoUnit(current, unit))}

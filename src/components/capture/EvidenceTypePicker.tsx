@@ -4,10 +4,8 @@ import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
 import { EVIDENCE_LABELS, EVIDENCE_TYPES } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
 import { Chip } from '../ui/Chip';
-import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
-import { Section } from '../ui/Section';
 
-const MIN_CHIP_WIDTH = 104;
+const MIN_CHIP_WIDTH = 88;
 
 interface Props {
   selectedType: EvidenceType;
@@ -17,24 +15,21 @@ interface Props {
 export function EvidenceTypePicker({ selectedType, onSelect }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Section title="Evidence">
-      <View role="radiogroup" style={styles.chips}>
-        {EVIDENCE_TYPES.map((evidenceType) => (
-          <Chip
-            key={evidenceType}
-            label={EVIDENCE_LABELS[evidenceType]}
-            icon={EVIDENCE_ICONS[evidenceType]}
-            isSelected={evidenceType === selectedType}
-            onPress={() => onSelect(evidenceType)}
-            style={[styles.chip, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}
-          />
-        ))}
-      </View>
-    </Section>
+    <View role="radiogroup" aria-label="Evidence" style={styles.chips}>
+      {EVIDENCE_TYPES.map((evidenceType) => (
+        <Chip
+          key={evidenceType}
+          label={EVIDENCE_LABELS[evidenceType]}
+          isSelected={evidenceType === selectedType}
+          onPress={() => onSelect(evidenceType)}
+          style={[styles.chip, { minWidth: MIN_CHIP_WIDTH * fontScale }]}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  chip: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.sm },
 });

@@ -1,40 +1,57 @@
 import type { ReactElement } from 'react';
-import type { AppErrorCode } from '@/src/lib/appError';
+import { isQueued, type Draft } from '@/src/lib/drafts/draft';
+import { keepDraft } from '@/src/lib/drafts/draftTransitions';
+import { describeQueuedRequest } from '@/src/lib/drafts/draftStatus';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 
 interface Props {
-  saveErrorCode: AppErrorCode | null;
+  draft: Draft;
+  /** Undefined for a new draft. */
+  storedDraft: Draft | undefined;
   isImporting: boolean;
-  onKeepDraft: () => void;
+  onKeep: () => void;
   onDiscard: () => void;
   onClose: () => void;
 }
 
+function describeOutcome(draft: Draft, storedDraft: Draft | undefined): string {
+  if (!storedDraft || !isQueued(storedDraft)) {
+    return 'A draft waits on this phone until you save or submit it.';
+  }
+  const request = describeQueuedRequest(storedDraft);
+  return isQueued(keepDraft(draft, storedDraft))
+    ? `Either way it stays queued. ${request}`
+    : `With these changes it leaves the queue, and waits as a draft. Without them it stays queued. ${request}`;
+}
+
 export function LeaveFormDialog({
-  saveErrorCode,
+  draft,
+  storedDraft,
   isImporting,
-  onKeepDraft,
+  onKeep,
   onDiscard,
   onClose,
 }: Props): ReactElement {
   return (
     <Dialog
-      title="Keep this as a draft?"
-      message="A draft stays on this phone until you submit it."
+      title={storedDraft ? 'Keep your changes?' : 'Keep this as a draft?'}
+      message={describeOutcome(draft, storedDraft)}
       onClose={onClose}
     >
-      {saveErrorCode !== null && <ErrorNotice errorCode={saveErrorCode} />}
       {isImporting && (
         <Notice
           tone="warning"
           message="A photo is still being added. It is left out if you go now."
         />
       )}
-      <Button label="Keep draft" onPress={onKeepDraft} />
-      <Button label="Discard" variant="destructive" onPress={onDiscard} />
+      <Button label={storedDraft ? 'Keep changes' : 'Keep draft'} onPress={onKeep} />
+      <Button
+        label={storedDraft ? 'Discard changes' : 'Discard'}
+        variant="destructive"
+        onPress={onDiscard}
+      />
       <Button label="Continue editing" variant="secondary" onPress={onClose} />
     </Dialog>
   );

@@ -1,41 +1,41 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
   title: string;
-  description: string;
+  /** The cost, or what would make the mode available. */
+  caption: string;
   isSelected: boolean;
   isAvailable: boolean;
   onSelect: () => void;
-  /** The last line: the cost, or a link to where the mode can be made available. */
-  footer: { cost: string } | { linkLabel: string; onPress: () => void };
+  /** Makes the card of an unavailable mode a link, which `caption` names. */
+  onUnlock?: () => void;
 }
 
 export function ModeCard({
   title,
-  description,
+  caption,
   isSelected,
   isAvailable,
   onSelect,
-  footer,
+  onUnlock,
 }: Props): ReactElement {
   const isActive = isSelected && isAvailable;
-  const cost = 'cost' in footer ? footer.cost : undefined;
   const selectionIcon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
   return (
-    <View style={[styles.card, isActive && styles.active]}>
+    <View style={styles.cell}>
       <Touchable
         role="radio"
-        aria-label={[title, description, cost].filter(Boolean).join(', ')}
+        aria-label={`${title}, ${caption}`}
         aria-checked={isSelected}
         disabled={!isAvailable}
         haptic="selection"
         onPress={onSelect}
-        style={[styles.option, cost === undefined && styles.optionAboveLink]}
+        style={[styles.card, isActive && styles.active]}
       >
         <View style={styles.titleLine}>
           <AppText variant="subheading" color={isAvailable ? 'text' : 'textMuted'}>
@@ -47,53 +47,37 @@ export function ModeCard({
             color={isActive ? 'accent' : 'textMuted'}
           />
         </View>
-        <AppText variant="caption" color="textMuted">
-          {description}
+        <AppText
+          variant="captionStrong"
+          color={isAvailable || onUnlock ? 'accent' : 'textSecondary'}
+        >
+          {caption}
         </AppText>
-        {cost !== undefined && (
-          <AppText
-            variant="captionStrong"
-            color={isAvailable ? 'accent' : 'textSecondary'}
-            style={styles.cost}
-          >
-            {cost}
-          </AppText>
-        )}
       </Touchable>
-      {'linkLabel' in footer && (
+      {!isAvailable && onUnlock && (
         <Touchable
           role="link"
-          aria-label={footer.linkLabel}
-          onPress={footer.onPress}
-          style={styles.link}
-        >
-          <AppText variant="captionStrong" color="accent">
-            {footer.linkLabel} →
-          </AppText>
-        </Touchable>
+          aria-label={caption}
+          onPress={onUnlock}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '48%' },
   card: {
     flexGrow: 1,
-    flexBasis: 156,
+    paddingLeft: 10,
+    paddingRight: 6,
+    paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
   active: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  option: { flexGrow: 1, padding: spacing.md },
-  optionAboveLink: { paddingBottom: 0 },
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  cost: { marginTop: spacing.xs },
-  link: {
-    minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
-    marginTop: -10,
-    paddingHorizontal: spacing.md,
-  },
 });

@@ -1,71 +1,59 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '@/src/lib/queries/profile';
-import { PHOTO_LIMITS, type Draft } from '@/src/lib/drafts/draft';
-import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
-import { filterPhotos } from '@/src/lib/drafts/draftEdits';
+import { formatResetDate } from '@/src/lib/allowance';
+import type { AnalysisMode } from '@/src/lib/api/generated/types.gen';
 import { MODE_LABELS } from '@/src/lib/investigations/labels';
-import { countAvailableRuns, formatResetDate } from '@/src/lib/allowance';
+import { useProfile } from '@/src/lib/queries/profile';
 import { spacing } from '@/src/theme';
 import { ModeCard } from './ModeCard';
-import { QuickPhotoDialog } from './QuickPhotoDialog';
+import { useAllowance } from './useAllowance';
 
 interface Props {
-  draft: Draft;
-  editor: DraftEditor;
+  investigationId: string;
+  selectedMode: AnalysisMode;
+  onSelect: (mode: AnalysisMode) => void;
 }
 
-export function ModePicker({ draft, editor }: Props): ReactElement {
+export function ModePicker({ investigationId, selectedMode, onSelect }: Props): ReactElement {
   const profile = useProfile();
-  const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
-  const scanCount = countAvailableRuns(profile, 'quick');
-  const creditCount = countAvailableRuns(profile, 'deep');
+  const scanCount = useAllowance('quick', investigationId).count;
+  const creditCount = useAllowance('deep', investigationId).count;
+  /** The user tapped the locked Deep card, so it is selected once there is a credit. */
+  const isDeepRequestedRef = useRef(false);
 
-  function selectQuickMode(): void {
-    if (draft.photos.length > PHOTO_LIMITS.quick) setIsChoosingPhoto(true);
-    else editor.editDraft((current) => ({ ...current, mode: 'quick' }));
+  function selectMode(mode: AnalysisMode): void {
+    isDeepRequestedRef.current = false;
+    onSelect(mode);
   }
 
-  function selectQuickPhoto(photoId: string): void {
-    editor.editDraft((current) => ({
-      ...filterPhotos(current, ({ id }) => id === photoId),
-      mode: 'quick',
-    }));
-    setIsChoosingPhoto(false);
+  function requestDeep(): void {
+    isDeepRequestedRef.current = true;
+    router.navigate('/store');
   }
+
+  const selectDeep = useEffectEvent(() => selectMode('deep'));
+  useEffect(() => {
+    if (isDeepRequestedRef.current && creditCount > 0) selectDeep();
+  }, [creditCount]);
 
   return (
-    <View role="radiogroup" style={styles.modes}>
+    <View role="radiogroup" aria-label="Analysis" style={styles.modes}>
       <ModeCard
         title={MODE_LABELS.quick}
-        description={scanCount > 0 ? '1 photo' : 'None left this week'}
-        footer={{
-          cost: scanCount > 0 ? `Free · ${scanCount} left` : `Resets ${formatResetDate(profile)}`,
-        }}
-        isSelected={draft.mode === 'quick'}
+        caption={scanCount > 0 ? `Free · ${scanCount} left` : `Resets ${formatResetDate(profile)}`}
+        isSelected={selectedMode === 'quick'}
         isAvailable={scanCount > 0}
-        onSelect={selectQuickMode}
+        onSelect={() => selectMode('quick')}
       />
       <ModeCard
         title={MODE_LABELS.deep}
-        description={creditCount > 0 ? `Up to ${PHOTO_LIMITS.deep} photos` : 'Needs 1 credit'}
-        footer={
-          creditCount > 0
-            ? { cost: `1 credit · you have ${creditCount}` }
-            : { linkLabel: 'Go to Store', onPress: () => router.navigate('/store') }
-        }
-        isSelected={draft.mode === 'deep'}
+        caption={`1 credit · ${creditCount > 0 ? `${creditCount} left` : 'Go to Store'}`}
+        isSelected={selectedMode === 'deep'}
         isAvailable={creditCount > 0}
-        onSelect={() => editor.editDraft((current) => ({ ...current, mode: 'deep' }))}
+        onSelect={() => selectMode('deep')}
+        onUnlock={requestDeep}
       />
-      {isChoosingPhoto && (
-        <QuickPhotoDialog
-          photos={draft.photos}
-          onSelect={selectQuickPhoto}
-          onClose={() => setIsChoosingPhoto(false)}
-        />
-      )}
     </View>
   );
 }

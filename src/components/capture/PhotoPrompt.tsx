@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PhotoImport } from '@/src/hooks/usePhotoImport';
 import type { EvidenceType } from '@/src/lib/api/generated/types.gen';
 import { colors, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
@@ -8,19 +7,45 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
-import { CAPTURE_TIPS } from './captureTips';
+import type { PhotoImport } from './usePhotoImport';
+
+const CAPTURE_TIPS: Record<EvidenceType, { title: string; advice: string }> = {
+  rock: { title: 'Show a fresh surface', advice: 'Use even light, and add a coin for scale.' },
+  outcrop: {
+    title: 'Stand back, square to the face',
+    advice: 'Include something for scale, and keep clear of overhangs.',
+  },
+  core: {
+    title: 'Shoot from straight above',
+    advice: 'Keep the depth labels and a ruler in the frame, and avoid glare.',
+  },
+  structure: {
+    title: 'Show both sides of it',
+    advice: 'Hold the phone level. Include a marker layer and something for scale.',
+  },
+  map: {
+    title: 'Include the legend',
+    advice: 'Lay the sheet flat, and keep the scale bar in the frame.',
+  },
+  field_note: {
+    title: 'One page at a time',
+    advice: 'Lay it flat, fill the frame, and keep your shadow off it.',
+  },
+  unknown: { title: 'Fill the frame', advice: 'Use even light, and add something for scale.' },
+};
 
 interface Props {
   evidenceType: EvidenceType;
+  minHeight: number;
   photoImport: PhotoImport;
 }
 
-/** Shown until the draft has its first photo. */
-export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement {
+/** Stands where the first photo will be. */
+export function PhotoPrompt({ evidenceType, minHeight, photoImport }: Props): ReactElement {
   const { title, advice } = CAPTURE_TIPS[evidenceType];
-  const { isImporting, takePhoto, pickPhotos } = photoImport;
+  const { isImporting, addPhotos } = photoImport;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { minHeight }]}>
       <View style={styles.tip}>
         <View style={styles.icon}>
           {isImporting ? (
@@ -29,12 +54,12 @@ export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement 
             <Icon name="scan-outline" size={36} color="accent" />
           )}
         </View>
-        <AppText variant="subheading" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textMuted" isCentered>
-          {advice}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText variant="subheading">{title}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {advice}
+          </AppText>
+        </View>
       </View>
       <View style={styles.buttons}>
         <Button
@@ -42,7 +67,7 @@ export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement 
           icon="camera"
           isCompact
           isDisabled={isImporting}
-          onPress={takePhoto}
+          onPress={() => addPhotos('camera')}
           style={styles.button}
         />
         <Button
@@ -51,7 +76,7 @@ export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement 
           variant="secondary"
           isCompact
           isDisabled={isImporting}
-          onPress={pickPhotos}
+          onPress={() => addPhotos('library')}
           style={styles.button}
         />
       </View>
@@ -61,8 +86,15 @@ export function PhotoPrompt({ evidenceType, photoImport }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   card: { borderStyle: 'dashed', borderColor: colors.borderStrong },
-  tip: { alignItems: 'center', gap: spacing.xs },
-  icon: { height: 44, justifyContent: 'center' },
+  tip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  icon: { width: 36, alignItems: 'center' },
+  texts: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minWidth: 120 },
 });

@@ -1,18 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import type { PhotoImport } from '@/src/hooks/usePhotoImport';
-import { PHOTO_LIMITS, type Draft } from '@/src/lib/drafts/draft';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount } from '@/src/context/AccountContext';
+import { findOrdnanceNotice } from '@/src/lib/drafts/deepDraft';
+import { MAX_PHOTO_COUNT, type Draft, type DraftPhoto } from '@/src/lib/drafts/draft';
 import type { DraftEditor } from '@/src/lib/drafts/draftEditor';
-import { filterPhotos } from '@/src/lib/drafts/draftEdits';
-import { AppText } from '../ui/AppText';
+import { removePhoto } from '@/src/lib/drafts/draftEdits';
+import type { PhotoSource } from '@/src/lib/drafts/photoImport';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
-import { CAPTURE_TIPS } from './captureTips';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoGallery } from './PhotoGallery';
 import { PhotoPrompt } from './PhotoPrompt';
+import type { PhotoImport } from './usePhotoImport';
+
+/** The photo takes the height that the rest of the form leaves, within these bounds. */
+const OTHER_PARTS_HEIGHT = 580;
+const MIN_PHOTO_HEIGHT = 152;
+const MAX_PHOTO_HEIGHT = 224;
 
 interface Props {
   draft: Draft;
@@ -21,64 +28,55 @@ interface Props {
 }
 
 export function PhotoSection({ draft, editor, photoImport }: Props): ReactElement {
-  const { photos, mode, evidenceType } = draft;
+  const { photos, evidenceType, sourceInvestigationId } = draft;
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const hasPhotos = photos.length > 0;
+  const freeHeight = useWindowDimensions().height - OTHER_PARTS_HEIGHT;
+  const height = Math.min(Math.max(freeHeight, MIN_PHOTO_HEIGHT), MAX_PHOTO_HEIGHT);
+  const ordnanceNotice = useStore(useAccount().fieldbookStore.state, ({ records }) =>
+    findOrdnanceNotice(records.get(sourceInvestigationId ?? '')),
+  );
+  const canAdd = photos.length < MAX_PHOTO_COUNT && !ordnanceNotice;
 
-  function chooseSource(addPhotos: () => void): void {
+  function chooseSource(source: PhotoSource): void {
     setIsChoosingSource(false);
-    addPhotos();
+    photoImport.addPhotos(source);
   }
 
-  function removePhoto(photoId: string): void {
-    editor.editDraft((current) => filterPhotos(current, ({ id }) => id !== photoId));
+  function handleRemove(photo: DraftPhoto): void {
+    photoImport.clearErrors();
+    editor.editDraft((current) => removePhoto(current, photo));
   }
 
   return (
-    <Section
-      title="Photos"
-      caption={hasPhotos ? `${photos.length} / ${PHOTO_LIMITS[mode]}` : undefined}
-    >
+    <>
+      {ordnanceNotice && <Notice tone="warning" message={ordnanceNotice.message} />}
       {photoImport.errors.map(({ fileName, errorCode }, index) => (
         <ErrorNotice key={index} title={fileName ?? undefined} errorCode={errorCode} />
       ))}
-      {hasPhotos ? (
-        <>
-          <PhotoGrid
-            photos={photos}
-            isImporting={photoImport.isImporting}
-            onAdd={() => setIsChoosingSource(true)}
-            onRemove={removePhoto}
-          />
-          <AppText variant="caption" color="textMuted">
-            {CAPTURE_TIPS[evidenceType].advice}
-          </AppText>
-        </>
-      ) : (
-        <PhotoPrompt evidenceType={evidenceType} photoImport={photoImport} />
+      <PhotoGallery
+        // A new key shows the last photo after one has been added.
+        key={photos.length}
+        photos={photos}
+        height={height}
+        isImporting={photoImport.isImporting}
+        onAdd={canAdd ? () => setIsChoosingSource(true) : undefined}
+        onRemove={handleRemove}
+      />
+      {photos.length === 0 && canAdd && (
+        <PhotoPrompt evidenceType={evidenceType} minHeight={height} photoImport={photoImport} />
       )}
       {isChoosingSource && (
         <Sheet title="Add a photo" onClose={() => setIsChoosingSource(false)}>
-          {mode === 'quick' && (
-            <Notice
-              tone="info"
-              message="A Quick Scan takes one photo. Adding another switches to Deep Analysis, which costs 1 credit."
-            />
-          )}
           <ListCard>
-            <ListRow
-              icon="camera-outline"
-              label="Camera"
-              onPress={() => chooseSource(photoImport.takePhoto)}
-            />
+            <ListRow icon="camera-outline" label="Camera" onPress={() => chooseSource('camera')} />
             <ListRow
               icon="images-outline"
               label="Library"
-              onPress={() => chooseSource(photoImport.pickPhotos)}
+              onPress={() => chooseSource('library')}
             />
           </ListCard>
         </Sheet>
       )}
-    </Section>
+    </>
   );
 }

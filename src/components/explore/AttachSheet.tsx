@@ -2,13 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useFieldbookEntries, useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { useAccount } from '@/src/context/AccountContext';
-import { chooseDefaultMode } from '@/src/lib/allowance';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
-import { createEmptyDraft } from '@/src/lib/drafts/draft';
 import { addGeoUnit } from '@/src/lib/fieldbook/attachments';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
-import { useProfile } from '@/src/lib/queries/profile';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -25,7 +22,7 @@ const PAGE_SIZE = 20;
 interface Props {
   unit: GeoUnit;
   onAttached: (entry: FieldbookEntry) => void;
-  onDraftCreated: (draftId: string) => void;
+  onDraftCreated: () => void;
   onClose: () => void;
 }
 
@@ -33,20 +30,13 @@ export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props
   const entries = useFieldbookEntries('createdAt');
   const { isSyncing, syncErrorCode, syncNow } = useSyncStatus();
   const { draftStore } = useAccount();
-  const profile = useProfile();
   const draftCreation = useMutation({
-    mutationFn: attachToNewDraft,
+    mutationFn: () => draftStore.openDraft(addGeoUnit(draftStore.createDraft(), unit)),
     onSuccess: onDraftCreated,
   });
   const [recordLimit, setRecordLimit] = useState(PAGE_SIZE);
   const drafts = entries.filter(({ kind }) => kind === 'draft');
   const records = entries.filter(({ kind }) => kind === 'record');
-
-  async function attachToNewDraft(): Promise<string> {
-    const draft = addGeoUnit(createEmptyDraft(chooseDefaultMode(profile)), unit);
-    await draftStore.saveDraft(draft);
-    return draft.id;
-  }
 
   function renderSection(title: string, sectionEntries: FieldbookEntry[]): ReactElement | null {
     if (sectionEntries.length === 0) return null;

@@ -3,7 +3,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { listAttachedUnitIds } from '@/src/lib/fieldbook/attachments';
 import { playHaptic } from '@/src/lib/haptics';
-import { openDraftForm } from '@/src/lib/navigation';
 import { useFieldbookEntry } from '@/src/lib/queries/fieldbook';
 import { Notice } from '../ui/Notice';
 import { AttachSheet } from './AttachSheet';
@@ -57,9 +56,9 @@ export function UnitOverlays({ unit, onClose, ...sheetProps }: Props): ReactElem
           setAttachment({ unitId: unit.id, entryId: entry.id });
           setIsPickerOpen(false);
         }}
-        onDraftCreated={(draftId) => {
+        onDraftCreated={() => {
           onClose();
-          openDraftForm(draftId, 'new');
+          router.navigate('/capture');
         }}
         onClose={() => setIsPickerOpen(false)}
       />

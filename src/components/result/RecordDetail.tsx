@@ -7,7 +7,7 @@ import { useIsOnline } from '@/src/lib/queryClient';
 import { ServerNotice } from '../fieldbook/ServerNotice';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
-import { DeepAnalysisOffer } from './DeepAnalysisOffer';
+import { DeepAnalysisOffer } from '../capture/DeepAnalysisOffer';
 import { DetailLayout, type DetailLayoutHandle } from './DetailLayout';
 import type { EntryOverlay } from './EntryOverlays';
 import { EntryTitle } from './EntryTitle';

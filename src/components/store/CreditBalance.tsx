@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/src/lib/queries/profile';
-import { PHOTO_LIMITS } from '@/src/lib/drafts/draft';
+import { MAX_PHOTO_COUNT } from '@/src/lib/drafts/draft';
 import { FOLLOW_UP_LIMIT } from '@/src/lib/investigations/followUps';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
@@ -20,7 +20,7 @@ export function CreditBalance(): ReactElement {
         </AppText>
       </View>
       <AppText variant="caption" color="textMuted" isCentered style={styles.description}>
-        One credit: up to {PHOTO_LIMITS.deep} photos, a comparison and {FOLLOW_UP_LIMIT}
+        One credit: up to {MAX_PHOTO_COUNT} photos, a comparison and {FOLLOW_UP_LIMIT}
         &nbsp;follow-ups. No subscription, no expiry.
       </AppText>
     </View>

@@ -9,6 +9,7 @@ import { ConflictNotice } from './ConflictNotice';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 import { TextField } from './TextField';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface Props {
   title: string;
@@ -38,7 +39,6 @@ export function TextEntryDialog({
   onSave,
   onClose,
 }: Props): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [textAtOpening] = useState(initialText);
   const [hasConflict, setHasConflict] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
@@ -50,6 +50,7 @@ export function TextEntryDialog({
     rules: { validate: (text) => findTextError(text, schema) },
   });
   const { isDirty, isSubmitting, errors } = formState;
+  const { requestClose, discardDialog } = useDiscardGuard(isDirty, onClose);
 
   const saveText = handleSubmit(({ text }) =>
     onSave(text.trim(), hasConflict ? initialText : textAtOpening).then(onClose, (error) => {
@@ -58,23 +59,9 @@ export function TextEntryDialog({
     }),
   );
 
-  function requestClose(): void {
-    if (isSubmitting) return;
-    if (isDirty) setIsConfirmingDiscard(true);
-    else onClose();
-  }
-
-  // Both branches share one native modal: iOS presents nothing while another one is closing.
-  if (isConfirmingDiscard) {
-    return (
-      <Dialog title="Discard what you typed?" onClose={() => setIsConfirmingDiscard(false)}>
-        <Button label="Continue editing" onPress={() => setIsConfirmingDiscard(false)} />
-        <Button label="Discard" variant="destructive" onPress={onClose} />
-      </Dialog>
-    );
-  }
+  if (discardDialog) return discardDialog;
   return (
-    <Dialog title={title} message={message} onClose={requestClose}>
+    <Dialog title={title} message={message} onClose={() => !isSubmitting && requestClose()}>
       <TextField
         autoFocus
         label={label}

@@ -39,8 +39,7 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           value={value}
-          // A NUL character is invisible in pasted text, and the server rejects it.
-          onChangeText={(text) => onChangeText(text.replaceAll('\0', ''))}
+          onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AppError } from '../appError';
+import { AppError, getErrorCode } from '../appError';
 import { parseResponseBody, type ApiClient } from './client';
 import type {
   Finding,
@@ -10,6 +10,7 @@ import type {
   InvestigationUpdate,
   ObservationRequest,
   ObservationUpdate,
+  SaveRequest,
   SubmitRequest,
 } from './generated/types.gen';
 import { zInvestigation, zInvestigationVersion } from './generated/zod.gen';
@@ -52,6 +53,14 @@ export function createInvestigation(
   return requestInvestigation(api, 'POST', '', draft);
 }
 
+export function saveInvestigation(
+  api: ApiClient,
+  id: string,
+  request: SaveRequest,
+): Promise<Investigation> {
+  return requestInvestigation(api, 'POST', `/${id}/save`, request);
+}
+
 export function submitInvestigation(
   api: ApiClient,
   id: string,
@@ -81,7 +90,10 @@ export function removeTag(api: ApiClient, id: string, tag: string): Promise<Inve
 }
 
 export function deleteInvestigation(api: ApiClient, id: string): Promise<void> {
-  return requestNoContent(api, 'DELETE', `/${id}`);
+  return requestNoContent(api, 'DELETE', `/${id}`).catch((error: unknown) => {
+    // "not_found" means that it never arrived, or has already been deleted.
+    if (getErrorCode(error) !== 'not_found') throw error;
+  });
 }
 
 /** Takes up to MAX_BATCH_SIZE IDs. A record that cannot be parsed is only in `existingIds`. */

@@ -1,28 +1,31 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import type { AnalysisMode, InvestigationDraft } from '../api/generated/types.gen';
-import { zAnalysisMode, zEvidenceType, zNote } from '../api/generated/zod.gen';
+import type { EvidenceType, InvestigationDraft } from '../api/generated/types.gen';
+import { zAnalysisMode, zEvidenceType, zNote, zTitle } from '../api/generated/zod.gen';
 import { parseErrorCode } from '../errorMessages';
-import { formatDateTime } from '../formatting';
-import { EVIDENCE_LABELS } from '../investigations/labels';
+import { createPhoneTime, type CaptureTime } from '../investigations/captureTime';
+import { generateTitle } from '../investigations/titles';
 import { findTextError } from '../textLimits';
 
-export const PHOTO_LIMITS: Record<AnalysisMode, number> = { quick: 1, deep: 6 };
+export const MAX_PHOTO_COUNT = 6;
 
 const coordinatesSchema = z.object({ lat: z.number(), lon: z.number() });
 
-const draftPhotoSchema = z.object({
+const captureTimeSchema = z.object({
+  capturedAt: z.iso.datetime({ offset: true }),
+  utcOffsetMinutes: z.number().nullable(),
+});
+
+/** The photo that supplied the value, if one did. */
+const sourceShape = { photoId: z.string().nullable() };
+
+export const draftPhotoSchema = z.object({
   id: z.string(),
   /** Relative to the photo storage. */
   draftPath: z.string(),
-  capturedAt: z.iso.datetime({ offset: true }),
+  addedAt: z.iso.datetime(),
+  time: captureTimeSchema.nullable(),
   position: coordinatesSchema.nullable(),
-});
-
-const draftLocationSchema = coordinatesSchema.extend({
-  accuracyMeters: z.number().nullable(),
-  /** The photo whose EXIF data gave the position, if one did. */
-  photoId: z.string().nullable(),
 });
 
 const draftGeoUnitSchema = z.object({
@@ -32,91 +35,142 @@ const draftGeoUnitSchema = z.object({
   ageTop_Ma: z.number().nullable(),
   ageBottom_Ma: z.number().nullable(),
   color: z.string().nullable(),
+  // Version 1 did not store these three.
+  lithology: z.string().nullish(),
+  description: z.string().nullish(),
+  sourceCitation: z.string().optional(),
 });
 
-const queueEntrySchema = z.object({
-  runId: z.string(),
-  /** True from just before the submit is sent until the server answers it. */
-  isSubmitUnanswered: z.boolean(),
+/** The analysis that the user asked for. Save only has none. */
+const runSchema = z.object({
+  id: z.string(),
+  /** The photo that a Quick Scan analyses when there are several. */
+  scanPhotoId: z.string().nullable(),
 });
 
-/** The stored format. A change needs a new format version and a migration. */
+/** draftTransitions.ts explains each kind, and holds every change from one to another. */
+const statusSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('unfinished') }),
+  z.object({ kind: z.literal(['queued', 'locked', 'saved']), run: runSchema.nullable() }),
+  z.object({ kind: z.literal('rejected'), errorCode: z.string().transform(parseErrorCode) }),
+]);
+
+/** The stored format. A change needs a migration in draftMigration.ts. */
 export const draftSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
-  /** Null until the user names the draft. */
-  title: z.string().nullable(),
+  status: statusSchema,
+  /** Set before the first request, after which the server may hold a copy. */
+  hasStartedUpload: z.boolean(),
+  /** The Quick Scan from which a Deep Analysis inherits. */
+  sourceInvestigationId: z.string().nullable(),
+  /** As typed. An empty one is replaced by a generated title. */
+  title: z.string(),
   evidenceType: zEvidenceType,
   mode: zAnalysisMode,
   note: z.string(),
   photos: z.array(draftPhotoSchema),
-  location: draftLocationSchema.nullable(),
+  /** Null until the first photo, a correction or the closing of the form sets it. */
+  time: captureTimeSchema.extend(sourceShape).nullable(),
+  location: coordinatesSchema
+    .extend({ accuracyMeters: z.number().nullable(), ...sourceShape })
+    .nullable(),
+  /** The user added, typed or removed the location, so nothing else may change it. */
+  isLocationChosen: z.boolean(),
   geoUnits: z.array(draftGeoUnitSchema),
-  queueEntry: queueEntrySchema.nullable(),
-  /** The error code with which the last submit was rejected. */
-  refusalCode: z.string().transform(parseErrorCode).nullable(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
-export type DraftLocation = z.infer<typeof draftLocationSchema>;
 export type DraftGeoUnit = z.infer<typeof draftGeoUnitSchema>;
-export type QueuedDraft = Draft & { queueEntry: z.infer<typeof queueEntrySchema> };
+export type DraftRun = z.infer<typeof runSchema>;
 
-export function createEmptyDraft(mode: AnalysisMode): Draft {
+export function createEmptyDraft(evidenceType: EvidenceType): Draft {
   return {
     id: randomUUID(),
     createdAt: new Date().toISOString(),
-    title: null,
-    evidenceType: 'rock',
-    mode,
+    status: { kind: 'unfinished' },
+    hasStartedUpload: false,
+    sourceInvestigationId: null,
+    title: '',
+    evidenceType,
+    mode: 'quick',
     note: '',
     photos: [],
+    time: null,
     location: null,
+    isLocationChosen: false,
     geoUnits: [],
-    queueEntry: null,
-    refusalCode: null,
   };
 }
 
-export function isQueued(draft: Draft): draft is QueuedDraft {
-  return draft.queueEntry !== null;
+export function isQueued({ status }: Draft): boolean {
+  return 'run' in status;
 }
 
-/** The server may already have accepted a locked draft, so an edit would be lost. */
-export function isLocked(draft: Draft): boolean {
-  return draft.queueEntry?.isSubmitUnanswered === true;
+/** The server has accepted the draft, or may have, so an edit would be lost. */
+export function isLocked({ status }: Draft): boolean {
+  return status.kind === 'locked' || status.kind === 'saved';
 }
 
-export function hasContent({ photos, note, location, geoUnits }: Draft): boolean {
-  return photos.length > 0 || note.trim() !== '' || location !== null || geoUnits.length > 0;
+export function getRun({ status }: Draft): DraftRun | null {
+  return 'run' in status ? status.run : null;
 }
 
-export function isSubmittable({ photos, mode, note }: Draft): boolean {
-  return photos.length > 0 && photos.length <= PHOTO_LIMITS[mode] && !findTextError(note, zNote);
+export function isSaveOnly(draft: Draft): boolean {
+  return isQueued(draft) && !getRun(draft);
 }
 
-export function getCaptureTime(draft: Draft): string {
-  return draft.photos[0]?.capturedAt ?? draft.createdAt;
+export function listAnalyzedPhotoIds({ photos, mode }: Draft, run: DraftRun): string[] {
+  const ids = photos.map(({ id }) => id);
+  return mode === 'deep' || ids.length === 1 ? ids : ids.filter((id) => id === run.scanPhotoId);
 }
 
-export function getDraftTitle(draft: Draft): string {
+/** A location that the form added by itself is not content. */
+export function hasContent(draft: Draft): boolean {
   return (
-    draft.title ??
-    `${EVIDENCE_LABELS[draft.evidenceType]}, ${formatDateTime(getCaptureTime(draft))}`
+    draft.photos.length + draft.geoUnits.length > 0 ||
+    `${draft.title}${draft.note}`.trim() !== '' ||
+    (draft.isLocationChosen && draft.location !== null)
   );
 }
 
-export function buildCreateRequest(draft: Draft): InvestigationDraft {
+export function findTextErrors({ title, note }: Draft): { title?: string; note?: string } {
   return {
-    id: draft.id,
+    title: title.trim() === '' ? undefined : findTextError(title, zTitle),
+    note: findTextError(note, zNote),
+  };
+}
+
+export function isSavable(draft: Draft): boolean {
+  const errors = findTextErrors(draft);
+  return hasContent(draft) && !errors.title && !errors.note;
+}
+
+export function getCaptureTime({ time, createdAt }: Draft): CaptureTime {
+  if (!time) return createPhoneTime(createdAt);
+  return { capturedAt: time.capturedAt, utcOffsetMinutes: time.utcOffsetMinutes };
+}
+
+export function getDraftTitle(draft: Draft): string {
+  return draft.title.trim() || generateTitle(draft.evidenceType, getCaptureTime(draft));
+}
+
+export function buildCreateRequest(draft: Draft): InvestigationDraft {
+  const { id, evidenceType, mode, note, location, sourceInvestigationId } = draft;
+  const { capturedAt, utcOffsetMinutes } = getCaptureTime(draft);
+  return {
+    id,
     title: getDraftTitle(draft),
-    evidenceType: draft.evidenceType,
-    mode: draft.mode,
-    note: draft.note,
-    lat: draft.location?.lat,
-    lon: draft.location?.lon,
-    capturedAt: getCaptureTime(draft),
-    geoUnitIds: draft.geoUnits.map(({ id }) => id),
+    evidenceType,
+    mode,
+    note,
+    capturedAt,
+    utcOffsetMinutes: utcOffsetMinutes ?? undefined,
+    lat: location?.lat,
+    lon: location?.lon,
+    accuracyMeters: location?.accuracyMeters ?? undefined,
+    geoUnitIds: draft.geoUnits.map((unit) => unit.id),
+    sourceInvestigationId: sourceInvestigationId ?? undefined,
   };
 }

@@ -1,101 +1,88 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  getErrorCode,
-  logBackgroundError,
-  throwStorageError,
-  type AppErrorCode,
-} from '../appError';
-import { hasContent, isSubmittable, type Draft } from './draft';
-import { queueDraft, unqueueDraft } from './draftEdits';
+import { getErrorCode, logBackgroundError, type AppErrorCode } from '../appError';
+import { getCaptureTime, hasContent, type Draft } from './draft';
+import { setTime } from './draftEdits';
 import type { DraftStore } from './draftStore';
+import { keepDraft } from './draftTransitions';
 
-export interface DraftEditorState {
-  /** What the form shows. It is ahead of the stored draft while a write is pending or failed. */
+interface DraftEditorState {
+  /** What the form shows. It is ahead of the store while a write is pending or has failed. */
   draft: Draft;
   saveErrorCode: AppErrorCode | null;
 }
 
 export interface DraftEditor {
   state: StoreApi<DraftEditorState>;
-  /** Marks the draft as open. Returns a function that closes it, after which edits are ignored. */
+  /** The draft that is being edited, which only `saveDraft` changes. Undefined for a new one. */
+  storedDraft: Draft | undefined;
+  /** Returns a function for the form's unmounting, which keeps any unsaved changes. */
   openEditor(): () => void;
+  /** A closed editor ignores edits, such as a position that arrives late. */
   isOpen(): boolean;
-  /** Stores the edit at once, so that the form survives the end of the process. */
+  hasChanges(): boolean;
+  /** Stores the working copy at once, so that the form survives the end of the process. */
   editDraft(applyEdit: (draft: Draft) => Draft): void;
   /**
-   * These three resolve to whether the call closed the editor. It is false for a repeated call, and
-   * for a failed save or submit, which sets `saveErrorCode`.
+   * Stores the draft with the status that `applyTransition` gives it, and closes the editor.
+   * Resolves to false for a repeated call, and for a failure, which sets `saveErrorCode`.
    */
-  saveDraft(): Promise<boolean>;
-  submitDraft(): Promise<boolean>;
-  discardDraft(): Promise<boolean>;
+  saveDraft(applyTransition: (draft: Draft, storedDraft?: Draft) => Draft): Promise<boolean>;
+  /** Discards the changes that have not been saved. */
+  closeEditor(): Promise<void>;
 }
 
-export function createDraftEditor(draftStore: DraftStore, initialDraft: Draft): DraftEditor {
+/** Edits the store's open draft, or a new one when there is none. */
+export function createDraftEditor(draftStore: DraftStore): DraftEditor {
+  const initialDraft = draftStore.state.getState().openDraft ?? draftStore.createDraft();
+  const storedDraft = draftStore.state.getState().drafts.get(initialDraft.id);
   const state = createStore<DraftEditorState>(() => ({ draft: initialDraft, saveErrorCode: null }));
   let isOpen = true;
 
   async function trackWrite(write: Promise<void>): Promise<boolean> {
-    try {
-      await write;
-      state.setState({ saveErrorCode: null });
-      return true;
-    } catch (error) {
-      state.setState({ saveErrorCode: getErrorCode(error) });
-      return false;
-    }
+    const saveErrorCode = await write.then(() => null, getErrorCode);
+    state.setState({ saveErrorCode });
+    return saveErrorCode === null;
   }
 
-  /** A draft that cannot be deleted stays listed in the Fieldbook, and does not block the form. */
-  function deleteDraft(): Promise<void> {
-    return draftStore
-      .discardDraft(initialDraft.id)
-      .catch(throwStorageError)
-      .catch(logBackgroundError);
-  }
-
-  function closeEditor(): void {
-    isOpen = false;
-    if (!hasContent(state.getState().draft)) void deleteDraft();
-    if (draftStore.state.getState().openDraftId !== initialDraft.id) return;
-    draftStore.setOpenDraft(null).catch(logBackgroundError);
-  }
-
-  /** Ignores edits from the start of the write, so that a late position cannot overwrite it. */
-  async function closeAfterSaving(draft: Draft): Promise<boolean> {
-    if (!isOpen) return false;
-    isOpen = false;
-    const isSaved = await trackWrite(draftStore.saveDraft(draft));
-    if (isSaved) closeEditor();
-    else isOpen = true;
-    return isSaved;
-  }
-
-  return {
+  const editor: DraftEditor = {
     state,
-    isOpen: () => isOpen,
+    storedDraft,
     openEditor() {
       isOpen = true;
-      void trackWrite(draftStore.setOpenDraft(initialDraft.id));
-      return closeEditor;
+      void trackWrite(draftStore.saveOpenDraft(state.getState().draft));
+      return () => {
+        if (isOpen) void (editor.hasChanges() ? editor.saveDraft(keepDraft) : editor.closeEditor());
+      };
+    },
+    isOpen: () => isOpen,
+    hasChanges() {
+      const { draft } = state.getState();
+      return storedDraft
+        ? JSON.stringify(draft) !== JSON.stringify(storedDraft)
+        : hasContent(draft);
     },
     editDraft(applyEdit) {
       if (!isOpen) return;
-      const { draft } = state.getState();
-      const editedDraft = applyEdit(draft);
-      // Another mode has another cost, which needs a new tap on Submit.
-      const canStayQueued = editedDraft.mode === draft.mode && isSubmittable(editedDraft);
-      state.setState({ draft: canStayQueued ? editedDraft : unqueueDraft(editedDraft) });
-      void trackWrite(draftStore.saveDraft(state.getState().draft));
+      const draft = applyEdit(state.getState().draft);
+      state.setState({ draft });
+      void trackWrite(draftStore.saveOpenDraft(draft));
     },
-    saveDraft: () => closeAfterSaving(state.getState().draft),
-    submitDraft: () => closeAfterSaving(queueDraft(state.getState().draft)),
-    async discardDraft() {
+    async saveDraft(applyTransition) {
       if (!isOpen) return false;
       isOpen = false;
-      await deleteDraft();
-      closeEditor();
-      return true;
+      const { draft } = state.getState();
+      const datedDraft = draft.time ? draft : setTime(draft, getCaptureTime(draft));
+      const isSaved = await trackWrite(
+        draftStore.saveDraft(applyTransition(datedDraft, storedDraft)),
+      );
+      if (isSaved) await editor.closeEditor();
+      else isOpen = true;
+      return isSaved;
+    },
+    closeEditor() {
+      isOpen = false;
+      return draftStore.closeOpenDraft().catch(logBackgroundError);
     },
   };
+  return editor;
 }

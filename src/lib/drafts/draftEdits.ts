@@ -1,43 +1,64 @@
-import { randomUUID } from 'expo-crypto';
-import type { Draft, DraftLocation, DraftPhoto } from './draft';
+import type { DevicePosition } from '@/src/services/location';
+import { createPhoneTime, type CaptureTime } from '../investigations/captureTime';
+import { getCaptureTime, type Draft, type DraftPhoto } from './draft';
 
-function findPhotoLocation(photos: DraftPhoto[]): DraftLocation | null {
-  const photo = photos.find(({ position }) => position !== null);
-  return photo?.position ? { ...photo.position, accuracyMeters: null, photoId: photo.id } : null;
+const RECENT_INTERVAL_MS = 10 * 60_000;
+
+function isRecent(timestamp: string): boolean {
+  return Math.abs(Date.now() - Date.parse(timestamp)) < RECENT_INTERVAL_MS;
+}
+
+/** Fills in the time and the location that `draft` lacks. */
+function applyPhotoMetadata(draft: Draft, photo: DraftPhoto): Draft {
+  const time = draft.time ?? {
+    ...(photo.time ?? createPhoneTime(photo.addedAt)),
+    photoId: photo.id,
+  };
+  if (draft.isLocationChosen) return { ...draft, time };
+  const photoLocation = photo.position && {
+    ...photo.position,
+    accuracyMeters: null,
+    photoId: photo.id,
+  };
+  // An old photo was not taken where the phone is now, so it also replaces an automatic location.
+  const isOldFirstPhoto = !draft.time && !isRecent(time.capturedAt);
+  return {
+    ...draft,
+    time,
+    location: isOldFirstPhoto ? photoLocation : (draft.location ?? photoLocation),
+  };
+}
+
+export function addPhoto(draft: Draft, photo: DraftPhoto): Draft {
+  return applyPhotoMetadata({ ...draft, photos: [...draft.photos, photo] }, photo);
 }
 
 /**
- * A second photo makes the draft a Deep Analysis. A draft without a location takes the photo's own
- * position, never the phone's.
+ * The stop keeps its time and location. Only a photo that is removed right after it was added, and
+ * so was picked by mistake, takes the ones that it supplied with it.
  */
-export function addPhoto(draft: Draft, photo: DraftPhoto): Draft {
-  return {
-    ...draft,
-    photos: [...draft.photos, photo],
-    mode: draft.photos.length > 0 ? 'deep' : draft.mode,
-    location: draft.location ?? findPhotoLocation([photo]),
-  };
-}
-
-/** Keeps the photos that match `predicate`. A position leaves with the photo that gave it. */
-export function filterPhotos(draft: Draft, predicate: (photo: DraftPhoto) => boolean): Draft {
-  const photos = draft.photos.filter(predicate);
-  const sourceId = draft.location?.photoId;
-  const isSourceRemoved = sourceId && !photos.some(({ id }) => id === sourceId);
-  return {
+export function removePhoto(draft: Draft, { id, addedAt }: DraftPhoto): Draft {
+  const photos = draft.photos.filter((photo) => photo.id !== id);
+  if (!isRecent(addedAt)) return { ...draft, photos };
+  return photos.reduce(applyPhotoMetadata, {
     ...draft,
     photos,
-    location: isSourceRemoved ? findPhotoLocation(photos) : draft.location,
-  };
+    time: draft.time?.photoId === id ? null : draft.time,
+    location: draft.location?.photoId === id ? null : draft.location,
+  });
 }
 
-export function queueDraft(draft: Draft): Draft {
-  const queueEntry = { runId: randomUUID(), isSubmitUnanswered: false };
-  return { ...draft, queueEntry, refusalCode: null };
+export function setTime(draft: Draft, time: CaptureTime): Draft {
+  return { ...draft, time: { ...time, photoId: null } };
 }
 
-export function unqueueDraft(draft: Draft): Draft {
-  return { ...draft, queueEntry: null };
+export function setLocation(draft: Draft, position: DevicePosition | null): Draft {
+  return { ...draft, location: position && { ...position, photoId: null }, isLocationChosen: true };
+}
+
+/** The phone's position may be added unasked only to a stop that is being captured now. */
+export function acceptsAutomaticLocation(draft: Draft): boolean {
+  return !draft.isLocationChosen && !draft.location && isRecent(getCaptureTime(draft).capturedAt);
 }
 
 export function removeGeoUnit(draft: Draft, geoUnitId: string): Draft {

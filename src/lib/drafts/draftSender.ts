@@ -2,11 +2,12 @@ import type { PhotoStorage } from '@/src/services/photoStorage';
 import type { ApiClient } from '../api/client';
 import type { Investigation } from '../api/generated/types.gen';
 import { uploadImage } from '../api/images';
-import { createInvestigation, submitInvestigation } from '../api/investigations';
+import { createInvestigation, saveInvestigation, submitInvestigation } from '../api/investigations';
 import { AppError, getErrorCode, isRejection, isRetryable, logBackgroundError } from '../appError';
 import type { ImageCache } from '../photos/imageCache';
-import { buildCreateRequest, type Draft, type QueuedDraft } from './draft';
+import { buildCreateRequest, getRun, listAnalyzedPhotoIds, type Draft } from './draft';
 import { isDraftCurrent, type DraftStore } from './draftStore';
+import { applyRejection, lockDraft, rejectDraft, startUpload } from './draftTransitions';
 
 export interface SenderDependencies {
   api: ApiClient;
@@ -15,21 +16,26 @@ export interface SenderDependencies {
   photoStorage: PhotoStorage;
   saveRecord: (record: Investigation) => Promise<void>;
   sendPendingConsent: () => Promise<void>;
+  sendFindings: (recordId: string) => Promise<void>;
   refreshProfile: () => Promise<void>;
 }
 
 type ProgressListener = (fraction: number) => void;
 
-/** Stops early when the user edits, unqueues or deletes the draft. */
-async function uploadMissingPhotos(
-  { api, draftStore, photoStorage }: SenderDependencies,
+/** Sends the fields and the missing photos. Stops early when the user changes or opens the draft. */
+async function uploadDraft(
+  { api, draftStore, photoStorage, sendFindings }: SenderDependencies,
   draft: Draft,
-  storedImageIds: string[],
   onProgress: ProgressListener,
-): Promise<void> {
+): Promise<Investigation> {
+  // The create request copies the findings that the source has at that moment.
+  if (draft.sourceInvestigationId) await sendFindings(draft.sourceInvestigationId);
+  const record = await createInvestigation(api, buildCreateRequest(draft));
+  if (record.status !== 'uploading') return record;
+
   for (const [index, { id, draftPath }] of draft.photos.entries()) {
-    if (!isDraftCurrent(draftStore.state.getState(), draft)) return;
-    if (storedImageIds.includes(id)) continue;
+    if (!isDraftCurrent(draftStore.state.getState(), draft)) break;
+    if (record.images.some((image) => image.id === id)) continue;
     if (!(await photoStorage.findPhotoUri(draftPath))) {
       throw new AppError('photo_missing', `No file at ${draftPath}.`);
     }
@@ -40,11 +46,11 @@ async function uploadMissingPhotos(
       onProgress((index + fraction) / draft.photos.length),
     );
   }
+  return record;
 }
 
-/** The draft is deleted last, so that an interruption at any step loses nothing. */
-async function replaceDraftWithRecord(
-  { draftStore, imageCache, saveRecord }: SenderDependencies,
+async function storeRecord(
+  { imageCache, saveRecord }: SenderDependencies,
   draft: Draft,
   record: Investigation,
 ): Promise<void> {
@@ -52,54 +58,77 @@ async function replaceDraftWithRecord(
     const photo = draft.photos.find((draftPhoto) => draftPhoto.id === id);
     if (!photo) continue;
     // The server has the photo, so a full disk must not keep the draft, whose deletion frees space.
-    await imageCache.storeDraftPhoto(photo.draftPath, storageKey).catch(logBackgroundError);
+    await imageCache.storeOriginal(photo.draftPath, storageKey).catch(logBackgroundError);
   }
   await saveRecord(record);
-  await draftStore.deleteSubmittedDraft(draft.id);
+}
+
+/** Saves, submits or does both. The draft is deleted last, so an interruption loses nothing. */
+async function commitDraft(
+  dependencies: SenderDependencies,
+  draft: Draft,
+  uploadedRecord: Investigation,
+): Promise<void> {
+  const { api, draftStore, refreshProfile } = dependencies;
+  const run = getRun(draft);
+  const photoIds = draft.photos.map(({ id }) => id);
+  const request = run && {
+    runId: run.id,
+    mode: draft.mode,
+    imageIds: listAnalyzedPhotoIds(draft, run),
+  };
+  // A submit alone deletes the photos that it does not analyse.
+  const needsSave = request?.imageIds.length !== photoIds.length;
+  let record = uploadedRecord;
+
+  try {
+    if (needsSave && record.status === 'uploading') {
+      record = await saveInvestigation(api, draft.id, { imageIds: photoIds });
+    }
+    if (request && (record.status === 'uploading' || record.status === 'draft')) {
+      record = await submitInvestigation(api, draft.id, request);
+    }
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    const isSaved = record.status === 'draft';
+    await draftStore.compareAndSwap(draft, applyRejection(draft, error, isSaved));
+    if (isSaved) await storeRecord(dependencies, draft, record);
+    if (isRetryable(error)) throw error;
+    // The rejection may mean that the cached balance or consent is stale.
+    return refreshProfile().catch(logBackgroundError);
+  }
+  await storeRecord(dependencies, draft, record);
+  await draftStore.deleteSentDraft(draft.id);
 }
 
 /**
- * Creates, uploads and submits. Every step is idempotent, so an attempt always starts from the
- * first. A permanent failure unqueues the draft; a rejection means that it should be retried.
+ * Every step is idempotent, so an attempt always starts from the first. Rejects when the same
+ * attempt should be made again.
  */
 export async function sendDraft(
   dependencies: SenderDependencies,
-  queuedDraft: QueuedDraft,
+  queuedDraft: Draft,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { api, draftStore, sendPendingConsent, refreshProfile } = dependencies;
-  const { runId } = queuedDraft.queueEntry;
-  const lockedDraft = { ...queuedDraft, queueEntry: { runId, isSubmitUnanswered: true } };
+  const { draftStore } = dependencies;
   let draft = queuedDraft;
 
+  /** Resolves to false when the user has changed or opened the draft meanwhile. */
+  function replaceDraft(replacement: Draft): Promise<boolean> {
+    const expected = draft;
+    draft = replacement;
+    return draftStore.compareAndSwap(expected, replacement);
+  }
+
   try {
-    await sendPendingConsent();
-    let record = await createInvestigation(api, buildCreateRequest(draft));
-    if (record.status === 'uploading') {
-      const storedImageIds = record.images.map(({ id }) => id);
-      await uploadMissingPhotos(dependencies, draft, storedImageIds, onProgress);
-      if (!(await draftStore.compareAndSwap(draft, lockedDraft))) return;
-      draft = lockedDraft;
-      const imageIds = draft.photos.map(({ id }) => id);
-      record = await submitInvestigation(api, draft.id, { runId, imageIds });
-    }
-    await replaceDraftWithRecord(dependencies, draft, record);
+    if (!(await replaceDraft(startUpload(draft)))) return;
+    await dependencies.sendPendingConsent();
+    const record = await uploadDraft(dependencies, draft, onProgress);
+    if (await replaceDraft(lockDraft(draft))) await commitDraft(dependencies, draft, record);
   } catch (error) {
-    if (getErrorCode(error) === 'investigation_deleted') {
-      await draftStore.deleteSubmittedDraft(draft.id);
-      return;
-    }
-    if (!isRetryable(error)) {
-      const refusalCode = getErrorCode(error);
-      await draftStore.compareAndSwap(draft, { ...draft, queueEntry: null, refusalCode });
-      // The rejection may mean that the cached balance or consent is stale.
-      refreshProfile().catch(logBackgroundError);
-      return;
-    }
-    if (isRejection(error) && draft === lockedDraft) {
-      const queueEntry = { runId, isSubmitUnanswered: false };
-      await draftStore.compareAndSwap(draft, { ...draft, queueEntry });
-    }
-    throw error;
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'investigation_deleted') await draftStore.deleteSentDraft(draft.id);
+    else if (isRetryable(error)) throw error;
+    else await replaceDraft(rejectDraft(draft, errorCode));
   }
 }

@@ -1,36 +1,44 @@
 import { getErrorCode } from '../appError';
 import { ERRORS } from '../errorMessages';
 import type { WriteAttempt } from '../retryScheduler';
-import type { Draft } from './draft';
+import { isQueued, isSaveOnly, type Draft } from './draft';
+import { getQueueKey } from './uploadQueue';
 
+/** A draft's status as the user is told it. */
 export interface DraftStatus {
   kind: 'draft' | 'rejected' | 'queued' | 'uploading';
   summary: string;
 }
 
 export function getSendAttempt(
-  { queueEntry }: Draft,
+  draft: Draft,
   attempts: Record<string, WriteAttempt | undefined>,
 ): WriteAttempt {
-  return (queueEntry && attempts[queueEntry.runId]) ?? {};
+  return (isQueued(draft) && attempts[getQueueKey(draft)]) || {};
 }
 
 export function getDraftStatus(
-  draft: Draft,
+  { status }: Draft,
   { progress, failure }: WriteAttempt,
   isOnline: boolean,
 ): DraftStatus {
-  if (draft.refusalCode) {
-    const { summary = 'Not accepted' } = ERRORS[draft.refusalCode];
-    return { kind: 'rejected', summary };
+  if (status.kind === 'unfinished') return { kind: 'draft', summary: 'Not finished yet' };
+  if (status.kind === 'rejected') {
+    return { kind: 'rejected', summary: ERRORS[status.errorCode].summary ?? 'Not accepted' };
   }
-  if (!draft.queueEntry) return { kind: 'draft', summary: 'Not analysed yet' };
-
   // A retry shows as queued until it makes progress, so the status is steady during an outage.
   if (isOnline && progress !== undefined && (!failure || progress > 0)) {
-    return { kind: 'uploading', summary: 'Sending your photos' };
+    return { kind: 'uploading', summary: 'Sending to your account' };
   }
   if (isOnline && !failure) return { kind: 'queued', summary: 'Waiting its turn' };
   const errorCode = isOnline ? getErrorCode(failure?.error) : 'unreachable';
   return { kind: 'queued', summary: ERRORS[errorCode].summary ?? 'Waiting to try again' };
+}
+
+/** Says what the queue will do with `draft`, and what that costs. */
+export function describeQueuedRequest(draft: Draft): string {
+  if (isSaveOnly(draft)) return 'It will be saved to your account, without an analysis.';
+  return draft.mode === 'deep'
+    ? 'It will be sent for a Deep Analysis, which costs 1 credit.'
+    : 'It will be sent for a free Quick Scan.';
 }

@@ -21,7 +21,7 @@ export type FieldbookEntry = DraftEntry | RecordEntry;
 export function createDraftEntry(draft: Draft): DraftEntry {
   const { id, evidenceType, mode, createdAt, photos } = draft;
   const title = getDraftTitle(draft);
-  const time = { capturedAt: getCaptureTime(draft), utcOffsetMinutes: null };
+  const time = getCaptureTime(draft);
   return { kind: 'draft', draft, id, title, evidenceType, mode, ...time, createdAt, photos };
 }
 

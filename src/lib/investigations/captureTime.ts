@@ -3,6 +3,8 @@ import utc from 'dayjs/plugin/utc';
 
 extend(utc);
 
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
 /** When a stop was captured. A record has these fields, so it can be passed as it is. */
 export interface CaptureTime {
   capturedAt: string;
@@ -15,13 +17,14 @@ function getLocalTime({ capturedAt, utcOffsetMinutes }: CaptureTime): Dayjs {
   return utcOffsetMinutes === null ? time : time.utcOffset(utcOffsetMinutes);
 }
 
-export function getCurrentCaptureTime(): CaptureTime {
-  return { capturedAt: dayjs().toISOString(), utcOffsetMinutes: getPhoneOffset(dayjs()) };
-}
-
 /** Adding 0 turns the -0 that Day.js returns for UTC into 0. */
 function getPhoneOffset(time: Dayjs): number {
   return time.utcOffset() + 0;
+}
+
+/** Returns `timestamp` with the offset that the phone's time zone has at that time. */
+export function createPhoneTime(timestamp: string): CaptureTime {
+  return { capturedAt: timestamp, utcOffsetMinutes: getPhoneOffset(dayjs(timestamp)) };
 }
 
 /**
@@ -34,6 +37,10 @@ export function createCaptureTime(clockTime: string, utcOffsetMinutes: number | 
     capturedAt: dayjs.utc(clockTime).subtract(offsetMinutes, 'minute').toISOString(),
     utcOffsetMinutes: offsetMinutes,
   };
+}
+
+export function isInFuture({ capturedAt }: CaptureTime): boolean {
+  return dayjs(capturedAt).isAfter(dayjs());
 }
 
 /** Returns "2027-01-05", which sorts and compares as text. */
@@ -64,14 +71,21 @@ export function formatIsoCaptureTime(time: CaptureTime): string {
   return getLocalTime(time).format('YYYY-MM-DDTHH:mm:ssZ');
 }
 
-export function getUtcOffset(time: CaptureTime): number {
-  return time.utcOffsetMinutes ?? getPhoneOffset(dayjs(time.capturedAt));
-}
-
 /** Returns "UTC", "UTC+12" or "UTC−3:30". */
 export function formatUtcOffset(time: CaptureTime): string {
-  const offsetMinutes = getUtcOffset(time);
+  const offsetMinutes = getLocalTime(time).utcOffset();
   if (offsetMinutes === 0) return 'UTC';
   const duration = dayjs.utc(0).add(Math.abs(offsetMinutes), 'minute');
   return `UTC${offsetMinutes < 0 ? '−' : '+'}${duration.format(duration.minute() ? 'H:mm' : 'H')}`;
+}
+
+/** Reads "+12:00", "+1200", "-7" or what formatUtcOffset returns. Null for any other text. */
+export function parseUtcOffset(text: string): number | null {
+  const compactText = text.replace(/\s/g, '').replace(/^(UTC|GMT)$/i, '0');
+  const match = /^(?:UTC|GMT)?([-−–+]?)(\d\d?)(?::?([0-5]\d))?$/i.exec(compactText);
+  if (!match) return null;
+  const [, sign, hours, minutes = 0] = match;
+  const magnitude = Number(hours) * 60 + Number(minutes);
+  if (magnitude > MAX_UTC_OFFSET_MINUTES) return null;
+  return sign && sign !== '+' ? 0 - magnitude : magnitude;
 }

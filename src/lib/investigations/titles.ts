@@ -1,3 +1,5 @@
+import type { EvidenceType } from '../api/generated/types.gen';
+import { formatShortCaptureTime, type CaptureTime } from './captureTime';
 import { EVIDENCE_LABELS } from './labels';
 import type { RecordSummary } from './summary';
 
@@ -10,6 +12,10 @@ export interface Headline {
   title: string;
   /** Says whose name the record has, and the name unless `title` is it. Null without a name. */
   subtitle: string | null;
+}
+
+export function generateTitle(evidenceType: EvidenceType, time: CaptureTime): string {
+  return `${EVIDENCE_LABELS[evidenceType]}, ${formatShortCaptureTime(time)}`;
 }
 
 export function isGeneratedTitle(title: string): boolean {

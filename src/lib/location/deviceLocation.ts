@@ -22,8 +22,10 @@ export async function locateDevice(location: LocationService): Promise<DevicePos
   if (!(await location.isEnabled())) {
     throw new AppError('location_disabled', 'Location services are disabled.');
   }
-  if ((await location.requestPermission()) !== 'granted') {
-    throw new AppError('location_denied', 'The location permission is not granted.');
+  const permission = await location.requestPermission();
+  if (permission !== 'granted') {
+    const code = permission === 'denied' ? 'location_denied' : 'location_not_granted';
+    throw new AppError(code, `The location permission is ${permission}.`);
   }
   return readPosition(location);
 }

@@ -1,10 +1,21 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { Coordinates } from '../formatting';
+import {
+  createCaptureTime,
+  isInFuture,
+  MAX_UTC_OFFSET_MINUTES,
+  parseUtcOffset,
+  type CaptureTime,
+} from '../investigations/captureTime';
 
 type Exif = Record<string, unknown>;
 
-const dateTimeSchema = z.iso.datetime({ local: true, offset: true });
+/** In order of preference: DateTimeOriginal with OffsetTimeOriginal, and so on. */
+const DATE_TAG_SUFFIXES = ['Original', 'Digitized', ''];
+/** Some cameras append a fraction of a second and an offset. */
+const DATE_TAG_PATTERN = /^((?:19|20)\d\d)\D(\d\d)\D(\d\d)\D(\d\d:\d\d:\d\d)(?:\.\d+)?(.*)/;
+
+const clockTimeSchema = z.iso.datetime({ local: true });
 
 /** iOS reports a magnitude and a hemisphere; Android reports a signed value and a hemisphere. */
 function readDegrees(value: unknown, isNegativeHemisphere: boolean): number {
@@ -20,13 +31,20 @@ export function readExifPosition(exif: Exif): Coordinates | null {
   return isInRange && (lat !== 0 || lon !== 0) ? { lat, lon } : null;
 }
 
-/** Returns an ISO timestamp. A time without a UTC offset is read in the phone's time zone. */
-export function readExifTime(exif: Exif): string | null {
-  const match = /^([12]\d{3}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)(?:\.\d+)?([+-]\d\d:\d\d)?/.exec(
-    `${String(exif.DateTimeOriginal)}${String(exif.OffsetTimeOriginal)}`,
-  );
-  if (!match) return null;
-  const [, year, month, day, time, offset = ''] = match;
-  const dateTime = dateTimeSchema.safeParse(`${year}-${month}-${day}T${time}${offset}`).data;
-  return dateTime ? dayjs(dateTime).toISOString() : null;
+function readDateTag(exif: Exif, suffix: string): CaptureTime | null {
+  const [, year, month, day, clock, appendedOffset = ''] =
+    DATE_TAG_PATTERN.exec(String(exif[`DateTime${suffix}`])) ?? [];
+  const clockTime = clockTimeSchema.safeParse(`${year}-${month}-${day}T${clock}`).data;
+  if (!clockTime) return null;
+  const offsetMinutes =
+    parseUtcOffset(String(exif[`OffsetTime${suffix}`])) ?? parseUtcOffset(appendedOffset);
+  // Without an offset, a clock time is in the future only if no time zone has reached it.
+  if (isInFuture(createCaptureTime(clockTime, offsetMinutes ?? MAX_UTC_OFFSET_MINUTES)))
+    return null;
+  return createCaptureTime(clockTime, offsetMinutes);
+}
+
+/** Returns null when every date tag is missing, invalid or in the future. */
+export function readExifTime(exif: Exif): CaptureTime | null {
+  return DATE_TAG_SUFFIXES.map((suffix) => readDateTag(exif, suffix)).find(Boolean) ?? null;
 }

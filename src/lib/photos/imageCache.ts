@@ -10,14 +10,14 @@ export type PhotoReference = { storageKey: string } | { draftPath: string };
 type PhotoServices = Pick<Services, 'photoStorage' | 'photoCache'>;
 
 export interface ImageCache {
+  /** Returns a local URI, or null when the phone lacks that size. An original serves as both. */
+  findPhotoUri(photo: PhotoReference, size: ImageSize): Promise<string | null>;
   /** Returns a local URI, after downloading the image if the phone does not have it. */
   getPhotoUri(photo: PhotoReference, size: ImageSize): Promise<string>;
-  /** Never downloads. */
-  findPhotoUri(photo: PhotoReference, size: ImageSize): Promise<string | null>;
   /** Downloads the thumbnail to permanent storage unless it is there, and returns its URI. */
   storeThumbnail(storageKey: string): Promise<string>;
-  /** Keeps an uploaded draft photo as the full-size copy, which saves downloading it. */
-  storeDraftPhoto(draftPath: string, storageKey: string): Promise<void>;
+  /** Keeps an uploaded draft photo at full size, in storage that the system does not clear. */
+  storeOriginal(draftPath: string, storageKey: string): Promise<void>;
   deleteImage(storageKey: string): Promise<void>;
   closeWrites(): Promise<void>;
 }
@@ -54,6 +54,16 @@ export function createImageCache(
     return `${getImageDirectory(userId)}/${storageKey}`;
   }
 
+  function getOriginalPath(storageKey: string): string {
+    return getPath(`originals/${storageKey}`);
+  }
+
+  async function findPhotoUri(photo: PhotoReference, size: ImageSize): Promise<string | null> {
+    if ('draftPath' in photo) return photoStorage.findPhotoUri(photo.draftPath);
+    const downloadedUri = await storageBySize[size].findPhotoUri(getPath(photo.storageKey));
+    return downloadedUri ?? photoStorage.findPhotoUri(getOriginalPath(photo.storageKey));
+  }
+
   async function downloadToStorage(storageKey: string, size: ImageSize): Promise<string> {
     const storage = storageBySize[size];
     const path = getPath(storageKey);
@@ -78,31 +88,20 @@ export function createImageCache(
   }
 
   return {
+    findPhotoUri,
     async getPhotoUri(photo, size) {
-      if ('draftPath' in photo) {
-        return requireUri(await photoStorage.findPhotoUri(photo.draftPath), photo.draftPath);
-      }
-      if (size === 'full') return findOrDownloadImage(photo.storageKey, size);
-      // If the signal drops just after an upload, the full-size copy is all that the phone has.
-      const path = getPath(photo.storageKey);
-      return (
-        (await photoStorage.findPhotoUri(path)) ??
-        (await photoCache.findPhotoUri(path)) ??
-        findOrDownloadImage(photo.storageKey, size)
-      );
+      const uri = await findPhotoUri(photo, size);
+      if ('draftPath' in photo) return requireUri(uri, photo.draftPath);
+      return uri ?? findOrDownloadImage(photo.storageKey, size);
     },
-    findPhotoUri: (photo, size) =>
-      'draftPath' in photo
-        ? photoStorage.findPhotoUri(photo.draftPath)
-        : storageBySize[size].findPhotoUri(getPath(photo.storageKey)),
     storeThumbnail: (storageKey) => findOrDownloadImage(storageKey, 'thumbnail'),
-    storeDraftPhoto: (draftPath, storageKey) =>
+    storeOriginal: (draftPath, storageKey) =>
       runWrite(async () => {
-        const uri = await photoStorage.findPhotoUri(draftPath);
-        if (!uri) return;
-        await photoCache.copyPhoto(uri, getPath(storageKey)).catch(async (cause: unknown) => {
+        const path = getOriginalPath(storageKey);
+        const uri = requireUri(await photoStorage.findPhotoUri(draftPath), draftPath);
+        await photoStorage.copyPhoto(uri, path).catch(async (cause: unknown) => {
           // A partial copy must not be taken for the photo.
-          await photoCache.deletePhoto(getPath(storageKey));
+          await photoStorage.deletePhoto(path);
           throwStorageError(cause);
         });
       }),
@@ -110,6 +109,7 @@ export function createImageCache(
       runWrite(async () => {
         deletedKeys.add(storageKey);
         await photoStorage.deletePhoto(getPath(storageKey));
+        await photoStorage.deletePhoto(getOriginalPath(storageKey));
         await photoCache.deletePhoto(getPath(storageKey));
       }),
     closeWrites,

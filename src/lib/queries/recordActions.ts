@@ -10,7 +10,7 @@ import type {
 } from '../api/generated/types.gen';
 import { createMapContext } from '../api/geology';
 import * as investigationsApi from '../api/investigations';
-import { AppError, getErrorCode, logBackgroundError } from '../appError';
+import { AppError, logBackgroundError } from '../appError';
 import { fetchRecords, storeResponse } from '../fieldbook/fieldbookSync';
 import { syncFieldbook } from './fieldbook';
 import { refreshProfile, sendPendingConsent } from './profile';
@@ -142,10 +142,7 @@ export function createRecordActions(account: Account, id: string): RecordActions
     reportOutput: (reason) =>
       investigationsApi.createReport(api, id, reason).catch(refetchAndThrow),
     async deleteRecord(onDeleted) {
-      await investigationsApi.deleteInvestigation(api, id).catch((error: unknown) => {
-        // "not_found" means that an earlier attempt or another phone has deleted it.
-        if (getErrorCode(error) !== 'not_found') return refetchAndThrow(error);
-      });
+      await investigationsApi.deleteInvestigation(api, id).catch(refetchAndThrow);
       onDeleted();
       await fieldbookStore.deleteRecords([id]);
     },

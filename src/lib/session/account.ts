@@ -63,6 +63,7 @@ export async function loadAccount(
     photoStorage,
     saveRecord: (record) => fieldbookStore.saveRecords([record]),
     sendPendingConsent: () => sendPendingConsent(account),
+    sendFindings: account.sendFindings,
     refreshProfile: () => refreshProfile(account),
   });
   return account;
@@ -91,20 +92,19 @@ function refreshCreditsOnCharge(account: Account): () => void {
   });
 }
 
-/** A sync can fetch a record whose submit response was lost, which makes its draft redundant. */
-function deleteSubmittedDrafts({ draftStore, fieldbookStore }: Account): void {
-  for (const draftId of draftStore.state.getState().drafts.keys()) {
-    if (!fieldbookStore.state.getState().records.has(draftId)) continue;
-    fieldbookStore
-      .waitForWrites()
-      .then(() => draftStore.deleteSubmittedDraft(draftId))
-      .catch(logBackgroundError);
-  }
+/** A record hides its draft while the queue is finishing that. Deleting one deletes both. */
+function deleteDraftsWithRecords({ draftStore, fieldbookStore }: Account): () => void {
+  return fieldbookStore.state.subscribe(({ records }, previous) => {
+    for (const id of draftStore.state.getState().drafts.keys()) {
+      if (records.has(id) || !previous.records.has(id)) continue;
+      draftStore.deleteSentDraft(id).catch(logBackgroundError);
+    }
+  });
 }
 
 /** Starts the work that goes on whichever screen is open. Returns a function that stops it. */
 export function startBackgroundTasks(account: Account, services: Services): () => void {
-  const { queryClient, fieldbookStore } = account;
+  const { queryClient } = account;
   watchDevice(services.connectivity.watchConnection);
   queryClient.mount();
   const stopFunctions = [
@@ -113,11 +113,10 @@ export function startBackgroundTasks(account: Account, services: Services): () =
     watchThumbnails(account),
     account.purchaseQueue.watchPurchases(),
     refreshCreditsOnCharge(account),
-    fieldbookStore.state.subscribe(() => deleteSubmittedDrafts(account)),
+    deleteDraftsWithRecords(account),
     onlineManager.subscribe((isOnline) => isOnline && sendQueuedWrites(account)),
     focusManager.subscribe((isFocused) => isFocused && sendQueuedWrites(account)),
   ];
-  deleteSubmittedDrafts(account);
   sendQueuedWrites(account);
   return () => {
     stopFunctions.forEach((stopTask) => stopTask());

@@ -1,3 +1,4 @@
+import { queueSave } from '@/src/lib/drafts/draftTransitions';
 import { describeQueueShortfall } from '@/src/lib/drafts/queueCost';
 import { buildDraft, buildProfile, buildRecord } from '../../support/builders';
 import { buildQueuedDraft, buildQueuedStops } from '../../support/uploadContext';
@@ -12,6 +13,7 @@ test('a queue that the scans cover gives no warning', () => {
   const drafts = indexById([
     ...buildQueuedStops(2),
     buildDraft(),
+    queueSave(buildDraft()),
     buildQueuedDraft({ mode: 'deep' }),
   ]);
 
@@ -22,7 +24,7 @@ test('a run in progress has already taken one of the scans', () => {
   const records = indexById([buildRecord({ status: 'processing', result: null })]);
 
   expect(describeQueueShortfall(indexById(buildQueuedStops(3)), records, profile, 'quick')).toBe(
-    'Your queue needs 3 free scans and you have 1 left, so 2 drafts will stay on this phone to submit later.',
+    'Your queue needs 3 free scans and you have 1 left, so 2 stops will be saved without an analysis.',
   );
 });
 
@@ -30,7 +32,7 @@ test('Deep drafts are counted against credits', () => {
   const drafts = indexById([buildQueuedDraft({ mode: 'deep' })]);
 
   expect(describeQueueShortfall(drafts, new Map(), profile, 'deep')).toBe(
-    'Your queue needs 1 credit and you have none left, so 1 draft will stay on this phone to submit later.',
+    'Your queue needs 1 credit and you have none left, so 1 stop will be saved without an analysis.',
   );
 });
 

@@ -86,7 +86,7 @@ test('a draft that the server rejects stays with its reason, and the next is sen
   const { listDrafts, listRecords } = await launchSession(context);
 
   expect(listDrafts()).toMatchObject([
-    { title: 'Stop 1', queueEntry: null, refusalCode: 'invalid_image' },
+    { title: 'Stop 1', status: { kind: 'rejected', errorCode: 'invalid_image' } },
   ]);
   expect(listRecords()).toMatchObject([{ title: 'Stop 2' }]);
 });
@@ -97,7 +97,9 @@ test('a draft whose photo file is gone is unqueued with that reason', async () =
 
   const { listDrafts } = await launchSession(context);
 
-  expect(listDrafts()).toMatchObject([{ queueEntry: null, refusalCode: 'photo_missing' }]);
+  expect(listDrafts()).toMatchObject([
+    { status: { kind: 'rejected', errorCode: 'photo_missing' } },
+  ]);
 });
 
 test.each([
@@ -131,6 +133,37 @@ test('a 429 is tried again only after its Retry-After', async () => {
   expect(listRecords()).toHaveLength(1);
 });
 
+test.each([
+  ['submit', 503, 'model_busy'],
+  ['submit', 429, 'rate_limited'],
+  ['submit', 429, 'uncharged_run_limit'],
+  ['upload', 429, 'upload_busy'],
+  ['upload', 409, 'draft_image_limit'],
+] as const)(
+  'a %s answered with %i %s stays queued and unlocked until its retry',
+  async (step, status, code) => {
+    const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
+    context.api.interceptRouteOnce(UPLOAD_ROUTES[step], () => createErrorResponse(status, code, 5));
+    const { listDrafts, listRecords } = await launchSession(context);
+    expect(listDrafts()).toMatchObject([{ status: { kind: 'queued' } }]);
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listRecords()).toMatchObject([{ status: 'complete' }]);
+  },
+);
+
+test('a long Retry-After of one draft does not delay the next', async () => {
+  const context = await createUploadContext({ drafts: buildQueuedStops(2) });
+  context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () =>
+    createErrorResponse(429, 'uncharged_run_limit', 86_400),
+  );
+
+  const { listRecords } = await launchSession(context);
+
+  expect(listRecords()).toMatchObject([{ title: 'Stop 2' }]);
+});
+
 test('a record deleted after its submit response was lost is not submitted again', async () => {
   const draft = buildQueuedDraft();
   const context = await createUploadContext({ drafts: [draft] });
@@ -145,9 +178,9 @@ test('a record deleted after its submit response was lost is not submitted again
   expect(context.serverData.records).toHaveLength(0);
 });
 
-test('an accepted draft is deleted although the disk has no room to cache its photo', async () => {
+test('an accepted draft is deleted although the disk has no room to keep its photo', async () => {
   const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
-  context.services.photoCache.copyPhoto.mockRejectedValue(new Error('ENOSPC'));
+  context.services.photoStorage.copyPhoto.mockRejectedValue(new Error('ENOSPC'));
 
   const { listDrafts, listRecords } = await launchSession(context);
 

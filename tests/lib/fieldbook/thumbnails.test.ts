@@ -99,5 +99,5 @@ test('the uploaded photo is the fallback when the signal drops before its thumbn
 
   const uri = await imageCache.getPhotoUri(listRecords()[0].images[0], 'thumbnail');
 
-  expect(uri).toContain('file:///cache/');
+  expect(uri).toContain('/originals/');
 });

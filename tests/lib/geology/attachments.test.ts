@@ -32,6 +32,6 @@ test.each([
 });
 
 test('a draft with an unanswered submit accepts no unit', () => {
-  const draft = buildDraft({ queueEntry: { runId: 'run', isSubmitUnanswered: true } });
+  const draft = buildDraft({ status: { kind: 'locked', run: null } });
   expect(findAttachmentBlocker(createDraftEntry(draft), 'dakota-group', true)).toBe('locked');
 });

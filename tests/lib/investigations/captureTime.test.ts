@@ -1,12 +1,13 @@
 import {
   createCaptureTime,
+  createPhoneTime,
   formatCaptureClock,
   formatCaptureTime,
   formatIsoCaptureTime,
   formatShortCaptureTime,
   formatUtcOffset,
   getCaptureDay,
-  getCurrentCaptureTime,
+  parseUtcOffset,
 } from '@/src/lib/investigations/captureTime';
 
 const MORNING = { capturedAt: '2027-01-04T21:00:00Z', utcOffsetMinutes: 720 };
@@ -51,6 +52,20 @@ test.each([
   expect(formatUtcOffset({ ...MORNING, utcOffsetMinutes })).toBe(expected);
 });
 
+test.each([
+  ['UTC', 0],
+  ['+12:00', 720],
+  ['+1200', 720],
+  ['utc +5:45', 345],
+  ['UTC−3:30', -210],
+  ['-7', -420],
+  ['+15', null],
+  ['5.5', null],
+  ['', null],
+])('the offset text "%s" is %s minutes', (text, expected) => {
+  expect(parseUtcOffset(text)).toBe(expected);
+});
+
 test('a clock time is converted at the given offset', () => {
   expect(createCaptureTime('2027-01-05T09:00', 720)).toEqual({
     capturedAt: '2027-01-04T21:00:00.000Z',
@@ -62,8 +77,8 @@ describe('on a phone at UTC−7', () => {
   beforeEach(() => jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(420));
   afterEach(() => jest.restoreAllMocks());
 
-  test('the current time has the offset of the phone', () => {
-    expect(getCurrentCaptureTime()).toEqual({
+  test('a timestamp gets the offset of the phone', () => {
+    expect(createPhoneTime('2027-01-09T09:38:00.000Z')).toEqual({
       capturedAt: '2027-01-09T09:38:00.000Z',
       utcOffsetMinutes: -420,
     });

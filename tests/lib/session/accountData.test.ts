@@ -38,10 +38,10 @@ test('sign-out leaves only the drafts', async () => {
 test('a sign-out while an accepted draft is being cached leaves no record or cached image', async () => {
   const draft = buildQueuedDraft();
   const context = await createUploadContext({ drafts: [draft] });
-  const { photoCache } = context.services;
+  const { photoStorage } = context.services;
   const copy = createDeferred();
-  photoCache.copyPhoto.mockImplementation((_uri, path) =>
-    copy.promise.then(() => void photoCache.paths.add(path)),
+  photoStorage.copyPhoto.mockImplementation((_uri, path) =>
+    copy.promise.then(() => void photoStorage.paths.add(path)),
   );
   const { sessionStore } = await launchSession(context);
 

@@ -20,7 +20,11 @@ test('version 1 drafts open', async () => {
 
   expect(listDrafts()).toMatchObject([
     { title: 'Grès d’Annot, stop 7', geoUnits: [{ name: 'Morrison Formation' }] },
-    { title: null, note: 'Veins by the bridge.', refusalCode: 'photo_missing' },
+    {
+      title: '',
+      note: 'Veins by the bridge.',
+      status: { kind: 'rejected', errorCode: 'photo_missing' },
+    },
   ]);
 });
 

@@ -131,7 +131,9 @@ test('a unit that is removed in the form is offered again', async () => {
 test('removing the location withdraws the offer', async () => {
   await openFormWithLocation();
 
+  await pressButton('Edit time and position');
   await pressButton('Remove location');
+  await pressButton('Save');
 
   expect(screen.queryByText('Mapped here')).toBeNull();
 });

@@ -66,7 +66,7 @@ test('a draft is listed beside the records', async () => {
   await renderApp('/fieldbook', { records: buildRecords(), drafts: [buildDraft()] });
 
   expect(screen.getAllByTestId('entry-row')[0]).toHaveTextContent(
-    /Creek bed boulder.*Not analysed yet.*Draft/,
+    /Creek bed boulder.*Not finished yet.*Draft/,
   );
 });
 

@@ -85,7 +85,7 @@ test('when the signal returns far away on another tab, the draft goes with its o
   await pressButton('Capture evidence');
   await pressButton('Add current location');
   await pressButton('Camera');
-  await pressButton('Submit when online · free');
+  await pressButton('Submit · free');
   await pressButton('Back');
   await pressControl('tab', 'Home');
   jest.setSystemTime(new Date('2027-01-10T18:00:00Z'));

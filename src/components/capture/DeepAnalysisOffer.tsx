@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
-import { createDeepDraft } from '@/src/lib/drafts/deepDraft';
-import { openDraftForm } from '@/src/lib/navigation';
+import { findOrdnanceNotice, openDeepDraft } from '@/src/lib/drafts/deepDraft';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,17 +15,24 @@ interface Props {
   record: Investigation;
 }
 
-export function DeepAnalysisOffer({ record }: Props): ReactElement {
+/** `mutate` opens the form on a Deep draft that inherits from the Quick Scan `record`. */
+export function useDeepDraft(record: Investigation): UseMutationResult<void, Error, void> {
   const { draftStore, imageCache } = useAccount();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => createDeepDraft(draftStore, imageCache, record),
-    onSuccess: (draftId) => openDraftForm(draftId, 'new'),
+  return useMutation({
+    mutationFn: () => openDeepDraft(draftStore, imageCache, record),
+    onSuccess: () => router.navigate('/capture'),
   });
+}
+
+export function DeepAnalysisOffer({ record }: Props): ReactElement {
+  const { mutate, isPending, error } = useDeepDraft(record);
   return (
     <Section title="Go further" icon="layers-outline" color="interpretation">
       <Card>
         <AppText color="textSecondary">
-          Add up to five more photos, have them compared, and ask follow-ups. It costs 1 credit.
+          {findOrdnanceNotice(record)
+            ? 'Have it read again with your notes, and ask follow-ups. It costs 1 credit.'
+            : 'Compare up to six photos, have your tests weighed, and ask follow-ups. It costs 1 credit.'}
         </AppText>
         {error && <ErrorNotice errorCode={getErrorCode(error)} />}
         <Button
