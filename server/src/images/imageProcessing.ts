@@ -18,6 +18,9 @@ const limitAllImages = pLimit(3);
 /** Decoding a progressive JPEG or an interlaced PNG takes up to 8 bytes for each input pixel. */
 const limitLargeImages = pLimit(1);
 
+// No image is processed twice, and the cache would keep each progressive JPEG's decoder in memory.
+sharp.cache(false);
+
 interface ProcessedImage {
   files: ImageFiles;
   width: number;
