@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
 import { addPhotos, getButton, getVisibleText, openForm } from './pages';
@@ -17,4 +18,26 @@ export async function queueInvestigation(page: Page, photoNames: string[]) {
   if (photoNames.length > 1) await page.getByRole('radio', { name: /^Deep Analysis/ }).click();
   await getButton(page, /^Submit/).click();
   await expect(getVisibleText(page, /^On this phone only/)).toBeVisible();
+}
+
+async function startExport(page: Page, formatName: string) {
+  await page.getByRole('radio', { name: formatName }).click();
+  await getButton(page, 'Export').click();
+}
+
+/** Exports from the open sheet, and returns the text of the downloaded file. */
+export async function exportFile(page: Page, formatName: 'CSV' | 'GeoJSON') {
+  const download = page.waitForEvent('download');
+  await startExport(page, formatName);
+  return readFile(await (await download).path(), 'utf8');
+}
+
+/** Exports from the open sheet, and returns a page with the document that the preview prints. */
+export async function exportNotebook(page: Page) {
+  await startExport(page, 'PDF');
+  const frame = page.locator('#print-frame');
+  await expect(frame).toBeAttached();
+  const notebookPage = await page.context().newPage();
+  await notebookPage.setContent((await frame.getAttribute('srcdoc')) ?? '');
+  return notebookPage;
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/src/components/ui/EmptyState';
-import { AllowanceCards } from '@/src/components/home/AllowanceCards';
+import { FieldbookNotices } from '@/src/components/fieldbook/FieldbookNotices';
+import { ServerNotice } from '@/src/components/fieldbook/ServerNotice';
+import { AllowancePills } from '@/src/components/home/AllowancePills';
 import { HomeHeader } from '@/src/components/home/HomeHeader';
 import { RecentInvestigations } from '@/src/components/home/RecentInvestigations';
 import { HomeChallenge } from '@/src/components/learn/HomeChallenge';
+import { EmptyState } from '@/src/components/ui/EmptyState';
 import { LoadFailure } from '@/src/components/ui/LoadFailure';
 import { NewInvestigationButton } from '@/src/components/ui/NewInvestigationButton';
 import { PullToRefresh } from '@/src/components/ui/PullToRefresh';
@@ -35,26 +37,22 @@ export default function HomeScreen(): ReactElement {
     <Screen>
       <HomeHeader />
       <ScreenContent refreshControl={<PullToRefresh onRefresh={refreshHome} />}>
-        <AllowanceCards />
-        {hasNoEntries && syncErrorCode === null ? (
+        <AllowancePills />
+        {!hasNoEntries && <ServerNotice />}
+        <FieldbookNotices />
+        {!hasNoEntries && <RecentInvestigations entries={entries} />}
+        {hasNoEntries && syncErrorCode === null && (
           <EmptyState
             title="No investigations yet — start one"
             message="Photograph a rock, an outcrop or a core. Put a coin or a ruler beside it for scale."
           >
             <NewInvestigationButton />
           </EmptyState>
-        ) : (
-          <NewInvestigationButton />
+        )}
+        {hasNoEntries && syncErrorCode !== null && (
+          <LoadFailure title="Your Fieldbook didn’t load" errorCode={syncErrorCode} onRetry={() => refreshAccount(account)} />
         )}
         <HomeChallenge size={hasNoEntries ? 'regular' : 'compact'} />
-        {hasNoEntries && syncErrorCode !== null && (
-          <LoadFailure
-            title="Your Fieldbook didn’t load"
-            errorCode={syncErrorCode}
-            onRetry={() => refreshAccount(account)}
-          />
-        )}
-        {!hasNoEntries && <RecentInvestigations entries={entries} />}
       </ScreenContent>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/context/ServicesContext';
-import { formatDayRange, type DayRange } from '@/src/lib/fieldbook/dayRange';
+import { formatDayRange, type DayRange } from '@/src/lib/fieldbook/days';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

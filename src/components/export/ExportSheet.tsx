@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { getDayRange, isInDayRange, type DayRange } from '@/src/lib/fieldbook/dayRange';
+import { getDayRange, isInDayRange, type DayRange } from '@/src/lib/fieldbook/days';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatCount } from '@/src/lib/formatting';
 import { Notice } from '../ui/Notice';
@@ -39,7 +39,7 @@ export function ExportSheet({ entries, isIncomplete, onClose }: Props): ReactEle
         {isIncomplete && (
           <Notice
             tone="offline"
-            message="Some records haven’t reached this phone yet, so they won’t be in the file."
+            message="This phone hasn’t finished syncing, so the file may be missing records."
           />
         )}
         <DayRangeField range={range} onChange={setChosenRange} />

@@ -18,7 +18,7 @@ export function SearchField({ query, onChange }: Props): ReactElement {
       <AppTextInput
         role="searchbox"
         aria-label="Search the Fieldbook"
-        placeholder="Search titles, notes and tags"
+        placeholder="Search names, titles and notes"
         value={query}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.input,
   },
   focused: { borderColor: colors.accent },

@@ -1,33 +1,37 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
-import { formatRelativeDate } from '@/src/lib/formatting';
-import { EntryRow, EntryRowSkeleton } from '../fieldbook/EntryRow';
-import { QueueCostNotice } from '../fieldbook/QueueCostNotice';
-import { ServerNotice } from '../fieldbook/ServerNotice';
+import { spacing } from '@/src/theme';
 import { Section } from '../ui/Section';
+import { EntryCard, EntryCardSkeleton } from './EntryCard';
 
 const RECENT_COUNT = 3;
 
 interface Props {
-  /** Newest first. Skeletons are shown while it is empty. */
+  /** Newest first. A skeleton is shown while it is empty. */
   entries: FieldbookEntry[];
 }
 
 export function RecentInvestigations({ entries }: Props): ReactElement {
+  const [latestEntry, ...earlierEntries] = entries.slice(0, RECENT_COUNT);
   return (
     <Section
       title="Recent"
       action={{ label: 'See all', onPress: () => router.navigate('/fieldbook') }}
     >
-      <ServerNotice />
-      <QueueCostNotice mode="quick" />
-      <QueueCostNotice mode="deep" />
-      {entries.length === 0 &&
-        Array.from({ length: RECENT_COUNT }, (_, index) => <EntryRowSkeleton key={index} />)}
-      {entries.slice(0, RECENT_COUNT).map((entry) => (
-        <EntryRow key={entry.id} entry={entry} timeLabel={formatRelativeDate(entry.capturedAt)} />
-      ))}
+      {latestEntry ? <EntryCard key={latestEntry.id} entry={latestEntry} size="large" /> : <EntryCardSkeleton />}
+      {earlierEntries.length > 0 && (
+        <View style={styles.row}>
+          {earlierEntries.map((entry) => (
+            <EntryCard key={entry.id} entry={entry} size="small" />
+          ))}
+        </View>
+      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+});

@@ -17,7 +17,8 @@ export function EntryTitle({ entry, canRename, onRename }: Props): ReactElement 
   return (
     <>
       <AppText variant="overline">
-        {EVIDENCE_LABELS[entry.evidenceType]} · {MODE_LABELS[entry.mode]}
+        {EVIDENCE_LABELS[entry.evidenceType]}
+        {entry.mode && ` · ${MODE_LABELS[entry.mode]}`}
       </AppText>
       <Touchable
         aria-label={`${entry.title}. Edit title`}

@@ -1,32 +1,74 @@
 import type { AnalysisMode, EvidenceType, Investigation } from '../api/generated/types.gen';
-import { getCaptureTime, getDraftTitle, type Draft } from '../drafts/draft';
-import type { CaptureTime } from '../investigations/captureTime';
+import { getCaptureTime, getDraftTitle, isSaveOnly, type Draft } from '../drafts/draft';
+import type { Coordinates } from '../formatting';
+import { getCaptureDay, type CaptureTime } from '../investigations/captureTime';
+import { summarizeRecord, type RecordSummary } from '../investigations/summary';
+import { getHeadline, type Headline } from '../investigations/titles';
 import type { PhotoReference } from '../photos/imageCache';
 
-interface EntryFields extends CaptureTime {
+export type Position = Coordinates & { accuracyMeters: number | null };
+
+export interface EntryFields extends CaptureTime {
   id: string;
   title: string;
+  headline: Headline;
+  summary: RecordSummary | null;
   evidenceType: EvidenceType;
-  mode: AnalysisMode;
+  /** Null for a stop that is saved without an analysis. */
+  mode: AnalysisMode | null;
+  note: string | null;
+  position: Position | null;
+  captureDay: string;
   createdAt: string;
-  photos: PhotoReference[];
+  photos: (PhotoReference & { id: string })[];
 }
 
 export type DraftEntry = EntryFields & { kind: 'draft'; draft: Draft };
 export type RecordEntry = EntryFields & { kind: 'record'; record: Investigation };
 
-/** A row of the Fieldbook: a draft on this phone, or a submitted record. */
+/** A row of the Fieldbook: a draft on this phone, or a record in the account. */
 export type FieldbookEntry = DraftEntry | RecordEntry;
 
+/** An unchanged record keeps its entry, so it is not ranked, indexed or rendered again. */
+const recordEntries = new WeakMap<Investigation, RecordEntry>();
+
 export function createDraftEntry(draft: Draft): DraftEntry {
-  const { id, evidenceType, mode, createdAt, photos } = draft;
   const title = getDraftTitle(draft);
   const time = getCaptureTime(draft);
-  return { kind: 'draft', draft, id, title, evidenceType, mode, ...time, createdAt, photos };
+  return {
+    ...draft,
+    ...time,
+    kind: 'draft',
+    draft,
+    title,
+    headline: getHeadline(title, null),
+    summary: null,
+    mode: isSaveOnly(draft) ? null : draft.mode,
+    position: draft.location,
+    captureDay: getCaptureDay(time),
+  };
 }
 
 export function createRecordEntry(record: Investigation): RecordEntry {
-  return { ...record, kind: 'record', record, photos: record.images };
+  const { lat, lon, accuracyMeters } = record;
+  const summary = summarizeRecord(record);
+  return {
+    ...record,
+    kind: 'record',
+    record,
+    headline: getHeadline(record.title, summary),
+    summary,
+    mode: record.status === 'draft' ? null : record.mode,
+    position: lat === null || lon === null ? null : { lat, lon, accuracyMeters },
+    captureDay: getCaptureDay(record),
+    photos: record.images,
+  };
+}
+
+function getRecordEntry(record: Investigation): RecordEntry {
+  const entry = recordEntries.get(record) ?? createRecordEntry(record);
+  recordEntries.set(record, entry);
+  return entry;
 }
 
 /** A record replaces its draft, which the queue may not have deleted yet. */
@@ -35,18 +77,26 @@ export function listEntries(
   records: ReadonlyMap<string, Investigation>,
 ): FieldbookEntry[] {
   const unsubmittedDrafts = [...drafts.values()].filter(({ id }) => !records.has(id));
-  return [
-    ...unsubmittedDrafts.map(createDraftEntry),
-    ...[...records.values()].map(createRecordEntry),
-  ];
+  return [...unsubmittedDrafts.map(createDraftEntry), ...[...records.values()].map(getRecordEntry)];
 }
 
+/** By "capturedAt", the day as captured decides first, so that a day in two time zones stays whole. */
 export function sortNewestFirst(
   entries: FieldbookEntry[],
   timeField: 'capturedAt' | 'createdAt',
 ): FieldbookEntry[] {
   return entries
-    .map((entry) => ({ entry, time: Date.parse(entry[timeField]) }))
-    .sort((first, second) => second.time - first.time)
+    .map((entry) => ({
+      entry,
+      day: timeField === 'capturedAt' ? Date.parse(entry.captureDay) : 0,
+      time: Date.parse(entry[timeField]),
+    }))
+    .sort((first, second) => second.day - first.day || second.time - first.time)
     .map(({ entry }) => entry);
+}
+
+/** Returns the first analysed photo, which is the one that the entry's name is for. */
+export function getCoverPhoto(entry: FieldbookEntry): PhotoReference | undefined {
+  const analyzedId = entry.kind === 'record' && entry.record.analyzedImageIds[0];
+  return entry.photos.find(({ id }) => id === analyzedId) ?? entry.photos[0];
 }

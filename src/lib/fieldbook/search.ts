@@ -1,5 +1,4 @@
 import type { AnalysisMode, EvidenceType } from '../api/generated/types.gen';
-import { summarizeRecord } from '../investigations/summary';
 import type { FieldbookEntry } from './entries';
 import { foldText, includesTerm, normalizeWords, parseSearchTerms } from './searchText';
 
@@ -22,13 +21,11 @@ interface SearchDocument {
 
 type SearchIndex = { entry: FieldbookEntry; document: SearchDocument }[];
 
-/** Keyed by draft or record. Both are immutable, so an edit folds only its own text again. */
-const documentCache = new WeakMap<object, SearchDocument>();
+const documentCache = new WeakMap<FieldbookEntry, SearchDocument>();
 
-function listNames(entry: FieldbookEntry): (string | undefined)[] {
-  if (entry.kind === 'draft') return [entry.title];
-  const summary = summarizeRecord(entry.record);
-  return [entry.title, summary?.name, summary?.reading?.name, entry.record.result?.primary.label];
+function listNames({ title, summary }: FieldbookEntry): (string | undefined)[] {
+  const bestFit = summary?.reading?.ranking.find(({ candidateNumber }) => candidateNumber === 1);
+  return [title, summary?.name, summary?.reading?.name, bestFit?.label];
 }
 
 function listDetails(entry: FieldbookEntry): (string | null)[] {
@@ -53,9 +50,8 @@ function buildDocument(entry: FieldbookEntry): SearchDocument {
 
 export function buildSearchIndex(entries: FieldbookEntry[]): SearchIndex {
   return entries.map((entry) => {
-    const source = entry.kind === 'draft' ? entry.draft : entry.record;
-    const document = documentCache.get(source) ?? buildDocument(entry);
-    documentCache.set(source, document);
+    const document = documentCache.get(entry) ?? buildDocument(entry);
+    documentCache.set(entry, document);
     return { entry, document };
   });
 }

@@ -29,3 +29,13 @@ export function getHeadline(title: string, summary: RecordSummary | null): Headl
     ? { title: summary.name, subtitle: summary.caption }
     : { title, subtitle: `${summary.name} · ${summary.caption.toLowerCase()}` };
 }
+
+/** Removes the middle of a title longer than `maxLength`, because stops often differ only at the end. */
+export function shortenTitle(title: string, maxLength: number): string {
+  const characters = [...title];
+  if (characters.length <= maxLength) return title;
+  const halfLength = Math.floor((maxLength - 1) / 2);
+  const start = characters.slice(0, halfLength).join('');
+  const end = characters.slice(-halfLength).join('');
+  return `${start.replace(/ \S{0,8}$/, '')}… ${end.replace(/^\S{0,8} /, '')}`;
+}

@@ -1,5 +1,5 @@
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
-import { getDayHeading } from '@/src/lib/fieldbook/dayGroups';
+import { getDayHeading } from '@/src/lib/fieldbook/days';
 import { createDraftEntry, createRecordEntry } from '@/src/lib/fieldbook/entries';
 import { buildSearchIndex, EMPTY_FILTER, searchEntries } from '@/src/lib/fieldbook/search';
 import { buildDraft, buildRecord, NOW } from '../../support/builders';

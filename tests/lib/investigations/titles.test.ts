@@ -1,5 +1,5 @@
 import { summarizeRecord } from '@/src/lib/investigations/summary';
-import { getHeadline, isGeneratedTitle } from '@/src/lib/investigations/titles';
+import { getHeadline, isGeneratedTitle, shortenTitle } from '@/src/lib/investigations/titles';
 import { buildTestedRecord } from '../../support/resultBuilders';
 
 const SUMMARY = summarizeRecord(buildTestedRecord({ choices: { 0: 2, 1: 1 } }));
@@ -37,4 +37,12 @@ test('a generated title stays while the record has no name', () => {
     title: 'Rock, 9 Jan, 09:38',
     subtitle: null,
   });
+});
+
+test.each([
+  ['Stop 6, by the bridge', 'Stop 6, by the bridge'],
+  ['Grès d’Annot onlap above the old railway cutting, stop 14', 'Grès d’Annot… stop 14'],
+  ['🪨'.repeat(40), `${'🪨'.repeat(16)}… ${'🪨'.repeat(16)}`],
+])('"%s" is shortened to "%s"', (title, expectedTitle) => {
+  expect(shortenTitle(title, 34)).toBe(expectedTitle);
 });

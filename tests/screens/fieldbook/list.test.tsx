@@ -11,6 +11,7 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { buildTestedRecord } from '../../support/resultBuilders';
 
 function buildRecords() {
   return [
@@ -60,6 +61,59 @@ test.each([
   await renderApp('/fieldbook', { records: [buildRecord(fields)] });
 
   expect(screen.getByTestId('entry-row')).toHaveTextContent(expectedText);
+});
+
+test.each([
+  ['no finding', {}, /^Limestone.*Best fit · not tested.*Medium/],
+  ['two candidates left', { choices: { 1: 0 } }, /^Limestone or Dolostone.*Still possible.*1 test/],
+  ['one candidate left', { choices: { 0: 2, 1: 1 } }, /^Chert.*Your tests favour this.*2 tests/],
+  ['no candidate left', { choices: { 0: 0, 1: 1 } }, /^None of these fits.*After 2 tests/],
+  ['a determination', { determination: 'Oolite' }, /^Oolite.*Your determination.*Yours/],
+])('the row of an untitled record with %s leads with its name', async (_name, fields, expectedText) => {
+  await renderApp('/fieldbook', {
+    records: [buildTestedRecord({ title: 'Rock, 9 Jan, 09:38', ...fields })],
+  });
+
+  expect(screen.getByTestId('entry-row')).toHaveTextContent(expectedText);
+});
+
+test('the row of a saved record shows its note, and no mode', async () => {
+  const record = buildRecord({ status: 'draft', result: null, note: 'Bedding 152/38 SW' });
+
+  await renderApp('/fieldbook', { records: [record] });
+
+  expect(screen.getByTestId('entry-row')).toHaveTextContent(/152\/38 SW.*Saved.*Rock · 09:38/);
+});
+
+test('stops from one day in another time zone keep their day and clock times', async () => {
+  const records = ['2027-01-04T21:00:00Z', '2027-01-05T11:30:00Z'].map((capturedAt) =>
+    buildRecord({ capturedAt, utcOffsetMinutes: 720 }),
+  );
+
+  await renderApp('/fieldbook', { records });
+
+  expect(screen.getByRole('heading', { name: /January/ })).toHaveTextContent('Tuesday 5 January');
+  expect(screen.getByTestId('entry-list')).toHaveTextContent(/23:30.*09:00/);
+});
+
+test('a layout event that arrives after its row was deleted is ignored', async () => {
+  const { serverData } = await renderApp('/fieldbook', { records: buildRecords() });
+  const { onLayout } = screen.getAllByTestId('list-cell')[2].props;
+  serverData.records.length = 0;
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await screen.findByText('Your Fieldbook is empty');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 0, height: 0 } } })).not.toThrow();
+});
+
+test('a search is kept while one of its matches is open', async () => {
+  await renderApp('/fieldbook', { records: buildRecords() });
+  await enterText('Search the Fieldbook', 'road');
+
+  await pressButton(/Road cut/);
+  await pressButton('Back');
+
+  expect(listRowTitles()).toEqual(['Road cut']);
 });
 
 test('a draft is listed beside the records', async () => {

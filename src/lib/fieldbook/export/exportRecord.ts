@@ -1,11 +1,10 @@
-import type { AnalysisMode, AnalysisResult, Investigation } from '../../api/generated/types.gen';
-import { formatAccuracy, formatCoordinates, type Coordinates } from '../../formatting';
+import type { AnalysisResult, Investigation } from '../../api/generated/types.gen';
+import { formatAccuracy, formatCoordinates } from '../../formatting';
 import { formatCaptureTime, formatUtcOffset } from '../../investigations/captureTime';
 import { EVIDENCE_LABELS, MODE_LABELS } from '../../investigations/labels';
 import { listMarkedObservations, type MarkedObservation } from '../../investigations/marks';
 import { formatFinding } from '../../investigations/ranking';
-import type { PhotoReference } from '../../photos/imageCache';
-import type { FieldbookEntry } from '../entries';
+import type { EntryFields, FieldbookEntry, Position } from '../entries';
 
 /** What a stop has only once it is a record. */
 const EMPTY_RECORD_FIELDS = {
@@ -20,37 +19,28 @@ const EMPTY_RECORD_FIELDS = {
   followUps: [],
 };
 
-type Position = Coordinates & { accuracyMeters: number | null };
-
 /** A draft or a record, in the one shape that every format reads. */
 export interface ExportRecord
-  extends
-    Pick<Investigation, 'id' | 'title' | 'evidenceType' | 'capturedAt' | 'utcOffsetMinutes'>,
-    Pick<Investigation, 'note' | keyof typeof EMPTY_RECORD_FIELDS> {
-  /** Null without a result. */
-  mode: AnalysisMode | null;
-  position: Position | null;
+  extends EntryFields, Pick<Investigation, keyof typeof EMPTY_RECORD_FIELDS> {
   mapUnits: { name: string; ageName: string | null; sourceCitation?: string }[];
-  /** The analysed ones come first, so that the model's photo numbers hold. */
-  photos: (PhotoReference & { id: string })[];
   observations: MarkedObservation[];
 }
 
 function convertEntry(entry: FieldbookEntry): ExportRecord {
   if (entry.kind === 'draft') {
-    const { note, photos, location: position, geoUnits: mapUnits } = entry.draft;
-    const fields = { note, photos, position, mapUnits, mode: null, observations: [] };
-    return { ...entry, ...EMPTY_RECORD_FIELDS, ...fields };
+    const mapUnits = entry.draft.geoUnits;
+    return { ...EMPTY_RECORD_FIELDS, ...entry, mode: null, mapUnits, observations: [] };
   }
-  const { result, images, lat, lon, accuracyMeters, mode, mapContexts } = entry.record;
+  const { result, images, mapContexts } = entry.record;
   const analyzedImages = (result?.analyzedImageIds ?? []).flatMap((imageId) =>
     images.filter(({ id }) => id === imageId),
   );
   return {
     ...entry.record,
-    mode: result && mode,
-    position: lat === null || lon === null ? null : { lat, lon, accuracyMeters },
+    ...entry,
+    mode: result && entry.mode,
     mapUnits: mapContexts,
+    // The analysed photos come first, so that the model's photo numbers hold.
     photos: [...new Set([...analyzedImages, ...images])],
     observations: result ? listMarkedObservations(entry.record) : [],
   };

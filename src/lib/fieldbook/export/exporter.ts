@@ -2,9 +2,7 @@ import { GeistMono_400Regular } from '@expo-google-fonts/geist-mono/400Regular';
 import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import type { Sharing } from '@/src/services/sharing';
-import { summarizeRecord } from '../../investigations/summary';
-import { getHeadline } from '../../investigations/titles';
-import { getDayRange } from '../dayRange';
+import { getDayRange } from '../days';
 import { sortNewestFirst, type FieldbookEntry } from '../entries';
 import { createExportRecord, type ExportRecord } from './exportRecord';
 import { buildPdfHtml, type Notebook } from './pdfDocument';
@@ -25,7 +23,7 @@ interface NotebookOptions extends Pick<Notebook, 'authorName' | 'isIncomplete'> 
 function getNotebookTitle(records: ExportRecord[]): string {
   const [record] = records;
   if (record && records.length === 1)
-    return getHeadline(record.title, summarizeRecord(record)).title;
+    return record.headline.title;
   const { firstDay, lastDay } = getDayRange(records);
   return firstDay === lastDay ? `Fieldbook ${firstDay}` : `Fieldbook ${firstDay} to ${lastDay}`;
 }

@@ -1,9 +1,7 @@
 import { formatCoordinates, formatCount } from '../../formatting';
 import { formatCaptureTime } from '../../investigations/captureTime';
 import { DISCLAIMER } from '../../investigations/labels';
-import { summarizeRecord } from '../../investigations/summary';
-import { getHeadline } from '../../investigations/titles';
-import { formatDayRange, getDayRange } from '../dayRange';
+import { formatDayRange, getDayRange } from '../days';
 import { formatCaptureDetails, formatPosition, type ExportRecord } from './exportRecord';
 import { markup, type Content } from './markup';
 import { renderFigures } from './pdfFigure';
@@ -33,7 +31,7 @@ export interface Notebook {
 
 function renderContents({ records, authorName, isIncomplete }: Notebook): Content {
   const rows = records.map((record, index) => {
-    const { title, subtitle } = getHeadline(record.title, summarizeRecord(record));
+    const { title, subtitle } = record.headline;
     return markup`<tr>
       <td class="mono muted">${index + 1}</td>
       <td><a href="#${record.id}"><b>${title}</b></a>${subtitle && markup`<p class="muted small">${subtitle}</p>`}</td>
@@ -59,7 +57,7 @@ function renderContents({ records, authorName, isIncomplete }: Notebook): Conten
 /** `number` is null in a document of one record, which has no first page for the disclaimer. */
 function renderRecord(record: ExportRecord, number: number | null, photos: PdfPhotos): Content {
   const { result, position, hazardNotices } = record;
-  const { title, subtitle } = getHeadline(record.title, summarizeRecord(record));
+  const { title, subtitle } = record.headline;
   const details = [
     number && `No. ${number}`,
     title !== record.title && subtitle,

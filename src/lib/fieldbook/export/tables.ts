@@ -2,7 +2,6 @@ import type { Feature, Point } from 'geojson';
 import { unparse } from 'papaparse';
 import { formatIsoCaptureTime } from '../../investigations/captureTime';
 import { CONFIDENCE_LABELS, EVIDENCE_LABELS, MODE_LABELS } from '../../investigations/labels';
-import { summarizeResult } from '../../investigations/summary';
 import {
   listFindingTexts,
   listHazardTexts,
@@ -23,7 +22,7 @@ function joinLines(texts: string[] = []): string | null {
 /** Returns the columns of the CSV, which are also the properties of the GeoJSON. */
 function buildRow(record: ExportRecord): Record<string, string | number | null> {
   const { result, position, mode } = record;
-  const reading = result && summarizeResult(result, record);
+  const reading = record.summary && record.summary.reading;
   return {
     id: record.id,
     title: record.title,

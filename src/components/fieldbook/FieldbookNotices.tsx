@@ -4,14 +4,18 @@ import { useAccount } from '@/src/context/AccountContext';
 import { formatCount } from '@/src/lib/formatting';
 import { useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { Notice } from '../ui/Notice';
+import { QueueCostNotice } from './QueueCostNotice';
 
-export function StorageNotices(): ReactElement {
+/** Says where the phone's copy of the Fieldbook or its queue needs attention. */
+export function FieldbookNotices(): ReactElement {
   const { draftStore, fieldbookStore } = useAccount();
   const unreadableCount = useStore(draftStore.state, (state) => state.unreadableCount);
   const hasFailedWrite = useStore(fieldbookStore.state, (state) => state.hasFailedWrite);
   const { missingCount, syncErrorCode } = useSyncStatus();
   return (
     <>
+      <QueueCostNotice mode="quick" />
+      <QueueCostNotice mode="deep" />
       {missingCount > 0 && (
         <Notice
           tone="warning"
