@@ -24,13 +24,8 @@ export async function getInvestigation(user: TestUser, id: string) {
   return (await user.api.get(`/investigations/${id}`)).json();
 }
 
-/** Creates, uploads and submits. Returns the investigation once it has completed or failed. */
-export async function runInvestigation(
-  user: TestUser,
-  { photoNames = ['granite'], ...fields } = {},
-) {
+async function uploadDraft(user: TestUser, { photoNames = ['granite'], ...fields } = {}) {
   const id = randomUUID();
-  await grantConsent(user);
   await user.api.post('/investigations', {
     data: { id, title: 'Quarry block', evidenceType: 'rock', mode: 'quick', ...fields },
   });
@@ -40,6 +35,19 @@ export async function runInvestigation(
     await user.api.post(`/investigations/${id}/images`, { multipart });
     imageIds.push(multipart.id);
   }
+  return { id, imageIds };
+}
+
+/** Saves a record without an analysis, and returns it. */
+export async function saveInvestigation(user: TestUser, fields = {}) {
+  const { id, imageIds } = await uploadDraft(user, fields);
+  return (await user.api.post(`/investigations/${id}/save`, { data: { imageIds } })).json();
+}
+
+/** Creates, uploads and submits. Returns the investigation once it has completed or failed. */
+export async function runInvestigation(user: TestUser, fields = {}) {
+  await grantConsent(user);
+  const { id, imageIds } = await uploadDraft(user, fields);
   await user.api.post(`/investigations/${id}/submit`, { data: { runId: randomUUID(), imageIds } });
   await expect.poll(async () => (await getInvestigation(user, id)).status).not.toBe('processing');
   return getInvestigation(user, id);

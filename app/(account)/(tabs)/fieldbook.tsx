@@ -22,7 +22,12 @@ import {
 } from '@/src/lib/queries/fieldbook';
 import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
-import { buildSearchIndex, EMPTY_FILTER, searchEntries, type FieldbookFilter } from '@/src/lib/fieldbook/search';
+import {
+  buildSearchIndex,
+  EMPTY_FILTER,
+  searchEntries,
+  type FieldbookFilter,
+} from '@/src/lib/fieldbook/search';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { refreshAccount } from '@/src/lib/session/account';
 
@@ -53,7 +58,16 @@ export default function FieldbookScreen(): ReactElement {
     <Screen>
       <TabHeader title="Fieldbook">
         {hasEntries && (
-          <Button label="Export" accessibilityLabel="Export the Fieldbook" icon="share-outline" variant="secondary" isCompact isDisabled={matches.length === 0} onPress={() => setIsExportOpen(true)} style={styles.exportButton} />
+          <Button
+            label="Export"
+            accessibilityLabel="Export the Fieldbook"
+            icon="share-outline"
+            variant="secondary"
+            isCompact
+            isDisabled={matches.length === 0}
+            onPress={() => setIsExportOpen(true)}
+            style={styles.exportButton}
+          />
         )}
       </TabHeader>
       {hasControls && (
@@ -62,7 +76,12 @@ export default function FieldbookScreen(): ReactElement {
           onChange={(query) => changeFilter({ ...filter, query })}
         />
       )}
-      <EntryList ref={listRef} entries={matches} isRanked={filter.query.trim() !== ''} onRefresh={() => refreshAccount(account)}>
+      <EntryList
+        ref={listRef}
+        entries={matches}
+        isRanked={filter.query.trim() !== ''}
+        onRefresh={() => refreshAccount(account)}
+      >
         {hasControls && <FilterBar filter={filter} onChange={changeFilter} />}
         {!isOnline && (
           <View style={styles.offlineBadge}>
@@ -70,8 +89,17 @@ export default function FieldbookScreen(): ReactElement {
           </View>
         )}
         {hasEntries && matches.length === 0 && (
-          <EmptyState icon="search" color="textMuted" title="No matches" message="Try fewer words or another filter. Search looks in names, titles, notes, #tags, findings and map units.">
-            <Button label="Show everything" variant="secondary" onPress={() => changeFilter(EMPTY_FILTER)} />
+          <EmptyState
+            icon="search"
+            color="textMuted"
+            title="No matches"
+            message="Try fewer words or another filter. Search looks in names, titles, notes, #tags, findings and map units."
+          >
+            <Button
+              label="Show everything"
+              variant="secondary"
+              onPress={() => changeFilter(EMPTY_FILTER)}
+            />
           </EmptyState>
         )}
         {hasEntries && <ServerNotice />}
@@ -85,7 +113,11 @@ export default function FieldbookScreen(): ReactElement {
         )}
       </EntryList>
       {isExportOpen && (
-        <ExportSheet entries={matches} isIncomplete={isIncomplete} onClose={() => setIsExportOpen(false)} />
+        <ExportSheet
+          entries={matches}
+          isIncomplete={isIncomplete}
+          onClose={() => setIsExportOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -50,7 +50,11 @@ export default function HomeScreen(): ReactElement {
           </EmptyState>
         )}
         {hasNoEntries && syncErrorCode !== null && (
-          <LoadFailure title="Your Fieldbook didn’t load" errorCode={syncErrorCode} onRetry={() => refreshAccount(account)} />
+          <LoadFailure
+            title="Your Fieldbook didn’t load"
+            errorCode={syncErrorCode}
+            onRetry={() => refreshAccount(account)}
+          />
         )}
         <HomeChallenge size={hasNoEntries ? 'regular' : 'compact'} />
       </ScreenContent>

@@ -42,7 +42,9 @@ function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
       handlerRef.current = undefined;
     };
   }, [onLayout]);
-  return <View {...viewProps} testID="list-cell" onLayout={(event) => handlerRef.current?.(event)} />;
+  return (
+    <View {...viewProps} testID="list-cell" onLayout={(event) => handlerRef.current?.(event)} />
+  );
 }
 
 const ListItem = memo(function ListItem({ entry, heading, timeLabel }: ItemProps): ReactElement {
@@ -70,9 +72,17 @@ export function EntryList({ entries, isRanked, onRefresh, ref, children }: Props
       getItemType={({ kind }) => kind}
       renderItem={({ item, index }) =>
         isRanked ? (
-          <ListItem entry={item} heading={index === 0 ? `${entries.length} found` : null} timeLabel={formatShortCaptureTime(item)} />
+          <ListItem
+            entry={item}
+            heading={index === 0 ? `${entries.length} found` : null}
+            timeLabel={formatShortCaptureTime(item)}
+          />
         ) : (
-          <ListItem entry={item} heading={getDayHeading(item, entries[index - 1], today)} timeLabel={formatCaptureClock(item)} />
+          <ListItem
+            entry={item}
+            heading={getDayHeading(item, entries[index - 1], today)}
+            timeLabel={formatCaptureClock(item)}
+          />
         )
       }
       CellRendererComponent={ListCell}

@@ -28,7 +28,9 @@ export function AllowancePills(): ReactElement {
         style={[styles.pill, styles.button]}
       >
         <Icon name="layers" size={16} color="accent" />
-        <AppText variant="captionStrong">{formatCount(profile.creditBalance, 'Deep credit')}</AppText>
+        <AppText variant="captionStrong">
+          {formatCount(profile.creditBalance, 'Deep credit')}
+        </AppText>
         <Icon name="add" size={16} color="accent" />
       </Touchable>
       {scanCount === 0 && (

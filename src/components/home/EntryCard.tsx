@@ -31,7 +31,8 @@ export function EntryCard({ entry, size }: Props): ReactElement {
   const { titleVariant, maxTitleLength } = SIZES[size];
   const { id, headline, summary, evidenceType } = entry;
   const photo = getCoverPhoto(entry);
-  const nextStep = size === 'large' && summary?.state !== 'determined' && summary?.reading?.nextStep;
+  const nextStep =
+    size === 'large' && summary?.state !== 'determined' && summary?.reading?.nextStep;
   return (
     <Touchable
       testID="entry-row"
@@ -41,7 +42,11 @@ export function EntryCard({ entry, size }: Props): ReactElement {
       {photo ? (
         <Photo photo={photo} variant="cover" style={StyleSheet.absoluteFill} />
       ) : (
-        <Image source={require('@/assets/images/contours.png')} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={require('@/assets/images/contours.png')}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View style={styles.header}>
         <View style={styles.badge}>

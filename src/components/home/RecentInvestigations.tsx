@@ -20,7 +20,11 @@ export function RecentInvestigations({ entries }: Props): ReactElement {
       title="Recent"
       action={{ label: 'See all', onPress: () => router.navigate('/fieldbook') }}
     >
-      {latestEntry ? <EntryCard key={latestEntry.id} entry={latestEntry} size="large" /> : <EntryCardSkeleton />}
+      {latestEntry ? (
+        <EntryCard key={latestEntry.id} entry={latestEntry} size="large" />
+      ) : (
+        <EntryCardSkeleton />
+      )}
       {earlierEntries.length > 0 && (
         <View style={styles.row}>
           {earlierEntries.map((entry) => (

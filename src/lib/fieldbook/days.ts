@@ -14,7 +14,10 @@ export function getDayRange(entries: EntryFields[]): DayRange {
   return { firstDay, lastDay: days.at(-1) ?? firstDay };
 }
 
-export function isInDayRange({ captureDay }: EntryFields, { firstDay, lastDay }: DayRange): boolean {
+export function isInDayRange(
+  { captureDay }: EntryFields,
+  { firstDay, lastDay }: DayRange,
+): boolean {
   return captureDay >= firstDay && captureDay <= lastDay;
 }
 

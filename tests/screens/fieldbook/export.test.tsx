@@ -17,7 +17,12 @@ const ENCODED_PHOTO = { base64: 'AAAA', width: 1200, height: 900 };
 
 function buildStops() {
   return [5, 6, 7].map((day) =>
-    buildRecord({ title: `Stop ${day}`, capturedAt: `2027-01-0${day}T23:59:00Z`, lat: 50.5, lon: 1 }),
+    buildRecord({
+      title: `Stop ${day}`,
+      capturedAt: `2027-01-0${day}T23:59:00Z`,
+      lat: 50.5,
+      lon: 1,
+    }),
   );
 }
 
@@ -58,7 +63,12 @@ describe('the exported records', () => {
     act(() => context.setOnline(false));
     await pressButton('Export the Fieldbook');
 
-    expect(await exportCsvColumn(context, 'title')).toEqual(['Stop 5', 'Stop 6', 'Stop 7', 'Stop 9']);
+    expect(await exportCsvColumn(context, 'title')).toEqual([
+      'Stop 5',
+      'Stop 6',
+      'Stop 7',
+      'Stop 9',
+    ]);
   });
 
   test('are those that the search shows', async () => {
@@ -143,7 +153,9 @@ describe('a PDF', () => {
 
     await openExportSheet({ records: [buildRecord({ images })] });
 
-    expect(await screen.findByRole('button', { name: 'Export', disabled: isDeclined })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Export', disabled: isDeclined }),
+    ).toBeOnTheScreen();
     expect(screen.queryByText(/Narrow the dates/) !== null).toBe(isDeclined);
   });
 

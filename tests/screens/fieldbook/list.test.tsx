@@ -69,13 +69,16 @@ test.each([
   ['one candidate left', { choices: { 0: 2, 1: 1 } }, /^Chert.*Your tests favour this.*2 tests/],
   ['no candidate left', { choices: { 0: 0, 1: 1 } }, /^None of these fits.*After 2 tests/],
   ['a determination', { determination: 'Oolite' }, /^Oolite.*Your determination.*Yours/],
-])('the row of an untitled record with %s leads with its name', async (_name, fields, expectedText) => {
-  await renderApp('/fieldbook', {
-    records: [buildTestedRecord({ title: 'Rock, 9 Jan, 09:38', ...fields })],
-  });
+])(
+  'the row of an untitled record with %s leads with its name',
+  async (_name, fields, expectedText) => {
+    await renderApp('/fieldbook', {
+      records: [buildTestedRecord({ title: 'Rock, 9 Jan, 09:38', ...fields })],
+    });
 
-  expect(screen.getByTestId('entry-row')).toHaveTextContent(expectedText);
-});
+    expect(screen.getByTestId('entry-row')).toHaveTextContent(expectedText);
+  },
+);
 
 test('the row of a saved record shows its note, and no mode', async () => {
   const record = buildRecord({ status: 'draft', result: null, note: 'Bedding 152/38 SW' });

@@ -3,7 +3,14 @@ import { buildFollowUp, buildRecord, buildResult, PROCESSING } from '../../suppo
 import { createErrorResponse, hangRequest } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { doublePressButton, setAppState } from '../../support/flows';
-import { advanceTime, enterText, launchApp, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import { createTestContext, type TestContext } from '../../support/testContext';
 
 const EMPTY_TITLE = 'No investigations yet — start one';

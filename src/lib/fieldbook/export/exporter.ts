@@ -22,8 +22,7 @@ interface NotebookOptions extends Pick<Notebook, 'authorName' | 'isIncomplete'> 
 
 function getNotebookTitle(records: ExportRecord[]): string {
   const [record] = records;
-  if (record && records.length === 1)
-    return record.headline.title;
+  if (record && records.length === 1) return record.headline.title;
   const { firstDay, lastDay } = getDayRange(records);
   return firstDay === lastDay ? `Fieldbook ${firstDay}` : `Fieldbook ${firstDay} to ${lastDay}`;
 }
