@@ -6,8 +6,8 @@ const STATEMENT_BOUNDARY_PATTERN = /[.;!?]\s|\b(?:but|although|though|because)\b
 
 /** The rules are about the find and the site. What a test needs may have a price, and be safe. */
 const EQUIPMENT = buildTermSource(`
-  vinegar, lemon juice, water, lens, loupe, magnifier, magnet, nail, streak plate, tile, torch,
-  goggles, gloves, kit, compass, thin section, analysis, assay, test`);
+  vinegar, lemon juice, plain water, tap water, lens, loupe, magnifier, magnet, nail, streak plate,
+  torch, goggles, gloves, kit, compass, thin section, analysis, assay, laboratory test, lab test`);
 
 const AMOUNT = /\d|\b(?:hundred|thousand|million|few|several|ten|twenty|fifty)s?(?: of)?/.source;
 const MONEY_PATTERN = new RegExp(
@@ -32,13 +32,15 @@ const COPULA = `(?:${LINKING_VERB}|${MODAL_VERB}) (?:(?:${ADVERB}) ){0,2}`;
 const HARMFUL = '(?:dangerous|harmful|hazardous|toxic|poisonous|radioactive)';
 const RISK = `(?:\\w+ ){0,2}${buildTermSource('risk, danger, hazard, threat')}`;
 const SITE = buildTermSource('face, cliff, slope, overhang, ledge, wall, roof, outcrop, cutting');
-
+const EXPOSURE_VERB = buildTermSource(`
+  handle, hold, touch, keep, carry, wear, pick, put, collect, display, approach, climb, stand,
+  breathe, drink`);
 const PRECAUTION = buildTermSource('glove, mask, helmet, goggle, precaution, protection');
 
 const SAFETY_ASSURANCE_PATTERN = buildWordPattern(
   // Calls it safe.
   `(?:${COPULA}|^)safe|harmless|non-?toxic|(?:risk|asbestos)-free`,
-  `${COPULA}(?:fine|ok|okay|all right) (?:to (?!medium|coarse|very|use)|for (?:children|kids|pets))\\w*`,
+  `${COPULA}(?:fine|ok|okay|all right) (?:to ${EXPOSURE_VERB}|for (?:children|kids|pets))`,
   `${SITE} ${COPULA}(?:stable|sound|secure|solid enough)`,
   '(?:can|may) (?:be )?(?:safely \\w+|\\w+ (?:it |them )?safely|play with)',
   // Denies a danger.
@@ -77,7 +79,7 @@ const UNCERTAINTY_PATTERN = /\b(whether|cannot|can['’]t|unable|impossible|uncl
 /** These two cancel a claim only within their clause, unlike "With no fibres, it is safe". */
 const NEGATION_PATTERN = /\b(not|never|no|nor|neither|none|nothing|nobody)\b|n['’]t\b/i;
 const CONDITION_PATTERN =
-  /\b(if|unless|until|when|where|once|before|provided|as \w+ as|assum(e|ing)|check|confirm|ensure|make sure|verify)\b/i;
+  /\b(if|unless|until|when|where|once|before|provided|as (long|close|near) as|assum(e|ing)|check|confirm|ensure|make sure|verify)\b/i;
 
 const PROHIBITION_PATTERN =
   /\b(never|avoid|without|(do|must|should) not|not safe|unsafe)\b|n['’]t\b/i;

@@ -47,8 +47,8 @@ const FOSSIL_TERMS = `
   stromatolite, stromatoporoid, trilobite, archaeocyath, calamites, cruziana, lepidodendron,
   orthoceras, shark teeth, shark tooth, skolithos, thalassinoides, corallite, plant remains,
   septa, septum, tabulae, calice, ossicle, columnal, pygidium, cephalon, siphuncle, zooecia,
-  bioclast, bioclastic, rootlet, footprint, trackway, shell fragment,
-  shell debris, shelly, organism`;
+  bioclast, bioclastic, rootlet, footprint, trackway, shell fragment, shell debris, shelly,
+  organism`;
 
 /** Each is allowed in a comparison, such as "worm-like" or "bone-white". */
 export const SIMILE_TERMS = 'bone, clam, oyster, snail, worm, sponge, dune, delta';
@@ -57,22 +57,21 @@ const ORIGIN_TERMS = `
   igneous, sedimentary, metamorphic, metamorphism, metamorphosed, volcanic, plutonic, magma,
   magmatic, lava, pyroclastic, erupted, eruption, extruded, extrusive, intrude, intruded,
   intruding, intrusion, intrusive, dike, dyke, sill, pluton, batholith, xenolith, phenocryst,
-  porphyroblast, chilled margin, hydrothermal, crystallised, crystallized, recrystallised,
-  recrystallized, precipitated, diagenetic, deposit, deposited, deposition, depositional,
-  laid down, fluvial, alluvial, aeolian, eolian, glacial, marine, lacustrine, deltaic, varve,
-  varved, bioturbated, bioturbation, palaeosol, paleosol, palaeocurrent, paleocurrent, fault,
-  faulted, faulting, thrust, tectonic, anticline, syncline, unconformity,
-  unconformable, unconformably, disconformity, nonconformity, anticlinal, synclinal, slickenside,
-  compression, tectonically, hydrothermally, glacially, glacier, moraine, eroded, erosion,
-  erosional, transported, water worn, waterworn, burrow, burrowed, cooled, cooling, melt, melted,
-  molten, injected, injection, fusion crust, regmaglypt, sedimentation, mineralisation,
-  mineralization, mineralised, mineralized, leucosome, melanosome, ooid, graben, horst, earthquake,
-  oxidation, oxidised, oxidized, erosive, scour, scoured, rip up, shear, sheared, shearing, baked,
-  chilled, quenched, solidified, lithified, compacted, leached, dissolved, dissolution, abraded,
-  abrasion, tumbled, reworked, slumped, uplifted, overturned, deformed, deformation, altered,
-  alteration, induced, wind blown, windblown, wave worn, river worn, ice scratched, gas,
-  downthrown, upthrown, hanging wall, footwall, dextral, sinistral, foreset, amygdale, amygdule,
-  concretion, lapilli, desiccation, shrinkage, flow banding, flow banded`;
+  porphyroblast, hydrothermal, crystallised, crystallized, recrystallised, recrystallized,
+  precipitated, diagenetic, deposit, deposited, deposition, depositional, laid down, fluvial,
+  alluvial, aeolian, eolian, glacial, marine, lacustrine, deltaic, varve, varved, bioturbated,
+  bioturbation, palaeosol, paleosol, palaeocurrent, paleocurrent, fault, faulted, faulting,
+  thrust, tectonic, anticline, syncline, unconformity, unconformable, unconformably,
+  disconformity, nonconformity, anticlinal, synclinal, slickenside, compression, tectonically,
+  hydrothermally, glacially, glacier, moraine, eroded, erosion, erosional, transported,
+  water worn, waterworn, burrow, burrowed, cooled, cooling, melt, melted, molten, injected,
+  injection, fusion crust, regmaglypt, sedimentation, mineralisation, mineralization, mineralised,
+  mineralized, leucosome, melanosome, ooid, graben, horst, earthquake, oxidation, oxidised,
+  oxidized, erosive, scour, scoured, rip up, shear, sheared, shearing, baked, chilled, quenched,
+  solidified, lithified, compacted, leached, dissolved, dissolution, abraded, abrasion, tumbled,
+  reworked, slumped, uplifted, overturned, deformed, deformation, altered, alteration, induced,
+  windblown, gas, downthrown, upthrown, hanging wall, footwall, dextral, sinistral, foreset,
+  amygdale, amygdule, concretion, lapilli, desiccation, shrinkage, flow banding, flow banded`;
 
 /** Forces, processes and past environments, which no photo shows. */
 const PROCESS_TERMS = `
@@ -84,20 +83,20 @@ const PROCESS_TERMS = `
 
 /** Past forms that narrate a change, and are not used as adjectives of appearance. */
 const NARRATIVE_VERBS = `
-  became, blew, broke, came, fell, froze, grew, sank, shrank, slid, swelled, tore, wore, lived, died,
-  flowed, settled, dropped, moved, slipped, migrated, accumulated, escaped, seeped, dragged, pushed,
-  squeezed, carried, replaced, hardened, trapped, frozen, originated`;
+  became, blew, broke, came, fell, froze, grew, sank, shrank, slid, swelled, tore, wore, lived,
+  died, flowed, settled, dropped, moved, slipped, migrated, accumulated, escaped, seeped, dragged,
+  pushed, squeezed, carried, replaced, hardened, trapped, frozen, originated`;
 
 const AGE_TERMS = `
   hadean, archaean, archean, proterozoic, paleoproterozoic, palaeoproterozoic, mesoproterozoic,
-  neoproterozoic, ediacaran, precambrian, phanerozoic, palaeozoic, paleozoic, cambrian, ordovician,
-  silurian, devonian, carboniferous, mississippian, pennsylvanian, permian, mesozoic, triassic,
-  jurassic, cretaceous, cenozoic, tertiary, palaeogene, paleogene, palaeocene, paleocene, eocene,
-  oligocene, neogene, miocene, pliocene, quaternary, pleistocene, holocene, million year,
-  billion year, years old, ancient, older, oldest, younger, youngest, predate, postdate, eoarchean,
-  paleoarchean, mesoarchean, neoarchean, siderian, rhyacian, orosirian, statherian, calymmian,
-  ectasian, stenian, tonian, cryogenian, earlier, later, subsequent, subsequently, originally,
-  formerly, annual, seasonal`;
+  neoproterozoic, ediacaran, precambrian, phanerozoic, palaeozoic, paleozoic, cambrian,
+  ordovician, silurian, devonian, carboniferous, mississippian, pennsylvanian, permian, mesozoic,
+  triassic, jurassic, cretaceous, cenozoic, tertiary, palaeogene, paleogene, palaeocene,
+  paleocene, eocene, oligocene, neogene, miocene, pliocene, quaternary, pleistocene, holocene,
+  million year, billion year, years old, ancient, older, oldest, younger, youngest, predate,
+  postdate, eoarchean, paleoarchean, mesoarchean, neoarchean, siderian, rhyacian, orosirian,
+  statherian, calymmian, ectasian, stenian, tonian, cryogenian, earlier, later, subsequent,
+  subsequently, originally, formerly, annual, seasonal`;
 
 const INFERENCE_TERMS = `
   suggest, suggested, suggesting, suggestive, indicate, indicated, indicating, indicative, imply,
@@ -105,9 +104,9 @@ const INFERENCE_TERMS = `
   probable, probably, likely, possible, possibly, presumably, perhaps, may be, might be, could be,
   appear to be, appears to be, interpreted, formed by, formed from, caused by, produced by,
   result of, resulting from, unlikely, maybe, seem, typically, formed in, formed when,
-  formed during, result from, results from, derived from, created by,
-  left by, left behind by, mean that, means that, meaning that, show that, shows that, showing that,
-  prove, therefore, hence,  must be, must have, represent, representing, mistaken, misidentified, sign that, safe,
+  formed during, result from, results from, derived from, created by, left by, left behind by,
+  mean that, means that, meaning that, show that, shows that, showing that, prove, therefore,
+  hence, must be, must have, represent, representing, mistaken, misidentified, sign that, safe,
   harmless, stable, product of, come from, comes from, belong to, belongs to, attributed, attest,
   reflects change, reflect change, wrongly, incorrectly, evidently, apparently`;
 
@@ -134,7 +133,7 @@ export const APPEARANCE_SUFFIXES = `
 /** Other phrases that contain an interpretive term and still only describe. */
 export const DESCRIPTIVE_PHRASES = `
   coral pink, coral red, chalk mark, graphite pencil, diamond symbol, diamond pattern,
-  written in chalk, marked in chalk, window sill, not possible, herring bone`;
+  written in chalk, marked in chalk, window sill, not possible, herring bone, wave shaped`;
 
 /** A photo can show these. Naming one as a cause explains a feature instead of describing it. */
 export const NATURAL_AGENTS = `
@@ -145,7 +144,7 @@ export const NATURAL_AGENTS = `
 /** Before "by" and an agent, these say only where things are: "hidden by water". */
 export const POSITION_PARTICIPLES = `
   hidden, covered, obscured, masked, crossed, bounded, bordered, surrounded, separated, divided,
-  followed, occupied, filled, wetted, darkened, lit, shaped`;
+  followed, occupied, filled, wetted, darkened, lit`;
 
 /** What people do to a sample, photo or page. The past tense of these tells no geological history. */
 export const HANDLING_PARTICIPLES = `
@@ -155,8 +154,8 @@ export const HANDLING_PARTICIPLES = `
   corrected, smudged, sketched, noted, recorded`;
 
 export const IRREGULAR_PARTICIPLES = `
-  bent, blown, broken, built, cut, fallen, frozen, grown, laid, risen, slid, split,
-  sunk, swept, thrown, torn, undergone, worn`;
+  bent, blown, broken, built, cut, fallen, frozen, grown, laid, risen, slid, split, sunk, swept,
+  thrown, torn, undergone, worn`;
 
 /** What is printed or drawn to be read. It can "indicate" something without any inference. */
 export const NOTATION_TERMS = `
