@@ -19,7 +19,7 @@ function readFixture(fileName: string) {
 export const releasedApi = JSON.parse(await readFixture('api.json'));
 
 /** Uses a connection of its own, because the dump changes the settings of its session. */
-async function restoreDump(databaseUrl: string) {
+export async function restoreDump(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(await readFixture('database.sql'));
