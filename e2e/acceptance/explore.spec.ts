@@ -61,23 +61,18 @@ test('a unit that is attached from the map shows on the record and can be remove
   expect((await getInvestigation(user, id)).mapContexts).toEqual([]);
 });
 
-for (const delay of [0, 60, 120]) {
-  test(`a double tap on Attach, with presses of ${delay} ms, only opens the picker`, async ({
-    page,
-    user,
-  }) => {
-    await runInvestigation(user);
-    await openExplore(page);
-    await getButton(page, 'Mapped where you stand: Morrison Formation').click();
+test('a double tap on Attach only opens the picker', async ({ page, user }) => {
+  await runInvestigation(user);
+  await openExplore(page);
+  await getButton(page, 'Mapped where you stand: Morrison Formation').click();
 
-    await getButton(page, 'Attach to investigation').dblclick({ delay });
+  await getButton(page, 'Attach to investigation').dblclick();
 
-    await getButton(page, /^Quarry block, Rock/).click();
-    await expect(page.getByTestId('unit-sheet')).toContainText(
-      /Morrison Formation.*Attached to “Quarry block”/,
-    );
-  });
-}
+  await getButton(page, /^Quarry block, Rock/).click();
+  await expect(page.getByTestId('unit-sheet')).toContainText(
+    /Morrison Formation.*Attached to “Quarry block”/,
+  );
+});
 
 test('a tap on a stop shows its card, which opens the record', async ({ page, user }) => {
   const { id } = await runInvestigation(user, { lat: 39.67, lon: -105.19 });

@@ -18,6 +18,7 @@ import type { GeologyMapProps } from '@/src/services/geologyMap';
 import { colors, spacing } from '@/src/theme';
 import { Sheet } from '../ui/Sheet';
 import { LocationErrorCard } from './LocationErrorCard';
+import { LookupErrorCard } from './LookupErrorCard';
 import { MapControls } from './MapControls';
 import { ScaleBar } from './ScaleBar';
 import { StopCard } from './StopCard';
@@ -113,20 +114,24 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
             >
               <ScaleBar liveViewport={camera.liveViewport} />
             </MapControls>
+            <LookupErrorCard nearby={nearby} />
           </View>
           <View style={[styles.overlay, { bottom: cardBottom }]} onLayout={handleCardLayout}>
-            <StopCard stops={stops} />
-            {!stops.selectedStop && location.errorCode !== dismissedErrorCode && (
-              <LocationErrorCard
-                location={location}
-                onDismiss={() => setDismissedErrorCode(location.errorCode)}
-              />
-            )}
-            {!stops.selectedStop && (
-              <UnderfootCard
-                location={location}
-                onSelect={(unit) => selectUnit(unit, location.position)}
-              />
+            {stops.selectedStop ? (
+              <StopCard stops={stops} />
+            ) : (
+              <>
+                {location.errorCode !== dismissedErrorCode && (
+                  <LocationErrorCard
+                    location={location}
+                    onDismiss={() => setDismissedErrorCode(location.errorCode)}
+                  />
+                )}
+                <UnderfootCard
+                  location={location}
+                  onSelect={(unit) => selectUnit(unit, location.position)}
+                />
+              </>
             )}
           </View>
         </>
@@ -151,5 +156,11 @@ export function ExploreMap({ GeologyMap, location }: Props): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  overlay: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
+  overlay: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 });

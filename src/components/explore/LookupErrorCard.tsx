@@ -50,7 +50,8 @@ interface Props {
 }
 
 export function LookupErrorCard({ nearby }: Props): ReactElement | null {
-  const content = ERROR_CONTENT[nearby.status];
+  const { status, units, loadedAt, retryLookups } = nearby;
+  const content = ERROR_CONTENT[status];
   useAnnouncement(useIsFocused() ? content?.title : undefined);
 
   if (!content) return null;
@@ -62,23 +63,23 @@ export function LookupErrorCard({ nearby }: Props): ReactElement | null {
           {content.title}
         </AppText>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {content.message}
+          {loadedAt && units.length > 0
+            ? `Showing what you loaded on ${formatDate(loadedAt)}`
+            : content.message}
         </AppText>
-        {nearby.units.length > 0 && nearby.loadedAt !== undefined && (
-          <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
-            Showing what you loaded on {formatDate(nearby.loadedAt)}
-          </AppText>
-        )}
-        {nearby.status !== 'empty' && (
-          <TextButton label="Retry" onPress={nearby.retryLookups} style={styles.retry} />
-        )}
       </View>
+      {status !== 'empty' && <TextButton label="Retry" onPress={retryLookups} />}
     </GlassPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1, gap: 2 },
-  retry: { justifyContent: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

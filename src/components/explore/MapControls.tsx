@@ -8,7 +8,6 @@ import { GlassPanel } from '../ui/GlassPanel';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
-import { LookupErrorCard } from './LookupErrorCard';
 import { formatUnitCount } from './UnitList';
 
 interface Props {
@@ -16,7 +15,7 @@ interface Props {
   location: UserLocation;
   onOpenList: () => void;
   onRecenter: () => void;
-  /** Shown below the lookup's status. */
+  /** Shown below the status pill. */
   children: ReactNode;
 }
 
@@ -61,7 +60,6 @@ export function MapControls({
     <View style={styles.row}>
       <View style={styles.statuses}>
         {renderPill()}
-        <LookupErrorCard nearby={nearby} />
         {children}
       </View>
       <IconButton

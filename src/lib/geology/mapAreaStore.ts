@@ -42,7 +42,7 @@ const storedUnitSchema = zGeoUnit
   .extend({ polygons: z.array(z.array(z.array(z.number()))) });
 type StoredUnit = z.infer<typeof storedUnitSchema>;
 
-/** Stores each vertex as integer steps from the previous one, which is a third of the size. */
+/** Stores each vertex as integer steps from the previous one, which more than halves the size. */
 function encodeRing(ring: GeoPosition[]): number[] {
   const steps = ring.flat().map((degrees) => Math.round(degrees * STEPS_PER_DEGREE));
   return steps.map((step, index) => step - (steps[index - 2] ?? 0));
