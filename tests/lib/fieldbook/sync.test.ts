@@ -143,3 +143,75 @@ test('a cached record that cannot be parsed is fetched again', async () => {
 
   expect(listRecords()).toHaveLength(1);
 });
+
+test('the first sync of 2,000 records requests the profile once', async () => {
+  const records = Array.from({ length: 2000 }, () => buildRecord({ images: [] }));
+  const context = await createUploadContext({ records });
+
+  await launchSession(context);
+
+  expect(context.api.listRequests('GET /account')).toHaveLength(1);
+});
+
+describe('after a backup is restored', () => {
+  test.each([
+    ['a lower version', { version: 3, updatedAt: '2027-01-01T00:00:00Z' }],
+    ['the same version with other content', { version: 9, updatedAt: '2027-01-10T00:00:00Z' }],
+  ])('%s replaces the stored record', async (_name, fields) => {
+    const context = await createUploadContext({ records: [buildRecord({ version: 9 })] });
+    const { syncRecords, listRecords } = await launchSession(context);
+    Object.assign(context.serverData.records[0], fields, { title: 'Restored' });
+
+    await syncRecords();
+
+    expect(listRecords()).toMatchObject([{ title: 'Restored' }]);
+  });
+
+  test('a deleted record returns with its thumbnail', async () => {
+    const { context, records, syncRecords, listRecords } = await launchWithRecords(1);
+    context.serverData.records = [];
+    await syncRecords();
+    context.serverData.records = records;
+
+    await syncRecords();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listRecords()).toHaveLength(1);
+    expect(context.services.photoStorage.paths.size).toBe(1);
+  });
+});
+
+describe('with a newer server', () => {
+  async function syncWithFields(fields: object, otherCount = 0) {
+    const others = Array.from({ length: otherCount }, () => buildRecord());
+    const context = await createUploadContext({ records: [buildRecord(fields), ...others] });
+    return (await launchSession(context)).listRecords();
+  }
+
+  test('all 120 records sync when one has a new failureCode', async () => {
+    expect(await syncWithFields({ failureCode: 'solar_flare' }, 119)).toHaveLength(120);
+  });
+
+  test('a record that cannot be parsed blocks no other', async () => {
+    expect(await syncWithFields({ title: { en: 'Quarry block' } }, 119)).toHaveLength(119);
+  });
+
+  test.each([
+    ['field', { weather: 'rain' }, { title: 'Quarry block' }],
+    ['failureCode', { failureCode: 'solar_flare' }, { failureCode: 'internal_error' }],
+    ['status', { status: 'archived' }, { status: 'unknown' }],
+    ['evidenceType', { evidenceType: 'thin_section' }, { evidenceType: 'unknown' }],
+    [
+      'hazard',
+      { hazardNotices: [{ hazard: 'radioactive', title: 'Radioactive', message: 'Keep away.' }] },
+      { hazardNotices: [{ hazard: 'unknown', title: 'Radioactive', message: 'Keep away.' }] },
+    ],
+    [
+      'cap reason',
+      { result: { ...buildResult(), confidenceCapReasons: [{ code: 'wet', photoNumbers: [] }] } },
+      { result: { confidenceCapReasons: [{ code: 'unknown' }] } },
+    ],
+  ])('a new %s gets its fallback', async (_name, fields, expected) => {
+    expect(await syncWithFields(fields)).toMatchObject([expected]);
+  });
+});

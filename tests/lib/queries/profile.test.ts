@@ -1,0 +1,30 @@
+import { readStoredProfile, refreshProfile, updateProfile } from '@/src/lib/queries/profile';
+import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
+
+test('a fetched profile is stored for an offline launch', async () => {
+  const context = await createUploadContext();
+  context.serverData.profile.creditBalance = 7;
+
+  await launchSession(context);
+
+  expect(await readStoredProfile()).toMatchObject({ profile: { creditBalance: 7 } });
+});
+
+test('a slow profile response does not overwrite a later update', async () => {
+  const context = await createUploadContext();
+  const session = await launchSession(context);
+  const delivery = createDeferred();
+  context.api.interceptRouteOnce('GET /account', (commitRequest) => {
+    const response = commitRequest();
+    return delivery.promise.then(() => response);
+  });
+
+  const refresh = refreshProfile(session);
+  await jest.advanceTimersByTimeAsync(0);
+  await updateProfile(session, { displayName: 'Inge Lehmann' });
+  delivery.resolve();
+  await refresh;
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await readStoredProfile()).toMatchObject({ profile: { displayName: 'Inge Lehmann' } });
+});
