@@ -12,7 +12,8 @@ export const colors = {
   /** Behind a transparent photo. The server flattens it on the same colour. */
   photoMatte: '#FFFFFF',
   border: '#2C2C2E',
-  borderStrong: '#55555A',
+  /** For inputs and controls. Its contrast with the page is over 3:1, which survives glare. */
+  borderStrong: '#5B5B60',
 
   text: '#F5F5F7',
   textSecondary: '#C6C6C8',

@@ -50,7 +50,7 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        styles[isDisabled ? 'secondary' : variant],
+        styles[isDisabled ? 'disabled' : variant],
         isCompact && styles.compact,
         style,
       ]}
@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.pill },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },
-  secondary: { backgroundColor: colors.control, borderColor: colors.border },
+  secondary: { backgroundColor: colors.control, borderColor: colors.borderStrong },
+  disabled: { backgroundColor: colors.control, borderColor: colors.border },
   verification: {
     backgroundColor: getTint('verification'),
     borderColor: colors.verificationBorder,

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.input,
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },

@@ -35,7 +35,7 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: getCircleStyle(TOUCH_TARGET_SIZE),
-  filled: { backgroundColor: colors.control, borderWidth: 1, borderColor: colors.border },
+  filled: { backgroundColor: colors.control, borderWidth: 1, borderColor: colors.borderStrong },
   accent: { backgroundColor: colors.accent },
   disabled: { opacity: 0.4 },
 });

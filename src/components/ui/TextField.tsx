@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   box: {
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.input,
   },
   focused: { borderColor: colors.accent },

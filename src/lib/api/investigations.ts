@@ -35,7 +35,7 @@ function requestInvestigation(
   return api.requestJson(zInvestigation, { method, url: `/investigations${path}`, data });
 }
 
-/** Requires 204, because a captive portal answers 200 to any request. */
+/** Requires 204, because a captive portal responds with 200 to any request. */
 async function requestNoContent(
   api: ApiClient,
   method: 'POST' | 'DELETE',

@@ -46,7 +46,7 @@ interface RecordActions {
   askFollowUp: (question: string) => Promise<void>;
   requestReassessment: () => Promise<void>;
   reportOutput: (reason: string) => Promise<void>;
-  /** Calls `onDeleted` once the server has deleted it, before it leaves the store. */
+  /** Calls `onDeleted` once the server has deleted it, so that the caller can leave its screen first. */
   deleteRecord: (onDeleted: () => void) => Promise<void>;
 }
 
@@ -142,7 +142,10 @@ export function createRecordActions(account: Account, id: string): RecordActions
     reportOutput: (reason) =>
       investigationsApi.createReport(api, id, reason).catch(refetchAndThrow),
     async deleteRecord(onDeleted) {
-      await investigationsApi.deleteInvestigation(api, id).catch(refetchAndThrow);
+      await investigationsApi.deleteInvestigation(api, id).catch(refetchAndThrow).catch((error: unknown) => {
+        // The record is gone after a lost response, or after a deletion on another phone.
+        if (getErrorCode(error) !== 'investigation_deleted') throw error;
+      });
       onDeleted();
       await fieldbookStore.deleteRecords([id]);
     },

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { buildRecord, USER_ID } from '../../support/builders';
+import { buildRecord, buildResult, USER_ID } from '../../support/builders';
 import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
 import { restoreWrites, simulateFullDisk } from '../../support/storageFaults';
 
@@ -55,7 +55,7 @@ test('a deletion on another phone removes the record and its thumbnail', async (
   expect(context.services.photoStorage.paths.size).toBe(0);
 });
 
-test('a record added here and deleted elsewhere between two syncs goes despite the 304', async () => {
+test('a record added here and deleted elsewhere between two syncs is removed despite the 304', async () => {
   const { fieldbookStore, syncRecords, listRecords } = await launchWithRecords(0);
   await fieldbookStore.saveRecords([buildRecord()]);
 
@@ -101,7 +101,7 @@ test('a record deleted while a poll for it is in flight stays deleted', async ()
   expect(listRecords()).toEqual([]);
 });
 
-test('a failed sync is tried again without a tap', async () => {
+test('a failed sync is retried without a tap', async () => {
   const context = await createUploadContext({ records: [buildRecord()] });
   context.api.isReachable = false;
   const { listRecords } = await launchSession(context);
@@ -123,7 +123,7 @@ test('sync retries back off: 2, 4, 8 and 16 seconds apart', async () => {
   expect(context.api.listRequests('GET /investigations/versions')).toHaveLength(5);
 });
 
-test('a record that could not be cached is written once there is room, even offline', async () => {
+test('a record that could not be cached is written once storage is free, even offline', async () => {
   const context = await createUploadContext({ records: [buildRecord()] });
   simulateFullDisk();
   await launchSession(context);
