@@ -13,15 +13,15 @@ export interface TestUser {
 
 /**
  * Runs in the page. Playwright clicks faster than a person, so the app would take two clicks at one
- * position for a double tap. This dates each click a second later, except the second of a dblclick.
+ * position for a double tap. This dates clicks a second apart, and those of a dblclick 100 ms apart.
  */
 function spaceClickTimes() {
-  let offsetMs = 0;
+  let timeStamp = 0;
   addEventListener(
     'click',
     (event) => {
-      if (event.detail === 1) offsetMs += 1000;
-      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+      timeStamp += event.detail === 2 ? 100 : 1000;
+      Object.defineProperty(event, 'timeStamp', { value: timeStamp });
     },
     { capture: true },
   );

@@ -24,7 +24,10 @@ async function startFailingQueue(error: Error) {
       throw error;
     },
   };
-  const sendNow = scheduler.addQueue(createStore(() => null), () => [write]);
+  const sendNow = scheduler.addQueue(
+    createStore(() => null),
+    () => [write],
+  );
   scheduler.retryNow();
   await jest.advanceTimersByTimeAsync(1000);
   return { controller, scheduler, attemptSeconds, sendNow: () => sendNow(write) };

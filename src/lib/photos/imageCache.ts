@@ -67,6 +67,7 @@ export function createImageCache(
   async function downloadToStorage(storageKey: string, size: ImageSize): Promise<string> {
     const storage = storageBySize[size];
     const path = getPath(storageKey);
+    deletedKeys.delete(storageKey);
     const jpeg = await downloadImage(api, storageKey, size);
     await runWrite(async () => {
       if (deletedKeys.has(storageKey)) return;

@@ -1,5 +1,6 @@
 import { noop, QueryObserver, useQuery } from '@tanstack/react-query';
 import { useAccount, type Account } from '@/src/context/AccountContext';
+import type { EvidenceImage } from '../api/generated/types.gen';
 import type { ImageSize } from '../api/images';
 import type { PhotoReference } from '../photos/imageCache';
 
@@ -41,42 +42,41 @@ export function usePhotoUri(photo: PhotoReference, size: ImageSize): PhotoUri {
 
 /** Keeps a thumbnail of every photo on the phone, for reading offline. Returns a stop function. */
 export function watchThumbnails({ fieldbookStore, imageCache, queryClient }: Account): () => void {
-  const storedKeys = new Set<string>();
-  const failureCounts = new Map<string, number>();
+  const storedImages = new WeakSet<EvidenceImage>();
+  const failureCounts = new WeakMap<EvidenceImage, number>();
 
-  function getFailureCount(storageKey: string): number {
-    return failureCounts.get(storageKey) ?? 0;
+  function getFailureCount(image: EvidenceImage): number {
+    return failureCounts.get(image) ?? 0;
   }
 
   /** Images that have failed go last, so that they cannot block the others. */
-  function listMissingKeys(): string[] {
+  function listMissingImages(): EvidenceImage[] {
     return [...fieldbookStore.state.getState().records.values()]
-      .flatMap(({ images }) => images.map(({ storageKey }) => storageKey))
-      .filter((storageKey) => !storedKeys.has(storageKey))
+      .flatMap(({ images }) => images.filter((image) => !storedImages.has(image)))
       .sort((first, second) => getFailureCount(first) - getFailureCount(second));
   }
 
-  async function storeThumbnails(signal: AbortSignal): Promise<number> {
+  async function storeThumbnails(signal: AbortSignal): Promise<null> {
     const errors: unknown[] = [];
-    for (const storageKey of listMissingKeys()) {
+    for (const image of listMissingImages()) {
       if (signal.aborted || errors.length === MAX_FAILURES_PER_PASS) break;
       try {
-        await imageCache.storeThumbnail(storageKey);
-        storedKeys.add(storageKey);
+        await imageCache.storeThumbnail(image.storageKey);
+        storedImages.add(image);
       } catch (error) {
-        failureCounts.set(storageKey, getFailureCount(storageKey) + 1);
+        failureCounts.set(image, getFailureCount(image) + 1);
         errors.push(error);
       }
     }
     if (errors.length > 0) throw errors[0];
-    return storedKeys.size;
+    return null;
   }
 
   const observer = new QueryObserver(queryClient, {
     queryKey: ['thumbnails'],
     queryFn: ({ signal }) => storeThumbnails(signal),
     networkMode: 'online',
-    initialData: 0,
+    initialData: null,
   });
   const unsubscribeQuery = observer.subscribe(noop);
   const unsubscribeRecords = fieldbookStore.state.subscribe(({ records }, previous) => {

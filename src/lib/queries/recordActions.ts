@@ -142,10 +142,13 @@ export function createRecordActions(account: Account, id: string): RecordActions
     reportOutput: (reason) =>
       investigationsApi.createReport(api, id, reason).catch(refetchAndThrow),
     async deleteRecord(onDeleted) {
-      await investigationsApi.deleteInvestigation(api, id).catch(refetchAndThrow).catch((error: unknown) => {
-        // The record is gone after a lost response, or after a deletion on another phone.
-        if (getErrorCode(error) !== 'investigation_deleted') throw error;
-      });
+      await investigationsApi
+        .deleteInvestigation(api, id)
+        .catch(refetchAndThrow)
+        .catch((error: unknown) => {
+          // The record is gone after a lost response, or after a deletion on another phone.
+          if (getErrorCode(error) !== 'investigation_deleted') throw error;
+        });
       onDeleted();
       await fieldbookStore.deleteRecords([id]);
     },

@@ -94,7 +94,9 @@ test('a sent finding is no longer queued', async () => {
 test('a change made while the earlier finding is in flight is sent after it', async () => {
   const { context, record, setFinding, reconnect } = await launchOffline();
   const delivery = createDeferred();
-  context.api.interceptRouteOnce(FINDING_ROUTE, (commitRequest) => delivery.promise.then(commitRequest));
+  context.api.interceptRouteOnce(FINDING_ROUTE, (commitRequest) =>
+    delivery.promise.then(commitRequest),
+  );
   await setFinding({ kind: 'unclear' });
   await reconnect();
 
@@ -200,14 +202,19 @@ describe('a finding in backoff', () => {
     return session;
   }
 
-  test.each(['askFollowUp', 'requestReassessment'] as const)('is sent before %s', async (action) => {
-    const { context, actions } = await launchInBackoff();
+  test.each(['askFollowUp', 'requestReassessment'] as const)(
+    'is sent before %s',
+    async (action) => {
+      const { context, actions } = await launchInBackoff();
 
-    await actions[action]('Why?');
+      await actions[action]('Why?');
 
-    const methods = context.api.listRequests('(PUT|POST) .*').map(({ route }) => route.split(' ')[0]);
-    expect(methods).toEqual(['PUT', 'PUT', 'POST']);
-  });
+      const methods = context.api
+        .listRequests('(PUT|POST) .*')
+        .map(({ route }) => route.split(' ')[0]);
+      expect(methods).toEqual(['PUT', 'PUT', 'POST']);
+    },
+  );
 
   test('blocks a reassessment while it cannot be sent', async () => {
     const { context, actions } = await launchInBackoff();

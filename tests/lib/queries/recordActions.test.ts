@@ -1,6 +1,11 @@
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { createRecordActions } from '@/src/lib/queries/recordActions';
-import { buildFollowUp, buildRecord, buildResult, buildUserObservation } from '../../support/builders';
+import {
+  buildFollowUp,
+  buildRecord,
+  buildResult,
+  buildUserObservation,
+} from '../../support/builders';
 import { loseResponse } from '../../support/fakeApi';
 import { updateServerRecord, UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import type { TestContext } from '../../support/testContext';
@@ -18,7 +23,11 @@ async function launchWithRecord(fields: Partial<Investigation> = {}) {
 }
 
 /** The server commits the request, and neither its response nor the refetch reaches the phone. */
-async function sendDuringOutage({ api }: TestContext, route: string, sendRequest: () => Promise<void>) {
+async function sendDuringOutage(
+  { api }: TestContext,
+  route: string,
+  sendRequest: () => Promise<void>,
+) {
   api.interceptRouteOnce(route, (commitRequest) => {
     api.isReachable = false;
     loseResponse(commitRequest);
@@ -47,19 +56,26 @@ describe('after an edit on another phone', () => {
     expect(listRecords()).toMatchObject([{ tags: ['tufa'] }]);
   });
 
-  test.each(['title', 'determination', 'note'] as const)('a stale edit of the %s is a conflict that fetches the other text', async (field) => {
-    const { context, actions, listRecords } = await launchWithRecord({ [field]: 'Old' });
-    updateServerRecord(context, { [field]: 'Theirs' });
+  test.each(['title', 'determination', 'note'] as const)(
+    'a stale edit of the %s is a conflict that fetches the other text',
+    async (field) => {
+      const { context, actions, listRecords } = await launchWithRecord({ [field]: 'Old' });
+      updateServerRecord(context, { [field]: 'Theirs' });
 
-    await expect(actions.updateText(field, 'Mine', 'Old')).rejects.toMatchObject({ code: 'edit_conflict' });
-    expect(listRecords()).toMatchObject([{ [field]: 'Theirs' }]);
-  });
+      await expect(actions.updateText(field, 'Mine', 'Old')).rejects.toMatchObject({
+        code: 'edit_conflict',
+      });
+      expect(listRecords()).toMatchObject([{ [field]: 'Theirs' }]);
+    },
+  );
 
   test('a stale edit of the position is a conflict', async () => {
     const { context, actions } = await launchWithRecord();
     updateServerRecord(context, { lat: 1, lon: 2 });
 
-    await expect(actions.updateRecord({ lat: 3, lon: 4 }, { lat: null, lon: null })).rejects.toMatchObject({ code: 'edit_conflict' });
+    await expect(
+      actions.updateRecord({ lat: 3, lon: 4 }, { lat: null, lon: null }),
+    ).rejects.toMatchObject({ code: 'edit_conflict' });
   });
 
   test('a stale edit of an observation note is a conflict', async () => {
@@ -67,7 +83,9 @@ describe('after an edit on another phone', () => {
     const { context, actions } = await launchWithRecord({ userObservations: [note] });
     updateServerRecord(context, { userObservations: [{ ...note, text: 'Theirs' }] });
 
-    await expect(actions.saveObservation({ id: note.id, text: 'Mine' }, 'Old')).rejects.toMatchObject({ code: 'edit_conflict' });
+    await expect(
+      actions.saveObservation({ id: note.id, text: 'Mine' }, 'Old'),
+    ).rejects.toMatchObject({ code: 'edit_conflict' });
   });
 
   test('an edit of a different field succeeds', async () => {
@@ -131,7 +149,9 @@ describe('after a lost response', () => {
 
   test('the result of a retried run arrives without a tap', async () => {
     const { context, record, actions, listRecords } = await launchWithRecord(FAILED_RUN);
-    await sendDuringOutage(context, UPLOAD_ROUTES.submit, () => actions.startRun({ imageIds: record.analyzedImageIds }));
+    await sendDuringOutage(context, UPLOAD_ROUTES.submit, () =>
+      actions.startRun({ imageIds: record.analyzedImageIds }),
+    );
 
     await jest.advanceTimersByTimeAsync(2000);
 

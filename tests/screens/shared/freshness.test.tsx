@@ -57,7 +57,7 @@ test('a first sync that stopped after 50 of 200 records says so after an offline
 });
 
 test('a record that cannot be parsed is reported as missing', async () => {
-  await renderApp('/fieldbook', { records: [buildRecord(), buildRecord({ version: -1 })] });
+  await renderApp('/fieldbook', { records: [buildRecord(), buildRecord({ capturedAt: 'noon' })] });
 
   expect(await screen.findByText(/^1 record (is )?missing/)).toBeOnTheScreen();
 });

@@ -3,7 +3,10 @@ import { TextEntryDialog } from '@/src/components/ui/TextEntryDialog';
 import { zTitle } from '@/src/lib/api/generated/zod.gen';
 import { AppError } from '@/src/lib/appError';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 /** Opens on "Old" and types "Mine". The saved text becomes `savedText` before Save is pressed. */
 async function saveWithConflict(savedText = 'Theirs') {
