@@ -7,12 +7,12 @@ import {
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRegisterSheet } from '@/src/context/SheetContext';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
+import { useRegisterSheet } from './SheetProvider';
 import { Touchable } from './Touchable';
 
 interface Props {

@@ -1,7 +1,16 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SheetContext } from '@/src/context/SheetContext';
+import { useRequiredContext } from '@/src/context/useRequiredContext';
+
+/** Counts a sheet as open. Returns a function that counts it as closed. */
+type RegisterSheet = () => () => void;
+
+const SheetContext = createContext<RegisterSheet | null>(null);
+
+export function useRegisterSheet(): RegisterSheet {
+  return useRequiredContext(SheetContext, 'SheetContext');
+}
 
 interface Props {
   children: ReactNode;

@@ -5,7 +5,7 @@ import { createErrorResponse } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { createTapEvent, doublePressButton } from '../../support/flows';
 import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
-import { pressButton } from '../../support/renderApp';
+import { advanceTime, pressButton } from '../../support/renderApp';
 import { flushQueries, renderExplore, revisitExplore, tapMap } from '../../support/renderExplore';
 import type { TestOptions } from '../../support/testContext';
 
@@ -151,3 +151,24 @@ test('removing the location withdraws the offer', async () => {
 
   expect(screen.queryByText('Mapped here')).toBeNull();
 });
+
+test.each([
+  ['Attach', 'Attach to investigation', () => renderExplore().then(() => tapMap(39.65, -105.15))],
+  ['a row of the picker', /^Creek bed boulder/, () => openPicker({ drafts: [buildDraft()] })],
+])(
+  'the second tap of a double tap on %s does not press the tab bar',
+  async (_title, name, openSheet) => {
+    await openSheet();
+    const tapEvent = createTapEvent();
+
+    fireEvent.press(screen.getByRole('button', { name }), tapEvent);
+    await advanceTime(0);
+    fireEvent.press(
+      screen.getByLabelText('Capture evidence', { includeHiddenElements: true }),
+      tapEvent,
+    );
+    await flushQueries();
+
+    expect(screen.queryByText('New investigation', { includeHiddenElements: true })).toBeNull();
+  },
+);
