@@ -12,5 +12,5 @@ interface Props {
 export function ConflictNotice({ savedText }: Props): ReactElement {
   const message = savedText === '' ? 'It is now empty.' : `It now says: “${savedText}”`;
   useAnnouncement(`${TITLE}. ${message}`);
-  return <Notice tone="warning" title={TITLE} message={message} />;
+  return <Notice tone="info" title={TITLE} message={message} />;
 }

@@ -10,7 +10,7 @@ import type {
 } from '../api/generated/types.gen';
 import { createMapContext } from '../api/geology';
 import * as investigationsApi from '../api/investigations';
-import { AppError, logBackgroundError } from '../appError';
+import { AppError, getErrorCode, logBackgroundError } from '../appError';
 import { fetchRecords, storeResponse } from '../fieldbook/fieldbookSync';
 import { syncFieldbook } from './fieldbook';
 import { refreshProfile, sendPendingConsent } from './profile';
