@@ -4,7 +4,6 @@ import { AppError } from './appError';
 interface WriteLock {
   /** Runs writes one at a time. Rejects with "session_closed" once the lock is closed. */
   runWrite<Result>(operation: () => Promise<Result>): Promise<Result>;
-  waitForWrites(): Promise<void>;
   /** Resolves when the earlier writes have ended, after which their data can be erased. */
   closeWrites(): Promise<void>;
 }
@@ -18,7 +17,6 @@ export function createWriteLock(): WriteLock {
         if (isClosed) throw new AppError('session_closed', 'Write rejected: the lock is closed.');
         return operation();
       }),
-    waitForWrites: () => mutex.waitForUnlock(),
     closeWrites: () =>
       mutex.runExclusive(() => {
         isClosed = true;

@@ -12,7 +12,7 @@ import {
 } from '@/src/lib/geology/geometry';
 import { formatDistance } from '@/src/lib/geology/mapScale';
 import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
-import { spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { GlassPanel } from '../ui/GlassPanel';
 import { Icon } from '../ui/Icon';
@@ -91,5 +91,5 @@ export function UnderfootCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.lg },
+  card: { gap: spacing.sm, padding: spacing.lg, borderColor: colors.borderStrong },
 });

@@ -6,7 +6,7 @@ import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { formatProgress } from '@/src/lib/challenges/labels';
 import { groupByTopic, type PracticeTopic } from '@/src/lib/challenges/practice';
-import { radius, spacing } from '@/src/theme';
+import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { LoadFailure } from '../ui/LoadFailure';
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   cell: { width: '100%', padding: CELL_PADDING },
   halfCell: { width: '50%' },
   button: { flexGrow: 1 },
-  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden', borderColor: colors.borderStrong },
   cover: { height: 72 },
   texts: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.md, paddingTop: 10 },
 });

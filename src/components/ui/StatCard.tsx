@@ -4,7 +4,6 @@ import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;
@@ -13,7 +12,6 @@ interface Props {
   unit?: string;
   caption: string;
   accessibilityLabel: string;
-  onPress?: () => void;
 }
 
 /** One figure. Two of these share a row. */
@@ -24,10 +22,9 @@ export function StatCard({
   unit,
   caption,
   accessibilityLabel,
-  onPress,
 }: Props): ReactElement {
-  const card = (
-    <Card style={styles.card}>
+  return (
+    <Card accessible aria-label={accessibilityLabel} style={styles.card}>
       <View style={styles.title}>
         <Icon name={icon} size={14} color="accent" />
         <AppText
@@ -47,25 +44,15 @@ export function StatCard({
           </AppText>
         )}
       </View>
-      <AppText variant="caption" color={onPress ? 'accent' : 'textMuted'}>
+      <AppText variant="caption" color="textMuted">
         {caption}
       </AppText>
     </Card>
   );
-  return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.container}>
-      {card}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={accessibilityLabel} style={styles.container}>
-      {card}
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  card: { flexGrow: 1, gap: 2, padding: 14, paddingRight: spacing.xs },
+  card: { flex: 1, gap: 2, padding: 14, paddingRight: spacing.xs },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   titleText: { letterSpacing: 0.4 },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },

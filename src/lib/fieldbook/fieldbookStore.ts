@@ -53,7 +53,6 @@ export interface FieldbookStore {
   /** Returns the same ID for the same `intent`, also after a restart, until it is released. */
   reserveRequestId(recordId: string, intent: string): Promise<string>;
   releaseRequestIds(recordId: string): Promise<void>;
-  waitForWrites(): Promise<void>;
   closeWrites(): Promise<void>;
 }
 
@@ -88,7 +87,7 @@ export async function loadFieldbookStore(
   const requestDirectory = `${userId}/cache/request-ids`;
   // Outside the cache, which sign-out erases.
   const findingDirectory = `${userId}/findings`;
-  const { runWrite, waitForWrites, closeWrites } = createWriteLock();
+  const { runWrite, closeWrites } = createWriteLock();
   const dirtyIds = new Set<string>();
 
   const { values } = await readValues(directory, storedRecordSchema);
@@ -202,7 +201,6 @@ export async function loadFieldbookStore(
     dequeueFinding: (queued) => runWrite(() => dequeueFinding(queued)),
     reserveRequestId: (recordId, intent) => runWrite(() => reserveRequestId(recordId, intent)),
     releaseRequestIds,
-    waitForWrites,
     closeWrites,
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { FindingRequest } from '@/src/lib/api/generated/types.gen';
 import { isFindingQueued } from '@/src/lib/fieldbook/queuedFindings';
 import { createRecordActions } from '@/src/lib/queries/recordActions';
@@ -118,14 +119,17 @@ test('a finding whose response was lost leaves the queue after a retry', async (
   expect(listRecords()[0].findings.map(isFindingQueued)).toEqual([false]);
 });
 
-test('a reconnection does not shorten a Retry-After', async () => {
+test.each([
+  ['a reconnection', (isActive: boolean) => onlineManager.setOnline(isActive)],
+  ['a return to the foreground', (isActive: boolean) => focusManager.setFocused(isActive)],
+])('%s does not shorten a Retry-After', async (_name, setActive) => {
   const { context, setFinding, reconnect } = await launchOffline();
   context.api.setHandler(FINDING_ROUTE, () => createErrorResponse(429, 'rate_limited', 600));
   await setFinding(FIZZES);
   await reconnect();
 
-  context.setOnline(false);
-  await reconnect();
+  setActive(false);
+  setActive(true);
   await jest.advanceTimersByTimeAsync(599_000);
 
   expect(context.api.listRequests(FINDING_ROUTE)).toHaveLength(1);
