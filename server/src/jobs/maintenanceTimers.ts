@@ -12,13 +12,14 @@ type StopTimer = () => Promise<void>;
 
 /** Runs `task` every `intervalMs`, skipping a tick while the previous execution is in progress. */
 function startTimer(
-  { pool, logger, getCurrentTime }: Dependencies,
+  dependencies: Dependencies,
   task: MaintenanceTask,
   intervalMs: number,
 ): StopTimer {
+  const { pool, logger } = dependencies;
   let execution: Promise<void> | undefined;
   const timer = setInterval(() => {
-    execution ??= task(pool, getCurrentTime())
+    execution ??= task(pool, dependencies.getCurrentTime())
       .catch((error: unknown) => logger.error({ error, task: task.name }, 'maintenance failed'))
       .finally(() => (execution = undefined));
   }, intervalMs);

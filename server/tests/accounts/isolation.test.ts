@@ -8,6 +8,7 @@ import {
   runInvestigation,
   submitDraft,
   submitFollowUp,
+  submitReassessment,
   uploadImage,
 } from '../support/investigations.js';
 import {
@@ -50,6 +51,7 @@ const requestsByOperationId = {
   uploadImage: () => uploadImage(otherUser, id, { id: images[0].id }),
   submitInvestigation: () => submitDraft(otherUser, { id, imageIds: [images[0].id] }),
   createFollowUp: () => submitFollowUp(otherUser, id),
+  createReassessment: () => submitReassessment(otherUser, id),
   createReport: () => sendReport(otherUser, id),
   createObservation: () => addObservation(otherUser, id),
   updateObservation: () =>

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { expect } from 'vitest';
 import type { TestServer } from './testServer.js';
 
-/** Stops the clock for later requests and jobs. The maintenance timers keep their own. */
+/** Stops the clock for later requests, jobs and maintenance timers. */
 export function setServerTime(server: TestServer, time: string | number) {
   server.dependencies.getCurrentTime = () => new Date(time);
 }
