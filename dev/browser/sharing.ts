@@ -1,15 +1,20 @@
 import { Asset } from 'expo-asset';
+import { PDF_FONT_ASSETS } from '@/src/lib/fieldbook/export/exporter';
 import { resizeImage } from '@/src/services/photoPicker';
 import type { Sharing } from '@/src/services/sharing';
 
 const PRINT_FRAME_ID = 'print-frame';
 
 async function fetchBase64(uri: string): Promise<string> {
-  // Offline, a font is only in the browser's cache.
-  const response = await fetch(uri, { cache: 'force-cache' });
+  const response = await fetch(uri);
   const bytes = new Uint8Array(await response.arrayBuffer());
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
+
+/** Fetched at startup, so that a PDF can be made offline as it can from a phone's bundled fonts. */
+const fonts = new Map(
+  Object.values(PDF_FONT_ASSETS).map((asset) => [asset, fetchBase64(Asset.fromModule(asset).uri)]),
+);
 
 async function downloadFile(fileName: string, text: string, mimeType: string): Promise<void> {
   const link = document.createElement('a');
@@ -29,7 +34,7 @@ export const browserSharing: Sharing = {
     const image = await resizeImage(uri, maxSidePx, { compress: quality });
     return { base64: await fetchBase64(image.uri), width: image.width, height: image.height };
   },
-  encodeFont: (assetModule) => fetchBase64(Asset.fromModule(assetModule).uri),
+  encodeFont: async (assetModule) => fonts.get(assetModule) ?? '',
   async sharePdf(_fileName, html) {
     await removePrintFrame();
     const frame = document.createElement('iframe');

@@ -21,18 +21,19 @@ export async function queueInvestigation(page: Page, photoNames: string[]) {
 }
 
 async function startExport(page: Page, formatName: string) {
+  await getButton(page, 'Export the Fieldbook').click();
   await page.getByRole('radio', { name: formatName }).click();
   await getButton(page, 'Export').click();
 }
 
-/** Exports from the open sheet, and returns the text of the downloaded file. */
+/** Exports the Fieldbook, and returns the text of the downloaded file. */
 export async function exportFile(page: Page, formatName: 'CSV' | 'GeoJSON') {
   const download = page.waitForEvent('download');
   await startExport(page, formatName);
   return readFile(await (await download).path(), 'utf8');
 }
 
-/** Exports from the open sheet, and returns a page with the document that the preview prints. */
+/** Exports the Fieldbook, and returns a page with the document that the preview prints. */
 export async function exportNotebook(page: Page) {
   await startExport(page, 'PDF');
   const frame = page.locator('#print-frame');

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { test as base, expect, type APIRequestContext } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type APIRequestContext,
+  type BrowserContext,
+} from '@playwright/test';
 import { API_URL } from './environment';
 
 /** Logged by Chromium itself, not by the app: a rejected or offline request, and GPU notices. */
@@ -9,6 +14,8 @@ export interface TestUser {
   id: string;
   /** Calls the API with the user's session, to arrange and to check state. */
   api: APIRequestContext;
+  /** Makes the sign-in buttons of another browser context open this account too. */
+  routeSignIn: (context: BrowserContext) => Promise<void>;
 }
 
 /**
@@ -44,15 +51,18 @@ export const test = base.extend<{ user: TestUser; consoleCheck: void }>({
       const { sessionToken, profile } = await (
         await request.post(`${API_URL}/auth/session`, { data })
       ).json();
-      await context.route(`${API_URL}/auth/session`, (route) =>
-        route.fallback(route.request().method() === 'POST' ? { postData: data } : {}),
-      );
+      async function routeSignIn(phoneContext: BrowserContext) {
+        await phoneContext.route(`${API_URL}/auth/session`, (route) =>
+          route.fallback(route.request().method() === 'POST' ? { postData: data } : {}),
+        );
+      }
+      await routeSignIn(context);
       const api = await playwright.request.newContext({
         baseURL: API_URL,
         extraHTTPHeaders: { Authorization: `Bearer ${sessionToken}` },
         failOnStatusCode: true,
       });
-      await provideFixture({ id: profile.id, api });
+      await provideFixture({ id: profile.id, api, routeSignIn });
       await api.dispose();
     },
     { auto: true },

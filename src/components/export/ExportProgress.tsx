@@ -29,7 +29,7 @@ export function ExportProgress({ state, onCancel }: Props): ReactElement {
         <EmptyState
           icon="cloud-offline-outline"
           color="textMuted"
-          title="Full-size photos can’t be downloaded"
+          title="Not every photo is available"
           message={`${state.message} Try again with a connection for the full size.`}
         >
           <Button label="Continue anyway" onPress={state.onConfirm} />

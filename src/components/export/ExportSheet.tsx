@@ -3,10 +3,9 @@ import { getDayRange, isInDayRange, type DayRange } from '@/src/lib/fieldbook/da
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatCount } from '@/src/lib/formatting';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
 import { DayRangeField } from './DayRangeField';
-import { ExportForm } from './ExportForm';
 import type { FormatOption } from './FormatPicker';
+import { FormatSheet } from './FormatSheet';
 
 const FORMAT_OPTIONS: FormatOption[] = [
   { format: 'pdf', title: 'Notebook (PDF)', description: 'Photos, results, findings and notes' },
@@ -27,26 +26,25 @@ export function ExportSheet({ entries, isIncomplete, onClose }: Props): ReactEle
   const range = chosenRange ?? getDayRange(entries);
   const entriesInRange = entries.filter((entry) => isInDayRange(entry, range));
   return (
-    <Sheet title={`Export ${formatCount(entriesInRange.length, 'record')}`} onClose={onClose}>
-      <ExportForm
-        entries={entriesInRange}
-        formatOptions={FORMAT_OPTIONS}
-        actionLabel="Export"
-        includesLocationByDefault
-        isIncomplete={isIncomplete}
-        onShared={onClose}
-      >
-        {isIncomplete && (
-          <Notice
-            tone="offline"
-            message="This phone hasn’t finished syncing, so the file may be missing records."
-          />
-        )}
-        <DayRangeField range={range} onChange={setChosenRange} />
-        {entriesInRange.length === 0 && (
-          <Notice tone="info" message="There are no records on these days. Widen the dates." />
-        )}
-      </ExportForm>
-    </Sheet>
+    <FormatSheet
+      title={`Export ${formatCount(entriesInRange.length, 'record')}`}
+      entries={entriesInRange}
+      formatOptions={FORMAT_OPTIONS}
+      actionLabel="Export"
+      includesLocationByDefault
+      isIncomplete={isIncomplete}
+      onClose={onClose}
+    >
+      {isIncomplete && (
+        <Notice
+          tone="offline"
+          message="This phone hasn’t finished syncing, so the file may be missing records."
+        />
+      )}
+      <DayRangeField range={range} onChange={setChosenRange} />
+      {entriesInRange.length === 0 && (
+        <Notice tone="info" message="There are no records on these days. Widen the dates." />
+      )}
+    </FormatSheet>
   );
 }

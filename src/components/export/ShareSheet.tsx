@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { createRecordEntry } from '@/src/lib/fieldbook/entries';
-import { Sheet } from '../ui/Sheet';
-import { ExportForm } from './ExportForm';
 import type { FormatOption } from './FormatPicker';
+import { FormatSheet } from './FormatSheet';
 
 const FORMAT_OPTIONS: FormatOption[] = [
   { format: 'pdf', title: 'Page (PDF)', description: 'Photos, results, findings and notes' },
@@ -17,15 +16,14 @@ interface Props {
 
 export function ShareSheet({ record, onClose }: Props): ReactElement {
   return (
-    <Sheet title="Share this record" onClose={onClose}>
-      <ExportForm
-        entries={[createRecordEntry(record)]}
-        formatOptions={FORMAT_OPTIONS}
-        actionLabel="Share record"
-        includesLocationByDefault={false}
-        isIncomplete={false}
-        onShared={onClose}
-      />
-    </Sheet>
+    <FormatSheet
+      title="Share this record"
+      entries={[createRecordEntry(record)]}
+      formatOptions={FORMAT_OPTIONS}
+      actionLabel="Share record"
+      includesLocationByDefault={false}
+      isIncomplete={false}
+      onClose={onClose}
+    />
   );
 }

@@ -44,15 +44,13 @@ export function EntryRow({ entry, timeLabel }: Props): ReactElement {
       <View style={styles.texts}>
         {/* Never truncated, because titles often differ only at the end. */}
         <AppText variant="subheading">{headline.title}</AppText>
+        <EntrySubtitle entry={entry} />
         <View style={styles.statusLine}>
-          <EntrySubtitle entry={entry} />
-          <View style={styles.badge}>
-            <EntryBadge entry={entry} />
-          </View>
+          <AppText variant="caption" color="textMuted">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+          <EntryBadge entry={entry} />
         </View>
-        <AppText variant="caption" color="textMuted">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
       </View>
     </Touchable>
   );
@@ -82,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.input,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1 },
   skeletonTexts: { gap: spacing.sm },
   statusLine: {
     flexDirection: 'row',
@@ -90,5 +88,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  badge: { marginVertical: -3 },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraftStatus } from '@/src/hooks/useDraftStatus';
+import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
-import type { FieldbookEntry, RecordEntry } from '@/src/lib/fieldbook/entries';
+import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { formatCount } from '@/src/lib/formatting';
-import { NO_CHARGE_LABELS } from '@/src/lib/investigations/labels';
+import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { ConfidenceMeter } from '../ui/ConfidenceMeter';
@@ -14,12 +15,11 @@ interface Props {
   entry: FieldbookEntry;
 }
 
-function describeRecord({ record, headline, note }: RecordEntry): string {
-  if (headline.subtitle !== null) return headline.subtitle;
-  if (record.status === 'failed') return NO_CHARGE_LABELS[record.mode];
-  if (record.status === 'processing') {
-    return record.pendingObservations ? 'Weighing the evidence' : 'Looking closely';
-  }
+function describeUnnamedRecord({ status, pendingObservations, note }: Investigation): string {
+  // Not "No credit was used": a retry whose response was lost may have been charged since.
+  if (status === 'failed') return 'The analysis didn’t finish';
+  if (status === 'processing')
+    return pendingObservations ? 'Weighing the evidence' : 'Looking closely';
   return note?.trim().split('\n')[0] || 'Not analysed';
 }
 
@@ -27,12 +27,29 @@ function DraftSummary({ draft }: { draft: Draft }): string {
   return useDraftStatus(draft).summary;
 }
 
-/** The line beneath an entry's headline: whose name it has, or else what is happening to it. */
+/** The line beneath an entry's headline: its name and whose it is, or else what is happening to it. */
 export function EntrySubtitle({ entry }: Props): ReactElement {
+  const { summary, headline } = entry;
+  const name = summary && summary.name !== headline.title ? summary.name : null;
+  // The "Yours" badge already says whose name it is.
+  const hasCaption = name === null || summary?.state !== 'determined';
   return (
-    <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-      {entry.kind === 'draft' ? <DraftSummary draft={entry.draft} /> : describeRecord(entry)}
-    </AppText>
+    <View style={styles.subtitle}>
+      {name !== null && (
+        <AppText variant="captionStrong" numberOfLines={2}>
+          {name}
+        </AppText>
+      )}
+      {hasCaption && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {entry.kind === 'draft' ? (
+            <DraftSummary draft={entry.draft} />
+          ) : (
+            (summary?.caption ?? describeUnnamedRecord(entry.record))
+          )}
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -68,5 +85,6 @@ export function EntryBadge({ entry }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  subtitle: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   meter: { paddingHorizontal: 10, paddingVertical: 3 },
 });

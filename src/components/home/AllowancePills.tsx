@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countAvailableRuns, formatResetDate } from '@/src/lib/allowance';
+import { countAvailableRuns, formatLocalResetTime, formatResetDate } from '@/src/lib/allowance';
 import { formatCount } from '@/src/lib/formatting';
 import { useProfile } from '@/src/lib/queries/profile';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
@@ -35,7 +35,7 @@ export function AllowancePills(): ReactElement {
       </Touchable>
       {scanCount === 0 && (
         <AppText variant="caption" color="textMuted" style={styles.resetTime}>
-          Resets {formatResetDate(profile)}
+          Resets {formatResetDate(profile)} ({formatLocalResetTime(profile)}, your time)
         </AppText>
       )}
     </View>
@@ -50,8 +50,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 6,
+    gap: 5,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -37,7 +37,7 @@ export function EntryCard({ entry, size }: Props): ReactElement {
     <Touchable
       testID="entry-row"
       onPress={() => router.navigate(`/investigation/${id}`)}
-      style={[styles.card, styles[size]]}
+      style={[styles.card, size === 'small' ? styles.small : photo && styles.large]}
     >
       {photo ? (
         <Photo photo={photo} variant="cover" style={StyleSheet.absoluteFill} />
@@ -78,6 +78,7 @@ export function EntryCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: 140,
     overflow: 'hidden',
     borderRadius: radius.lg,
     borderWidth: 1,
@@ -85,16 +86,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   large: { minHeight: LARGE_CARD_HEIGHT },
-  small: { minHeight: 140, flex: 1 },
+  small: { flex: 1 },
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     padding: 10,
     paddingBottom: spacing.lg,
   },
-  badge: { borderRadius: radius.pill, backgroundColor: colors.glass },
+  badge: { borderRadius: radius.pill, backgroundColor: colors.sheet },
   gradient: { height: 32, marginTop: 'auto' },
-  texts: { paddingHorizontal: 14, paddingBottom: spacing.md },
+  texts: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   subtitleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

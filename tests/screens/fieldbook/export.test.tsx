@@ -205,6 +205,16 @@ describe('a PDF', () => {
     expect(services.sharing.sharePdf.mock.lastCall[1].match(/Preview:/g)).toHaveLength(3);
   });
 
+  test('is not blocked by a photo that cannot be decoded', async () => {
+    const { services } = await openExportSheet();
+    services.sharing.encodePhoto.mockRejectedValueOnce(new Error('The image is corrupt.'));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+    await pressButton('Export');
+
+    expect(screen.getByText(/^1 photo will be missing/)).toBeOnTheScreen();
+  });
+
   test('requests no more photos after one download got no response', async () => {
     const { api } = await openExportSheet();
     const handler = jest.fn(throwNetworkError);

@@ -52,11 +52,7 @@ test('entries are newest first, under one heading a day', async () => {
 test.each([
   ['complete', {}, /Granite.*Medium/],
   ['processing', { status: 'processing', result: null }, /Looking closely.*Analysing/],
-  [
-    'failed',
-    { status: 'failed', result: null, failureCode: 'timeout' },
-    /No scan was used.*Failed/,
-  ],
+  ['failed', { status: 'failed', result: null, failureCode: 'timeout' }, /didn’t finish.*Failed/],
 ] as const)('the row of a %s record shows its outcome', async (_status, fields, expectedText) => {
   await renderApp('/fieldbook', { records: [buildRecord(fields)] });
 

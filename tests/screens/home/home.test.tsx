@@ -23,10 +23,10 @@ describe('counters', () => {
     expect(screen.getByRole('button', { name: /^1 Deep Analysis credit\./ })).toBeOnTheScreen();
   });
 
-  test('the reset date is shown when no scan is left', async () => {
+  test('the reset date and local time are shown when no scan is left', async () => {
     await renderApp('/', { profile: { quickScansRemaining: 0 } });
 
-    expect(screen.getByText('Resets Mon 11 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Resets Mon 11 Jan (Mon 00:00, your time)')).toBeOnTheScreen();
   });
 
   test('a run that completes while Home is open updates its row and the counter', async () => {
@@ -36,7 +36,7 @@ describe('counters', () => {
 
     await advanceTime(1000);
 
-    expect(screen.getByText(/^Granite/)).toBeOnTheScreen();
+    expect(screen.getByText('Granite')).toBeOnTheScreen();
     expect(screen.getByLabelText('3 free Quick Scans left this week')).toBeOnTheScreen();
   });
 });

@@ -14,6 +14,12 @@ import { buildCsv, buildGeoJson } from './tables';
 /** In characters. File systems allow 255 bytes, and a character takes up to four. */
 const MAX_FILE_NAME_LENGTH = 60;
 
+export const PDF_FONT_ASSETS = {
+  regular: Geist_400Regular,
+  semibold: Geist_600SemiBold,
+  mono: GeistMono_400Regular,
+};
+
 export type ExportFormat = 'pdf' | 'csv' | 'geojson' | 'text';
 
 interface NotebookOptions extends Pick<Notebook, 'authorName' | 'isIncomplete'> {
@@ -61,9 +67,9 @@ export async function shareNotebook(
       return sharing.shareText(records.map(buildShortText).join('\n\n'));
     case 'pdf': {
       const html = buildPdfHtml(notebook, photos, {
-        regular: await sharing.encodeFont(Geist_400Regular),
-        semibold: await sharing.encodeFont(Geist_600SemiBold),
-        mono: await sharing.encodeFont(GeistMono_400Regular),
+        regular: await sharing.encodeFont(PDF_FONT_ASSETS.regular),
+        semibold: await sharing.encodeFont(PDF_FONT_ASSETS.semibold),
+        mono: await sharing.encodeFont(PDF_FONT_ASSETS.mono),
       });
       return sharing.sharePdf(`${name}.pdf`, html, A4_PAGE);
     }

@@ -12,7 +12,7 @@ interface PdfPhoto extends EncodedPhoto {
   isPreview: boolean;
 }
 
-/** Keyed by photo ID. A photo that is neither on the phone nor downloadable has no entry. */
+/** Keyed by photo ID. A photo that cannot be found or decoded has no entry. */
 export type PdfPhotos = ReadonlyMap<string, PdfPhoto>;
 
 interface EncodeOptions {
@@ -33,6 +33,7 @@ export async function encodePdfPhotos(
   { imageCache, sharing, signal, onProgress }: EncodeOptions,
 ): Promise<PdfPhotos> {
   const encodedPhotos = new Map<string, PdfPhoto>();
+  const quality = getJpegQuality(photos.length);
   let isServerReachable = true;
 
   async function findFullSizeUri(photo: PhotoReference): Promise<string | null> {
@@ -53,8 +54,10 @@ export async function encodePdfPhotos(
     const fullSizeUri = await findFullSizeUri(photo);
     const uri = fullSizeUri ?? (await imageCache.findPhotoUri(photo, 'thumbnail'));
     if (uri === null) continue;
-    const encoded = await sharing.encodePhoto(uri, PHOTO_SIDE_PX, getJpegQuality(photos.length));
-    encodedPhotos.set(photo.id, { ...encoded, isPreview: fullSizeUri === null });
+    const encoded = await sharing
+      .encodePhoto(uri, PHOTO_SIDE_PX, quality)
+      .catch(logBackgroundError);
+    if (encoded) encodedPhotos.set(photo.id, { ...encoded, isPreview: fullSizeUri === null });
   }
   return encodedPhotos;
 }

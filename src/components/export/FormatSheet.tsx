@@ -8,43 +8,51 @@ import { formatCount } from '@/src/lib/formatting';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ExportProgress } from './ExportProgress';
 import { FormatPicker, type FormatOption } from './FormatPicker';
 import { useExport } from './useExport';
 
 interface Props {
+  title: string;
   entries: FieldbookEntry[];
   formatOptions: FormatOption[];
   actionLabel: string;
   includesLocationByDefault: boolean;
   isIncomplete: boolean;
-  onShared: () => void;
+  onClose: () => void;
   /** Shown above the formats. */
   children?: ReactNode;
 }
 
-export function ExportForm({
+/** Asks for a format and whether to include locations, then exports `entries` and closes. */
+export function FormatSheet({
+  title,
   entries,
   formatOptions,
   actionLabel,
   includesLocationByDefault,
   isIncomplete,
-  onShared,
+  onClose,
   children,
 }: Props): ReactElement {
   const authorName = useProfile().displayName;
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [includesLocation, setIncludesLocation] = useState(includesLocationByDefault);
-  const { state, startExport, cancelExport } = useExport(onShared);
+  const { state, startExport, cancelExport } = useExport(onClose);
   if (state.status !== 'idle' && state.status !== 'failed') {
-    return <ExportProgress state={state} onCancel={cancelExport} />;
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <ExportProgress state={state} onCancel={cancelExport} />
+      </Sheet>
+    );
   }
 
   const photoCount = entries.flatMap(({ photos }) => photos).length;
   const hasTooManyPhotos = format === 'pdf' && photoCount > MAX_PDF_PHOTO_COUNT;
   return (
-    <>
+    <Sheet title={title} onClose={onClose}>
       {children}
       <FormatPicker options={formatOptions} selectedFormat={format} onSelect={setFormat} />
       <SwitchRow
@@ -77,6 +85,6 @@ export function ExportForm({
           )
         }
       />
-    </>
+    </Sheet>
   );
 }
