@@ -3,7 +3,9 @@ import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native'
 import type { Investigation, Profile } from '@/src/lib/api/generated/types.gen';
 import type { PickedPhoto } from '@/src/services/photoPicker';
 import { buildPickedPhoto, buildRecord } from './builders';
-import { advanceTime, pressButton, renderApp } from './renderApp';
+import { hangRequest } from './fakeApi';
+import { advanceTime, launchApp, pressButton, renderApp } from './renderApp';
+import { interceptWrites, restoreWrites } from './storageFaults';
 import type { TestContext } from './testContext';
 
 export const DISCLAIMER_PATTERN = /^Handlens supports investigation and learning only\./;
@@ -26,6 +28,22 @@ export async function openRecord(fields: Partial<Investigation> = {}) {
 export async function pickPhotos({ services }: TestContext, photos: Partial<PickedPhoto>[]) {
   services.photoPicker.pickPhotos.mockResolvedValueOnce(photos.map(buildPickedPhoto));
   await pressButton('Library');
+}
+
+/** Removes the photo that the form is showing. */
+export async function removeFormPhoto(photoNumber: number) {
+  await pressButton(`Remove photo ${photoNumber}`);
+  await pressButton('Remove');
+}
+
+/** A killed process runs no cleanup, so the writes that unmounting the form makes are dropped. */
+export async function killAndRelaunchApp(context: TestContext) {
+  interceptWrites(hangRequest);
+  screen.unmount();
+  await advanceTime(0);
+  restoreWrites();
+  await launchApp(context);
+  await screen.findByLabelText('Note');
 }
 
 let tapX = 0;

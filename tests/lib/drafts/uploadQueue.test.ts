@@ -1,5 +1,7 @@
 import { unqueueDraft } from '@/src/lib/drafts/draftTransitions';
-import { buildDraft, USER_ID } from '../../support/builders';
+import { buildDraft, NOW, USER_ID } from '../../support/builders';
+import { throwNetworkError } from '../../support/fakeApi';
+import { buildTestedRecord } from '../../support/resultBuilders';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import {
   buildQueuedDraft,
@@ -145,4 +147,23 @@ test('a queued draft is not sent while it is open in the form', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(context.api.listRequests(UPLOAD_ROUTES.create)).toEqual([]);
+});
+
+test('a derived draft is created only after the queued findings of its source are sent', async () => {
+  const findingRoute = 'PUT /investigations/:id/results/:resultId/findings/:stepIndex';
+  const source = buildTestedRecord({ choices: {} });
+  const drafts = [buildQueuedDraft({ mode: 'deep', sourceInvestigationId: source.id })];
+  const context = await createUploadContext({ drafts, records: [source] });
+  context.api.setHandler(UPLOAD_ROUTES.create, throwNetworkError);
+  const { fieldbookStore } = await launchSession(context);
+  context.api.setHandler(findingRoute, throwNetworkError);
+  await fieldbookStore.queueFinding({ recordId: source.id, resultId: source.result!.id, stepIndex: 0, request: { kind: 'unclear' }, createdAt: NOW });
+  context.api.restoreRoute(UPLOAD_ROUTES.create);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(context.serverData.records).toHaveLength(1);
+
+  context.api.restoreRoute(findingRoute);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(context.serverData.records).toHaveLength(2);
 });

@@ -3,15 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildPickedPhoto } from '../../support/builders';
 import { hangRequest } from '../../support/fakeApi';
-import { openForm, pickPhotos, pressAndroidBackButton } from '../../support/flows';
+import { killAndRelaunchApp, openForm, pickPhotos, pressAndroidBackButton } from '../../support/flows';
 import {
   advanceTime,
   enterText,
-  launchApp,
   pressButton,
   pressControl,
 } from '../../support/renderApp';
-import type { TestContext } from '../../support/testContext';
 
 const EMPTY_HOME_TITLE = 'No investigations yet — start one';
 
@@ -90,7 +88,7 @@ describe('closing the form', () => {
     await openFormWithNote();
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
-    await pressButton('Save draft');
+    await pressButton('Save only');
 
     expect(screen.getByText(/Free up some storage/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('North wall');
@@ -118,7 +116,7 @@ describe('closing the form', () => {
     test('the back button closes a sheet and not the form', async () => {
       await openForm();
       await pressButton('Camera');
-      await pressButton('Add a photo');
+      await pressButton('Add photo');
       await screen.findByRole('button', { name: 'Library' });
 
       await pressAndroidBackButton();
@@ -130,16 +128,6 @@ describe('closing the form', () => {
 });
 
 describe('the system ends the app while the camera is open', () => {
-  /** A killed process runs no cleanup, so the writes that unmounting makes are undone. */
-  async function killAndRelaunchApp(context: TestContext) {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    screen.unmount();
-    await advanceTime(0);
-    await AsyncStorage.multiSet(entries);
-    await launchApp(context);
-    await screen.findByRole('heading', { name: 'New investigation' });
-  }
-
   test('the form is back at launch, with its note and photos', async () => {
     const context = await openFormWithNote();
     await pickPhotos(context, [{}, {}]);
@@ -147,7 +135,7 @@ describe('the system ends the app while the camera is open', () => {
     await killAndRelaunchApp(context);
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('North wall');
-    expect(screen.getByText('2 / 6')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'View photo 2' })).toBeOnTheScreen();
   });
 
   test('the pending photo is added', async () => {
@@ -157,7 +145,7 @@ describe('the system ends the app while the camera is open', () => {
 
     await killAndRelaunchApp(context);
 
-    expect(await screen.findByText('3 / 6')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'View photo 3' })).toBeOnTheScreen();
   });
 
   test('an evidence type chosen before the first photo is kept', async () => {

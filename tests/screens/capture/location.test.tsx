@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { hangRequest } from '../../support/fakeApi';
-import { listRequestBodies, openForm, pickPhotos } from '../../support/flows';
-import { advanceTime, pressButton } from '../../support/renderApp';
+import { listRequestBodies, openForm, pickPhotos, removeFormPhoto } from '../../support/flows';
+import { advanceTime, launchApp, pressButton, pressControl } from '../../support/renderApp';
 import type { TestContext } from '../../support/testContext';
 
 const ANDES_EXIF = {
@@ -18,6 +18,12 @@ async function submitForm(context: TestContext) {
   return listRequestBodies(context, 'POST /investigations')[0];
 }
 
+async function removeLocation() {
+  await pressButton('Edit time and position');
+  await pressButton('Remove location');
+  await pressButton('Save');
+}
+
 describe('a photo from the library', () => {
   test('it keeps its own time and its signed position', async () => {
     const context = await openForm();
@@ -26,6 +32,7 @@ describe('a photo from the library', () => {
 
     expect(await submitForm(context)).toMatchObject({
       capturedAt: '2026-12-05T17:30:00.000Z',
+      utcOffsetMinutes: -180,
       lat: -33.45,
       lon: -70.05,
     });
@@ -47,23 +54,86 @@ describe('a photo from the library', () => {
     await pickPhotos(await openForm(), [{ exif: ANDES_EXIF }]);
 
     expect(screen.getByText('33.4500° S, 70.0500° W')).toBeOnTheScreen();
-    expect(screen.getByText('From the photo')).toBeOnTheScreen();
+    expect(screen.getByText('From the photo · 5 Dec 2026, 14:30 UTC−3')).toBeOnTheScreen();
   });
 
-  test('its position can be removed', async () => {
+  test('a removed position does not come back with another photo', async () => {
     const context = await openForm();
     await pickPhotos(context, [{ exif: ANDES_EXIF }]);
 
-    await pressButton('Remove location');
+    await removeLocation();
+    await pressButton('Add photo');
+    await pickPhotos(context, [{ exif: ANDES_EXIF }]);
+    await pressButton('Save only');
 
-    expect(await submitForm(context)).not.toHaveProperty('lat');
+    expect(context.serverData.records).toMatchObject([{ lat: null }]);
   });
 
-  test('its position is removed with it', async () => {
-    await pickPhotos(await openForm(), [{ exif: ANDES_EXIF }, {}]);
+  test('removed at once, it takes its time and position with it', async () => {
+    await pickPhotos(await openForm(), [{ exif: ANDES_EXIF }]);
 
-    await pressButton('Remove photo 1');
-    await pressButton('Remove');
+    await removeFormPhoto(1);
+
+    expect(screen.getByRole('button', { name: 'Add current location' })).toHaveTextContent(/9 Jan 2027, 09:38/);
+  });
+
+  test('dated 2038, it gets the current time and the form says so', async () => {
+    await pickPhotos(await openForm(), [{ exif: { DateTimeOriginal: '2038:01:19 03:14:07' } }]);
+
+    expect(screen.getByText('9 Jan 2027, 09:38')).toBeOnTheScreen();
+    expect(screen.getByText(/^The photo has no usable date/)).toBeOnTheScreen();
+  });
+});
+
+describe('the form after an outcrop was saved with its location', () => {
+  async function openSecondForm() {
+    const context = await openForm();
+    await pressControl('radio', 'Outcrop');
+    await pressButton('Add current location');
+    await screen.findByText('39.6700° N, 105.2000° W');
+    await pressButton('Save only');
+    screen.unmount();
+    await launchApp(context);
+    await pressButton('Capture evidence');
+    await screen.findByText('39.6700° N, 105.2000° W');
+    return context;
+  }
+
+  test('Camera and Save only record another outcrop with its location', async () => {
+    const { serverData } = await openSecondForm();
+
+    await pressButton('Camera');
+    await pressButton('Save only');
+
+    expect(serverData.records[1]).toMatchObject({ evidenceType: 'outcrop', lat: 39.67, accuracyMeters: 6 });
+  });
+
+  test('untouched, it closes without a dialog', async () => {
+    await openSecondForm();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [ANDES_EXIF, -33.45],
+    [{ DateTimeOriginal: '2026:12:05 14:30:00' }, null],
+  ])('an old photo with %j gives the latitude %s, not the phone’s', async (exif, lat) => {
+    const context = await openSecondForm();
+
+    await pickPhotos(context, [{ exif }]);
+    await pressButton('Save only');
+
+    expect(context.serverData.records[1]).toMatchObject({ lat });
+  });
+
+  test('after its location is removed, the next form adds none', async () => {
+    await openSecondForm();
+    await removeLocation();
+    await pressButton('Close');
+
+    await pressButton('Capture evidence');
 
     expect(screen.getByRole('button', { name: 'Add current location' })).toBeOnTheScreen();
   });
@@ -97,54 +167,43 @@ describe('the current position', () => {
     expect(screen.getByText(/Location services are off/)).toBeOnTheScreen();
   });
 
-  test('one that arrives after Submit does not change the queued draft', async () => {
-    const { api, services } = await openForm();
-    const position = { lat: 1, lon: 2, accuracyMeters: 3 };
-    services.location.getPosition.mockImplementation(
-      () => new Promise((resolve) => setTimeout(resolve, 10_000, position)),
-    );
-    await pressButton('Camera');
+  test('a request times out after 20 seconds', async () => {
+    const { services } = await openForm();
+    services.location.getPosition.mockImplementation(hangRequest);
     await pressButton('Add current location');
-    api.isReachable = false;
-    await pressButton('Submit · free');
-
-    await advanceTime(10_000);
-
-    expect(screen.getByText('Queued')).toBeOnTheScreen();
-    expect(screen.queryByText('1.0000° N, 2.0000° E')).toBeNull();
-  });
-});
-
-describe('a position request that never returns', () => {
-  async function startEndlessRequest() {
-    const context = await openForm();
-    context.services.location.getPosition.mockImplementation(hangRequest);
-    await pressButton('Camera');
-    await pressButton('Add current location');
-    return context;
-  }
-
-  test('it times out after 20 seconds', async () => {
-    await startEndlessRequest();
 
     await advanceTime(20_000);
 
     expect(await screen.findByText(/Your position could not be found/)).toBeOnTheScreen();
   });
+});
 
-  test('submitting does not wait for it', async () => {
-    const { api } = await startEndlessRequest();
+describe.each(['Submit · free', 'Save only'])('"%s" while the position is being found', (buttonName) => {
+  async function pressDuringRequest() {
+    const context = await openForm();
+    context.services.location.getPosition.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 10_000, { lat: 1, lon: 2, accuracyMeters: 3 })),
+    );
+    await pressButton('Camera');
+    await pressButton('Add current location');
+    await screen.findByText('Finding your position…');
+    await pressButton(buttonName);
+    return context;
+  }
 
-    await pressButton('Submit · free');
+  test('waiting sends it with the position', async () => {
+    const { serverData } = await pressDuringRequest();
 
-    expect(api.listRequests('POST /investigations/:id/submit')).toHaveLength(1);
+    await advanceTime(10_000);
+
+    await waitFor(() => expect(serverData.records).toMatchObject([{ lat: 1, lon: 2 }]));
   });
 
-  test('saving does not wait for it', async () => {
-    await startEndlessRequest();
+  test('"Go without location" sends it at once', async () => {
+    const { serverData } = await pressDuringRequest();
 
-    await pressButton('Save draft');
+    await pressButton('Go without location');
 
-    expect(screen.getByText('Draft')).toBeOnTheScreen();
+    expect(serverData.records).toMatchObject([{ lat: null }]);
   });
 });

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '@/src/lib/appError';
-import { doublePressButton, openForm, pickPhotos } from '../../support/flows';
+import { doublePressButton, openForm, pickPhotos, removeFormPhoto } from '../../support/flows';
 import { enterText, pressButton, pressControl } from '../../support/renderApp';
 
 const FIFTEEN_MEGABYTES = 15_728_640;
 
 function countPhotos() {
-  return screen.queryAllByRole('button', { name: /^View photo/ }).length;
+  const thumbnails = screen.queryAllByRole('radio', { name: /^Photo/ });
+  return thumbnails.length || screen.queryAllByRole('button', { name: /^View photo/ }).length;
 }
 
 test.each([
@@ -67,7 +68,7 @@ describe('library', () => {
     const context = await openForm();
     await pickPhotos(context, [{}, {}]);
 
-    await pressButton('Add a photo');
+    await pressButton('Add photo');
     await pressButton('Library');
 
     expect(context.services.photoPicker.pickPhotos).toHaveBeenLastCalledWith(4);
@@ -78,7 +79,7 @@ describe('library', () => {
 
     expect(countPhotos()).toBe(6);
     expect(screen.getByText(/holds up to 6 photos/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
   });
 
   test('a HEIC photo of exactly 15 MB is accepted', async () => {
@@ -89,6 +90,7 @@ describe('library', () => {
 
   test.each([
     [{ byteCount: FIFTEEN_MEGABYTES + 1 }, /larger than 15 MB/],
+    [{ width: 800, height: 30_000 }, /Crop it into shorter parts first/],
     [{ format: 'gif' }, /Choose a JPEG, PNG or HEIC photo/],
     [{ format: 'webp' }, /Choose a JPEG, PNG or HEIC photo/],
   ])(
@@ -130,9 +132,27 @@ test('removing a photo deletes its file', async () => {
   await pickPhotos(context, [{}, {}]);
   const [, secondPath] = context.services.photoStorage.paths;
 
-  await pressButton('Remove photo 1');
-  await pressButton('Remove');
+  await pressControl('radio', 'Photo 1');
+  await removeFormPhoto(1);
 
   expect(countPhotos()).toBe(1);
   expect([...context.services.photoStorage.paths]).toEqual([secondPath]);
+});
+
+describe('the error of a rejected file', () => {
+  beforeEach(async () => pickPhotos(await openForm({ creditBalance: 0 }), [{ format: 'gif' }, {}]));
+
+  test('it is cleared by a change to the photos', async () => {
+    await removeFormPhoto(1);
+
+    expect(screen.queryByText(/format is not supported/)).toBeNull();
+  });
+
+  test('it is gone on return from another screen', async () => {
+    await pressControl('link', /Go to Store/);
+    await pressButton('Back');
+
+    expect(countPhotos()).toBe(1);
+    expect(screen.queryByText(/format is not supported/)).toBeNull();
+  });
 });
