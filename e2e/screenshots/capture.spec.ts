@@ -9,25 +9,28 @@ test('the form without scans or credits', async ({ page, user }) => {
   await forceProfile(page, user, { quickScansRemaining: 0 });
   await signIn(page);
   await openForm(page);
-  await getVisibleText(page, 'None left this week').scrollIntoViewIfNeeded();
+  await expect(getVisibleText(page, /^Free scans return/)).toBeVisible();
   await captureScreen(page, 'capture-locked');
 });
 
-test('a filled Deep form and its overlays', async ({ page, user }) => {
+test('a filled form and its dialogs', async ({ page, user }) => {
   await setCreditBalance(user, 2);
   await signIn(page);
   await openForm(page);
-  await page.getByRole('radio', { name: 'Outcrop' }).click();
-  await addPhotos(page, ['cross-bedding', 'ripple-marks', 'graded-bed']);
-  await page.getByLabel('Note', { exact: true }).fill('North wall of the canyon. Feels gritty.');
+  await captureScreen(page, 'capture-empty');
+
+  await page.getByRole('radio', { name: 'Structure' }).click();
+  await addPhotos(page, ['en-echelon-veins'], 'Camera');
+  await page.getByLabel('Title').fill('Stop 6, by the bridge');
+  await page.getByLabel('Note', { exact: true }).fill('Bedding 152/38 SW. Fizzes in acid.');
   await getButton(page, 'Add current location').click();
-  await expect(getButton(page, 'Remove location')).toBeVisible();
+  await expect(getVisibleText(page, '39.6700° N, 105.2000° W')).toBeVisible();
   await captureScreen(page, 'capture-filled');
 
-  await page.getByRole('radio', { name: /^Quick Scan/ }).click();
-  await expect(getButton(page, 'Use photo 3')).toBeVisible();
-  await captureScreen(page, 'capture-choose-photo');
-  await getButton(page, 'Keep all photos').click();
+  await getButton(page, 'Edit time and position').click();
+  await page.getByLabel('Coordinates').fill('50°37’30”N 115°15’W');
+  await captureScreen(page, 'capture-time-and-position');
+  await getButton(page, 'Save').click();
 
   await getButton(page, 'Close').click();
   await expect(getButton(page, 'Keep draft')).toBeVisible();
@@ -39,7 +42,7 @@ test('the sheets of a Quick Scan, with Reduce Motion', async ({ page }) => {
   await signIn(page);
   await openForm(page);
   await addPhotos(page, ['granite']);
-  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Add photo').click();
   await expect(getButton(page, 'Library')).toBeInViewport();
   await captureScreen(page, 'capture-add-photo');
   await getButton(page, 'Close sheet').click();
@@ -54,6 +57,11 @@ test('six photos without a credit, and a note that is too long', async ({ page }
   await openForm(page);
   await addPhotos(page, ['granite', 'diorite', 'porphyry', 'gneiss', 'breccia', 'oolite']);
   await captureScreen(page, 'capture-six-photos');
+
+  await getButton(page, 'Submit · free').click();
+  await expect(getButton(page, 'Scan photo 6')).toBeInViewport();
+  await captureScreen(page, 'capture-choose-photo');
+  await getButton(page, 'Close sheet').click();
 
   await page.getByLabel('Note', { exact: true }).fill('Loose block below the summit. '.repeat(34));
   await getVisibleText(page, 'Too long by 19 characters.').scrollIntoViewIfNeeded();
@@ -76,13 +84,15 @@ test('a rejected file and a denied location', async ({ page }) => {
   await captureScreen(page, 'capture-rejected-file');
 });
 
-test('uploading', async ({ page, user }) => {
-  await grantConsent(user);
-  await page.route(`${API_URL}/investigations/*/images`, () => {});
+test('saving while the position is being found', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('dev/location', 'slow_fix'));
   await signIn(page);
   await openForm(page);
-  await addPhotos(page, ['conglomerate']);
-  await getButton(page, 'Submit · free').click();
-  await expect(page.getByRole('progressbar', { name: 'Upload' })).toBeVisible();
-  await captureScreen(page, 'capture-uploading');
+  await addPhotos(page, ['conglomerate', 'breccia']);
+  await getButton(page, 'Add current location').click();
+  await captureScreen(page, 'capture-locating');
+
+  await getButton(page, 'Save only').click();
+  await expect(getButton(page, 'Go without location')).toBeVisible();
+  await captureScreen(page, 'capture-position-wait');
 });

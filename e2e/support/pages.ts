@@ -26,9 +26,9 @@ export async function openForm(page: Page) {
 }
 
 /** Adds illustrations to a form that has no photo yet. */
-export async function addPhotos(page: Page, photoNames: string[]) {
+export async function addPhotos(page: Page, photoNames: string[], sourceName = 'Library') {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
+  await getButton(page, sourceName).click();
   await (await fileChooser).setFiles(photoNames.map(getPhotoPath));
   await expect(getButton(page, `View photo ${photoNames.length}`)).toBeVisible();
 }

@@ -12,8 +12,8 @@ interface Props {
   isSelected: boolean;
   isAvailable: boolean;
   onSelect: () => void;
-  /** Makes the card of an unavailable mode a link, which `caption` names. */
-  onUnlock?: () => void;
+  /** Leads to where the mode can be made available. It takes the right half of the card. */
+  link?: { label: string; onPress: () => void };
 }
 
 export function ModeCard({
@@ -22,7 +22,7 @@ export function ModeCard({
   isSelected,
   isAvailable,
   onSelect,
-  onUnlock,
+  link,
 }: Props): ReactElement {
   const isActive = isSelected && isAvailable;
   const selectionIcon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
@@ -37,7 +37,7 @@ export function ModeCard({
         onPress={onSelect}
         style={[styles.card, isActive && styles.active]}
       >
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           <AppText variant="subheading" color={isAvailable ? 'text' : 'textMuted'}>
             {title}
           </AppText>
@@ -47,20 +47,19 @@ export function ModeCard({
             color={isActive ? 'accent' : 'textMuted'}
           />
         </View>
-        <AppText
-          variant="captionStrong"
-          color={isAvailable || onUnlock ? 'accent' : 'textSecondary'}
-        >
-          {caption}
-        </AppText>
+        <View style={styles.line}>
+          <AppText variant="captionStrong" color={isAvailable ? 'accent' : 'textSecondary'}>
+            {caption}
+          </AppText>
+          {link && (
+            <AppText variant="captionStrong" color="accent">
+              {link.label}
+            </AppText>
+          )}
+        </View>
       </Touchable>
-      {!isAvailable && onUnlock && (
-        <Touchable
-          role="link"
-          aria-label={caption}
-          onPress={onUnlock}
-          style={StyleSheet.absoluteFill}
-        />
+      {link && (
+        <Touchable role="link" aria-label={link.label} onPress={link.onPress} style={styles.link} />
       )}
     </View>
   );
@@ -79,5 +78,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   active: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 2 },
+  link: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '51%' },
 });

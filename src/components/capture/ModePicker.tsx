@@ -48,11 +48,11 @@ export function ModePicker({ investigationId, selectedMode, onSelect }: Props): 
       />
       <ModeCard
         title={MODE_LABELS.deep}
-        caption={`1 credit · ${creditCount > 0 ? `${creditCount} left` : 'Go to Store'}`}
+        caption={creditCount > 0 ? `1 credit · ${creditCount} left` : '1 credit'}
         isSelected={selectedMode === 'deep'}
         isAvailable={creditCount > 0}
         onSelect={() => selectMode('deep')}
-        onUnlock={requestDeep}
+        link={creditCount > 0 ? undefined : { label: 'Go to Store', onPress: requestDeep }}
       />
     </View>
   );

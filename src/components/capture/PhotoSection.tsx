@@ -49,7 +49,9 @@ export function PhotoSection({ draft, editor, photoImport }: Props): ReactElemen
 
   return (
     <>
-      {ordnanceNotice && <Notice tone="warning" message={ordnanceNotice.message} />}
+      {ordnanceNotice && (
+        <Notice tone="warning" title={ordnanceNotice.title} message={ordnanceNotice.message} />
+      )}
       {photoImport.errors.map(({ fileName, errorCode }, index) => (
         <ErrorNotice key={index} title={fileName ?? undefined} errorCode={errorCode} />
       ))}

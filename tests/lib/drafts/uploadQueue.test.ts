@@ -157,7 +157,13 @@ test('a derived draft is created only after the queued findings of its source ar
   context.api.setHandler(UPLOAD_ROUTES.create, throwNetworkError);
   const { fieldbookStore } = await launchSession(context);
   context.api.setHandler(findingRoute, throwNetworkError);
-  await fieldbookStore.queueFinding({ recordId: source.id, resultId: source.result!.id, stepIndex: 0, request: { kind: 'unclear' }, createdAt: NOW });
+  await fieldbookStore.queueFinding({
+    recordId: source.id,
+    resultId: source.result!.id,
+    stepIndex: 0,
+    request: { kind: 'unclear' },
+    createdAt: NOW,
+  });
   context.api.restoreRoute(UPLOAD_ROUTES.create);
 
   await jest.advanceTimersByTimeAsync(60_000);

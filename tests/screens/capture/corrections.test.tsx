@@ -38,7 +38,9 @@ test('a corrected position loses its accuracy and leaves the time unchanged', as
   await enterText('Coordinates', '50,625 −115,25');
   await pressButton('Save');
 
-  expect(serverData.records).toMatchObject([{ ...AUCKLAND_STOP, lat: 50.625, lon: -115.25, accuracyMeters: null }]);
+  expect(serverData.records).toMatchObject([
+    { ...AUCKLAND_STOP, lat: 50.625, lon: -115.25, accuracyMeters: null },
+  ]);
 });
 
 test('a corrected time is read at the capture offset and leaves the position unchanged', async () => {
@@ -47,7 +49,9 @@ test('a corrected time is read at the capture offset and leaves the position unc
   await enterText('Time', '23:30');
   await pressButton('Save');
 
-  expect(serverData.records).toMatchObject([{ ...AUCKLAND_STOP, capturedAt: '2027-01-05T11:30:00.000Z' }]);
+  expect(serverData.records).toMatchObject([
+    { ...AUCKLAND_STOP, capturedAt: '2027-01-05T11:30:00.000Z' },
+  ]);
 });
 
 test.each([
@@ -138,5 +142,7 @@ test('a time that is corrected in the form is not moved by a later photo', async
   await pressButton('Camera');
   await pressButton('Save only');
 
-  expect(serverData.records).toMatchObject([{ capturedAt: '2027-01-04T21:38:00.000Z', utcOffsetMinutes: 720 }]);
+  expect(serverData.records).toMatchObject([
+    { capturedAt: '2027-01-04T21:38:00.000Z', utcOffsetMinutes: 720 },
+  ]);
 });

@@ -18,22 +18,36 @@ test('it is created with its source, and the title, note, time and position of t
   await pressButton('Submit · 1 credit');
 
   expect(listRequestBodies(context, 'POST /investigations')).toMatchObject([
-    { ...fields, title: 'Quarry block', mode: 'deep', sourceInvestigationId: context.serverData.records[0].id },
+    {
+      ...fields,
+      title: 'Quarry block',
+      mode: 'deep',
+      sourceInvestigationId: context.serverData.records[0].id,
+    },
   ]);
 });
 
 test('the scanned photo becomes its first', async () => {
-  const images = [buildImage({ storageKey: 'other.jpg' }), buildImage({ storageKey: 'scanned.jpg' })];
+  const images = [
+    buildImage({ storageKey: 'other.jpg' }),
+    buildImage({ storageKey: 'scanned.jpg' }),
+  ];
   const { services } = await openRecord({ images, analyzedImageIds: [images[1].id] });
 
   await pressButton('Run a Deep Analysis');
 
-  const copiedNames = services.photoStorage.copyPhoto.mock.calls.map(([uri]) => uri.split('/').at(-1));
+  const copiedNames = services.photoStorage.copyPhoto.mock.calls.map(([uri]) =>
+    uri.split('/').at(-1),
+  );
   expect(copiedNames).toEqual(['scanned.jpg', 'other.jpg']);
 });
 
 test('with possible ordnance, the form shows the warning instead of inviting a photo', async () => {
-  await openRecord({ hazardNotices: [{ hazard: 'possible_ordnance', message: 'Do not touch it.' }] });
+  await openRecord({
+    hazardNotices: [
+      { hazard: 'possible_ordnance', title: 'Possible ordnance', message: 'Do not touch it.' },
+    ],
+  });
 
   await pressButton('Run a Deep Analysis');
 

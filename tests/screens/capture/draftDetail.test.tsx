@@ -17,14 +17,17 @@ async function openDraft(draft: Draft, options: Parameters<typeof createUploadCo
 test.each([
   [false, 'Rock · On this phone only', /^It is on this phone only, and will be erased/],
   [true, 'Rock · Not backed up yet', /anything already uploaded is erased/],
-])('with hasStartedUpload %s, the header and the delete dialog say where the draft is', async (hasStartedUpload, expectedSubtitle, expectedMessage) => {
-  await openDraft(buildDraft({ hasStartedUpload }));
+])(
+  'with hasStartedUpload %s, the header and the delete dialog say where the draft is',
+  async (hasStartedUpload, expectedSubtitle, expectedMessage) => {
+    await openDraft(buildDraft({ hasStartedUpload }));
 
-  await pressButton('Delete draft');
+    await pressButton('Delete draft');
 
-  expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
-  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  },
+);
 
 test('a draft that is removed from the queue is not sent when the signal returns', async () => {
   const { api, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
@@ -103,14 +106,17 @@ test.each([
   ['upload', 429, 'upload_busy', 'Waiting for other uploads', 'Queued'],
   ['submit', 503, 'model_busy', 'Waiting for the AI model', 'Queued'],
   ['submit', 429, 'uncharged_run_limit', 'Waiting for the daily limit', 'Queued'],
-] as const)('a %s answered with %i %s is explained on an editable draft', async (step, status, code, expectedSummary, expectedBadge) => {
-  const { api, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
-  api.setHandler(UPLOAD_ROUTES[step], () => createErrorResponse(status, code));
+] as const)(
+  'a %s answered with %i %s is explained on an editable draft',
+  async (step, status, code, expectedSummary, expectedBadge) => {
+    const { api, setOnline } = await openDraft(buildQueuedDraft(), { isOnline: false });
+    api.setHandler(UPLOAD_ROUTES[step], () => createErrorResponse(status, code));
 
-  act(() => setOnline(true));
-  await advanceTime(0);
+    act(() => setOnline(true));
+    await advanceTime(0);
 
-  expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
-  expect(screen.getByText(expectedBadge)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Edit draft' })).toBeEnabled();
-});
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+    expect(screen.getByText(expectedBadge)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Edit draft' })).toBeEnabled();
+  },
+);

@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { buildDraft, buildPickedPhoto } from '../../support/builders';
 import { killAndRelaunchApp, removeFormPhoto } from '../../support/flows';
-import { advanceTime, enterText, launchApp, pressButton, pressControl } from '../../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressButton,
+  pressControl,
+} from '../../support/renderApp';
 import type { TestContext } from '../../support/testContext';
 import { buildQueuedDraft, createUploadContext } from '../../support/uploadContext';
 
@@ -49,7 +55,9 @@ describe('a restart during the edit of a queued Deep draft', () => {
     await pressButton('Close');
 
     expect(
-      screen.getByText('Either way it stays queued. It will be sent for a Deep Analysis, which costs 1 credit.'),
+      screen.getByText(
+        'Either way it stays queued. It will be sent for a Deep Analysis, which costs 1 credit.',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -139,5 +147,7 @@ test('replacing the photo a day later keeps the time and the position', async ()
   await pressButton('Camera');
   await pressButton('Save only');
 
-  expect(await reconnect(context)).toMatchObject([{ capturedAt: '2027-01-09T09:38:00.000Z', lat: 43.96, lon: 6.67 }]);
+  expect(await reconnect(context)).toMatchObject([
+    { capturedAt: '2027-01-09T09:38:00.000Z', lat: 43.96, lon: 6.67 },
+  ]);
 });

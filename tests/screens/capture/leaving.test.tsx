@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildPickedPhoto } from '../../support/builders';
 import { hangRequest } from '../../support/fakeApi';
-import { killAndRelaunchApp, openForm, pickPhotos, pressAndroidBackButton } from '../../support/flows';
 import {
-  advanceTime,
-  enterText,
-  pressButton,
-  pressControl,
-} from '../../support/renderApp';
+  killAndRelaunchApp,
+  openForm,
+  pickPhotos,
+  pressAndroidBackButton,
+} from '../../support/flows';
+import { advanceTime, enterText, pressButton, pressControl } from '../../support/renderApp';
 
 const EMPTY_HOME_TITLE = 'No investigations yet — start one';
 

@@ -74,7 +74,9 @@ describe('a photo from the library', () => {
 
     await removeFormPhoto(1);
 
-    expect(screen.getByRole('button', { name: 'Add current location' })).toHaveTextContent(/9 Jan 2027, 09:38/);
+    expect(screen.getByRole('button', { name: 'Add current location' })).toHaveTextContent(
+      /9 Jan 2027, 09:38/,
+    );
   });
 
   test('dated 2038, it gets the current time and the form says so', async () => {
@@ -105,7 +107,11 @@ describe('the form after an outcrop was saved with its location', () => {
     await pressButton('Camera');
     await pressButton('Save only');
 
-    expect(serverData.records[1]).toMatchObject({ evidenceType: 'outcrop', lat: 39.67, accuracyMeters: 6 });
+    expect(serverData.records[1]).toMatchObject({
+      evidenceType: 'outcrop',
+      lat: 39.67,
+      accuracyMeters: 6,
+    });
   });
 
   test('untouched, it closes without a dialog', async () => {
@@ -178,32 +184,38 @@ describe('the current position', () => {
   });
 });
 
-describe.each(['Submit · free', 'Save only'])('"%s" while the position is being found', (buttonName) => {
-  async function pressDuringRequest() {
-    const context = await openForm();
-    context.services.location.getPosition.mockImplementation(
-      () => new Promise((resolve) => setTimeout(resolve, 10_000, { lat: 1, lon: 2, accuracyMeters: 3 })),
-    );
-    await pressButton('Camera');
-    await pressButton('Add current location');
-    await screen.findByText('Finding your position…');
-    await pressButton(buttonName);
-    return context;
-  }
+describe.each(['Submit · free', 'Save only'])(
+  '"%s" while the position is being found',
+  (buttonName) => {
+    async function pressDuringRequest() {
+      const context = await openForm();
+      context.services.location.getPosition.mockImplementation(
+        () =>
+          new Promise((resolve) =>
+            setTimeout(resolve, 10_000, { lat: 1, lon: 2, accuracyMeters: 3 }),
+          ),
+      );
+      await pressButton('Camera');
+      await pressButton('Add current location');
+      await screen.findByText('Finding your position…');
+      await pressButton(buttonName);
+      return context;
+    }
 
-  test('waiting sends it with the position', async () => {
-    const { serverData } = await pressDuringRequest();
+    test('waiting sends it with the position', async () => {
+      const { serverData } = await pressDuringRequest();
 
-    await advanceTime(10_000);
+      await advanceTime(10_000);
 
-    await waitFor(() => expect(serverData.records).toMatchObject([{ lat: 1, lon: 2 }]));
-  });
+      await waitFor(() => expect(serverData.records).toMatchObject([{ lat: 1, lon: 2 }]));
+    });
 
-  test('"Go without location" sends it at once', async () => {
-    const { serverData } = await pressDuringRequest();
+    test('"Go without location" sends it at once', async () => {
+      const { serverData } = await pressDuringRequest();
 
-    await pressButton('Go without location');
+      await pressButton('Go without location');
 
-    expect(serverData.records).toMatchObject([{ lat: null }]);
-  });
-});
+      expect(serverData.records).toMatchObject([{ lat: null }]);
+    });
+  },
+);

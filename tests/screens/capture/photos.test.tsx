@@ -149,7 +149,7 @@ describe('the error of a rejected file', () => {
   });
 
   test('it is gone on return from another screen', async () => {
-    await pressControl('link', /Go to Store/);
+    await pressControl('link', 'Go to Store');
     await pressButton('Back');
 
     expect(countPhotos()).toBe(1);

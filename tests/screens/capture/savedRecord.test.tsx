@@ -4,7 +4,13 @@ import { buildImage, buildRecord, NOW } from '../../support/builders';
 import { createErrorResponse } from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import { setAppState } from '../../support/flows';
-import { advanceTime, launchApp, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import { buildQueuedDraft, createUploadContext } from '../../support/uploadContext';
 
 function openSavedRecord(fields: Partial<Investigation> = {}, profile: Partial<Profile> = {}) {
@@ -29,7 +35,9 @@ test('a Deep Analysis analyses every photo', async () => {
   await pressControl('radio', /^Deep Analysis/);
   await pressButton('Analyse · 1 credit');
 
-  expect(serverData.records).toMatchObject([{ mode: 'deep', analyzedImageIds: [images[0].id, images[1].id] }]);
+  expect(serverData.records).toMatchObject([
+    { mode: 'deep', analyzedImageIds: [images[0].id, images[1].id] },
+  ]);
 });
 
 test.each([
@@ -75,7 +83,9 @@ describe('a Quick Scan that is saved and waits for a busy model', () => {
   async function openWaitingScan() {
     const draft = buildQueuedDraft({ photoCount: 2 });
     const context = await createUploadContext({ drafts: [draft] });
-    context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () => createErrorResponse(503, 'model_busy', 60));
+    context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () =>
+      createErrorResponse(503, 'model_busy', 60),
+    );
     await launchApp(context, `/investigation/${draft.id}`);
     return context;
   }

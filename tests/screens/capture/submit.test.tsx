@@ -7,7 +7,13 @@ import {
   openForm,
   pickPhotos,
 } from '../../support/flows';
-import { advanceTime, enterText, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import { buildQueuedStops } from '../../support/uploadContext';
 
 describe('modes', () => {
@@ -15,9 +21,7 @@ describe('modes', () => {
     await openForm({ quickScansRemaining: 4, creditBalance: 2 });
 
     expect(screen.getByRole('radio', { name: 'Quick Scan, Free · 4 left' })).toBeChecked();
-    expect(
-      screen.getByRole('radio', { name: 'Deep Analysis, 1 credit · 2 left' }),
-    ).toBeEnabled();
+    expect(screen.getByRole('radio', { name: 'Deep Analysis, 1 credit · 2 left' })).toBeEnabled();
   });
 
   test('without scans, Quick is disabled and shows the reset date', async () => {
@@ -30,7 +34,7 @@ describe('modes', () => {
     await openForm({ creditBalance: 0 });
 
     expect(screen.getByRole('radio', { name: /^Deep Analysis/ })).toBeDisabled();
-    expect(screen.getByRole('link', { name: /Go to Store/ })).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: 'Go to Store' })).toBeOnTheScreen();
   });
 
   test('without scans or credits, the form can only be saved', async () => {
@@ -74,15 +78,18 @@ describe('modes', () => {
   test.each([
     [3, /^Deep Analysis/],
     [0, /^Quick Scan/],
-  ])('returning from the locked Deep card with %i credits selects %s', async (creditBalance, name) => {
-    const { serverData } = await openForm({ creditBalance: 0 });
-    await pressControl('link', /Go to Store/);
-    serverData.profile.creditBalance = creditBalance;
+  ])(
+    'returning from the locked Deep card with %i credits selects %s',
+    async (creditBalance, name) => {
+      const { serverData } = await openForm({ creditBalance: 0 });
+      await pressControl('link', 'Go to Store');
+      serverData.profile.creditBalance = creditBalance;
 
-    await pressButton('Back');
+      await pressButton('Back');
 
-    expect(await screen.findByRole('radio', { name, checked: true })).toBeOnTheScreen();
-  });
+      expect(await screen.findByRole('radio', { name, checked: true })).toBeOnTheScreen();
+    },
+  );
 
   test.each([
     [2, 'Free · 3 left'],
@@ -197,7 +204,9 @@ describe('consent', () => {
   test('declining with Save only saves it without an analysis', async () => {
     const { serverData } = await submitWithoutConsent();
 
-    fireEvent.press(within(await screen.findByTestId('sheet')).getByRole('button', { name: 'Save only' }));
+    fireEvent.press(
+      within(await screen.findByTestId('sheet')).getByRole('button', { name: 'Save only' }),
+    );
     await advanceTime(0);
 
     expect(serverData.records).toMatchObject([{ status: 'draft' }]);
