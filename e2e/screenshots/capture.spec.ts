@@ -1,5 +1,4 @@
-import { grantConsent, setCreditBalance } from '../support/api';
-import { API_URL } from '../support/environment';
+import { setCreditBalance } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { forceProfile } from '../support/forcedStates';
 import { addPhotos, getButton, getVisibleText, openForm, signIn } from '../support/pages';

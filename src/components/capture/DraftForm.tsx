@@ -40,6 +40,7 @@ type Overlay = { kind: 'leave' } | { kind: 'position'; resume: () => Promise<voi
 function getHint(draft: Draft, allowanceHint: string | null, isOnline: boolean): string | null {
   if (hasContent(draft) && !isSavable(draft)) return 'Shorten the title or note to go on.';
   if (allowanceHint) return `${allowanceHint} Save it now and analyse it later.`;
+  if (!hasContent(draft)) return 'Start with a photo, a title or a note.';
   if (draft.photos.length === 0) return 'An analysis needs a photo. Saving doesn’t.';
   return isOnline ? null : 'You’re offline, so it will be queued and sent later.';
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+
+const MIN_WIDTH = 136;
 
 interface Props {
   title: string;
@@ -24,10 +26,11 @@ export function ModeCard({
   onSelect,
   link,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isActive = isSelected && isAvailable;
   const selectionIcon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { flexBasis: MIN_WIDTH * fontScale }]}>
       <Touchable
         role="radio"
         aria-label={`${title}, ${caption}`}
@@ -38,7 +41,7 @@ export function ModeCard({
         style={[styles.card, isActive && styles.active]}
       >
         <View style={styles.line}>
-          <AppText variant="subheading" color={isAvailable ? 'text' : 'textMuted'}>
+          <AppText variant="bodyStrong" color={isAvailable ? 'text' : 'textMuted'}>
             {title}
           </AppText>
           <Icon
@@ -66,11 +69,11 @@ export function ModeCard({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '48%' },
+  cell: { flexGrow: 1 },
   card: {
     flexGrow: 1,
     paddingLeft: 10,
-    paddingRight: 6,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1,

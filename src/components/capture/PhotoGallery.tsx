@@ -22,7 +22,7 @@ interface Props {
   onRemove: (photo: DraftPhoto) => void;
 }
 
-/** The selected photo, with its controls and the thumbnails of the others over it. */
+/** The selected photo. Several photos also get a row of thumbnails, which takes some of `height`. */
 export function PhotoGallery({
   photos,
   height,
@@ -34,6 +34,8 @@ export function PhotoGallery({
   const [overlay, setOverlay] = useState<'viewer' | 'removal' | null>(null);
   const selectedPhoto = photos[selectedIndex];
   if (!selectedPhoto) return null;
+  const hasThumbnails = photos.length > 1;
+  const photoHeight = hasThumbnails ? height - spacing.xxl : height;
 
   return (
     <View>
@@ -41,7 +43,11 @@ export function PhotoGallery({
         aria-label={`View photo ${selectedIndex + 1}`}
         onPress={() => setOverlay('viewer')}
       >
-        <Photo photo={selectedPhoto} variant="thumbnail" style={[styles.photo, { height }]} />
+        <Photo
+          photo={selectedPhoto}
+          variant="thumbnail"
+          style={[styles.photo, { height: photoHeight }]}
+        />
       </Touchable>
       <View style={styles.removeButton}>
         <IconButton
@@ -50,8 +56,8 @@ export function PhotoGallery({
           onPress={() => setOverlay('removal')}
         />
       </View>
-      <View style={styles.strip}>
-        {photos.length > 1 &&
+      <View style={hasThumbnails ? styles.strip : styles.overPhoto}>
+        {hasThumbnails &&
           photos.map((photo, index) => (
             <Touchable
               key={photo.id}
@@ -112,28 +118,25 @@ export function PhotoGallery({
 const styles = StyleSheet.create({
   photo: { borderRadius: radius.lg },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  strip: {
-    position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    gap: 2,
-  },
+  strip: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
+  overPhoto: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   thumbnail: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
     borderRadius: radius.md,
-    borderWidth: 2,
-    borderColor: colors.sheet,
+    opacity: 0.7,
   },
-  selectedThumbnail: { borderColor: colors.accent, borderWidth: 3 },
+  selectedThumbnail: { borderColor: colors.accent, borderWidth: 3, opacity: 1 },
   addButton: {
     minWidth: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.md,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.glass,
   },
   addLabel: { paddingHorizontal: spacing.xs },
