@@ -12,7 +12,7 @@ function createProject(platform, testMatch) {
     clearMocks: true,
     // The preset's list, plus @gorhom, whose worklets need Babel, and the ESM-only packages.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation|geodesy|p-limit|yocto-queue))',
+      '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation|geodesy))',
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
