@@ -17,7 +17,7 @@ export async function queueInvestigation(page: Page, photoNames: string[]) {
   await addPhotos(page, photoNames);
   if (photoNames.length > 1) await page.getByRole('radio', { name: /^Deep Analysis/ }).click();
   await getButton(page, /^Submit/).click();
-  await expect(getVisibleText(page, /^On this phone only/)).toBeVisible();
+  await expect(getVisibleText(page, /On this phone only/)).toBeVisible();
 }
 
 async function startExport(page: Page, formatName: string) {

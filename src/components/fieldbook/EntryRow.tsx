@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   skeletonTexts: { gap: spacing.sm },
   statusLine: {
+    minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -57,7 +57,7 @@ function DraftStatusBadge({ draft }: { draft: Draft }): ReactElement {
   return <DraftBadge kind={useDraftStatus(draft).kind} />;
 }
 
-export function EntryBadge({ entry }: Props): ReactElement {
+export function EntryBadge({ entry, isOverPhoto }: Props & { isOverPhoto?: boolean }): ReactElement {
   if (entry.kind === 'draft') return <DraftStatusBadge draft={entry.draft} />;
   const { record, summary } = entry;
   if (record.status === 'failed') {
@@ -72,7 +72,7 @@ export function EntryBadge({ entry }: Props): ReactElement {
   if (!summary?.reading) return <Badge label="Saved" />;
   const { state, confidence, testCount } = summary.reading;
   return confidence ? (
-    <View style={styles.meter}>
+    <View style={isOverPhoto && styles.paddedMeter}>
       <ConfidenceMeter confidence={confidence} />
     </View>
   ) : (
@@ -86,5 +86,5 @@ export function EntryBadge({ entry }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   subtitle: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  meter: { paddingHorizontal: 10, paddingVertical: 3 },
+  paddedMeter: { paddingHorizontal: 10, paddingVertical: 3 },
 });

@@ -50,7 +50,7 @@ export function EntryCard({ entry, size }: Props): ReactElement {
       )}
       <View style={styles.header}>
         <View style={styles.badge}>
-          <EntryBadge entry={entry} />
+          <EntryBadge entry={entry} isOverPhoto />
         </View>
         {!photo && <Icon name={EVIDENCE_ICONS[evidenceType]} size={24} color="accent" />}
       </View>
@@ -95,11 +95,12 @@ const styles = StyleSheet.create({
   },
   badge: { borderRadius: radius.pill, backgroundColor: colors.sheet },
   gradient: { height: 32, marginTop: 'auto' },
-  texts: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  texts: { paddingLeft: 14, paddingRight: 6, paddingBottom: spacing.md },
   subtitleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingRight: spacing.sm,
   },
 });
