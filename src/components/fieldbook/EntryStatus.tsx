@@ -57,7 +57,10 @@ function DraftStatusBadge({ draft }: { draft: Draft }): ReactElement {
   return <DraftBadge kind={useDraftStatus(draft).kind} />;
 }
 
-export function EntryBadge({ entry, isOverPhoto }: Props & { isOverPhoto?: boolean }): ReactElement {
+export function EntryBadge({
+  entry,
+  isOverPhoto,
+}: Props & { isOverPhoto?: boolean }): ReactElement {
   if (entry.kind === 'draft') return <DraftStatusBadge draft={entry.draft} />;
   const { record, summary } = entry;
   if (record.status === 'failed') {
