@@ -8,10 +8,7 @@ import { useFieldbookEntries } from '@/src/lib/queries/fieldbook';
 import { TOUCH_TARGET_SIZE } from '@/src/theme';
 import type { MapCamera } from './useMapCamera';
 
-interface Stop {
-  entry: FieldbookEntry;
-  position: Coordinates;
-}
+type Stop = FieldbookEntry & { position: Coordinates };
 
 export interface MapStops {
   positions: Coordinates[];
@@ -25,23 +22,14 @@ export interface MapStops {
 }
 
 /** An unfinished draft is not a stop yet. */
-function findStopPosition(entry: FieldbookEntry): Coordinates | null {
-  if (entry.kind === 'draft') return isQueued(entry.draft) ? entry.draft.location : null;
-  const { lat, lon } = entry.record;
-  return lat === null || lon === null ? null : { lat, lon };
+function isStop(entry: FieldbookEntry): entry is Stop {
+  return entry.position !== null && (entry.kind === 'record' || isQueued(entry.draft));
 }
 
 /** The user's stops and which one is selected. The camera follows the selection. */
 export function useMapStops(camera: MapCamera): MapStops {
   const entries = useFieldbookEntries('capturedAt');
-  const stops = useMemo(
-    () =>
-      entries.flatMap((entry) => {
-        const position = findStopPosition(entry);
-        return position ? [{ entry, position }] : [];
-      }),
-    [entries],
-  );
+  const stops = useMemo(() => entries.filter(isStop), [entries]);
   const positions = useMemo(() => stops.map(({ position }) => position), [stops]);
   // The tap is kept instead of its stops, so that the selection follows edits and deletions.
   const [tap, setTap] = useState<{ point: Coordinates; zoom: number }>();

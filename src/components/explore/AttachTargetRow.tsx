@@ -5,21 +5,20 @@ import { useAccount } from '@/src/context/AccountContext';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
-import { formatDateTime } from '@/src/lib/formatting';
 import {
   findAttachmentBlocker,
   MAX_ATTACHMENT_COUNT,
   type AttachmentBlocker,
 } from '@/src/lib/fieldbook/attachments';
+import { formatShortCaptureTime } from '@/src/lib/investigations/captureTime';
 import { EVIDENCE_LABELS } from '@/src/lib/investigations/labels';
 import { attachGeoUnit } from '@/src/lib/queries/geoUnits';
 import { useIsOnline } from '@/src/lib/queryClient';
-import { colors, radius, spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
+import { EntryThumbnail } from '../fieldbook/EntryRow';
 import { AppText } from '../ui/AppText';
 import { ErrorNotice } from '../ui/ErrorNotice';
-import { EVIDENCE_ICONS } from '../ui/evidenceIcons';
 import { Icon } from '../ui/Icon';
-import { Photo } from '../ui/Photo';
 import { Touchable } from '../ui/Touchable';
 
 const BLOCKER_LABELS: Record<AttachmentBlocker, string> = {
@@ -41,27 +40,23 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
     mutationFn: () => attachGeoUnit(account, entry, unit),
   });
   const blocker = findAttachmentBlocker(entry, unit.id, useIsOnline());
-  const [photo] = entry.photos;
+  const { title, subtitle } = entry.headline;
   const caption = blocker
     ? BLOCKER_LABELS[blocker]
-    : `${EVIDENCE_LABELS[entry.evidenceType]} · ${formatDateTime(entry.capturedAt)}`;
+    : `${EVIDENCE_LABELS[entry.evidenceType]} · ${formatShortCaptureTime(entry)}`;
 
   return (
     <View style={styles.container}>
       <Touchable
-        aria-label={`${entry.title}, ${caption}`}
+        aria-label={`${title}, ${caption}`}
         disabled={blocker !== null || isPending}
         onPress={() => mutate(undefined, { onSuccess: () => onAttached(entry) })}
         style={styles.row}
       >
-        <View style={styles.thumbnail}>
-          <Icon name={EVIDENCE_ICONS[entry.evidenceType]} color="textMuted" />
-          {photo && <Photo photo={photo} variant="thumbnail" style={StyleSheet.absoluteFill} />}
-        </View>
+<EntryThumbnail entry={entry} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" color={blocker ? 'textMuted' : 'text'} numberOfLines={2}>
-            {entry.title}
-          </AppText>
+          <AppText variant="bodyStrong" color={blocker ? 'textMuted' : 'text'}>{title}</AppText>
+{subtitle !== null && <AppText variant="caption" color="textSecondary" numberOfLines={2}>{subtitle}</AppText>}
           <AppText variant="caption" color="textMuted">
             {caption}
           </AppText>
@@ -80,14 +75,5 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.sm,
-    backgroundColor: colors.control,
-  },
   texts: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DraftGeoUnit } from '@/src/lib/drafts/draft';
 import { formatAge } from '@/src/lib/geology/ages';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
@@ -11,10 +12,10 @@ import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
-import { UnitDetails, type UnitText } from './UnitDetails';
+import { UnitDetails } from './UnitDetails';
 import { UnitSummary } from './UnitSummary';
 
-type Attachment = UnitText & { isAddedAfterAnalysis?: boolean };
+type Attachment = DraftGeoUnit & { isAddedAfterAnalysis?: boolean };
 
 interface Props {
   attachments: Attachment[];

@@ -17,7 +17,6 @@ export function StopCard({
   stops: { tappedStops, selectedStop, selectNextStop },
 }: Props): ReactElement | null {
   if (!selectedStop) return null;
-  const { entry } = selectedStop;
   return (
     <GlassPanel testID="stop-card" style={styles.card}>
       {tappedStops.length > 1 && (
@@ -28,7 +27,7 @@ export function StopCard({
           <TextButton label="Next stop" onPress={selectNextStop} />
         </View>
       )}
-      <EntryRow entry={entry} timeLabel={formatShortCaptureTime(entry)} />
+      <EntryRow entry={selectedStop} timeLabel={formatShortCaptureTime(selectedStop)} />
     </GlassPanel>
   );
 }

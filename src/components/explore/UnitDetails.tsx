@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { DraftGeoUnit } from '@/src/lib/drafts/draft';
 import { MAP_CONTEXT_BANNER } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
@@ -14,12 +13,8 @@ import { AgeCard } from './AgeCard';
 /** A longer name is set smaller, so that it leaves room for the rest of the sheet. */
 const MAX_TITLE_LENGTH = 36;
 
-/** A draft's copy of a unit can lack the longer texts. */
-export type UnitText = DraftGeoUnit &
-  Partial<Pick<GeoUnit, 'lithology' | 'description' | 'sourceCitation'>>;
-
 interface Props {
-  unit: UnitText;
+  unit: DraftGeoUnit;
   /** Omitted in a sheet that has its own close button. */
   onClose?: () => void;
   /** Shown below the heading. */

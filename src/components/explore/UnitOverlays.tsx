@@ -28,7 +28,7 @@ function AttachmentNotice({ unitId, entryId }: Attachment): ReactElement | null 
   return (
     <Notice
       tone="success"
-      message={`Attached to “${entry.title}”`}
+      message={`Attached to “${entry.headline.title}”`}
       action={{
         label: 'View investigation',
         onPress: () => router.navigate(`/investigation/${entryId}`),

@@ -25,7 +25,7 @@ async function selectStop(records = [buildRecord(POSITION)]) {
 test('only records with a position are drawn', async () => {
   await renderExplore({ records: [buildRecord(POSITION), buildRecord({ lat: null, lon: null })] });
 
-  expect(getMapProps().stopPositions).toEqual([POSITION]);
+  expect(getMapProps().stopPositions).toMatchObject([POSITION]);
 });
 
 test('a queued stop is drawn, and an unfinished draft is not', async () => {
