@@ -59,8 +59,8 @@ test('stops on the map', async ({ page, user }) => {
   await openExplore(page);
   await waitForUnits(page);
   await tapMap(page, 58);
-  await captureMapState(page, 'stop', /^Stop 6/);
-  await tapMap(page, -116);
+  await captureMapState(page, 'stop', /^Rock · Quick/);
+  await tapMap(page, -116, -70);
   await captureMapState(page, 'stops-overlapping', '1 of 2 here');
 });
 

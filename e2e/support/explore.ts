@@ -24,10 +24,10 @@ export async function waitForUnits(page: Page) {
   await waitForMapIdle(page);
 }
 
-/** Taps `offsetX` pixels to the right of the centre of the map. */
-export async function tapMap(page: Page, offsetX = 0) {
+/** Taps at an offset in pixels from the centre of the map. */
+export async function tapMap(page: Page, offsetX = 0, offsetY = 0) {
   const { width, height } = page.viewportSize()!;
-  await page.mouse.click(width / 2 + offsetX, height / 2);
+  await page.mouse.click(width / 2 + offsetX, height / 2 + offsetY);
 }
 
 /** Drags horizontally, between the controls at the top and the cards at the bottom. */

@@ -8,6 +8,8 @@ import type { CameraTarget } from '@/src/services/geologyMap';
 const LOCAL_ZOOM = 12;
 /** Below this zoom the search area is too small on screen to read or tap. */
 const MIN_SEARCH_ZOOM = 8;
+/** Keeps a centred point above its card on a small screen. */
+const CARD_PADDING = 140;
 const DEBOUNCE_MS = 300;
 /** About 100 m. */
 const FOLLOW_TOLERANCE_DEGREES = 0.001;
@@ -66,9 +68,12 @@ export function useMapCamera(userPosition: Coordinates | null): MapCamera {
     moveCamera: setCameraTarget,
     centerOnPoint(center) {
       const zoom = getZoom() < MIN_SEARCH_ZOOM ? LOCAL_ZOOM : getZoom();
-      setCameraTarget({ center, zoom, paddingBottom: 0 });
+      setCameraTarget({ center, zoom, paddingBottom: CARD_PADDING });
     },
-    centerOnUser: () => setCenteredPosition(null),
+    centerOnUser() {
+ setCameraTarget(cameraTarget && { paddingBottom: 0 });
+ setCenteredPosition(null);
+ },
     handleViewportChange(newViewport) {
       liveViewport.setState(newViewport);
       clearTimeout(debounceTimer.current);

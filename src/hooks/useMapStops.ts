@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { isQueued } from '@/src/lib/drafts/draft';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import type { Coordinates } from '@/src/lib/formatting';
 import { computeDistanceMeters } from '@/src/lib/geology/geometry';
@@ -23,7 +22,7 @@ export interface MapStops {
 
 /** An unfinished draft is not a stop yet. */
 function isStop(entry: FieldbookEntry): entry is Stop {
-  return entry.position !== null && (entry.kind === 'record' || isQueued(entry.draft));
+  return entry.position !== null && (entry.kind === 'record' || entry.draft.status.kind !== 'unfinished');
 }
 
 /** The user's stops and which one is selected. The camera follows the selection. */

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { SEARCH_RADIUS_KM } from '@/src/lib/api/geology';
 import { formatDate } from '@/src/lib/formatting';
@@ -10,6 +10,9 @@ import { AppText } from '../ui/AppText';
 import { GlassPanel } from '../ui/GlassPanel';
 import { Icon, type IconName } from '../ui/Icon';
 import { TextButton } from '../ui/TextButton';
+
+/** On a narrower screen, the icon would make both lines of text wrap. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface ErrorContent {
   icon: IconName;
@@ -51,13 +54,14 @@ interface Props {
 
 export function LookupErrorCard({ nearby }: Props): ReactElement | null {
   const { status, units, loadedAt, retryLookups } = nearby;
+  const { width } = useWindowDimensions();
   const content = ERROR_CONTENT[status];
   useAnnouncement(useIsFocused() ? content?.title : undefined);
 
   if (!content) return null;
   return (
     <GlassPanel style={styles.card}>
-      <Icon name={content.icon} color={content.color} />
+      {width >= MIN_WIDTH_FOR_ICON && <Icon name={content.icon} color={content.color} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4}>
           {content.title}
