@@ -71,9 +71,9 @@ export function useMapCamera(userPosition: Coordinates | null): MapCamera {
       setCameraTarget({ center, zoom, paddingBottom: CARD_PADDING });
     },
     centerOnUser() {
- setCameraTarget(cameraTarget && { paddingBottom: 0 });
- setCenteredPosition(null);
- },
+      setCameraTarget(cameraTarget && { paddingBottom: 0 });
+      setCenteredPosition(null);
+    },
     handleViewportChange(newViewport) {
       liveViewport.setState(newViewport);
       clearTimeout(debounceTimer.current);

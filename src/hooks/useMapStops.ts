@@ -22,7 +22,9 @@ export interface MapStops {
 
 /** An unfinished draft is not a stop yet. */
 function isStop(entry: FieldbookEntry): entry is Stop {
-  return entry.position !== null && (entry.kind === 'record' || entry.draft.status.kind !== 'unfinished');
+  return (
+    entry.position !== null && (entry.kind === 'record' || entry.draft.status.kind !== 'unfinished')
+  );
 }
 
 /** The user's stops and which one is selected. The camera follows the selection. */

@@ -53,10 +53,16 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
         onPress={() => mutate(undefined, { onSuccess: () => onAttached(entry) })}
         style={styles.row}
       >
-<EntryThumbnail entry={entry} />
+        <EntryThumbnail entry={entry} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" color={blocker ? 'textMuted' : 'text'}>{title}</AppText>
-{subtitle !== null && <AppText variant="caption" color="textSecondary" numberOfLines={2}>{subtitle}</AppText>}
+          <AppText variant="bodyStrong" color={blocker ? 'textMuted' : 'text'}>
+            {title}
+          </AppText>
+          {subtitle !== null && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
           <AppText variant="caption" color="textMuted">
             {caption}
           </AppText>

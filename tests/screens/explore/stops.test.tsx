@@ -9,7 +9,7 @@ import {
   tapMap,
 } from '../../support/renderExplore';
 
-const POSITION = { lat: 39.65, lon: -105.2 };
+const POSITION = { lat: 39.65, lon: -105.2, accuracyMeters: 6 };
 const location = { lat: 39.66, lon: -105.2, accuracyMeters: 6, photoId: null };
 
 function getStopCard() {
@@ -31,7 +31,7 @@ test('only records with a position are drawn', async () => {
 test('a queued stop is drawn, and an unfinished draft is not', async () => {
   await renderExplore({
     drafts: [
-      buildDraft({ location, queueEntry: { runId: 'run', isSubmitUnanswered: false } }),
+      buildDraft({ location, status: { kind: 'queued', run: null } }),
       buildDraft({ location: { ...location, lat: 1 } }),
     ],
     configure: ({ setOnline }) => setOnline(false),
