@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { AppRoot } from '@/src/AppRoot';
-import { AppleSignInButton } from '@/src/services/AppleSignInButton';
+import { AppleSignInButton, isAppleSignInRevoked } from '@/src/services/AppleSignInButton';
 import { createGoogleSignInButton } from '@/src/services/GoogleSignInButton';
 import { createPhoneServices } from '@/src/phoneServices';
 import { readReleaseConfig } from '@/src/services/releaseConfig';
@@ -20,6 +20,7 @@ const services: Services = {
     Platform.OS === 'ios'
       ? AppleSignInButton
       : createGoogleSignInButton(config.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
+  isSignInRevoked: Platform.OS === 'ios' ? isAppleSignInRevoked : null,
 };
 
 function App(): ReactElement {

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Linking, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/src/components/ui/AppText';
 import { Disclaimer } from '@/src/components/ui/Disclaimer';
@@ -10,12 +10,14 @@ import { Logo } from '@/src/components/ui/Logo';
 import { Notice } from '@/src/components/ui/Notice';
 import { SignOutNotice } from '@/src/components/profile/SignOutNotice';
 import { Spinner } from '@/src/components/ui/Spinner';
+import { TextButton } from '@/src/components/ui/TextButton';
 import { useServices } from '@/src/context/ServicesContext';
 import { useSignIn } from '@/src/hooks/useSignIn';
+import { logBackgroundError } from '@/src/lib/appError';
 import { colors, radius, spacing } from '@/src/theme';
 
 export default function SignInScreen(): ReactElement {
-  const { SignInButton } = useServices();
+  const { SignInButton, privacyPolicyUrl } = useServices();
   const { status, startSignIn } = useSignIn();
   const insets = useSafeAreaInsets();
   return (
@@ -39,7 +41,7 @@ export default function SignInScreen(): ReactElement {
           <AppText color="textSecondary">Your geology field companion</AppText>
         </View>
       </View>
-      <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <View style={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}>
         <FeatureRow
           icon="eye-outline"
           color="observation"
@@ -67,7 +69,13 @@ export default function SignInScreen(): ReactElement {
             <SignInButton onPress={startSignIn} />
           )}
         </View>
-        <Disclaimer />
+        <View>
+          <Disclaimer />
+          <TextButton
+            label="Privacy policy"
+            onPress={() => Linking.openURL(privacyPolicyUrl).catch(logBackgroundError)}
+          />
+        </View>
       </View>
     </ScrollView>
   );

@@ -14,6 +14,7 @@ const services: Services = {
   ...createPhoneServices(),
   ...getDevSettings(metroUrl.hostname),
   SignInButton: DevSignInButton,
+  isSignInRevoked: null,
   billing: fakeBilling,
 };
 

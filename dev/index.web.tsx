@@ -23,6 +23,7 @@ const services: Services = {
   // The end-to-end tests point the preview at their own server.
   apiUrl: localStorage.getItem('dev/apiUrl') ?? settings.apiUrl,
   SignInButton: DevSignInButton,
+  isSignInRevoked: null,
   DateTimeField: BrowserDateTimeField,
   billing: fakeBilling,
   // "none" simulates a build without a Mapbox access token.

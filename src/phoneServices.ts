@@ -10,7 +10,10 @@ import type { Services } from './services/services';
 import { createPhoneSharing } from './services/sharing';
 import { secureTokenStorage } from './services/tokenStorage';
 
-type PhoneServices = Omit<Services, 'apiUrl' | 'privacyPolicyUrl' | 'SignInButton' | 'billing'>;
+type PhoneServices = Omit<
+  Services,
+  'apiUrl' | 'privacyPolicyUrl' | 'SignInButton' | 'isSignInRevoked' | 'billing'
+>;
 
 /** Returns the services that are the same in a release and in a development build. */
 export function createPhoneServices(): PhoneServices {

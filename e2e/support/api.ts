@@ -5,7 +5,10 @@ import { expect, type TestUser } from './fixtures';
 import { getPhotoPath } from './photos';
 
 export async function grantConsent(user: TestUser) {
-  await user.api.patch('/account', { data: { hasAiConsent: true } });
+  const { modelProviderName, consentVersion } = await (await user.api.get('/account')).json();
+  await user.api.patch('/account', {
+    data: { hasAiConsent: true, modelProviderName, consentVersion },
+  });
 }
 
 /** Buys the pack of 3 and spends the surplus. */

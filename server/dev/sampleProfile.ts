@@ -1,5 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import { updateProfile } from '../src/accounts/profileQueries.js';
+import { updateProfile } from '../src/accounts/profile.js';
 import { signInUser } from '../src/accounts/signIn.js';
 import { submitAttempt } from '../src/challenges/attempts.js';
 import { getTodayChallenge } from '../src/challenges/challenges.js';
@@ -42,7 +42,11 @@ export async function loadSampleProfile(dependencies: Dependencies): Promise<voi
     provider: 'apple',
     identityToken: 'sample',
   });
-  await updateProfile(pool, profile.id, { hasAiConsent: true });
+  await updateProfile(dependencies, profile.id, {
+    hasAiConsent: true,
+    modelProviderName: profile.modelProviderName,
+    consentVersion: profile.consentVersion,
+  });
   await creditProfile(pool, profile.id, PURCHASED_CREDIT_COUNT);
 
   for (const sample of SAMPLE_INVESTIGATIONS) {

@@ -5,6 +5,7 @@ export interface JobPayloads {
   answer_follow_up: { userId: string; investigationId: string; followUpId: string };
   /** Enqueued by the enqueue_image_deletion trigger. */
   delete_image: { storageKey: string };
+  erase_account: { userId: string };
   revoke_apple_token: { encryptedRefreshToken: string };
   consume_google_purchase: { productId: string; token: string };
   /** Enqueued by the worker's crontab. */

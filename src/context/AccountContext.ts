@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { ApiClient } from '@/src/lib/api/client';
 import type { Profile } from '@/src/lib/api/generated/types.gen';
+import type { ConsentQueue } from '@/src/lib/consentQueue';
 import type { DraftStore } from '@/src/lib/drafts/draftStore';
 import type { FieldbookStore } from '@/src/lib/fieldbook/fieldbookStore';
 import type { SendFindings } from '@/src/lib/fieldbook/findingQueue';
@@ -11,20 +12,15 @@ import type { PurchaseQueue } from '@/src/lib/purchases/purchaseQueue';
 import type { RetryScheduler } from '@/src/lib/retryScheduler';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface ProfileState {
-  profile: Profile;
-  /** The user has consented, possibly offline, and the server does not know yet. */
-  isConsentPending: boolean;
-}
-
 /** All the state of one signed-in user. The next user gets a new one, so nothing carries over. */
 export interface Account {
   userId: string;
   /** The initial data of the profile query. Read the current profile with `useProfile`. */
-  initialProfileState: ProfileState;
+  initialProfile: Profile;
   api: ApiClient;
   queryClient: QueryClient;
   retryScheduler: RetryScheduler;
+  consentQueue: ConsentQueue;
   imageCache: ImageCache;
   draftStore: DraftStore;
   fieldbookStore: FieldbookStore;

@@ -1,3 +1,4 @@
+import { CancelledError } from '@tanstack/react-query';
 import type { ErrorCode } from './api/generated/types.gen';
 
 /** "unreachable": no valid response arrived, so the request may or may not have taken effect. */
@@ -71,5 +72,6 @@ export function throwStorageError(cause: unknown): never {
 /** A rejection handler for background work that is retried and has no screen to report to. */
 export function logBackgroundError(error: unknown): void {
   if (error instanceof AppError) console.info(`Background task failed: ${error.code}`);
+  else if (error instanceof CancelledError) console.info('Background task was cancelled.');
   else console.error(error);
 }

@@ -2,7 +2,9 @@ import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
   AppleAuthenticationButtonType,
+  AppleAuthenticationCredentialState,
   AppleAuthenticationScope,
+  getCredentialStateAsync,
   signInAsync,
 } from 'expo-apple-authentication';
 import type { ReactElement } from 'react';
@@ -32,6 +34,12 @@ async function requestAppleCredential(): Promise<Credential | null> {
     if (isCancellation(error)) return null;
     throw error;
   }
+}
+
+/** NOT_FOUND does not count: the module also returns it when the check itself has failed. */
+export async function isAppleSignInRevoked(authSubject: string): Promise<boolean> {
+  const credentialState = await getCredentialStateAsync(authSubject.replace(/^apple:/, ''));
+  return credentialState === AppleAuthenticationCredentialState.REVOKED;
 }
 
 export function AppleSignInButton({ onPress }: SignInButtonProps): ReactElement {

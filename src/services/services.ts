@@ -15,6 +15,8 @@ export interface Services {
   apiUrl: string;
   privacyPolicyUrl: string;
   SignInButton: ComponentType<SignInButtonProps>;
+  /** Takes a profile's `authSubject`. Null where the platform cannot tell. */
+  isSignInRevoked: ((authSubject: string) => Promise<boolean>) | null;
   DateTimeField: ComponentType<DateTimeFieldProps>;
   /** Null in a build without a map access token, where Explore shows a list instead. */
   GeologyMap: ComponentType<GeologyMapProps> | null;

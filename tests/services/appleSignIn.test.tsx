@@ -1,10 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { signInAsync } from 'expo-apple-authentication';
-import { AppleSignInButton } from '@/src/services/AppleSignInButton';
+import {
+  AppleAuthenticationCredentialState,
+  getCredentialStateAsync,
+  signInAsync,
+} from 'expo-apple-authentication';
+import { AppleSignInButton, isAppleSignInRevoked } from '@/src/services/AppleSignInButton';
 
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: 'AppleAuthenticationButton',
+  getCredentialStateAsync: jest.fn(),
   signInAsync: jest.fn(),
 }));
 
@@ -59,4 +64,23 @@ test('a credential without an identity token rejects', async () => {
   jest.mocked(signInAsync).mockResolvedValue({ ...APPLE_CREDENTIAL, identityToken: null });
 
   await expect(requestCredential()).rejects.toThrow('Apple returned no identityToken.');
+});
+
+test.each([
+  ['REVOKED', true],
+  ['AUTHORIZED', false],
+  ['NOT_FOUND', false],
+  ['TRANSFERRED', false],
+])('the credential state %s reads as revoked: %s', async (stateName, isRevoked) => {
+  jest
+    .mocked(getCredentialStateAsync)
+    .mockResolvedValue(AppleAuthenticationCredentialState[stateName]);
+
+  expect(await isAppleSignInRevoked('apple:001.abc')).toBe(isRevoked);
+});
+
+test('the credential state is requested for Apple’s own user ID', async () => {
+  await isAppleSignInRevoked('apple:001.abc');
+
+  expect(getCredentialStateAsync).toHaveBeenCalledWith('001.abc');
 });

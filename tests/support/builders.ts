@@ -31,6 +31,7 @@ export function buildProfile(fields: Partial<Profile> = {}): Profile {
     quickScansRemaining: 4,
     quickScansResetAt: '2027-01-11T00:00:00.000Z',
     hasAiConsent: true,
+    consentVersion: 0,
     modelProviderName: 'Example Provider',
     ...fields,
   };

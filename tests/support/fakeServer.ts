@@ -40,7 +40,15 @@ export function createAccountRoutes(serverData: ServerData): Routes {
     'POST /auth/session': () => ({ sessionToken: 'session-token', profile: serverData.profile }),
     'DELETE /auth/session': () => new FakeResponse(204),
     'GET /account': () => serverData.profile,
-    'PATCH /account': ({ body }) => Object.assign(serverData.profile, body),
+    'PATCH /account'({ body: { modelProviderName, consentVersion, ...update } }) {
+      const { profile } = serverData;
+      const isCurrent =
+        modelProviderName === profile.modelProviderName &&
+        consentVersion === profile.consentVersion;
+      if (update.hasAiConsent && !isCurrent) return createErrorResponse(409, 'consent_outdated');
+      if (update.hasAiConsent === false) profile.consentVersion += 1;
+      return Object.assign(profile, update);
+    },
     'DELETE /account': () => ({ requiresManualRevocation: false }),
     'GET /images/:storageKey': () =>
       new FakeResponse(200, new ArrayBuffer(1), { 'content-type': 'image/jpeg' }),

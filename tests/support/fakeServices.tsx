@@ -57,6 +57,7 @@ export function createFakeServices() {
     apiUrl: 'https://api.example.com',
     privacyPolicyUrl: 'https://example.com/privacy',
     requestCredential,
+    isSignInRevoked: jest.fn(async (_authSubject: string) => false),
     SignInButton: ({ onPress }: SignInButtonProps) => (
       <Button
         title="Sign in"

@@ -1,7 +1,7 @@
 import type { Investigation, Profile } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import { loadDraftStore } from '@/src/lib/drafts/draftStore';
-import { writeStoredProfile } from '@/src/lib/queries/profile';
+import { writeStoredProfile } from '@/src/lib/session/storedProfile';
 import { buildProfile } from './builders';
 import { installFakeApi } from './fakeApi';
 import { createInvestigationRoutes } from './fakeInvestigations';
@@ -35,7 +35,7 @@ export async function createTestContext({
 
   if (isSignedIn) {
     await services.tokenStorage.writeToken('session-token');
-    await writeStoredProfile({ profile: serverData.profile, isConsentPending: false });
+    await writeStoredProfile(serverData.profile);
   }
   const draftStore = await loadDraftStore(serverData.profile.id, services.photoStorage);
   for (const draft of drafts) {

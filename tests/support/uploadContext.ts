@@ -52,6 +52,11 @@ export async function launchSession({ services }: TestContext) {
   return {
     ...account,
     sessionStore,
+    signOut: () => sessionStore.signOut(account),
+    async signIn() {
+      await sessionStore.signIn({ provider: 'apple', subject: '1', identityToken: 'token' });
+      await jest.advanceTimersByTimeAsync(10);
+    },
     syncRecords: () => syncFieldbook(account),
     listDrafts: () => [...account.draftStore.state.getState().drafts.values()],
     listRecords: () => [...account.fieldbookStore.state.getState().records.values()],

@@ -1,7 +1,9 @@
 import { countRemainingScans, getQuotaResetTime, QUICK_SCAN_LIMIT } from './scanQuota.js';
+import { runTransaction } from '../database/transaction.js';
 import type { Dependencies } from '../dependencies.js';
-import { selectProfile } from './profileQueries.js';
-import type { Profile } from './schemas.js';
+import { grantConsent, hasModelConsent, withdrawConsent } from './consent.js';
+import { lockProfile, selectProfile, updateDisplayName } from './profileQueries.js';
+import type { Profile, ProfileUpdate } from './schemas.js';
 
 const DEFAULT_DISPLAY_NAME = 'Field Geologist';
 
@@ -10,13 +12,28 @@ export async function getProfile(
   userId: string,
 ): Promise<Profile> {
   const now = getCurrentTime();
-  const profile = await selectProfile(pool, userId);
+  const { consentProviderName, ...profile } = await selectProfile(pool, userId);
   return {
     ...profile,
     displayName: profile.displayName ?? DEFAULT_DISPLAY_NAME,
     quickScanLimit: QUICK_SCAN_LIMIT,
     quickScansRemaining: await countRemainingScans(pool, userId, now),
     quickScansResetAt: getQuotaResetTime(now).toISOString(),
+    hasAiConsent: hasModelConsent({ consentProviderName }, visionModel.providerName),
     modelProviderName: visionModel.providerName,
   };
+}
+
+export function updateProfile(
+  { pool, visionModel }: Dependencies,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<void> {
+  const { displayName, hasAiConsent } = update;
+  return runTransaction(pool, async (transaction) => {
+    const profile = await lockProfile(transaction, userId);
+    if (displayName) await updateDisplayName(transaction, userId, displayName);
+    if (hasAiConsent) await grantConsent(transaction, profile, update, visionModel.providerName);
+    if (hasAiConsent === false) await withdrawConsent(transaction, userId);
+  });
 }

@@ -1,8 +1,8 @@
 import type { QueryResult } from 'pg';
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/rows.js';
-import { MAX_DISPLAY_NAME_LENGTH, type IdentityProvider, type ProfileUpdate } from './schemas.js';
-import { UnauthorizedError } from './sessions.js';
+import { MAX_DISPLAY_NAME_LENGTH, type IdentityProvider } from './schemas.js';
+import { ProfileDeletedError } from './sessions.js';
 
 export interface ProfileRow {
   id: string;
@@ -14,18 +14,16 @@ export interface ProfileRow {
   creditBalance: number;
   streak: number;
   lastChallengeDate: string | null;
-  hasAiConsent: boolean;
+  consentProviderName: string | null;
+  consentVersion: number;
 }
 
 const SELECT_PROFILE = `
   SELECT id, auth_subject AS "authSubject", split_part(auth_subject, ':', 1) AS provider, email,
     display_name AS "displayName", to_json(created_at) AS "createdAt",
     credit_balance AS "creditBalance", streak, to_json(last_challenge_date) AS "lastChallengeDate",
-    has_ai_consent AS "hasAiConsent"
-  FROM profiles WHERE id = $1`;
-
-/** The account was deleted after its request was authenticated or its job was enqueued. */
-export class ProfileDeletedError extends UnauthorizedError {}
+    consent_provider_name AS "consentProviderName", consent_version AS "consentVersion"
+  FROM profiles WHERE id = $1 AND NOT is_deleted`;
 
 function requireProfile({ rows }: QueryResult<ProfileRow>): ProfileRow {
   if (!rows[0]) throw new ProfileDeletedError();
@@ -67,29 +65,33 @@ export async function upsertProfile(
   return getSingleRow(result).id;
 }
 
-export async function updateProfile(
+export async function updateDisplayName(
   database: Database,
   userId: string,
-  update: ProfileUpdate,
+  displayName: string,
 ): Promise<void> {
-  await database.query(
-    `UPDATE profiles
-     SET display_name = coalesce($2, display_name), has_ai_consent = coalesce($3, has_ai_consent)
-     WHERE id = $1`,
-    [userId, update.displayName, update.hasAiConsent],
-  );
+  await database.query('UPDATE profiles SET display_name = $2 WHERE id = $1', [
+    userId,
+    displayName,
+  ]);
 }
 
-/** Deletes a locked profile and, by cascade, every row that belongs to it. */
-export async function deleteProfile(
+/** Removes the identity of a locked profile, which frees its authSubject for a new sign-up. */
+export async function markProfileDeleted(
   transaction: Database,
   userId: string,
 ): Promise<{ encryptedRefreshToken: string | null }> {
   return getSingleRow(
     await transaction.query<{ encryptedRefreshToken: string | null }>(
-      `DELETE FROM profiles WHERE id = $1
-       RETURNING encrypted_apple_refresh_token AS "encryptedRefreshToken"`,
+      `UPDATE profiles
+       SET is_deleted = true, auth_subject = 'deleted:' || id, email = NULL, display_name = NULL
+       WHERE id = $1 RETURNING encrypted_apple_refresh_token AS "encryptedRefreshToken"`,
       [userId],
     ),
   );
+}
+
+/** Deletes a profile and, by cascade, every row that belongs to it. */
+export async function deleteProfile(database: Database, userId: string): Promise<void> {
+  await database.query('DELETE FROM profiles WHERE id = $1', [userId]);
 }

@@ -1,8 +1,7 @@
 import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';
 import { definePublicRoute, defineRoute } from '../http/route.js';
 import { deleteAccount } from './accountDeletion.js';
-import { getProfile } from './profile.js';
-import { updateProfile } from './profileQueries.js';
+import { getProfile, updateProfile } from './profile.js';
 import {
   accountDeletionSchema,
   profileSchema,
@@ -62,9 +61,10 @@ export const accountRoutes = [
       path: '/account',
       body: profileUpdateSchema,
       response: profileSchema,
+      errors: { 409: '`consent_outdated`' },
     },
     async ({ userId, body }, dependencies) => {
-      await updateProfile(dependencies.pool, userId, body);
+      await updateProfile(dependencies, userId, body);
       return getProfile(dependencies, userId);
     },
   ),

@@ -25,7 +25,10 @@ export const profileSchema = z
     quickScanLimit: z.int().min(0),
     quickScansRemaining: z.int().min(0),
     quickScansResetAt: timestampSchema,
-    hasAiConsent: z.boolean(),
+    hasAiConsent: z
+      .boolean()
+      .meta({ description: 'True after an agreement to modelProviderName.' }),
+    consentVersion: z.int().min(0).meta({ description: 'Incremented by each withdrawal.' }),
     modelProviderName: z.string(),
   })
   .meta({ id: 'Profile' });
@@ -47,7 +50,14 @@ export const signInResponseSchema = z
 export type SignInResponse = z.infer<typeof signInResponseSchema>;
 
 export const profileUpdateSchema = z
-  .object({ displayName: displayNameSchema.optional(), hasAiConsent: z.boolean().optional() })
+  .object({
+    displayName: displayNameSchema.optional(),
+    hasAiConsent: z.boolean().optional().meta({
+      description: 'True needs the modelProviderName and consentVersion that the user saw.',
+    }),
+    modelProviderName: z.string().optional(),
+    consentVersion: z.int().optional(),
+  })
   .meta({ id: 'ProfileUpdate' });
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 

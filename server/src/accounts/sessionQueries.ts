@@ -14,12 +14,13 @@ export async function insertSession(
   );
 }
 
+/** `userId` is null once the account is deleted. */
 export async function findActiveSession(
   database: Database,
   tokenHash: Buffer,
   now: Date,
-): Promise<{ userId: string; lastUsedAt: Date } | undefined> {
-  const { rows } = await database.query<{ userId: string; lastUsedAt: Date }>(
+): Promise<{ userId: string | null; lastUsedAt: Date } | undefined> {
+  const { rows } = await database.query<{ userId: string | null; lastUsedAt: Date }>(
     `SELECT user_id AS "userId", last_used_at AS "lastUsedAt" FROM sessions
      WHERE token_hash = $1 AND last_used_at + ${SESSION_LIFETIME} > $2`,
     [tokenHash, now],
@@ -40,6 +41,10 @@ export async function renewSession(
 
 export async function deleteSession(database: Database, tokenHash: Buffer): Promise<void> {
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+}
+
+export async function detachSessions(database: Database, userId: string): Promise<void> {
+  await database.query('UPDATE sessions SET user_id = NULL WHERE user_id = $1', [userId]);
 }
 
 export async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {

@@ -8,9 +8,16 @@ import { findActiveSession, insertSession, renewSession } from './sessionQueries
 /** last_used_at is written at most this often, so that polling stays read-only. */
 const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
 
-export class UnauthorizedError extends HttpError {
+class UnauthorizedError extends HttpError {
   constructor() {
     super(401, 'unauthorized', 'The bearer token is missing, expired or revoked.');
+  }
+}
+
+/** The app erases its local data on this code, and never on `unauthorized`. */
+export class ProfileDeletedError extends HttpError {
+  constructor() {
+    super(401, 'account_deleted', 'The account has been deleted.');
   }
 }
 
@@ -40,6 +47,7 @@ export async function authenticateRequest(
   const tokenHash = hashToken(sessionToken);
   const session = await findActiveSession(pool, tokenHash, now);
   if (!session) throw new UnauthorizedError();
+  if (!session.userId) throw new ProfileDeletedError();
 
   if (now.getTime() - session.lastUsedAt.getTime() > RENEWAL_INTERVAL_MS) {
     await renewSession(pool, tokenHash, now);

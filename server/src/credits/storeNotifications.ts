@@ -1,4 +1,4 @@
-import { ProfileDeletedError } from '../accounts/profileQueries.js';
+import { ProfileDeletedError } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
 import { creditPurchase } from './purchases.js';
 import type { StoreEvent } from './purchaseVerifier.js';

@@ -10,7 +10,7 @@ import type { Route } from './route.js';
 function buildErrorResponses({ contract, requiresSession }: Route): ZodOpenApiResponsesObject {
   const descriptions = {
     ...((contract.params ?? contract.query ?? contract.body) && { 400: '`invalid_request`' }),
-    ...(requiresSession && { 401: '`unauthorized`' }),
+    ...(requiresSession && { 401: '`unauthorized`, `account_deleted`' }),
     ...(contract.params && { 404: '`not_found`' }),
     ...(contract.method !== 'get' && { 429: '`rate_limited`' }),
     ...contract.errors,

@@ -1,4 +1,5 @@
 import { run, type TaskList } from 'graphile-worker';
+import { deleteProfile } from '../accounts/profileQueries.js';
 import { executeFollowUp } from '../runs/followUpExecution.js';
 import { executeRun } from '../runs/runExecution.js';
 import { syncGoogleRefunds } from '../credits/storeNotifications.js';
@@ -29,6 +30,7 @@ export async function startWorkers(dependencies: Dependencies): Promise<() => Pr
   };
   const backgroundTasks: Omit<TaskHandlers, ModelTaskName> = {
     delete_image: ({ storageKey }) => dependencies.imageStore.deleteImage(storageKey),
+    erase_account: ({ userId }) => deleteProfile(pool, userId),
     revoke_apple_token: ({ encryptedRefreshToken }) =>
       dependencies.identityVerifier.revokeAppleToken(encryptedRefreshToken),
     consume_google_purchase: (purchaseKey) =>

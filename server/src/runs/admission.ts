@@ -34,8 +34,11 @@ export function runAdmissionTransaction(
   });
 }
 
-export async function authorizeModelUse({ transaction, profile }: Admission): Promise<void> {
-  if (!hasModelConsent(profile)) {
+export async function authorizeModelUse(
+  { visionModel }: Dependencies,
+  { transaction, profile }: Admission,
+): Promise<void> {
+  if (!hasModelConsent(profile, visionModel.providerName)) {
     throw new HttpError(403, 'consent_required', 'hasAiConsent must be true to use the model.');
   }
   await consumeRateLimit(transaction, MODEL_USE_LIMIT, profile.id);

@@ -1,5 +1,6 @@
 import { hasModelConsent } from '../accounts/consent.js';
-import { lockProfile, ProfileDeletedError, selectProfile } from '../accounts/profileQueries.js';
+import { lockProfile, selectProfile } from '../accounts/profileQueries.js';
+import { ProfileDeletedError } from '../accounts/sessions.js';
 import { AnalysisError, getFailureCode } from '../analysis/analysisError.js';
 import type { Evidence } from '../analysis/evidence.js';
 import type { FailureCode } from '../analysis/schemas.js';
@@ -51,21 +52,24 @@ interface Execution extends ModelJob {
 }
 
 /** Throws after the deadline, a deletion of the record or account, or a withdrawal of consent. */
-async function requireActiveJob(database: Database, job: Execution, now: Date): Promise<void> {
-  if (now >= job.deadlineAt) throw new AnalysisError('timeout', 'deadlineAt has passed.');
-  if (!hasModelConsent(await selectProfile(database, job.userId))) {
+async function requireActiveJob(
+  { visionModel, getCurrentTime }: Dependencies,
+  database: Database,
+  job: Execution,
+): Promise<void> {
+  if (getCurrentTime() >= job.deadlineAt)
+    throw new AnalysisError('timeout', 'deadlineAt has passed.');
+  if (!hasModelConsent(await selectProfile(database, job.userId), visionModel.providerName)) {
     throw new AnalysisError('consent_withdrawn', 'The profile no longer has consent.');
   }
   if (!(await job.findDeadline(database))) throw new NotFoundError('Request', job.requestId);
 }
 
 /** The check is inside the retries, so it precedes every request. */
-function createGuardedModel(
-  { pool, logger, visionModel, getCurrentTime }: Dependencies,
-  job: Execution,
-): VisionModel {
+function createGuardedModel(dependencies: Dependencies, job: Execution): VisionModel {
+  const { pool, logger, visionModel, getCurrentTime } = dependencies;
   const generateOutput: VisionModel['generateOutput'] = async (request, signal) => {
-    await requireActiveJob(pool, job, getCurrentTime());
+    await requireActiveJob(dependencies, pool, job);
     try {
       const output = await visionModel.generateOutput(request, signal);
       job.responseCount += 1;
@@ -82,14 +86,14 @@ function createGuardedModel(
 
 /** Commits the status, the output and any charge together, or none of them. */
 function completeJob(
-  { pool, getCurrentTime }: Dependencies,
+  dependencies: Dependencies,
   job: Execution,
   storeOutput: StoreOutput,
 ): Promise<void> {
-  return runTransaction(pool, async (transaction) => {
+  return runTransaction(dependencies.pool, async (transaction) => {
     await lockProfile(transaction, job.userId);
     await lockInvestigation(transaction, job.userId, job.investigationId);
-    await requireActiveJob(transaction, job, getCurrentTime());
+    await requireActiveJob(dependencies, transaction, job);
     await storeOutput(transaction);
     await deleteModelUse(transaction, job);
   });

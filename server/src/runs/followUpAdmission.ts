@@ -35,7 +35,7 @@ export function submitFollowUp(
       return;
 
     requireFollowUpAllowed(await getInvestigation(transaction, userId, investigationId));
-    await authorizeModelUse(admission);
+    await authorizeModelUse(dependencies, admission);
     const deadlineAt = await reserveModelUse(dependencies, admission, followUpId);
     await insertFollowUp(transaction, investigationId, followUp, deadlineAt);
     await enqueueJob(transaction, 'answer_follow_up', { userId, investigationId, followUpId });

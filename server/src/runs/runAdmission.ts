@@ -52,7 +52,7 @@ async function admitRun(
   if (investigation.status === 'processing' || investigation.status === 'complete') return;
 
   const now = dependencies.getCurrentTime();
-  await authorizeModelUse(admission);
+  await authorizeModelUse(dependencies, admission);
   if (mode === 'quick' && imageIds.length > 1) {
     const message = `imageIds has ${imageIds.length} items; mode "quick" takes 1.`;
     throw new HttpError(400, 'invalid_request', message);

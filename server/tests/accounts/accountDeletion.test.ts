@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { deleteProfile } from '../../src/accounts/profileQueries.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import {
@@ -20,6 +20,8 @@ import {
 import { installPausedModel } from '../support/stubModel.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser } from '../support/users.js';
+
+const ACCOUNT_DELETED = { status: 401, body: { code: 'account_deleted' } };
 
 const server = await startTestServer();
 
@@ -45,7 +47,7 @@ async function countBlockedQueries() {
   return rowCount;
 }
 
-test('deletion leaves no row in any table', async () => {
+test('deletion leaves no row but its detached session', async () => {
   const initialRowCounts = await countRowsByTable();
   const user = await signInUser(server, { creditCount: 2 });
   const { id } = await runInvestigation(user, { mode: 'deep', imageCount: 2 });
@@ -57,7 +59,10 @@ test('deletion leaves no row in any table', async () => {
 
   await user.api.delete('/account').expect(200);
 
-  expect(await countRowsByTable()).toEqual(initialRowCounts);
+  expect(await countRowsByTable()).toEqual({
+    ...initialRowCounts,
+    sessions: initialRowCounts.sessions + 1,
+  });
 });
 
 test('a run in progress leaves only its uncharged use after the deletion', async () => {
@@ -70,7 +75,11 @@ test('a run in progress leaves only its uncharged use after the deletion', async
   await user.api.delete('/account').expect(200);
   await model.resumeModel();
 
-  expect(await countRowsByTable()).toEqual({ ...initialRowCounts, model_uses: 1 });
+  expect(await countRowsByTable()).toEqual({
+    ...initialRowCounts,
+    sessions: initialRowCounts.sessions + 1,
+    model_uses: 1,
+  });
 });
 
 test('a create that is authenticated just before the deletion commits gets 401', async () => {
@@ -96,13 +105,55 @@ test('deletion removes the image files', async () => {
   await expect.poll(() => listImageFiles(server, storageKey)).toEqual([]);
 });
 
-test('deletion revokes the sessions of every device', async () => {
+test('every session of a deleted account gets 401 account_deleted', async () => {
   const phone = await signInUser(server, { name: 'two-devices' });
   const tablet = await signInUser(server, { name: 'two-devices' });
 
   await phone.api.delete('/account').expect(200);
 
-  expect((await tablet.api.get('/investigations/versions')).status).toBe(401);
+  expect(await tablet.api.get('/investigations/versions')).toMatchObject(ACCOUNT_DELETED);
+});
+
+test('an old session gets account_deleted after the same person signs up again', async () => {
+  const oldUser = await signInUser(server, { name: 'again' });
+  await oldUser.api.delete('/account').expect(200);
+
+  await signInUser(server, { name: 'again' });
+
+  expect(await oldUser.api.get('/account')).toMatchObject(ACCOUNT_DELETED);
+});
+
+test('a profile that the operator deletes in SQL gives its sessions account_deleted', async () => {
+  const user = await signInUser(server);
+
+  await server.pool.query('DELETE FROM profiles WHERE id = $1', [user.id]);
+
+  expect(await user.api.get('/account')).toMatchObject(ACCOUNT_DELETED);
+});
+
+describe('while the erase_account job is blocked', () => {
+  async function deleteWithBlockedJob(name: string, checkState: (user) => Promise<void>) {
+    const user = await signInUser(server, { name });
+    const { id } = await runInvestigation(user);
+    await runTransaction(server.pool, async (transaction) => {
+      await transaction.query('SELECT FROM investigations WHERE id = $1 FOR UPDATE', [id]);
+      await user.api.delete('/account').expect(200);
+      await expect.poll(countBlockedQueries).toBe(1);
+      await checkState(user);
+    });
+  }
+
+  test('the user is already signed out', () =>
+    deleteWithBlockedJob('signed-out', async (user) => {
+      expect(await user.api.get('/account')).toMatchObject(ACCOUNT_DELETED);
+    }));
+
+  test('signing up again gives an empty account', () =>
+    deleteWithBlockedJob('early', async () => {
+      const newUser = await signInUser(server, { name: 'early' });
+
+      expect((await newUser.api.get('/investigations/versions')).body).toEqual([]);
+    }));
 });
 
 test('deletion leaves another account unchanged', async () => {

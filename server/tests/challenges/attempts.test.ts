@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { attemptResultSchema } from '../../src/challenges/schemas.js';
+import { waitForEmptyJobQueue } from '../support/serverState.js';
 import { signInUser } from '../support/users.js';
 import {
   listPractice,
@@ -109,6 +110,7 @@ test("deleting an account deletes only that user's attempts", async () => {
   await submitAttempt(otherUser, id);
 
   await user.api.delete('/account').expect(200);
+  await waitForEmptyJobQueue(server);
 
   const { rows } = await server.pool.query('SELECT user_id FROM challenge_attempts');
   expect(rows).toEqual([{ user_id: otherUser.id }]);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createStoreVerifier } from '../../src/credits/stores/storeVerifier.js';
+import { waitForEmptyJobQueue } from '../support/serverState.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser } from '../support/users.js';
 import { generateCertificateChain } from './support/appleCertificates.js';
@@ -79,6 +80,7 @@ test.each(['ONE_TIME_CHARGE', 'REFUND', 'REFUND_REVERSED'])(
     const transaction = buildTransaction(user);
     await sendTransaction(user, transaction);
     await user.api.delete('/account').expect(200);
+    await waitForEmptyJobQueue(server);
 
     await deliverNotification(server, notificationType, transaction);
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { applyStatusChange } from '../../src/credits/refunds.js';
 import { runInvestigation } from '../support/investigations.js';
+import { waitForEmptyJobQueue } from '../support/serverState.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser } from '../support/users.js';
 import { sendReceipt } from './support/store.js';
@@ -106,6 +107,7 @@ test('deleting an account erases its purchases, uses and refunds', async () => {
   });
 
   await user.api.delete('/account').expect(200);
+  await waitForEmptyJobQueue(server);
 
   const { rows } = await server.pool.query(
     `SELECT user_id FROM credit_ledger WHERE user_id = $1

@@ -190,6 +190,10 @@ describe('the account', () => {
     expect(await getBody(url)).toMatchObject(responses[url]);
   });
 
+  test('is asked for consent again, because the stored consent names no provider', async () => {
+    expect(await getBody('/account')).toMatchObject({ hasAiConsent: false, consentVersion: 0 });
+  });
+
   test('a credited purchase is still a duplicate', async () => {
     const { body } = await user.api
       .post('/store/verify')

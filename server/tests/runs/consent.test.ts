@@ -10,7 +10,7 @@ import {
 import { waitForEmptyJobQueue } from '../support/serverState.js';
 import { installStubModel } from '../support/stubModel.js';
 import { startTestServer } from '../support/testServer.js';
-import { signInUser } from '../support/users.js';
+import { getProfile, sendAgreement, signInUser } from '../support/users.js';
 
 const CONSENT_REQUIRED = { status: 403, body: { code: 'consent_required' } };
 
@@ -33,7 +33,7 @@ test('a rejected runId starts a run once consent is given', async () => {
   const runId = randomUUID();
   await submitDraft(user, draft, runId).expect(403);
 
-  await user.api.patch('/account').send({ hasAiConsent: true });
+  await sendAgreement(user, await getProfile(user));
   await submitDraft(user, draft, runId).expect(200);
 
   expect((await waitForRun(user, draft.id)).status).toBe('complete');

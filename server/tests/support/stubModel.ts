@@ -1,5 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
-import { buildCannedOutput } from '../../dev/fakeVisionModel.js';
+import { buildCannedOutput, createFakeVisionModel } from '../../dev/fakeVisionModel.js';
 import type { ModelRequest } from '../../src/model/visionModel.js';
 import { waitForEmptyJobQueue } from './serverState.js';
 import type { TestServer } from './testServer.js';
@@ -26,7 +26,9 @@ export function createStubModel(outputs: Partial<Record<OutputName, StubOutput[]
     return { text: JSON.stringify({ ...buildCannedOutput(request), ...output }), usage: null };
   }
 
-  return { modelName: 'stub', providerName: 'Stub', generateOutput, requests, listPrompts };
+  // The same provider, so that a consent given before the stub was installed still holds.
+  const { providerName } = createFakeVisionModel(0);
+  return { modelName: 'stub', providerName, generateOutput, requests, listPrompts };
 }
 
 export function installStubModel(

@@ -15,13 +15,18 @@ export async function signInUser(
     .send({ provider: 'apple', identityToken: `user:${name}` })
     .expect(200);
   const api = supertest.agent(server.url).set('Authorization', `Bearer ${body.sessionToken}`);
-  await api.patch('/account').send({ hasAiConsent }).expect(200);
+  if (hasAiConsent) await sendAgreement({ api }, body.profile).expect(200);
   if (creditCount > 0) await creditProfile(server.pool, body.profile.id, creditCount);
   return { id: body.profile.id, sessionToken: body.sessionToken, api };
 }
 
 export async function getProfile(user: TestUser) {
   return (await user.api.get('/account').expect(200)).body;
+}
+
+/** Agrees as a phone that shows `profile` does. */
+export function sendAgreement({ api }, { modelProviderName, consentVersion }) {
+  return api.patch('/account').send({ hasAiConsent: true, modelProviderName, consentVersion });
 }
 
 export function withdrawConsent(user: TestUser) {

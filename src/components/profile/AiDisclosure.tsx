@@ -9,7 +9,7 @@ export function AiDisclosure(): ReactElement {
       <FeatureRow
         icon="images-outline"
         title="What is sent"
-        description={`Your photos, notes, questions and attached map units go to an AI model run by ${modelProviderName}.`}
+        description={`Your photos, notes, findings, questions and attached map units, with their distances, go to an AI model run by ${modelProviderName}.`}
       />
       <FeatureRow
         icon="location-outline"

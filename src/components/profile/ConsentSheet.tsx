@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import { getErrorCode } from '@/src/lib/appError';
-import { grantConsent } from '@/src/lib/queries/profile';
+import { buildAgreement, useProfile } from '@/src/lib/queries/profile';
 import { AiDisclosure } from './AiDisclosure';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
@@ -16,9 +16,10 @@ interface Props {
 }
 
 export function ConsentSheet({ declineLabel, onConsent, onDecline, onClose }: Props): ReactElement {
-  const account = useAccount();
+  const { consentQueue } = useAccount();
+  const profile = useProfile();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => grantConsent(account),
+    mutationFn: () => consentQueue.queueDecision(buildAgreement(profile)),
     onSuccess: onConsent,
   });
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAccount } from '@/src/context/AccountContext';
 import { useSessionStore } from '@/src/lib/session/SessionContext';
 import { useDraftCount } from '@/src/hooks/useDraftCount';
 import { formatCount } from '@/src/lib/formatting';
@@ -10,6 +11,7 @@ interface Props {
 
 export function SignOutDialog({ onClose }: Props): ReactElement {
   const { signOut } = useSessionStore();
+  const account = useAccount();
   const draftCount = useDraftCount();
   const sentences = [
     'Your Fieldbook and credits stay in your account. You need a connection to sign in again.',
@@ -22,7 +24,7 @@ export function SignOutDialog({ onClose }: Props): ReactElement {
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel="Sign out"
       confirmVariant="primary"
-      onConfirm={signOut}
+      onConfirm={() => signOut(account)}
       onClose={onClose}
     />
   );

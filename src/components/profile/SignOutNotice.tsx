@@ -7,6 +7,8 @@ import { Notice } from '../ui/Notice';
 const MESSAGES: Record<SignOutReason, string | null> = {
   requested: null,
   expired: 'Your session has ended. Sign in again: any drafts are still on this phone.',
+  revoked:
+    'You stopped using Sign in with Apple for Handlens. Sign in again: any drafts are still on this phone.',
   deleted: 'Your account has been deleted.',
   deleted_without_revocation:
     'Your account has been deleted. To finish, open Settings, tap your name, then Sign in with Apple, and remove Handlens.',

@@ -1,6 +1,6 @@
 import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
-import { ApiError, AppError } from '../appError';
+import { ApiError, AppError, type AppErrorCode } from '../appError';
 import { parseErrorCode } from '../errorMessages';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -20,7 +20,7 @@ interface ApiSession {
   sessionToken: string;
   /** Aborts every request, so that no response is stored after sign-out. */
   signal?: AbortSignal;
-  onUnauthorized?: () => void;
+  onUnauthorized: (errorCode: AppErrorCode) => void;
 }
 
 export function parseResponseBody<Body>(schema: z.ZodType<Body>, data: unknown): Body {
@@ -54,7 +54,7 @@ export function createApiClient(apiUrl: string, session?: ApiSession): ApiClient
     });
     if (response.status < 400) return response;
     const error = createResponseError(response);
-    if (error instanceof ApiError && error.status === 401) session?.onUnauthorized?.();
+    if (error instanceof ApiError && error.status === 401) session?.onUnauthorized(error.code);
     throw error;
   }
 

@@ -124,6 +124,8 @@ export async function sendDraft(
     if (!(await replaceDraft(startUpload(draft)))) return;
     await dependencies.sendPendingConsent();
     const record = await uploadDraft(dependencies, draft, onProgress);
+    // The user may have withdrawn during the upload.
+    await dependencies.sendPendingConsent();
     if (await replaceDraft(lockDraft(draft))) await commitDraft(dependencies, draft, record);
   } catch (error) {
     const errorCode = getErrorCode(error);

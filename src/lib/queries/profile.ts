@@ -1,67 +1,52 @@
-import {
-  MutationObserver,
-  QueryObserver,
-  useQuery,
-  type DefinedInitialDataOptions,
-} from '@tanstack/react-query';
-import { z } from 'zod';
-import { useAccount, type Account, type ProfileState } from '@/src/context/AccountContext';
+import { QueryObserver, useQuery, type DefinedInitialDataOptions } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useAccount, type Account } from '@/src/context/AccountContext';
 import { getAccount, updateAccount } from '../api/accounts';
 import type { Profile, ProfileUpdate } from '../api/generated/types.gen';
-import { zProfile } from '../api/generated/zod.gen';
-import { logBackgroundError } from '../appError';
-import { deleteValue, readValue, writeValue } from '../keyValueStorage';
+import { getErrorCode } from '../appError';
+import type { ConsentDecision } from '../consentQueue';
 
 export const PROFILE_QUERY_KEY = ['profile'];
-const STORAGE_KEY = 'session/profile';
 
-const profileStateSchema = z.object({ profile: zProfile, isConsentPending: z.boolean() });
+type ProfileAccount = Pick<Account, 'api' | 'queryClient' | 'initialProfile'>;
 
-type ProfileAccount = Pick<Account, 'api' | 'queryClient' | 'initialProfileState'>;
-
-export function readStoredProfile(): Promise<ProfileState | undefined> {
-  return readValue(STORAGE_KEY, profileStateSchema);
-}
-
-export function writeStoredProfile(profileState: ProfileState): Promise<void> {
-  return writeValue(STORAGE_KEY, profileState);
-}
-
-export function deleteStoredProfile(): Promise<void> {
-  return deleteValue(STORAGE_KEY);
-}
-
-function getProfileState({ queryClient, initialProfileState }: ProfileAccount): ProfileState {
-  return queryClient.getQueryData(PROFILE_QUERY_KEY) ?? initialProfileState;
-}
-
-function setProfileState(account: ProfileAccount, change: Partial<ProfileState>): void {
-  account.queryClient.setQueryData(PROFILE_QUERY_KEY, { ...getProfileState(account), ...change });
-}
-
-function getProfileQuery(account: ProfileAccount): DefinedInitialDataOptions<ProfileState> {
+function getProfileQuery({
+  api,
+  initialProfile,
+}: ProfileAccount): DefinedInitialDataOptions<Profile> {
   return {
     queryKey: PROFILE_QUERY_KEY,
-    initialData: account.initialProfileState,
-    async queryFn() {
-      const profile = await getAccount(account.api);
-      return { ...getProfileState(account), profile };
-    },
+    initialData: initialProfile,
+    queryFn: () => getAccount(api),
   };
 }
 
-/** Keeps the profile fresh, and stored for an offline launch. Returns a function that stops it. */
-export function watchProfile(account: ProfileAccount): () => void {
+/** Keeps the profile fresh, whichever screen is open. Returns a function that stops it. */
+export function watchProfile(
+  account: ProfileAccount,
+  onChange: (profile: Profile) => void,
+): () => void {
   return new QueryObserver(account.queryClient, {
     ...getProfileQuery(account),
     notifyOnChangeProps: ['data'],
-  }).subscribe(() => writeStoredProfile(getProfileState(account)).catch(logBackgroundError));
+  }).subscribe(({ data }) => data && onChange(data));
 }
 
-/** Returns the last known profile. Consent that has not been sent yet counts as given. */
+export function buildAgreement({ modelProviderName, consentVersion }: Profile): ConsentDecision {
+  return { hasAiConsent: true, modelProviderName, consentVersion };
+}
+
+/** Returns the last known profile, with the consent that it has once a queued decision is sent. */
 export function useProfile(): Profile {
-  const { data } = useQuery({ ...getProfileQuery(useAccount()), enabled: false });
-  return data.isConsentPending ? { ...data.profile, hasAiConsent: true } : data.profile;
+  const account = useAccount();
+  const { data: profile } = useQuery({ ...getProfileQuery(account), enabled: false });
+  const { pendingDecision } = useStore(account.consentQueue.state);
+  if (!pendingDecision) return profile;
+  const hasAiConsent =
+    pendingDecision.hasAiConsent &&
+    pendingDecision.modelProviderName === profile.modelProviderName &&
+    pendingDecision.consentVersion === profile.consentVersion;
+  return { ...profile, hasAiConsent };
 }
 
 /** Replaces a request in flight, whose response may predate the caller's change. */
@@ -69,35 +54,24 @@ export function refreshProfile({ queryClient }: ProfileAccount): Promise<void> {
   return queryClient.refetchQueries({ queryKey: PROFILE_QUERY_KEY }, { throwOnError: true });
 }
 
-async function sendUpdate(account: ProfileAccount, update: ProfileUpdate): Promise<void> {
-  const profile = await updateAccount(account.api, update);
-  await account.queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-  const isConsentPending = getProfileState(account).isConsentPending && !('hasAiConsent' in update);
-  setProfileState(account, { profile, isConsentPending });
+export async function updateProfile(
+  { api, queryClient }: ProfileAccount,
+  update: ProfileUpdate,
+): Promise<void> {
+  const profile = await updateAccount(api, update);
+  await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+  queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
 }
 
-/** Mutations of one scope run in order, so an agreement never overtakes a later withdrawal. */
-function runMutation(account: ProfileAccount, mutationFn: () => Promise<void>): Promise<void> {
-  return new MutationObserver(account.queryClient, {
-    mutationFn,
-    scope: { id: 'profile' },
-  }).mutate();
-}
-
-export function updateProfile(account: ProfileAccount, update: ProfileUpdate): Promise<void> {
-  return runMutation(account, () => sendUpdate(account, update));
-}
-
-/** Works offline. Call `sendPendingConsent` before a request that needs the consent. */
-export function grantConsent(account: ProfileAccount): Promise<void> {
-  setProfileState(account, { isConsentPending: true });
-  return writeStoredProfile(getProfileState(account));
-}
-
-export async function sendPendingConsent(account: ProfileAccount): Promise<void> {
-  if (!getProfileState(account).isConsentPending) return;
-  await runMutation(account, async () => {
-    if (getProfileState(account).isConsentPending)
-      await sendUpdate(account, { hasAiConsent: true });
-  });
+/** An outdated agreement is dropped, so the user is asked again before the next analysis. */
+export async function sendConsentDecision(
+  account: ProfileAccount,
+  decision: ConsentDecision,
+): Promise<void> {
+  try {
+    await updateProfile(account, decision);
+  } catch (error) {
+    if (getErrorCode(error) !== 'consent_outdated') throw error;
+    await refreshProfile(account);
+  }
 }

@@ -13,7 +13,7 @@ import * as investigationsApi from '../api/investigations';
 import { AppError, getErrorCode, logBackgroundError } from '../appError';
 import { fetchRecords, storeResponse } from '../fieldbook/fieldbookSync';
 import { syncFieldbook } from './fieldbook';
-import { refreshProfile, sendPendingConsent } from './profile';
+import { refreshProfile } from './profile';
 
 /**
  * After any failure the record has been fetched again, if that was possible. So after "edit_conflict"
@@ -75,7 +75,7 @@ export function createRecordActions(account: Account, id: string): RecordActions
     intent: string,
     sendRequest: (requestId: string) => Promise<Investigation>,
   ): Promise<void> {
-    await sendPendingConsent(account);
+    await account.consentQueue.sendPendingDecision();
     await account.sendFindings(id);
     const requestId = await fieldbookStore.reserveRequestId(id, intent);
     try {

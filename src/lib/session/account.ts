@@ -1,8 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import type { Account, ProfileState } from '@/src/context/AccountContext';
+import type { Account } from '@/src/context/AccountContext';
 import type { Services } from '@/src/services/services';
 import type { ApiClient } from '../api/client';
+import type { Profile } from '../api/generated/types.gen';
 import { logBackgroundError } from '../appError';
+import { loadConsentQueue } from '../consentQueue';
 import { loadDraftStore } from '../drafts/draftStore';
 import { addUploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore } from '../fieldbook/fieldbookStore';
@@ -16,33 +18,36 @@ import { watchThumbnails } from '../queries/photos';
 import {
   PROFILE_QUERY_KEY,
   refreshProfile,
-  sendPendingConsent,
+  sendConsentDecision,
   watchProfile,
 } from '../queries/profile';
 import { createQueryClient, refreshQueries, watchDevice } from '../queryClient';
 import { createRetryScheduler } from '../retryScheduler';
+import { writeStoredProfile } from './storedProfile';
 
 /** Reads the user's stored data. It sends no request, so it works offline. */
 export async function loadAccount(
   services: Services,
   api: ApiClient,
-  initialProfileState: ProfileState,
+  initialProfile: Profile,
   signal: AbortSignal,
 ): Promise<Account> {
   const { photoStorage, billing } = services;
-  const userId = initialProfileState.profile.id;
+  const userId = initialProfile.id;
   const retryScheduler = createRetryScheduler(signal);
   const imageCache = createImageCache(userId, api, services);
-  const [draftStore, fieldbookStore] = await Promise.all([
+  const [consentQueue, draftStore, fieldbookStore] = await Promise.all([
+    loadConsentQueue(userId, retryScheduler, (decision) => sendConsentDecision(account, decision)),
     loadDraftStore(userId, photoStorage),
     loadFieldbookStore(userId, imageCache, retryScheduler),
   ]);
   const account: Account = {
     userId,
-    initialProfileState,
+    initialProfile,
     api,
     queryClient: createQueryClient(),
     retryScheduler,
+    consentQueue,
     imageCache,
     draftStore,
     fieldbookStore,
@@ -62,7 +67,7 @@ export async function loadAccount(
     imageCache,
     photoStorage,
     saveRecord: (record) => fieldbookStore.saveRecords([record]),
-    sendPendingConsent: () => sendPendingConsent(account),
+    sendPendingConsent: consentQueue.sendPendingDecision,
     sendFindings: account.sendFindings,
     refreshProfile: () => refreshProfile(account),
   });
@@ -108,7 +113,7 @@ export function startBackgroundTasks(account: Account, services: Services): () =
   watchDevice(services.connectivity.watchConnection);
   queryClient.mount();
   const stopFunctions = [
-    watchProfile(account),
+    watchProfile(account, (profile) => writeStoredProfile(profile).catch(logBackgroundError)),
     watchFieldbook(account),
     watchThumbnails(account),
     account.purchaseQueue.watchPurchases(),

@@ -1,18 +1,22 @@
+import { focusManager } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Account, ProfileState } from '@/src/context/AccountContext';
+import type { Account } from '@/src/context/AccountContext';
 import type { Credential } from '@/src/services/identity';
 import type { Services } from '@/src/services/services';
 import { deleteSession, requestAccountDeletion } from '../api/accounts';
-import { createApiClient } from '../api/client';
-import { AppError, logBackgroundError } from '../appError';
+import { createApiClient, type ApiClient } from '../api/client';
+import type { Profile } from '../api/generated/types.gen';
+import { AppError, logBackgroundError, type AppErrorCode } from '../appError';
 import { deleteValues } from '../keyValueStorage';
 import { deleteCachedImages } from '../photos/imageCache';
-import { deleteStoredProfile, readStoredProfile, writeStoredProfile } from '../queries/profile';
+import { refreshProfile } from '../queries/profile';
 import { loadAccount, startBackgroundTasks } from './account';
 import { exchangeCredential } from './signIn';
+import { deleteStoredProfile, readStoredProfile, writeStoredProfile } from './storedProfile';
 
-export type SignOutReason = 'requested' | 'expired' | 'deleted' | 'deleted_without_revocation';
+export type SignOutReason =
+  'requested' | 'expired' | 'revoked' | 'deleted' | 'deleted_without_revocation';
 
 interface SessionState {
   account: Account | null;
@@ -25,31 +29,26 @@ export interface SessionStore {
   restoreSession(): Promise<void>;
   signIn(credential: Credential): Promise<void>;
   /** Clears the token, the cache and cached images. Drafts stay, under their owner's ID. */
-  signOut(): Promise<void>;
+  signOut(account: Account): Promise<void>;
   deleteAccount(account: Account): Promise<void>;
   /** Ends requests and background tasks, and keeps the stored session. */
   stopSession(): void;
 }
 
 export function createSessionStore(services: Services): SessionStore {
-  const { apiUrl, tokenStorage, photoStorage } = services;
+  const { apiUrl, tokenStorage, photoStorage, isSignInRevoked } = services;
   const state = createStore<SessionState>(() => ({ account: null, signOutReason: null }));
   // Sessions open and close one at a time, so that a cleanup never erases the next one's data.
   const mutex = new Mutex();
   let sessionController: AbortController | undefined;
 
-  function expireSession(): void {
-    mutex.runExclusive(() => closeSession('expired')).catch(logBackgroundError);
-  }
-
-  async function openSession(sessionToken: string, profileState: ProfileState): Promise<void> {
-    sessionController = new AbortController();
-    const { signal } = sessionController;
-    const api = createApiClient(apiUrl, { sessionToken, signal, onUnauthorized: expireSession });
-    const account = await loadAccount(services, api, profileState, signal);
-    if (signal.aborted) return;
-    signal.addEventListener('abort', startBackgroundTasks(account, services));
-    state.setState({ account, signOutReason: null });
+  async function stopAccount(account: Account, signOutReason: SignOutReason): Promise<void> {
+    sessionController?.abort();
+    state.setState({ account: null, signOutReason });
+    const { consentQueue, draftStore, fieldbookStore, imageCache, mapAreaStore } = account;
+    for (const writer of [consentQueue, draftStore, fieldbookStore, imageCache, mapAreaStore]) {
+      await writer.closeWrites();
+    }
   }
 
   /** The profile goes last: one without a token marks a cleanup that was interrupted. */
@@ -60,59 +59,107 @@ export function createSessionStore(services: Services): SessionStore {
     await deleteStoredProfile();
   }
 
-  async function closeSession(signOutReason: SignOutReason): Promise<void> {
-    const { account } = state.getState();
-    if (!account) return;
-    await tokenStorage.deleteToken();
-    sessionController?.abort();
-    state.setState({ account: null, signOutReason });
-    await account.draftStore.closeWrites();
-    await account.fieldbookStore.closeWrites();
-    await account.imageCache.closeWrites();
-    await account.mapAreaStore.closeWrites();
-    await deleteCachedData(account.userId);
+  function closeSession(userId: string, signOutReason: SignOutReason): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const { account } = state.getState();
+      if (account?.userId !== userId) return;
+      await tokenStorage.deleteToken();
+      await stopAccount(account, signOutReason);
+      await deleteCachedData(userId);
+    });
+  }
+
+  /** The drafts go before the token, so after an interruption the server orders the erasure again. */
+  function eraseAccount(userId: string, signOutReason: SignOutReason): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const { account } = state.getState();
+      if (account?.userId === userId) await stopAccount(account, signOutReason);
+      await deleteValues(userId);
+      await photoStorage.deleteDirectory(userId);
+      // Another user has signed in meanwhile.
+      if (state.getState().account) return;
+      state.setState({ signOutReason });
+      await tokenStorage.deleteToken();
+      await deleteCachedData(userId);
+    });
+  }
+
+  /** Only the server's "account_deleted" erases drafts and findings; any other 401 keeps them. */
+  function createSessionClient(
+    userId: string,
+    sessionToken: string,
+    signal?: AbortSignal,
+  ): ApiClient {
+    function onUnauthorized(errorCode: AppErrorCode): void {
+      if (errorCode === 'account_deleted')
+        eraseAccount(userId, 'deleted').catch(logBackgroundError);
+      else closeSession(userId, 'expired').catch(logBackgroundError);
+    }
+    return createApiClient(apiUrl, { sessionToken, signal, onUnauthorized });
+  }
+
+  /** Checks at launch and on each return to the foreground. Returns a function that stops it. */
+  function watchRevocation({ id, authSubject }: Profile): () => void {
+    function checkRevocation(): void {
+      isSignInRevoked?.(authSubject)
+        .then((isRevoked) => (isRevoked ? closeSession(id, 'revoked') : undefined))
+        .catch(logBackgroundError);
+    }
+    checkRevocation();
+    return focusManager.subscribe((isFocused) => isFocused && checkRevocation());
+  }
+
+  async function openSession(sessionToken: string, profile: Profile): Promise<void> {
+    sessionController = new AbortController();
+    const { signal } = sessionController;
+    const api = createSessionClient(profile.id, sessionToken, signal);
+    const account = await loadAccount(services, api, profile, signal);
+    if (signal.aborted) return;
+    signal.addEventListener('abort', startBackgroundTasks(account, services));
+    state.setState({ account, signOutReason: null });
+    signal.addEventListener('abort', watchRevocation(profile));
   }
 
   return {
     state,
     async restoreSession() {
       const sessionToken = await tokenStorage.readToken();
-      const profileState = await readStoredProfile();
+      const profile = await readStoredProfile();
       // The iOS keychain outlives an uninstall, so a token alone is not a session.
-      if (!profileState) return;
-      if (sessionToken) await openSession(sessionToken, profileState);
-      else await deleteCachedData(profileState.profile.id).catch(logBackgroundError);
+      if (!profile) return;
+      if (sessionToken) await openSession(sessionToken, profile);
+      else await deleteCachedData(profile.id).catch(logBackgroundError);
     },
     async signIn(credential) {
       const { sessionToken, profile } = await exchangeCredential(apiUrl, credential);
-      const profileState = { profile, isConsentPending: false };
       await mutex.runExclusive(async () => {
         await tokenStorage.writeToken(sessionToken);
-        await writeStoredProfile(profileState);
-        await openSession(sessionToken, profileState);
+        await writeStoredProfile(profile);
+        await openSession(sessionToken, profile);
       });
     },
-    async signOut() {
+    async signOut({ userId }) {
       const sessionToken = await tokenStorage.readToken();
-      await mutex.runExclusive(() => closeSession('requested'));
+      await closeSession(userId, 'requested');
       // Signing out works offline; a token that is not revoked expires on the server.
       if (sessionToken) {
-        deleteSession(createApiClient(apiUrl, { sessionToken })).catch(logBackgroundError);
+        deleteSession(createSessionClient(userId, sessionToken)).catch(logBackgroundError);
       }
     },
-    async deleteAccount({ userId }) {
+    async deleteAccount(account) {
       const sessionToken = await tokenStorage.readToken();
       if (!sessionToken) throw new AppError('session_closed', 'No sessionToken is stored.');
       // The deletion gives concurrent requests a 401, which must not abort this request.
-      const api = createApiClient(apiUrl, { sessionToken, onUnauthorized: expireSession });
-      const { requiresManualRevocation } = await requestAccountDeletion(api);
-      const signOutReason = requiresManualRevocation ? 'deleted_without_revocation' : 'deleted';
-      await mutex.runExclusive(async () => {
-        if (state.getState().account) await closeSession(signOutReason);
-        else state.setState({ signOutReason });
-        await deleteValues(userId);
-        await photoStorage.deleteDirectory(userId);
+      const api = createSessionClient(account.userId, sessionToken);
+      const deletion = await requestAccountDeletion(api).catch((error: unknown) => {
+        // If only the response was lost, this request gets "account_deleted".
+        refreshProfile(account).catch(logBackgroundError);
+        throw error;
       });
+      await eraseAccount(
+        account.userId,
+        deletion.requiresManualRevocation ? 'deleted_without_revocation' : 'deleted',
+      );
     },
     stopSession: () => sessionController?.abort(),
   };

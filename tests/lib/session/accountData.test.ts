@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { refreshProfile } from '@/src/lib/queries/profile';
 import { buildDraft, buildRecord, USER_ID } from '../../support/builders';
-import { createErrorResponse, FakeResponse } from '../../support/fakeApi';
+import { createErrorResponse, FakeResponse, throwNetworkError } from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import type { TestContext } from '../../support/testContext';
 import {
@@ -10,8 +10,6 @@ import {
   createUploadContext,
   launchSession,
 } from '../../support/uploadContext';
-
-const CREDENTIAL = { provider: 'apple', subject: '1', identityToken: 'identity-token' } as const;
 
 /** Returns every storage key and file path on the phone. */
 async function listStoredData({ services }: TestContext) {
@@ -25,9 +23,9 @@ async function listStoredData({ services }: TestContext) {
 test('sign-out leaves only the drafts', async () => {
   const draft = buildDraft();
   const context = await createUploadContext({ drafts: [draft], records: [buildRecord()] });
-  const { sessionStore } = await launchSession(context);
+  const session = await launchSession(context);
 
-  await sessionStore.signOut();
+  await session.signOut();
 
   expect(await listStoredData(context)).toEqual([
     `handlens/v1/${USER_ID}/drafts/${draft.id}`,
@@ -43,9 +41,9 @@ test('a sign-out while an accepted draft is being cached leaves no record or cac
   photoStorage.copyPhoto.mockImplementation((_uri, path) =>
     copy.promise.then(() => void photoStorage.paths.add(path)),
   );
-  const { sessionStore } = await launchSession(context);
+  const session = await launchSession(context);
 
-  const signOut = sessionStore.signOut();
+  const signOut = session.signOut();
   await jest.advanceTimersByTimeAsync(0);
   copy.resolve();
   await signOut;
@@ -102,17 +100,56 @@ test('deletion erases the drafts although a 401 to another request arrives first
   expect(await listStoredData(context)).toEqual([]);
 });
 
+describe('account_deleted erases the drafts and photos', () => {
+  const respondDeleted = () => createErrorResponse(401, 'account_deleted');
+
+  async function launchWithData() {
+    const context = await createUploadContext({ drafts: [buildDraft()], records: [buildRecord()] });
+    return { context, session: await launchSession(context) };
+  }
+
+  test('after a deletion on another phone', async () => {
+    const { context, session } = await launchWithData();
+    context.api.setHandler('GET /investigations/versions', respondDeleted);
+
+    await session.syncRecords();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listStoredData(context)).toEqual([]);
+  });
+
+  test('after a deletion whose response was lost', async () => {
+    const { context, session } = await launchWithData();
+    context.api.setHandler('DELETE /account', throwNetworkError);
+    context.api.setHandler('GET /account', respondDeleted);
+
+    await Promise.allSettled([session.sessionStore.deleteAccount(session)]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listStoredData(context)).toEqual([]);
+  });
+
+  test('when it answers the sign-out request', async () => {
+    const { context, session } = await launchWithData();
+    context.api.setHandler('DELETE /auth/session', respondDeleted);
+
+    await session.signOut();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listStoredData(context)).toEqual([]);
+  });
+});
+
 test('a 401 pauses the queue, and signing in again resumes it', async () => {
   const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
   context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () =>
     createErrorResponse(401, 'unauthorized'),
   );
-  const { sessionStore } = await launchSession(context);
+  const { signIn } = await launchSession(context);
   await jest.advanceTimersByTimeAsync(600_000);
   expect(context.serverData.records).toHaveLength(0);
 
-  await sessionStore.signIn(CREDENTIAL);
-  await jest.advanceTimersByTimeAsync(0);
+  await signIn();
 
   expect(context.serverData.records).toHaveLength(1);
 });

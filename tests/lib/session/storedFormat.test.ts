@@ -5,11 +5,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import storageV1 from '../../fixtures/storageV1.json';
 import { createUploadContext, launchSession } from '../../support/uploadContext';
 
-async function launchFromFixture() {
+async function launchFromFixture(replacedValues = {}) {
   const context = await createUploadContext({ isOnline: false });
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(
-    Object.entries(storageV1.values).map(([key, value]) => [key, JSON.stringify(value)]),
+    Object.entries({ ...storageV1.values, ...replacedValues }).map(([key, value]) => [
+      key,
+      JSON.stringify(value),
+    ]),
   );
   storageV1.photoPaths.forEach((path) => context.services.photoStorage.paths.add(path));
   return { ...(await launchSession(context)), context };
@@ -54,4 +57,24 @@ test('a version 1 record opens offline, with its thumbnail', async () => {
   expect(await imageCache.getPhotoUri(listRecords()[0].images[0], 'thumbnail')).toContain(
     'canyon.jpg',
   );
+});
+
+test('a version 1 profile opens without its consent, which named no provider', async () => {
+  const { initialProfile } = await launchFromFixture();
+
+  expect(initialProfile).toMatchObject({ displayName: 'Mary Anning', hasAiConsent: false });
+});
+
+test('an unsent version 1 agreement stays queued, naming the stored provider', async () => {
+  const key = 'handlens/v1/session/profile';
+
+  const { consentQueue } = await launchFromFixture({
+    [key]: { ...storageV1.values[key], isConsentPending: true },
+  });
+
+  expect(consentQueue.state.getState().pendingDecision).toEqual({
+    hasAiConsent: true,
+    modelProviderName: 'Example Provider',
+    consentVersion: 0,
+  });
 });

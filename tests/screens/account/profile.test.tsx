@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildDraft } from '../../support/builders';
 import { throwNetworkError } from '../../support/fakeApi';
-import { doublePressButton, listRequestBodies, pressDialogButton } from '../../support/flows';
+import {
+  doublePressButton,
+  listRequestBodies,
+  pressDialogButton,
+  setAppState,
+} from '../../support/flows';
 import { enterText, pressButton, renderApp } from '../../support/renderApp';
 import type { TestOptions } from '../../support/testContext';
 
@@ -65,14 +70,13 @@ describe('privacy and AI', () => {
     expect(screen.getByText(/nothing is sent to the model/)).toBeOnTheScreen();
   });
 
-  test('a withdrawal that did not reach the server is reported', async () => {
+  test('a withdrawal that has not reached the server says so', async () => {
     const { api } = await renderApp('/privacy');
     api.setHandler('PATCH /account', throwNetworkError);
 
     await pressButton('Withdraw consent');
 
-    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Withdraw consent' })).toBeEnabled();
+    expect(screen.getByText(/stop as soon as this one reaches Handlens/)).toBeOnTheScreen();
   });
 
   test('consent can be given again', async () => {
@@ -80,7 +84,21 @@ describe('privacy and AI', () => {
 
     await pressButton('Agree to AI analysis');
 
-    expect(listRequestBodies(context, 'PATCH /account')).toEqual([{ hasAiConsent: true }]);
+    expect(listRequestBodies(context, 'PATCH /account')).toEqual([
+      { hasAiConsent: true, modelProviderName: 'Example Provider', consentVersion: 0 },
+    ]);
+  });
+
+  test('an unsent agreement to an earlier provider does not count', async () => {
+    const { serverData, api } = await renderApp('/privacy', { profile: { hasAiConsent: false } });
+    api.setHandler('PATCH /account', throwNetworkError);
+    await pressButton('Agree to AI analysis');
+
+    serverData.profile.modelProviderName = 'Another Provider';
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(await screen.findByText(/^You have not agreed/)).toBeOnTheScreen();
   });
 
   test('the privacy policy opens in the browser', async () => {

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildDraft } from '../../support/builders';
 import { createErrorResponse, hangRequest, throwNetworkError } from '../../support/fakeApi';
-import { DISCLAIMER_PATTERN, doublePressButton, listRequestBodies } from '../../support/flows';
-import { advanceTime, pressButton, renderApp } from '../../support/renderApp';
+import {
+  DISCLAIMER_PATTERN,
+  doublePressButton,
+  listRequestBodies,
+  setAppState,
+} from '../../support/flows';
+import { advanceTime, launchApp, pressButton, renderApp } from '../../support/renderApp';
+import { createTestContext } from '../../support/testContext';
 
 function renderSignIn() {
   return renderApp('/', { isSignedIn: false });
@@ -121,4 +129,47 @@ test('a name that Apple gave to a failed attempt is sent with the next one', asy
   expect(listRequestBodies(context, 'POST /auth/session')).toEqual([
     { provider: 'apple', identityToken: 'identity-token', displayName: 'Mary Anning' },
   ]);
+});
+
+test('the privacy policy opens before sign-in', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderSignIn();
+
+  await pressButton('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+});
+
+describe('a revoked sign-in', () => {
+  const REVOKED_PATTERN = /^You stopped using Sign in with Apple/;
+
+  async function launchRevoked() {
+    const context = await createTestContext({ drafts: [buildDraft()] });
+    context.services.isSignInRevoked.mockResolvedValueOnce(true);
+    await launchApp(context);
+  }
+
+  test('ends the session at launch', async () => {
+    await launchRevoked();
+
+    expect(await screen.findByText(REVOKED_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('ends the session on return to the foreground', async () => {
+    const { services } = await renderApp();
+    await setAppState('background');
+    services.isSignInRevoked.mockResolvedValue(true);
+
+    await setAppState('active');
+
+    expect(await screen.findByText(REVOKED_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('keeps the drafts', async () => {
+    await launchRevoked();
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByRole('button', { name: /Creek bed boulder/ })).toBeOnTheScreen();
+  });
 });

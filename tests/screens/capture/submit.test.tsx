@@ -196,7 +196,7 @@ describe('consent', () => {
     await pressButton('Agree and submit');
 
     expect(listRequestBodies(context, '(PATCH /account|POST /investigations)')).toMatchObject([
-      { hasAiConsent: true },
+      { hasAiConsent: true, modelProviderName: 'Example Provider', consentVersion: 0 },
       { mode: 'quick' },
     ]);
   });
