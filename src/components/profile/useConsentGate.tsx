@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import { getErrorCode, logBackgroundError } from '@/src/lib/appError';
 import { ERRORS } from '@/src/lib/errorMessages';
@@ -65,11 +66,13 @@ export function useModelRequest<Variables = void>(
   mutationFn: (variables: Variables) => Promise<unknown>,
 ): ModelRequest<Variables> {
   const { requireConsent, recoverConsent, consentSheet } = useConsentGate();
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
     mutationFn,
     onError: (failure, variables): Promise<void> =>
       recoverConsent(failure, () => mutate(variables)),
   });
+  // Another screen, such as the Store, can remove the cause of an error.
+  useFocusEffect(useCallback(() => reset, [reset]));
   return {
     send: (variables) => requireConsent(() => mutate(variables)),
     isPending,

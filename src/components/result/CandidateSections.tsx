@@ -1,82 +1,169 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AnalysisResult } from '@/src/lib/api/generated/types.gen';
-import { summarizeCapReasons } from '@/src/lib/investigations/capReasons';
-import { colors, spacing } from '@/src/theme';
+import type { AnalysisResult, Candidate } from '@/src/lib/api/generated/types.gen';
+import { formatCount } from '@/src/lib/formatting';
+import type { MarkedObservation } from '@/src/lib/investigations/marks';
+import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ConfidenceMeter } from '../ui/ConfidenceMeter';
 import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { ListCard } from '../ui/ListCard';
 import { Section } from '../ui/Section';
+import { Skeleton } from '../ui/Skeleton';
+import { Touchable } from '../ui/Touchable';
 import { Citations } from './Citations';
+import { FoldedText } from './FoldedText';
+
+function describeSource({ priorFindings, isSameSubject, analyzedImageIds }: AnalysisResult): string {
+  if (priorFindings.length > 0) return `After ${formatCount(priorFindings.length, 'test')}`;
+  if (!isSameSubject) return 'From photo 1';
+  return analyzedImageIds.length > 1 ? 'From the photos' : 'From the photo';
+}
+
+interface AlternativeProps {
+  candidate: Candidate;
+  citations: ReactNode;
+}
+
+function Alternative({ candidate, citations }: AlternativeProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <Touchable
+        aria-expanded={isExpanded}
+        haptic="selection"
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.alternative}
+      >
+        <View style={styles.heading}>
+          <AppText variant="subheading" style={styles.label}>
+            {candidate.label}
+          </AppText>
+          <ConfidenceMeter confidence={candidate.confidence} />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
+        </View>
+        {candidate.description !== null && (
+          <AppText variant="caption" color="textMuted" numberOfLines={isExpanded ? undefined : 1}>
+            {candidate.description}
+          </AppText>
+        )}
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.reasoning}>
+          <AppText color="textSecondary" selectable>
+            {candidate.reasoning}
+          </AppText>
+          {citations}
+        </View>
+      )}
+    </View>
+  );
+}
 
 interface Props {
   result: AnalysisResult;
+  observations: MarkedObservation[];
+  onOpenObservation: (observationNumber: number) => void;
 }
 
 /** The Interpretation and Alternatives sections. */
-export function CandidateSections({ result }: Props): ReactElement {
-  const { primary, alternatives, observations } = result;
-  const capSummary = summarizeCapReasons(result);
+export function CandidateSections({ result, observations, onOpenObservation }: Props): ReactElement {
+  const { primary, alternatives, noteAnswer } = result;
+
+  function renderCitations({ observationNumbers }: Candidate): ReactElement {
+    return (
+      <Citations
+        observationNumbers={observationNumbers}
+        observations={observations}
+        onOpen={onOpenObservation}
+      />
+    );
+  }
+
   return (
     <>
       <Section
         title="Interpretation"
         icon="bulb-outline"
         color="interpretation"
-        caption="Not yet verified"
+        caption={describeSource(result)}
       >
-        <Card style={[styles.candidate, styles.primary]}>
+        <Card style={styles.primary}>
           <View style={styles.heading}>
-            <AppText variant="caption" color="textMuted">
-              Best fit
+            <AppText variant="heading" selectable style={styles.label}>
+              {primary.label}
             </AppText>
-            <ConfidenceMeter confidence={primary.confidence} hasFullLabel />
+            <ConfidenceMeter confidence={primary.confidence} />
           </View>
-          <AppText variant="title" selectable>
-            {primary.label}
-          </AppText>
-          <AppText color="textSecondary" selectable>
-            {primary.reasoning}
-          </AppText>
-          <Citations observationNumbers={primary.observationNumbers} observations={observations} />
-          {capSummary !== null && (
+          {primary.description !== null && (
+            <AppText variant="caption" color="textMuted">
+              {primary.description}
+            </AppText>
+          )}
+          <FoldedText text={primary.reasoning} />
+          {renderCitations(primary)}
+          {noteAnswer !== null && (
             <>
               <Divider />
-              <AppText variant="caption" color="textMuted">
-                {capSummary}
+              <AppText variant="caption" color="textSecondary" selectable>
+                <AppText variant="captionStrong" color="interpretation">
+                  On your note:{' '}
+                </AppText>
+                {noteAnswer}
               </AppText>
             </>
           )}
         </Card>
       </Section>
       <Section title="Alternatives" icon="git-branch-outline" color="interpretation">
-        {alternatives.map(({ label, confidence, reasoning, observationNumbers }) => (
-          <Card key={label} style={styles.candidate}>
-            <View style={styles.heading}>
-              <AppText variant="subheading" selectable>
-                {label}
-              </AppText>
-              <ConfidenceMeter confidence={confidence} />
-            </View>
-            <AppText color="textSecondary" selectable>
-              {reasoning}
-            </AppText>
-            <Citations observationNumbers={observationNumbers} observations={observations} />
-          </Card>
-        ))}
+        <ListCard>
+          {alternatives.map((candidate) => (
+            <Alternative
+              key={candidate.label}
+              candidate={candidate}
+              citations={renderCitations(candidate)}
+            />
+          ))}
+        </ListCard>
       </Section>
     </>
   );
 }
 
+/** Stands in for the candidates during a run. */
+export function PendingInterpretation({ hasStarted }: { hasStarted: boolean }): ReactElement {
+  return (
+    <Section
+      title="Interpretation"
+      icon="bulb-outline"
+      color={hasStarted ? 'interpretation' : 'textMuted'}
+      caption={hasStarted ? 'Weighing the evidence…' : 'Next'}
+    >
+      <Card>
+        <Skeleton width="60%" height={22} />
+        <Skeleton height={12} />
+        <AppText variant="caption" color="textMuted">
+          You can leave. It will be in your Fieldbook.
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
+
 const styles = StyleSheet.create({
-  candidate: { gap: spacing.sm },
-  primary: { borderColor: colors.accentBorder, backgroundColor: colors.accentSurface },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+  primary: {
+    gap: spacing.sm,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.accentSurface,
   },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flex: 1 },
+  alternative: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
+  reasoning: { gap: spacing.xs, paddingBottom: spacing.md },
 });

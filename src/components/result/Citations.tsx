@@ -1,69 +1,55 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { formatCitationLabel } from '@/src/lib/investigations/labels';
-import { getTint, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { MarkedObservation } from '@/src/lib/investigations/marks';
+import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { ItemMarker } from './ItemMarker';
+import { ObservationCrop } from './ObservationCrop';
 
-const CITATION_WIDTH = 34;
+const CITATION_DIAMETER = 40;
 
 interface Props {
   observationNumbers: number[];
-  observations: string[];
+  observations: MarkedObservation[];
+  onOpen: (observationNumber: number) => void;
 }
 
-/** Tapping a number shows that observation below it. */
-export function Citations({ observationNumbers, observations }: Props): ReactElement {
-  const [openNumber, setOpenNumber] = useState<number | null>(null);
-  const openObservation = openNumber === null ? undefined : observations[openNumber - 1];
-  useAnnouncement(openObservation);
+export function Citations({ observationNumbers, observations, onOpen }: Props): ReactElement {
+  const cited = observations.filter(({ number }) => observationNumbers.includes(number));
   return (
-    <>
-      <View style={styles.citations}>
-        <AppText variant="caption" color="textMuted">
-          {formatCitationLabel(observationNumbers)}
-        </AppText>
-        {observationNumbers.map((number) => (
+    <View style={styles.citations}>
+      <AppText variant="caption" color="textMuted" style={styles.label}>
+        Based on
+      </AppText>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {cited.map((observation) => (
           <Touchable
-            key={number}
-            aria-label={`Show observation ${number}`}
-            aria-expanded={number === openNumber}
-            haptic="selection"
-            hitSlop={(TOUCH_TARGET_SIZE - CITATION_WIDTH) / 2}
-            onPress={() => setOpenNumber(number === openNumber ? null : number)}
+            key={observation.number}
+            aria-label={`Show observation ${observation.number}`}
+            onPress={() => onOpen(observation.number)}
             style={styles.citation}
           >
-            <ItemMarker label={number} color="observation" isSelected={number === openNumber} />
+            <ObservationCrop
+              observation={observation}
+              observations={observations}
+              diameter={CITATION_DIAMETER}
+            />
           </Touchable>
         ))}
-      </View>
-      {openObservation !== undefined && (
-        <View testID="cited-observation" style={styles.observation}>
-          <AppText variant="caption">{openObservation}</AppText>
-        </View>
-      )}
-    </>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  citations: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginVertical: -spacing.sm,
-  },
+  citations: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -spacing.lg },
+  label: { flexShrink: 0 },
   citation: {
-    minWidth: CITATION_WIDTH,
+    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  observation: {
-    padding: spacing.md,
-    borderRadius: radius.md,
-    backgroundColor: getTint('observation'),
+    paddingTop: 6,
+    paddingHorizontal: 6,
   },
 });

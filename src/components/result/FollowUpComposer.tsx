@@ -1,15 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { zFollowUpQuestion } from '@/src/lib/api/generated/zod.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import { describeErrorCode } from '@/src/lib/errorMessages';
-import { countRemainingFollowUps, hasPendingFollowUp } from '@/src/lib/investigations/followUps';
+import { canSendFollowUp, countRemainingFollowUps } from '@/src/lib/investigations/followUps';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { findTextError } from '@/src/lib/textLimits';
 import { spacing } from '@/src/theme';
+import { useModelRequest } from '../profile/useConsentGate';
 import { AppText } from '../ui/AppText';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { IconButton } from '../ui/IconButton';
@@ -24,20 +24,21 @@ interface Props {
 export function FollowUpComposer({ record }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: useRecordActions(record.id).askFollowUp,
-    onSuccess: () => setText(''),
-  });
+  const { askFollowUp } = useRecordActions(record.id);
+  const { send, isPending, error, consentSheet } = useModelRequest((sentQuestion: string) =>
+    askFollowUp(sentQuestion).then(() => setText('')),
+  );
 
   const question = text.trim();
   const textError = findTextError(question, zFollowUpQuestion);
-  const isLimitReached = countRemainingFollowUps(record) === 0;
+  const remainingCount = countRemainingFollowUps(record);
+  const isLimitReached = remainingCount === 0;
   const isEditable = isOnline && !isLimitReached && !isPending;
-  const canSend = isEditable && !textError && !hasPendingFollowUp(record);
+  const canSend = isEditable && !textError && canSendFollowUp(record);
 
   function sendQuestion(): void {
     Keyboard.dismiss();
-    mutate(question);
+    send(question);
   }
 
   return (
@@ -54,7 +55,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
             multiline
             isCompact
             label="Follow-up question"
-            placeholder={isLimitReached ? 'No follow-ups left' : 'Ask a follow-up'}
+            placeholder={isLimitReached ? 'No follow-ups left' : `Ask a follow-up · ${remainingCount} left`}
             value={text}
             editable={isEditable}
             errorMessage={question === '' ? undefined : textError}
@@ -70,6 +71,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
         />
       </View>
       {question !== '' && <UnsentQuestionGuard />}
+      {consentSheet}
     </ScreenFooter>
   );
 }

@@ -1,56 +1,112 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import type { View } from 'react-native';
-import { useRecordActions } from '@/src/lib/queries/recordActions';
-import type { Investigation } from '@/src/lib/api/generated/types.gen';
+import { useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { FollowUp, Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
 import {
+  canSendFollowUp,
   countRemainingFollowUps,
   FOLLOW_UP_LIMIT,
-  hasPendingFollowUp,
 } from '@/src/lib/investigations/followUps';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import { useIsOnline } from '@/src/lib/queryClient';
+import { colors, getTint, radius, spacing } from '@/src/theme';
+import { useModelRequest } from '../profile/useConsentGate';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Section } from '../ui/Section';
-import { FollowUpExchange } from './FollowUpExchange';
+import { FollowUpFailure } from './FollowUpFailure';
 
 interface Props {
   record: Investigation;
+  /** Called when a pending question is laid out, and again with its answer or failure. */
   onScrollRequest: (view: View) => void;
 }
 
-export function FollowUpsSection({ record, onScrollRequest }: Props): ReactElement {
-  const retry = useMutation({ mutationFn: useRecordActions(record.id).askFollowUp });
+function Exchange({
+  record,
+  followUp,
+  onScrollRequest,
+}: Props & { followUp: FollowUp }): ReactElement {
+  const { question, answer, status, failureCode } = followUp;
   const isOnline = useIsOnline();
-  const remainingCount = countRemainingFollowUps(record);
-  const canRetry =
-    isOnline && remainingCount > 0 && !hasPendingFollowUp(record) && !retry.isPending;
+  const retry = useModelRequest(useRecordActions(record.id).askFollowUp);
+  const viewRef = useRef<View>(null);
+  const [seenStatus, setSeenStatus] = useState(status === 'pending' ? null : followUp.status);
+  const canRetry = isOnline && canSendFollowUp(record) && !retry.isPending;
 
+  function handleLayout(): void {
+    if (status === seenStatus || !viewRef.current) return;
+    setSeenStatus(status);
+    onScrollRequest(viewRef.current);
+  }
+
+  return (
+    // The key forces a layout event, also for an answer that is as high as the spinner.
+    <View key={status} ref={viewRef} onLayout={handleLayout} style={styles.exchange}>
+      <View style={styles.question}>
+        <AppText selectable>{question}</AppText>
+      </View>
+      {answer !== null && (
+        <Card style={styles.answer}>
+          <AppText color="textSecondary" selectable>
+            {answer}
+          </AppText>
+        </Card>
+      )}
+      {status === 'pending' && (
+        <Card style={styles.answer}>
+          <ActivityIndicator color={colors.accent} />
+          <AppText color="textMuted">Weighing your question…</AppText>
+        </Card>
+      )}
+      {failureCode !== null && (
+        <FollowUpFailure
+          failureCode={failureCode}
+          retryError={retry.error}
+          onRetry={canRetry ? () => retry.send(question) : undefined}
+        />
+      )}
+      {retry.error && <ErrorNotice errorCode={getErrorCode(retry.error)} />}
+      {retry.consentSheet}
+    </View>
+  );
+}
+
+export function FollowUpsSection({ record, onScrollRequest }: Props): ReactElement | null {
+  // ReassessButton shows a reassessment until it is answered.
+  const followUps = record.followUps.filter(
+    ({ kind, status }) => kind !== 'reassessment' || status === 'answered',
+  );
+  if (followUps.length === 0) return null;
   return (
     <Section
       title="Follow-ups"
       icon="chatbubble-outline"
       color="interpretation"
-      caption={`${remainingCount} of ${FOLLOW_UP_LIMIT} left`}
+      caption={`${countRemainingFollowUps(record)} of ${FOLLOW_UP_LIMIT} left`}
     >
-      {record.followUps.length === 0 && (
-        <Card>
-          <AppText color="textSecondary">
-            Ask about this result, or say what a test showed. Follow-ups are free.
-          </AppText>
-        </Card>
-      )}
-      {record.followUps.map((followUp) => (
-        <FollowUpExchange
+      {followUps.map((followUp) => (
+        <Exchange
           key={followUp.id}
+          record={record}
           followUp={followUp}
-          onRetry={canRetry ? () => retry.mutate(followUp.question) : undefined}
           onScrollRequest={onScrollRequest}
         />
       ))}
-      {retry.error && <ErrorNotice errorCode={getErrorCode(retry.error)} />}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  exchange: { gap: spacing.md },
+  question: {
+    maxWidth: '86%',
+    alignSelf: 'flex-end',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: getTint('accent'),
+  },
+  answer: { maxWidth: '94%', alignSelf: 'flex-start', flexDirection: 'row' },
+});

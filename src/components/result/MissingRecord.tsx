@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
+import { describeErrorCode } from '@/src/lib/errorMessages';
 import { useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { radius } from '@/src/theme';
 import { Button } from '../ui/Button';
@@ -11,8 +12,13 @@ import { ScreenContent } from '../ui/ScreenContent';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Skeleton } from '../ui/Skeleton';
 
+interface Props {
+  /** True when the record left the phone's store while its screen was open. */
+  isDeleted: boolean;
+}
+
 /** Shown for an ID that the phone does not have: it is not synced yet, or it was deleted. */
-export function MissingRecord(): ReactElement {
+export function MissingRecord({ isDeleted }: Props): ReactElement {
   const { isSyncing, syncErrorCode: errorCode, syncNow } = useSyncStatus();
   const navigateBack = useNavigateBack();
   return (
@@ -33,7 +39,7 @@ export function MissingRecord(): ReactElement {
           <EmptyState
             icon="book-outline"
             title="Not in your Fieldbook"
-            message="It may have been deleted."
+            message={isDeleted ? describeErrorCode('investigation_deleted') : 'It may have been deleted.'}
           >
             <Button label="Go back" variant="secondary" onPress={navigateBack} />
           </EmptyState>

@@ -12,8 +12,7 @@ import { IconButton } from '../ui/IconButton';
 interface Props {
   recordId: string;
   observation: UserObservation;
-  /** The screen owns the dialog, which must outlive a note that another phone deletes. */
-  onEdit: (observation: UserObservation) => void;
+  onEdit: () => void;
 }
 
 export function ObservationNote({ recordId, observation, onEdit }: Props): ReactElement {
@@ -33,7 +32,7 @@ export function ObservationNote({ recordId, observation, onEdit }: Props): React
           variant="plain"
           color="textMuted"
           isDisabled={!isOnline}
-          onPress={() => onEdit(observation)}
+          onPress={onEdit}
         />
         <IconButton
           icon="trash-outline"

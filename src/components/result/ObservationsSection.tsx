@@ -1,48 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/src/theme';
+import type { MarkedObservation } from '@/src/lib/investigations/marks';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
-import { ItemMarker } from './ItemMarker';
+import { TextButton } from '../ui/TextButton';
+import { Touchable } from '../ui/Touchable';
+import { CROP_DIAMETER, ObservationCrop } from './ObservationCrop';
 
-const SKELETON_WIDTHS = ['82%', '64%', '74%'] as const;
+const FOLDED_OBSERVATION_COUNT = 5;
+const FOLDED_LINE_COUNT = 3;
+const SKELETON_WIDTHS = ['72%', '54%', '64%'] as const;
 
 interface Props {
-  /** Null while the model is still looking. */
-  observations: string[] | null;
-  photoCount: number;
+  /** Empty while the model is still looking. */
+  observations: MarkedObservation[];
+  onOpen: (observationNumber: number) => void;
 }
 
-export function ObservationsSection({ observations, photoCount }: Props): ReactElement {
-  const source = photoCount > 1 ? 'Seen in the photos' : 'Seen in the photo';
+export function ObservationsSection({ observations, onOpen }: Props): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLoading = observations.length === 0;
+  const isFolded = !isExpanded && observations.length > FOLDED_OBSERVATION_COUNT;
+  const shown = isFolded ? observations.slice(0, FOLDED_OBSERVATION_COUNT) : observations;
   return (
     <Section
       title="Observations"
       icon="eye-outline"
       color="observation"
-      caption={observations ? source : 'Looking closely…'}
+      caption={isLoading ? 'Looking closely…' : 'Made without your note'}
     >
-      <Card>
-        {observations?.map((text, index) => (
-          <View key={index} accessible style={styles.observation}>
-            <ItemMarker label={index + 1} color="observation" />
-            <AppText selectable>{text}</AppText>
-          </View>
+      <View>
+        {shown.map((observation) => (
+          <Touchable
+            key={observation.number}
+            aria-label={`Observation ${observation.number}: ${observation.text}`}
+            onPress={() => onOpen(observation.number)}
+            style={styles.row}
+          >
+            <ObservationCrop observation={observation} observations={observations} />
+            <AppText numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}>
+              {observation.text}
+            </AppText>
+          </Touchable>
         ))}
-        {!observations &&
+        {isLoading &&
           SKELETON_WIDTHS.map((width) => (
-            <View key={width} style={styles.observation}>
-              <Skeleton width={22} height={22} />
+            <View key={width} style={styles.row}>
+              <Skeleton width={CROP_DIAMETER} height={CROP_DIAMETER} borderRadius={radius.pill} />
               <Skeleton width={width} height={22} />
             </View>
           ))}
-      </Card>
+        {isFolded && (
+          <TextButton
+            label={`Show all ${observations.length} observations`}
+            icon="chevron-down"
+            color="observation"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  observation: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -7,7 +7,7 @@ export function ReadOnlyNotice(): ReactElement | null {
   return (
     <Notice
       tone="offline"
-      message="You’re offline. You can read this, but editing needs a connection."
+      message="You’re offline. You can read this and record tests. Other edits need a connection."
     />
   );
 }

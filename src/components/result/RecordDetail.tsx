@@ -1,95 +1,140 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Investigation } from '@/src/lib/api/generated/types.gen';
+import { layOutMarks, listImages, listMarkedObservations } from '@/src/lib/investigations/marks';
+import { summarizeRecord } from '@/src/lib/investigations/summary';
 import { useRecordActions } from '@/src/lib/queries/recordActions';
-import { useResultFeedback } from '@/src/hooks/useResultFeedback';
-import type { RecordEntry } from '@/src/lib/fieldbook/entries';
-import { formatDateTime } from '@/src/lib/formatting';
 import { useIsOnline } from '@/src/lib/queryClient';
-import { ServerNotice } from '../fieldbook/ServerNotice';
-import { IconButton } from '../ui/IconButton';
-import { Notice } from '../ui/Notice';
+import { spacing } from '@/src/theme';
 import { DeepAnalysisOffer } from '../capture/DeepAnalysisOffer';
-import { DetailLayout, type DetailLayoutHandle } from './DetailLayout';
-import type { EntryOverlay } from './EntryOverlays';
-import { EntryTitle } from './EntryTitle';
+import { SavedRecordCard } from '../capture/SavedRecordCard';
+import { MapContextSection } from '../explore/MapContextSection';
+import { ServerNotice } from '../fieldbook/ServerNotice';
+import { AppText } from '../ui/AppText';
+import { Disclaimer } from '../ui/Disclaimer';
+import { Notice } from '../ui/Notice';
+import { PhotoPager } from '../ui/PhotoPager';
+import { StageProgress } from '../ui/StageProgress';
+import { CandidateSections, PendingInterpretation } from './CandidateSections';
+import { ComparisonSection } from './ComparisonSection';
+import { DeterminationSection } from './DeterminationSection';
 import { FollowUpComposer } from './FollowUpComposer';
 import { FollowUpsSection } from './FollowUpsSection';
-import { MapContextSection } from '../explore/MapContextSection';
+import { LimitationsSection } from './LimitationsSection';
+import { Mark } from './Mark';
+import { NextAction } from './NextAction';
 import { NotesSection } from './NotesSection';
-import { ObservationDialog, type EditedObservation } from './ObservationDialog';
+import { ObservationsSection } from './ObservationsSection';
+import { PreviousResultsSection, PriorFindingsSection } from './HistorySections';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
-import { ResultSections } from './ResultSections';
+import { RecordHeader } from './RecordHeader';
+import { RecordLayout, type RecordLayoutHandle } from './RecordLayout';
+import { RecordOverlay, type Overlay } from './RecordOverlay';
 import { RunFailure } from './RunFailure';
-import { RunProgress } from './RunProgress';
-import { ShareButton } from './ShareButton';
-import { StatusLine } from './StatusLine';
+import { Summary, useAnswerFeedback } from './Summary';
+import { VerificationSection } from './VerificationSection';
 
 interface Props {
-  entry: RecordEntry;
-  onOpenOverlay: (overlay: EntryOverlay) => void;
+  record: Investigation;
 }
 
-export function RecordDetail({ entry, onOpenOverlay }: Props): ReactElement {
-  const { record } = entry;
-  const { result, failureCode } = record;
+export function RecordDetail({ record }: Props): ReactElement {
+  const { result, status, failureCode } = record;
   const isOnline = useIsOnline();
   const { deleteMapContext } = useRecordActions(record.id);
-  const layoutRef = useRef<DetailLayoutHandle>(null);
-  const [editedObservation, setEditedObservation] = useState<EditedObservation | null>(null);
+  const layoutRef = useRef<RecordLayoutHandle>(null);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const summary = summarizeRecord(record);
+  const images = listImages(record);
+  const observations = listMarkedObservations(record);
+  const isRunning = status === 'processing';
   const acceptsFollowUps = result !== null && record.mode === 'deep';
-  useResultFeedback(record);
+
+  useAnswerFeedback(summary);
+  useEffect(() => layoutRef.current?.scrollToTop(), [result?.id]);
+
+  function openObservation(number: number): void {
+    setOverlay({ kind: 'observation', number });
+  }
+
+  function openPhoto(photoIndex: number): void {
+    setOverlay({ kind: 'photo', number: photoIndex + 1 });
+  }
 
   return (
-    <DetailLayout
-      entry={entry}
+    <RecordLayout
       ref={layoutRef}
-      headerActions={
+      header={<RecordHeader record={record} summary={summary} />}
+      top={
         <>
-          <ShareButton record={record} />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label="More actions"
-            onPress={() => onOpenOverlay('menu')}
+          <PhotoPager
+            photos={images}
+            onOpen={openPhoto}
+            renderOverlay={(image, frame) =>
+              layOutMarks(observations, image, frame).map((mark) => (
+                <Mark key={mark.number} mark={mark} onOpen={openObservation} />
+              ))
+            }
           />
+          <View style={styles.overview}>
+            {record.hazardNotices.map(({ title, message }) => (
+              <Notice key={title} tone="warning" title={title} message={message} />
+            ))}
+            {summary && (
+              <Summary summary={summary} findings={record.findings}>
+                <NextAction
+                  record={record}
+                  summary={summary}
+                  onOpen={setOverlay}
+                  onShowTests={() => layoutRef.current?.scrollToStage('verification')}
+                />
+              </Summary>
+            )}
+            <ReadOnlyNotice />
+            <ServerNotice />
+            {isRunning && <StageProgress currentStageIndex={observations.length > 0 ? 1 : 0} />}
+            {failureCode !== null && <RunFailure record={record} failureCode={failureCode} />}
+            {status === 'draft' && <SavedRecordCard record={record} />}
+          </View>
         </>
       }
-      heading={
-        <>
-          <EntryTitle entry={entry} canRename={isOnline} onRename={() => onOpenOverlay('rename')} />
-          {result && (
-            <>
-              <StatusLine
-                icon="checkmark-circle"
-                color="success"
-                text={`Saved to Fieldbook · ${formatDateTime(record.capturedAt)}`}
-              />
-              <StatusLine
-                icon="sparkles-outline"
-                color="textMuted"
-                text={`AI model: ${result.modelName}`}
-              />
-            </>
-          )}
-        </>
+      hasStageBar={result !== null}
+      observationStage={
+        (result || isRunning) && (
+          <ObservationsSection observations={observations} onOpen={openObservation} />
+        )
+      }
+      interpretationStage={
+        result ? (
+          <>
+            <CandidateSections
+              key={result.id}
+              result={result}
+              observations={observations}
+              onOpenObservation={openObservation}
+            />
+            <LimitationsSection limitations={result.limitations} />
+          </>
+        ) : (
+          isRunning && <PendingInterpretation hasStarted={observations.length > 0} />
+        )
       }
       footer={acceptsFollowUps && <FollowUpComposer record={record} />}
     >
-      {record.hazardNotices.map(({ title, message }) => (
-        <Notice key={title} tone="warning" title={title} message={message} />
-      ))}
-      <ReadOnlyNotice />
-      <ServerNotice />
-      {record.status === 'processing' && <RunProgress record={record} />}
-      {failureCode !== null && <RunFailure record={record} failureCode={failureCode} />}
-      {result && (
-        <ResultSections record={record} result={result} onEditObservation={setEditedObservation} />
+      {result && <VerificationSection record={record} result={result} onOpen={setOverlay} />}
+      <PriorFindingsSection findings={result?.priorFindings ?? record.findings} />
+      {!isRunning && (
+        <DeterminationSection record={record} onEdit={() => setOverlay({ kind: 'determination' })} />
       )}
+      {result && <ComparisonSection result={result} images={images} onOpen={openPhoto} />}
+      <PreviousResultsSection record={record} />
       <MapContextSection
         attachments={record.mapContexts}
         canRemove={isOnline}
         onRemove={deleteMapContext}
       />
-      {record.status !== 'processing' && (
-        <NotesSection record={record} onEditObservation={setEditedObservation} />
+      {!isRunning && (
+        <NotesSection record={record} onEditNote={(note) => setOverlay({ kind: 'note', note })} />
       )}
       {acceptsFollowUps && (
         <FollowUpsSection
@@ -98,13 +143,25 @@ export function RecordDetail({ entry, onOpenOverlay }: Props): ReactElement {
         />
       )}
       {result && record.mode === 'quick' && <DeepAnalysisOffer record={record} />}
-      {editedObservation && (
-        <ObservationDialog
-          record={record}
-          observation={editedObservation}
-          onClose={() => setEditedObservation(null)}
-        />
-      )}
-    </DetailLayout>
+      <View style={styles.footnotes}>
+        <Disclaimer />
+        {result && (
+          <AppText variant="footnote" color="textMuted" isCentered>
+            Saved to Fieldbook · AI model: {result.modelName}
+          </AppText>
+        )}
+      </View>
+      {overlay && <RecordOverlay record={record} overlay={overlay} onChange={setOverlay} />}
+    </RecordLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+  footnotes: { gap: spacing.xs, paddingTop: spacing.sm },
+});

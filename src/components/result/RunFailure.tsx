@@ -1,15 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRecordActions } from '@/src/lib/queries/recordActions';
 import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.gen';
-import { getErrorCode } from '@/src/lib/appError';
+import { getErrorCode, isRejection } from '@/src/lib/appError';
 import { FAILURE_TEXTS } from '@/src/lib/investigations/failures';
 import { NO_CHARGE_LABELS } from '@/src/lib/investigations/labels';
+import { useSyncStatus } from '@/src/lib/queries/fieldbook';
+import { useRecordActions } from '@/src/lib/queries/recordActions';
 import { useIsOnline } from '@/src/lib/queryClient';
+import { useModelRequest } from '../profile/useConsentGate';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice } from '../ui/ErrorNotice';
+
+/** False while a retry may have been accepted without the phone having seen its outcome. */
+export function useIsKnownUncharged(retryError: Error | null): boolean {
+  const { syncErrorCode } = useSyncStatus();
+  return syncErrorCode === null && (retryError === null || isRejection(retryError));
+}
 
 interface Props {
   record: Investigation;
@@ -18,14 +25,15 @@ interface Props {
 
 export function RunFailure({ record, failureCode }: Props): ReactElement {
   const { startRun } = useRecordActions(record.id);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => startRun({ imageIds: record.analyzedImageIds }),
-  });
+  const { send, isPending, error, consentSheet } = useModelRequest(() =>
+    startRun({ imageIds: record.analyzedImageIds }),
+  );
+  const isUncharged = useIsKnownUncharged(error);
   const isOnline = useIsOnline();
   const { title, advice } = FAILURE_TEXTS[failureCode];
   // Advice to take a new photo would send the user back toward the hazard.
   const isAdviceUnsafe = failureCode === 'unusable_evidence' && record.hazardNotices.length > 0;
-  const outcome = `${NO_CHARGE_LABELS[record.mode]}, and everything you added is saved.`;
+  const outcome = isUncharged ? `${NO_CHARGE_LABELS[record.mode]}, and everything you added is saved.` : 'Everything you added is saved.';
   return (
     <EmptyState
       icon={failureCode === 'timeout' ? 'hourglass-outline' : 'alert-circle-outline'}
@@ -40,7 +48,7 @@ export function RunFailure({ record, failureCode }: Props): ReactElement {
         haptic="medium"
         isDisabled={!isOnline}
         isBusy={isPending}
-        onPress={mutate}
+        onPress={send}
       />
       {failureCode === 'unusable_evidence' && !isAdviceUnsafe && (
         <Button
@@ -50,6 +58,7 @@ export function RunFailure({ record, failureCode }: Props): ReactElement {
           onPress={() => router.navigate('/capture')}
         />
       )}
+      {consentSheet}
     </EmptyState>
   );
 }

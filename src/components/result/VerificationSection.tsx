@@ -1,77 +1,108 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
-import { formatIndexLetter } from '@/src/lib/investigations/labels';
-import { useIsOnline } from '@/src/lib/queryClient';
-import { spacing } from '@/src/theme';
+import { isFindingQueued } from '@/src/lib/fieldbook/queuedFindings';
+import { hasEvidenceToReassess } from '@/src/lib/investigations/followUps';
+import {
+  formatFinding,
+  listStepNotes,
+  listSteps,
+  type VerificationStep,
+} from '@/src/lib/investigations/ranking';
+import { spacing, type ColorName } from '@/src/theme';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
-import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { TextButton } from '../ui/TextButton';
-import { ItemMarker } from './ItemMarker';
-import type { EditedObservation } from './ObservationDialog';
+import { Touchable } from '../ui/Touchable';
+import { FindingsTable } from './FindingsTable';
 import { ObservationNote } from './ObservationNote';
+import { ReassessButton } from './ReassessButton';
+import type { Overlay } from './RecordOverlay';
+import { StepLetter } from './StepLetter';
+
+function getStepStatus(step: VerificationStep, hasNotes: boolean): [string, ColorName] {
+  if (step.finding) return [formatFinding(step.finding), 'textSecondary'];
+  if (step.isDisabled) return ['Not safe here. See the warning.', 'textMuted'];
+  if (hasNotes) return [step.instruction, 'textSecondary'];
+  return [step.outcomes.length > 0 ? 'Try this test' : 'See what to do', 'verification'];
+}
+
+interface StepRowProps {
+  step: VerificationStep;
+  hasNotes: boolean;
+  onPress: () => void;
+}
+
+function StepRow({ step, hasNotes, onPress }: StepRowProps): ReactElement {
+  const [status, statusColor] = getStepStatus(step, hasNotes);
+  return (
+    <Touchable onPress={onPress} style={styles.step}>
+      <StepLetter step={step} />
+      <View style={styles.texts}>
+        <AppText variant="subheading" color={step.isDisabled ? 'textMuted' : 'text'}>
+          {step.name}
+        </AppText>
+        <AppText variant="caption" color={statusColor} numberOfLines={3}>
+          {status}
+        </AppText>
+      </View>
+      {step.finding && isFindingQueued(step.finding) && (
+        <Badge label="Queued" icon="time-outline" color="warning" />
+      )}
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
+  );
+}
 
 interface Props {
   record: Investigation;
   result: AnalysisResult;
-  onEditObservation: (observation: EditedObservation) => void;
+  onOpen: (overlay: Overlay) => void;
 }
 
-export function VerificationSection({ record, result, onEditObservation }: Props): ReactElement {
-  const isOnline = useIsOnline();
+export function VerificationSection({ record, result, onOpen }: Props): ReactElement {
+  const steps = listSteps(result, record.findings);
+  const findingCount = steps.filter(({ finding }) => finding).length;
   return (
-    <Section title="Suggested verification steps" icon="flask-outline" color="verification">
+    <Section
+      title="Suggested verification steps"
+      icon="flask-outline"
+      color="verification"
+      caption={findingCount > 0 ? `${findingCount} of ${steps.length}` : undefined}
+    >
       <ListCard>
-        {result.verificationTests.map(({ name, safetyNote }, stepIndex) => {
-          const findings = record.userObservations.filter(
-            ({ verificationStepIndex }) => verificationStepIndex === stepIndex,
-          );
+        {steps.map((step) => {
+          const notes = listStepNotes(record, result, step.index);
           return (
-            <View key={stepIndex} style={styles.step}>
-              <ItemMarker label={formatIndexLetter(stepIndex)} color="verification" />
-              <View style={styles.details}>
-                <View>
-                  <AppText variant="subheading">{name}</AppText>
-                  <AppText color="textSecondary">{result.verificationSteps[stepIndex]}</AppText>
-                </View>
-                {safetyNote !== null && <Notice tone="warning" message={safetyNote} />}
-                {findings.map((finding) => (
+            <View key={step.index} testID="verification-step">
+              <StepRow
+                step={step}
+                hasNotes={notes.length > 0}
+                onPress={() => onOpen({ kind: 'test', resultId: result.id, stepIndex: step.index })}
+              />
+              {notes.map((note) => (
+                <View key={note.id} style={styles.note}>
                   <ObservationNote
-                    key={finding.id}
                     recordId={record.id}
-                    observation={finding}
-                    onEdit={onEditObservation}
+                    observation={note}
+                    onEdit={() => onOpen({ kind: 'note', note })}
                   />
-                ))}
-                {findings.length === 0 && (
-                  <TextButton
-                    label="Record what you found"
-                    accessibilityLabel={`Record what you found: ${name}`}
-                    icon="add-circle-outline"
-                    color="verification"
-                    isDisabled={!isOnline}
-                    onPress={() => onEditObservation({ verificationStepIndex: stepIndex })}
-                    style={styles.recordButton}
-                  />
-                )}
-              </View>
+                </View>
+              ))}
             </View>
           );
         })}
       </ListCard>
+      <FindingsTable result={result} findings={record.findings} />
+      {hasEvidenceToReassess(record) && <ReassessButton key={result.id} record={record} variant="secondary" />}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  step: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  details: { flex: 1, gap: spacing.sm },
-  recordButton: { justifyContent: 'flex-start', marginVertical: -spacing.sm },
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  texts: { flex: 1 },
+  note: { paddingBottom: spacing.md },
 });

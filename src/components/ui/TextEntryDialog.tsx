@@ -5,6 +5,7 @@ import { getErrorCode } from '@/src/lib/appError';
 import { describeError } from '@/src/lib/errorMessages';
 import { findTextError } from '@/src/lib/textLimits';
 import { Button } from './Button';
+import { Chip } from './Chip';
 import { ConflictNotice } from './ConflictNotice';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
@@ -18,6 +19,8 @@ interface Props {
   schema: z.ZodString;
   /** The saved text. Keep it current while the dialog is open: a conflict shows it. */
   initialText?: string;
+  /** Offered as chips that fill the field. With any, the keyboard stays closed at first. */
+  suggestions?: string[];
   isMultiline?: boolean;
   saveLabel?: string;
   /**
@@ -34,6 +37,7 @@ export function TextEntryDialog({
   label,
   schema,
   initialText = '',
+  suggestions = [],
   isMultiline,
   saveLabel = 'Save',
   onSave,
@@ -62,8 +66,16 @@ export function TextEntryDialog({
   if (discardDialog) return discardDialog;
   return (
     <Dialog title={title} message={message} onClose={() => !isSubmitting && requestClose()}>
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion}
+          label={suggestion}
+          isSelected={suggestion === field.value}
+          onPress={() => field.onChange(suggestion)}
+        />
+      ))}
       <TextField
-        autoFocus
+        autoFocus={suggestions.length === 0}
         label={label}
         placeholder={label}
         multiline={isMultiline}

@@ -20,7 +20,7 @@ export const FAILURE_TEXTS: Record<FailureCode, { title: string; advice: string 
   },
   insufficient_credit: {
     title: 'Your credit was refunded during the analysis',
-    advice: 'Get a credit in the Store, then retry.',
+    advice: 'A retry costs 1 credit.',
   },
   consent_withdrawn: {
     title: 'AI analysis was turned off',

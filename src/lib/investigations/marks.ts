@@ -52,6 +52,14 @@ export function measureDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
+/** Puts the analysed images first, so that a photo's position is its number in the model's text. */
+export function listImages({ images, analyzedImageIds }: Investigation): EvidenceImage[] {
+  return [
+    ...analyzedImageIds.flatMap((imageId) => images.filter(({ id }) => id === imageId)),
+    ...images.filter(({ id }) => !analyzedImageIds.includes(id)),
+  ];
+}
+
 /** Returns the observations of the result, or else of the run in progress, with their marks. */
 export function listMarkedObservations(record: Investigation): MarkedObservation[] {
   const { result } = record;

@@ -2,7 +2,9 @@ import type {
   AnalysisResult,
   Candidate,
   Finding,
+  Investigation,
   TestOutcome,
+  UserObservation,
   VerificationTest,
 } from '../api/generated/types.gen';
 import { formatCount } from '../formatting';
@@ -33,6 +35,17 @@ export function listSteps(result: AnalysisResult, findings: Finding[]): Verifica
     instruction: result.verificationSteps[index] ?? '',
     finding: ownFindings.find(({ stepIndex }) => stepIndex === index) ?? null,
   }));
+}
+
+/** Returns the free-text notes that are stored under a step. They never rank. */
+export function listStepNotes(
+  { userObservations }: Pick<Investigation, 'userObservations'>,
+  result: AnalysisResult,
+  stepIndex: number,
+): UserObservation[] {
+  return userObservations.filter(
+    (note) => note.resultId === result.id && note.verificationStepIndex === stepIndex,
+  );
 }
 
 /** A test is neutral for a candidate that none of its outcomes lists. */

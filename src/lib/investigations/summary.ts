@@ -8,6 +8,7 @@ import { formatCount, formatList } from '../formatting';
 import { CONFIDENCE_LABELS } from './labels';
 import {
   getOutcomeEffect,
+  listStepNotes,
   listSteps,
   rankCandidates,
   type RankedCandidate,
@@ -34,6 +35,8 @@ export interface ResultSummary extends Wording {
   confidence: Confidence | null;
   /** Set while the name is a rare claim. */
   referral: string | null;
+  /** Set when the photos show different subjects. */
+  subjectNote: string | null;
   /** The count of findings that fit or count against a candidate. */
   testCount: number;
   nextStep: VerificationStep | null;
@@ -51,6 +54,9 @@ type RecordFindings = Pick<Investigation, 'findings' | 'userObservations'>;
 const RARE_CLAIM_REFERRAL =
   'Finds like this are rare. Ask a museum or geological survey before you clean, cut or sell it.';
 
+const DIFFERENT_SUBJECTS_NOTE =
+  'The photos show different things. This is for photo 1; the comparison covers the rest.';
+
 function joinLabels(candidates: Candidate[], conjunction: 'and' | 'or'): string {
   const labels = candidates.map(({ label }) => label);
   return formatList(labels, conjunction);
@@ -58,11 +64,8 @@ function joinLabels(candidates: Candidate[], conjunction: 'and' | 'or'): string 
 
 /** A step is open until it has a finding or a note, unless a hazard disables it. */
 function listOpenSteps(result: AnalysisResult, record: RecordFindings): VerificationStep[] {
-  const notedIndexes = record.userObservations
-    .filter(({ resultId }) => resultId === result.id)
-    .map(({ verificationStepIndex }) => verificationStepIndex);
   return listSteps(result, record.findings).filter(
-    ({ index, finding, isDisabled }) => !finding && !isDisabled && !notedIndexes.includes(index),
+    ({ index, finding, isDisabled }) => !finding && !isDisabled && listStepNotes(record, result, index).length === 0,
   );
 }
 
@@ -129,7 +132,8 @@ export function summarizeResult(result: AnalysisResult, record: RecordFindings):
   const remaining = ranking.filter(({ againstCount }) => againstCount === 0);
   const named = testCount === 0 ? [result.primary] : remaining;
   const referral = named.some(({ isRareClaim }) => isRareClaim) ? RARE_CLAIM_REFERRAL : null;
-  const common = { ranking, testCount, referral, confidence: null, nextStep: null };
+  const subjectNote = result.isSameSubject ? null : DIFFERENT_SUBJECTS_NOTE;
+  const common = { ranking, testCount, referral, subjectNote, confidence: null, nextStep: null };
 
   if (testCount === 0) {
     return {

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Investigation } from '@/src/lib/api/generated/types.gen';
+import { getErrorCode } from '@/src/lib/appError';
+import type { RecordSummary } from '@/src/lib/investigations/summary';
+import { useIsOnline } from '@/src/lib/queryClient';
+import { spacing } from '@/src/theme';
+import { useDeepDraft } from '../capture/DeepAnalysisOffer';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { TextButton } from '../ui/TextButton';
+import { ReassessButton } from './ReassessButton';
+import type { Overlay } from './RecordOverlay';
+
+interface Props {
+  record: Investigation;
+  summary: RecordSummary;
+  onOpen: (overlay: Overlay) => void;
+  onShowTests: () => void;
+}
+
+function DeepAnalysisButton({ record }: Pick<Props, 'record'>): ReactElement {
+  const { mutate, isPending, error } = useDeepDraft(record);
+  return (
+    <>
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      <Button
+        label="Run a Deep Analysis · 1 credit"
+        icon="layers-outline"
+        isBusy={isPending}
+        onPress={mutate}
+      />
+    </>
+  );
+}
+
+/** The summary's button, which depends on what the findings have settled. */
+export function NextAction({ record, summary, onOpen, onShowTests }: Props): ReactElement | null {
+  const isOnline = useIsOnline();
+  const { result } = record;
+  const nextStep = summary.reading?.nextStep;
+  if (!result || summary.state === 'determined') return null;
+
+  if (summary.state === 'none_fits') {
+    return (
+      <>
+        {record.mode === 'deep' ? (
+          <ReassessButton record={record} variant="primary" />
+        ) : (
+          <DeepAnalysisButton record={record} />
+        )}
+        <TextButton
+          label="Repeat a test"
+          icon="flask-outline"
+          color="verification"
+          onPress={onShowTests}
+          style={styles.repeatButton}
+        />
+      </>
+    );
+  }
+  if (nextStep) {
+    return (
+      <Button
+        variant="verification"
+        icon="flask-outline"
+        label={`Check it: ${nextStep.name.toLowerCase()}`}
+        onPress={() => onOpen({ kind: 'test', resultId: result.id, stepIndex: nextStep.index })}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="secondary"
+      icon="person-outline"
+      label="Record your determination"
+      isDisabled={!isOnline}
+      onPress={() => onOpen({ kind: 'determination' })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  repeatButton: { marginTop: -spacing.md, marginBottom: -spacing.xs },
+});
