@@ -113,7 +113,6 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
           title="What did you find?"
           message={hasOutcomes ? 'An unlisted result counts against every candidate.' : undefined}
           label="What you saw or measured"
-          saveLabel="Save finding"
           schema={zFindingText}
           initialText={ownText ?? ''}
           onSave={(text) => mutateAsync({ kind: 'other', text })}

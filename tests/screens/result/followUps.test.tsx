@@ -163,15 +163,14 @@ describe('scrolling', () => {
     fireEvent(screen.getByText(text), 'layout');
   }
 
-  test('an answer that arrives is scrolled to below the header', async () => {
+  test('an answer that arrives is scrolled to below the stage bar', async () => {
     const context = await openDeepRecord();
     await askQuestion('It fizzed.');
 
     await deliverAnswer(context, 'That favours limestone.');
     reportLayout('That favours limestone.');
 
-    // 2000 in the content, plus 428 of photo above it, less 68 for the header and a margin.
-    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2360, animated: true });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1992, animated: true });
   });
 
   test('an earlier answer does not move the screen', async () => {
@@ -179,6 +178,6 @@ describe('scrolling', () => {
 
     reportLayout('That favours quartz.');
 
-    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: true });
   });
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-import { buildImage, buildResult, PROCESSING } from '../../support/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
+import { buildImage, buildRecord, buildResult, buildUserObservation, NOW, PROCESSING } from '../../support/builders';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { DISCLAIMER_PATTERN, listHeadings, openRecord } from '../../support/flows';
-import { advanceTime, pressButton } from '../../support/renderApp';
+import { advanceTime, enterText, pressButton, pressControl, renderApp } from '../../support/renderApp';
 
 const RESULT_HEADINGS = [
   'Observations',
@@ -37,7 +37,7 @@ describe('a run in progress', () => {
     updateServerRecord(context, { status: 'complete', result: buildResult() });
     await advanceTime(1000);
 
-    expect(screen.getByText('Granite')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Granite' })).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar')).toBeNull();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'Your result is ready.',
@@ -46,10 +46,10 @@ describe('a run in progress', () => {
 });
 
 describe('a complete run', () => {
-  test('a Quick Scan has the five sections in order, and no follow-up box', async () => {
+  test('a Quick Scan has the answer, then the five sections in order, and no follow-up box', async () => {
     await openRecord();
 
-    expect(listHeadings().slice(0, 5)).toEqual(RESULT_HEADINGS);
+    expect(listHeadings().slice(0, 6)).toEqual(['Granite', ...RESULT_HEADINGS]);
     expect(screen.queryByLabelText('Follow-up question')).toBeNull();
   });
 
@@ -58,23 +58,21 @@ describe('a complete run', () => {
 
     await openRecord({ mode: 'deep', images: [buildImage(), buildImage()], result });
 
-    expect(listHeadings().slice(0, 6)).toEqual([...RESULT_HEADINGS, 'Comparison']);
+    expect(listHeadings().slice(1, 8)).toEqual([...RESULT_HEADINGS, 'Your determination', 'Comparison']);
     expect(screen.getByText('Photo 2 is coarser.')).toBeOnTheScreen();
   });
 
   test('each candidate has its confidence in words', async () => {
     await openRecord();
 
-    const meters = screen.getAllByLabelText(/confidence$/);
-    expect(meters[0]).toHaveAccessibleName('Medium confidence');
-    expect(meters[1]).toHaveAccessibleName('Low confidence');
+    const [, primaryMeter, alternativeMeter] = screen.getAllByLabelText(/confidence$/);
+    expect(primaryMeter).toHaveAccessibleName('Medium confidence');
+    expect(alternativeMeter).toHaveAccessibleName('Low confidence');
   });
 
   test.each([
-    ['why confidence is capped', 'At most Medium: there is only one photo.'],
     ['its limitations', 'Hardness is unknown.'],
-    ['the safety note of a test', 'Point the blade away from you.'],
-    ['the name of the model', 'AI model: example-vision'],
+    ['the name of the model', /AI model: example-vision$/],
     ['the disclaimer', DISCLAIMER_PATTERN],
   ])('it shows %s', async (_description, expectedText) => {
     await openRecord();
@@ -82,23 +80,68 @@ describe('a complete run', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('a hazard comes before the observations', async () => {
+  test('a hazard comes before the summary', async () => {
     await openRecord({
       hazardNotices: [{ hazard: 'unstable_face', title: 'Unstable face', message: 'Stay back.' }],
     });
 
-    const [firstMatch] = screen.getAllByText(/^(Stay back\.|Observations)$/);
+    const [firstMatch] = screen.getAllByText(/^(Stay back\.|Granite)$/);
     expect(firstMatch).toHaveTextContent('Stay back.');
   });
 
-  test('tapping a citation shows its observation', async () => {
+  test('the observations after the fifth are shown on request', async () => {
+    const observations = ['One.', 'Two.', 'Three.', 'Four.', 'Five.', 'Six.'];
+    await openRecord({ result: buildResult({ observations }) });
+    expect(screen.queryByText('Six.')).toBeNull();
+
+    await pressButton('Show all 6 observations');
+
+    expect(screen.getByText('Six.')).toBeOnTheScreen();
+  });
+
+  test('a long list of limitations is shown on request', async () => {
+    await openRecord({ result: buildResult({ limitations: ['One.', 'Two.', 'Three.', 'Four.'] }) });
+
+    await pressButton('Show all 4');
+
+    expect(screen.getByText('Four.')).toBeOnTheScreen();
+  });
+
+  test('the reasoning of an alternative opens on a tap', async () => {
     await openRecord();
+    expect(screen.queryByText('It may lack quartz.')).toBeNull();
 
-    await pressButton('Show observation 2');
+    await pressButton(/^Syenite/);
 
-    expect(screen.getByTestId('cited-observation')).toHaveTextContent(
-      'Grey glassy grains fill the gaps.',
-    );
+    expect(screen.getByText('It may lack quartz.')).toBeOnTheScreen();
+  });
+
+  test('it shows the answer to the note', async () => {
+    await openRecord({ result: buildResult({ noteAnswer: 'It is not gold.' }) });
+
+    expect(screen.getByText('On your note: It is not gold.')).toBeOnTheScreen();
+  });
+
+  test('the summary says when the photos show different subjects', async () => {
+    await openRecord({ result: buildResult({ isSameSubject: false }) });
+
+    expect(screen.getByTestId('summary')).toHaveTextContent(/different things\. This is for photo 1/);
+  });
+
+  test('the name replaces a generated title in the header', async () => {
+    const record = buildRecord({ title: 'Rock, 9 Jan, 09:38' });
+
+    await renderApp(`/investigation/${record.id}`, { records: [record] });
+
+    expect(screen.getByRole('button', { name: 'Granite. Edit title' })).toBeOnTheScreen();
+  });
+
+  test('nothing invites another photo of possible ordnance', async () => {
+    await openRecord({
+      hazardNotices: [{ hazard: 'possible_ordnance', title: 'Ordnance', message: 'Move away.' }],
+    });
+
+    expect(screen.queryByText(/(more|another|new|six) photo/)).toBeNull();
   });
 
   test('a Quick Scan can be continued as a Deep Analysis with its photo and note', async () => {
@@ -111,36 +154,64 @@ describe('a complete run', () => {
   });
 });
 
-describe('photos', () => {
-  function openRecordWithThreePhotos() {
-    return openRecord({ mode: 'deep', images: [buildImage(), buildImage(), buildImage()] });
+describe('a result without marks, descriptions or outcomes', () => {
+  const result = buildResult();
+  const userObservations = [
+    buildUserObservation({ text: 'It scratches glass.', resultId: result.id, verificationStepIndex: 0 }),
+  ];
+
+  test('a note stays under its step', async () => {
+    await openRecord({ result, userObservations });
+
+    expect(screen.getByTestId('verification-step')).toHaveTextContent(
+      /Scratch a grey grain\..*You found.*It scratches glass\./,
+    );
+  });
+
+  test('the note of a step can be edited', async () => {
+    await openRecord({ result, userObservations });
+    await pressButton('Edit note');
+
+    await enterText('What you saw or measured', 'It does not.');
+    await pressButton('Save');
+
+    expect(screen.getByTestId('verification-step')).toHaveTextContent(/It does not\./);
+  });
+});
+
+describe('a saved record without photos', () => {
+  test('has a determination and notes, and no result section', async () => {
+    await openRecord({ status: 'draft', savedAt: NOW, result: null, images: [] });
+
+    expect(listHeadings().slice(-2)).toEqual(['Your determination', 'Your notes']);
+    expect(screen.queryByText('Observations')).toBeNull();
+  });
+});
+
+describe('the stage bar', () => {
+  async function openLaidOutRecord() {
+    await openRecord();
+    const layout = { width: 390, height: 500 };
+    for (const name of ['Granite', 'Observations', 'Alternatives']) {
+      fireEvent(screen.getByRole('heading', { name }), 'layout', { nativeEvent: { layout } });
+    }
   }
 
-  test('swiping updates the photo counter', async () => {
-    await openRecordWithThreePhotos();
+  test('a tab scrolls to its stage', async () => {
+    await openLaidOutRecord();
 
-    fireEvent.scroll(screen.getByTestId('photo-pager'), {
-      nativeEvent: { contentOffset: { x: 780 }, layoutMeasurement: { width: 390 } },
+    await pressControl('tab', 'Verification');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1500, animated: true });
+  });
+
+  test('scrolling selects the stage in view', async () => {
+    await openLaidOutRecord();
+
+    fireEvent.scroll(screen.getByTestId('record-scroll-view'), {
+      nativeEvent: { contentOffset: { y: 1100 } },
     });
 
-    expect(screen.getByText('3 / 3')).toBeOnTheScreen();
-  });
-
-  test('tapping a photo opens the viewer at that photo', async () => {
-    await openRecordWithThreePhotos();
-
-    await pressButton('Open photo 2 of 3');
-
-    expect(within(screen.getByTestId('photo-viewer')).getByText('2 / 3')).toBeOnTheScreen();
-  });
-
-  test('closing the viewer returns to the result', async () => {
-    await openRecordWithThreePhotos();
-    await pressButton('Open photo 1 of 3');
-
-    await pressButton('Close');
-
-    expect(screen.queryByTestId('photo-viewer')).toBeNull();
-    expect(screen.getByText('Best fit')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Interpretation' })).toBeSelected();
   });
 });

@@ -39,6 +39,6 @@ test('a cited observation is announced when it opens', async () => {
   await pressButton('Show observation 1');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Coarse crystals interlock.',
+    'Observation 1 of 2. Coarse crystals interlock.',
   );
 });

@@ -1,0 +1,95 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { buildFollowUp, PROCESSING } from '../../support/builders';
+import { updateServerRecord } from '../../support/fakeInvestigations';
+import { openRecord } from '../../support/flows';
+import { advanceTime, pressButton, pressControl } from '../../support/renderApp';
+import {
+  buildCandidate,
+  buildTestableResult,
+  buildTestedRecord,
+} from '../../support/resultBuilders';
+import type { TestContext } from '../../support/testContext';
+
+function openContradictedRecord(fields: Parameters<typeof buildTestedRecord>[0] = {}) {
+  return openRecord(buildTestedRecord({ mode: 'deep', choices: { 0: 0, 1: 1 }, ...fields }));
+}
+
+function getSummaryButton(name: string) {
+  return within(screen.getByTestId('summary')).getByRole('button', { name });
+}
+
+async function startReassessment() {
+  const context = await openContradictedRecord();
+  fireEvent.press(getSummaryButton('Reassess · 1 follow-up'));
+  await advanceTime(0);
+  return context;
+}
+
+async function completeReassessment(context: TestContext) {
+  const { result, findings, followUps } = context.serverData.records[0];
+  updateServerRecord(context, {
+    result: buildTestableResult({ primary: buildCandidate('Skarn'), priorFindings: findings }),
+    previousResults: [result!],
+    followUps: [{ ...followUps[0], status: 'answered', answer: 'Best fit: Skarn.' }],
+    followUpCount: 1,
+  });
+  await advanceTime(1000);
+}
+
+test('the new result becomes the best fit after the tests', async () => {
+  await completeReassessment(await startReassessment());
+
+  expect(screen.getByTestId('summary')).toHaveTextContent(/^Best fit after 2 tests.*Skarn/);
+});
+
+test('the new result lists the findings that it was made with', async () => {
+  await completeReassessment(await startReassessment());
+
+  expect(screen.getByRole('heading', { name: 'Your earlier tests' })).toBeOnTheScreen();
+  expect(screen.getByText('The steel skids')).toBeOnTheScreen();
+});
+
+test('the earlier result opens by its date, with its findings', async () => {
+  await completeReassessment(await startReassessment());
+
+  await pressButton('Limestone, 9 Jan, 09:38');
+
+  expect(await screen.findByTestId('sheet')).toHaveTextContent(
+    /Why it could be Limestone\..*Dilute acidIt fizzes at once.*Hand lensNot done/,
+  );
+});
+
+test('a test sheet that is open when the new result arrives saves to its own result', async () => {
+  const context = await startReassessment();
+  await pressButton(/Hand lens/);
+  await pressControl('radio', 'No rhombs');
+  await completeReassessment(context);
+
+  await pressButton('Save finding');
+
+  const { findings, previousResults } = context.serverData.records[0];
+  expect(findings.at(-1)).toMatchObject({ resultId: previousResults[0].id, text: 'No rhombs' });
+});
+
+test('a failed reassessment says that it used no follow-up, and can be repeated', async () => {
+  const failure = { status: 'failed', answer: null, failureCode: 'timeout' } as const;
+
+  await openContradictedRecord({ followUps: [buildFollowUp({ kind: 'reassessment', ...failure })] });
+
+  expect(screen.getByTestId('summary')).toHaveTextContent(/This did not use a follow-up\./);
+  expect(getSummaryButton('Reassess · 1 follow-up')).toBeEnabled();
+});
+
+test('Reassess is disabled at the follow-up limit', async () => {
+  await openContradictedRecord({ followUpCount: 5 });
+
+  expect(getSummaryButton('Reassess · no follow-ups left')).toBeDisabled();
+});
+
+test('a Deep Analysis in progress shows the findings that it inherited', async () => {
+  const { findings } = buildTestedRecord({ choices: { 0: 2 } });
+
+  await openRecord({ ...PROCESSING, mode: 'deep', findings });
+
+  expect(screen.getByText('No fizz')).toBeOnTheScreen();
+});
