@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import type { FollowUp, Investigation } from '@/src/lib/api/generated/types.gen';
 import { runInvestigation, setCreditBalance } from '../support/api';
 import { expect, test, type TestUser } from '../support/fixtures';
-import { forceRecord } from '../support/forcedStates';
 import { askFollowUp, getButton, getVisibleText, signIn } from '../support/pages';
+import {
+  addMarks,
+  buildFullLengthRecord,
+  getSummary,
+  openForcedRecord,
+  openRecord,
+  replaceResultFields,
+  saveOutcome,
+} from '../support/result';
 import { captureScreen, scrollToSection } from '../support/screenshots';
 
-const LONG_TITLE =
-  'Road cut east of Llanfairpwllgwyngyllgogerychwyrndrobwll, second bench, west end';
-const LONG_LABEL = 'Garnet-staurolite-kyanite mica schist with retrograde chlorite';
 const LONG_TEXT = 'Thin laminae inside each bed slope to the right and flatten toward its base. ';
 
 async function runDeepAnalysis(user: TestUser): Promise<Investigation> {
@@ -29,6 +33,7 @@ function buildFollowUp({ id, createdAt }: Investigation, fields: Partial<FollowU
   return {
     id: randomUUID(),
     investigationId: id,
+    kind: 'question',
     question: 'What do the glassy grains tell us?',
     answer: null,
     status: 'pending',
@@ -38,23 +43,16 @@ function buildFollowUp({ id, createdAt }: Investigation, fields: Partial<FollowU
   };
 }
 
-async function openNewestRecord(page: Page) {
-  await signIn(page);
-  await page.getByTestId('entry-row').click();
-}
-
-async function openForcedRecord(page: Page, record: Investigation) {
-  await forceRecord(page, record);
-  await openNewestRecord(page);
-}
-
 const STATES_WITHOUT_RESULT: [string, string, Partial<Investigation>][] = [
   ['observing', 'Looking closely…', { status: 'processing' }],
   [
     'interpreting',
     'Weighing the evidence…',
-    { status: 'processing', pendingObservations: ['Pale and dark bands alternate.', LONG_TEXT] },
+    { status: 'processing', pendingObservations: ['Pale and dark bands alternate.', LONG_TEXT],
+pendingObservationMarks: [{ photoNumber: 1, point: null }, { photoNumber: 1, point: { x: 600, y: 400 } }] },
   ],
+  ['saved', 'Your determination', { status: 'draft' }],
+  ['saved-without-photo', 'Tufa', { status: 'draft', images: [], determination: 'Tufa' }],
   ['failed', 'The analysis took too long', { status: 'failed', failureCode: 'timeout' }],
   [
     'hazard',
@@ -77,67 +75,108 @@ for (const [name, expectedText, fields] of STATES_WITHOUT_RESULT) {
   test(`a run in the state "${name}"`, async ({ page, user }) => {
     const record = await runInvestigation(user, { title: 'Summit float', photoNames: ['gneiss'] });
     await openForcedRecord(page, { ...record, result: null, ...fields });
-    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expect(getVisibleText(page, expectedText).first()).toBeVisible();
     await captureScreen(page, `result-${name}`);
   });
 }
 
-test('a Quick Scan', async ({ page, user }) => {
-  await runInvestigation(user);
-  await openNewestRecord(page);
-  await expect(getVisibleText(page, 'Best fit')).toBeVisible();
+test('a marked Quick Scan', async ({ page, user }) => {
+  const record = await runInvestigation(user, { photoNames: ['oolite'] });
+  await openForcedRecord(page, addMarks(record, [[320, 670], [683, 187], [585, 632]]));
   await captureScreen(page, 'result-quick');
+
+  await getButton(page, 'Mark 1').click();
+  await expect(page.getByTestId('spotlight')).toBeVisible();
+  await captureScreen(page, 'result-viewer-feature');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Open photo 1 of 1').click({ position: { x: 10, y: 10 } });
+  await captureScreen(page, 'result-viewer');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('tab', { name: 'Interpretation' }).click();
+  await captureScreen(page, 'result-interpretation');
   await scrollToSection(page, 'Your notes');
   await captureScreen(page, 'result-quick-end');
-  await getButton(page, 'Back').click();
-  await expect(page.getByTestId('entry-row')).toBeVisible();
-  await captureScreen(page, 'home');
 });
 
-test('a Deep Analysis with a finding and a follow-up', async ({ page, user }) => {
-  await runDeepAnalysis(user);
-  await openNewestRecord(page);
-  await expect(getVisibleText(page, 'Best fit')).toBeVisible();
-  await captureScreen(page, 'result-top');
+test('the tests and determination of a Quick Scan', async ({ page, user }) => {
+  await openRecord(page, await runInvestigation(user));
+  await getButton(page, 'Check it: hand lens').click();
+  await page.getByRole('radio', { name: 'Glassy' }).click();
+  await captureScreen(page, 'result-test');
+  await getButton(page, 'Save finding').click();
+  await expect(getSummary(page)).toContainText('Still possible');
+  await captureScreen(page, 'result-still-possible');
 
-  await getButton(page, /^Show observation/)
-    .first()
-    .click();
-  await scrollToSection(page, 'Interpretation');
-  await captureScreen(page, 'result-interpretation');
+  await page.context().setOffline(true);
+  await saveOutcome(page, 'Check it: scratch hardness', 'Whole grains');
+  await captureScreen(page, 'result-queued');
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, 'Queued')).toHaveCount(0);
+  await captureScreen(page, 'result-favoured');
 
-  await getButton(page, /^Record what you found/)
-    .first()
-    .click();
-  await page.getByLabel('What you saw or measured').fill('Rounded, glassy grains.');
-  await captureScreen(page, 'result-finding');
+  await getButton(page, 'Record your determination').click();
+  await page.getByRole('radio', { name: 'Arkose' }).click();
+  await captureScreen(page, 'result-determination');
   await getButton(page, 'Save').click();
   await expect(page.getByTestId('dialog')).toBeHidden();
-  await scrollToSection(page, 'Limitations');
+  await captureScreen(page, 'result-determined');
+
+  await page.getByRole('tab', { name: 'Verification' }).click();
   await captureScreen(page, 'result-verification');
+});
+
+test('a Deep Analysis that is reassessed and questioned', async ({ page, user }) => {
+  await setCreditBalance(user, 1);
+  const photoNames = ['granite', 'diorite'];
+  await openRecord(page, await runInvestigation(user, { mode: 'deep', photoNames }));
+  await saveOutcome(page, 'Check it: hand lens', 'Dull and powdery');
+  await captureScreen(page, 'result-none-fits');
+
+  await getSummary(page).getByRole('button', { name: 'Reassess' }).click();
+  await expect(getSummary(page)).toContainText('Best fit after 1 test');
+  await captureScreen(page, 'result-reassessed');
+  await page.getByRole('tab', { name: 'Verification' }).click();
+  await captureScreen(page, 'result-reassessed-verification');
+  await getButton(page, /^Granite, \d/).click();
+  await captureScreen(page, 'result-earlier');
+  await getButton(page, 'Close sheet').click();
 
   await askFollowUp(page, 'What do the glassy grains tell us?');
   await expect(page.getByText(/A real answer says/)).toBeInViewport();
   await captureScreen(page, 'result-follow-up');
 });
 
-test('the overlays of a result', async ({ page, user }) => {
-  await runDeepAnalysis(user);
-  await openNewestRecord(page);
-  await getButton(page, 'Open photo 1 of 3').click();
-  await expect(page.getByTestId('photo-viewer')).toBeVisible();
-  await captureScreen(page, 'result-viewer');
+test('a hazard that disables a step', async ({ page, user }) => {
+  const record = await runInvestigation(user, { note: '#possible_toxic_mineral' });
+  const [safeTest] = record.result.verificationTests;
+  const verificationTests = [safeTest, { ...safeTest, name: 'Dilute acid', isDisabled: true }];
+  await openForcedRecord(page, replaceResultFields(record, { verificationTests }));
+  await captureScreen(page, 'result-toxic');
+  await getButton(page, /Not safe here/).click();
+  await captureScreen(page, 'result-disabled-step');
+});
 
-  const photo = page.getByTestId('photo-viewer').locator('img').first();
-  const fittedWidth = page.viewportSize()?.width ?? 0;
-  // On a busy machine, two clicks can be too far apart to count as a double tap.
-  await expect(async () => {
-    await page.getByTestId('photo-viewer').dblclick();
-    await captureScreen(page, 'result-viewer-zoomed');
-    expect((await photo.boundingBox())?.width).toBeGreaterThan(2 * fittedWidth);
-  }).toPass({ timeout: 30_000 });
-  await getButton(page, 'Close').click();
+test('a result without marks or outcomes', async ({ page, user }) => {
+  const record: Investigation = await runInvestigation(user);
+  const { id: resultId, primary, alternatives, verificationTests, createdAt } = record.result!;
+  const note = { id: randomUUID(), investigationId: record.id, text: 'Glassy grains.', createdAt };
+  await openForcedRecord(page, {
+    ...replaceResultFields(record, {
+      primary: { ...primary, description: null },
+      alternatives: alternatives.map((candidate) => ({ ...candidate, description: null })),
+      verificationTests: verificationTests.map((step) => ({ ...step, outcomes: [] })),
+    }),
+    userObservations: [{ ...note, resultId, verificationStepIndex: 0 }],
+  });
+  await captureScreen(page, 'result-unmarked');
+  await scrollToSection(page, 'Alternatives');
+  await captureScreen(page, 'result-unmarked-steps');
+});
 
+test('the menu of a result', async ({ page, user }) => {
+  await openRecord(page, await runInvestigation(user));
   await getButton(page, 'More actions').click();
   await expect(getButton(page, 'Delete investigation')).toBeInViewport();
   await captureScreen(page, 'result-menu');
@@ -165,24 +204,10 @@ test('failed and pending follow-ups', async ({ page, user }) => {
 });
 
 test('the longest texts, at the follow-up limit', async ({ page, user }) => {
-  const record = await runDeepAnalysis(user);
-  const observations = Array<string>(14).fill(LONG_TEXT);
-  const candidate = {
-    label: LONG_LABEL,
-    confidence: 'medium' as const,
-    reasoning: LONG_TEXT.repeat(2),
-    observationNumbers: [1, 2, 3, 5, 8, 10, 11, 12, 14],
-  };
+  const record = await buildFullLengthRecord(user);
   await openForcedRecord(page, {
     ...record,
-    title: LONG_TITLE,
     note: `${LONG_TEXT.repeat(3)}https://example.com/${'section'.repeat(12)}`,
-    result: record.result && {
-      ...record.result,
-      observations,
-      primary: candidate,
-      alternatives: [candidate],
-    },
     followUpCount: 5,
     followUps: Array.from({ length: 5 }, () =>
       buildFollowUp(record, { status: 'answered', answer: LONG_TEXT.repeat(3) }),
@@ -192,8 +217,8 @@ test('the longest texts, at the follow-up limit', async ({ page, user }) => {
   await captureScreen(page, 'result-long-top');
   for (const [title, name] of [
     ['Interpretation', 'interpretation'],
-    ['Alternatives', 'alternatives'],
-    ['Your notes', 'notes'],
+    ['Limitations', 'limitations'],
+    ['Comparison', 'comparison'],
   ]) {
     await scrollToSection(page, title);
     await captureScreen(page, `result-long-${name}`);
