@@ -124,6 +124,6 @@ test('check 6: a timed-out Deep run is free, and its retry takes 1 credit', asyn
 
   await getButton(page, 'Retry').click();
 
-  await expect(getVisibleText(page, 'Best fit')).toBeVisible();
+  await expect(getVisibleText(page, 'Best fit · not tested')).toBeVisible();
   await expectCreditsOnHome(page, '1 Deep Analysis credit');
 });

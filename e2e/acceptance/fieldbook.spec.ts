@@ -73,6 +73,6 @@ test('a submit whose response is lost is charged once', async ({ page, context, 
 
   await context.setOffline(false);
 
-  await expect(getVisibleText(page, 'Best fit')).toBeVisible();
+  await expect(getVisibleText(page, 'Best fit · not tested')).toBeVisible();
   expect(await (await user.api.get('/account')).json()).toMatchObject({ quickScansRemaining: 4 });
 });

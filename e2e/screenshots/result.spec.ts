@@ -48,8 +48,14 @@ const STATES_WITHOUT_RESULT: [string, string, Partial<Investigation>][] = [
   [
     'interpreting',
     'Weighing the evidence…',
-    { status: 'processing', pendingObservations: ['Pale and dark bands alternate.', LONG_TEXT],
-pendingObservationMarks: [{ photoNumber: 1, point: null }, { photoNumber: 1, point: { x: 600, y: 400 } }] },
+    {
+      status: 'processing',
+      pendingObservations: ['Pale and dark bands alternate.', LONG_TEXT],
+      pendingObservationMarks: [
+        { photoNumber: 1, point: null },
+        { photoNumber: 1, point: { x: 600, y: 400 } },
+      ],
+    },
   ],
   ['saved', 'Your determination', { status: 'draft' }],
   ['saved-without-photo', 'Tufa', { status: 'draft', images: [], determination: 'Tufa' }],
@@ -82,7 +88,14 @@ for (const [name, expectedText, fields] of STATES_WITHOUT_RESULT) {
 
 test('a marked Quick Scan', async ({ page, user }) => {
   const record = await runInvestigation(user, { photoNames: ['oolite'] });
-  await openForcedRecord(page, addMarks(record, [[320, 670], [683, 187], [585, 632]]));
+  await openForcedRecord(
+    page,
+    addMarks(record, [
+      [320, 670],
+      [683, 187],
+      [585, 632],
+    ]),
+  );
   await captureScreen(page, 'result-quick');
 
   await getButton(page, 'Mark 1').click();

@@ -16,7 +16,11 @@ import { Touchable } from '../ui/Touchable';
 import { Citations } from './Citations';
 import { FoldedText } from './FoldedText';
 
-function describeSource({ priorFindings, isSameSubject, analyzedImageIds }: AnalysisResult): string {
+function describeSource({
+  priorFindings,
+  isSameSubject,
+  analyzedImageIds,
+}: AnalysisResult): string {
   if (priorFindings.length > 0) return `After ${formatCount(priorFindings.length, 'test')}`;
   if (!isSameSubject) return 'From photo 1';
   return analyzedImageIds.length > 1 ? 'From the photos' : 'From the photo';
@@ -69,7 +73,11 @@ interface Props {
 }
 
 /** The Interpretation and Alternatives sections. */
-export function CandidateSections({ result, observations, onOpenObservation }: Props): ReactElement {
+export function CandidateSections({
+  result,
+  observations,
+  onOpenObservation,
+}: Props): ReactElement {
   const { primary, alternatives, noteAnswer } = result;
 
   function renderCitations({ observationNumbers }: Candidate): ReactElement {

@@ -42,7 +42,12 @@ export function Citations({ observationNumbers, observations, onOpen }: Props): 
 }
 
 const styles = StyleSheet.create({
-  citations: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginRight: -spacing.lg },
+  citations: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginRight: -spacing.lg,
+  },
   label: { flexShrink: 0 },
   citation: {
     minWidth: TOUCH_TARGET_SIZE,

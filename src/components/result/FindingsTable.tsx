@@ -28,7 +28,10 @@ interface RowProps {
 
 function CandidateRow({ candidate, steps }: RowProps): ReactElement {
   const isSupported = candidate.againstCount === 0 && candidate.fitCount > 0;
-  const cells = steps.map(({ name, index }) => ({ name, ...EFFECTS[candidate.effects[index] ?? 'neutral'] }));
+  const cells = steps.map(({ name, index }) => ({
+    name,
+    ...EFFECTS[candidate.effects[index] ?? 'neutral'],
+  }));
   const cellLabels = cells.map(({ name, label }) => `${name} ${label}`);
   return (
     <View

@@ -55,7 +55,9 @@ export function FollowUpComposer({ record }: Props): ReactElement {
             multiline
             isCompact
             label="Follow-up question"
-            placeholder={isLimitReached ? 'No follow-ups left' : `Ask a follow-up · ${remainingCount} left`}
+            placeholder={
+              isLimitReached ? 'No follow-ups left' : `Ask a follow-up · ${remainingCount} left`
+            }
             value={text}
             editable={isEditable}
             errorMessage={question === '' ? undefined : textError}

@@ -39,7 +39,9 @@ export function MissingRecord({ isDeleted }: Props): ReactElement {
           <EmptyState
             icon="book-outline"
             title="Not in your Fieldbook"
-            message={isDeleted ? describeErrorCode('investigation_deleted') : 'It may have been deleted.'}
+            message={
+              isDeleted ? describeErrorCode('investigation_deleted') : 'It may have been deleted.'
+            }
           >
             <Button label="Go back" variant="secondary" onPress={navigateBack} />
           </EmptyState>

@@ -13,7 +13,12 @@ interface Props {
 export function NumberBadge({ number, style }: Props): ReactElement {
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="footnoteStrong" color="onAccent" allowFontScaling={false} style={styles.number}>
+      <AppText
+        variant="footnoteStrong"
+        color="onAccent"
+        allowFontScaling={false}
+        style={styles.number}
+      >
         {number}
       </AppText>
     </View>

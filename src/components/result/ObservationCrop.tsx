@@ -23,7 +23,11 @@ interface MagnifiedPhotoProps {
 function MagnifiedPhoto({ image, point, diameter }: MagnifiedPhotoProps): ReactElement {
   const { uri } = usePhotoUri(image, 'full');
   const { left, top, width, height } = layOutCrop(image, point, CROP_DIAMETER);
-  const transform = [{ scale: diameter / CROP_DIAMETER }, { translateX: left }, { translateY: top }];
+  const transform = [
+    { scale: diameter / CROP_DIAMETER },
+    { translateX: left },
+    { translateY: top },
+  ];
   return (
     <Image
       testID="magnified-photo"
@@ -47,7 +51,11 @@ interface Props {
  * The marked feature, magnified and numbered, or the whole photo when it has no point. When none of
  * `observations` has a point, all crops would look alike, so only the number is shown.
  */
-export function ObservationCrop({ observation, observations, diameter = CROP_DIAMETER }: Props): ReactElement {
+export function ObservationCrop({
+  observation,
+  observations,
+  diameter = CROP_DIAMETER,
+}: Props): ReactElement {
   const { number, image, point } = observation;
   if (!observations.some((other) => other.point)) return <NumberBadge number={number} />;
   const size = { width: diameter, height: diameter };

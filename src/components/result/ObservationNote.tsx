@@ -28,7 +28,7 @@ export function ObservationNote({ recordId, observation, onEdit }: Props): React
         </AppText>
         <IconButton
           icon="create-outline"
-          label="Edit note"
+          label="Edit observation note"
           variant="plain"
           color="textMuted"
           isDisabled={!isOnline}
@@ -36,7 +36,7 @@ export function ObservationNote({ recordId, observation, onEdit }: Props): React
         />
         <IconButton
           icon="trash-outline"
-          label="Delete note"
+          label="Delete observation note"
           variant="plain"
           color="textMuted"
           isDisabled={!isOnline}

@@ -124,7 +124,10 @@ export function RecordDetail({ record }: Props): ReactElement {
       {result && <VerificationSection record={record} result={result} onOpen={setOverlay} />}
       <PriorFindingsSection findings={result?.priorFindings ?? record.findings} />
       {!isRunning && (
-        <DeterminationSection record={record} onEdit={() => setOverlay({ kind: 'determination' })} />
+        <DeterminationSection
+          record={record}
+          onEdit={() => setOverlay({ kind: 'determination' })}
+        />
       )}
       {result && <ComparisonSection result={result} images={images} onOpen={openPhoto} />}
       <PreviousResultsSection record={record} />

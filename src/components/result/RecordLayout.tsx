@@ -106,7 +106,9 @@ export function RecordLayout({
         <View testID="record-top" onLayout={handleTopLayout}>
           {top}
         </View>
-        <View>{hasStageBar && <StageBar currentStage={currentStage} onSelect={scrollToStage} />}</View>
+        <View>
+          {hasStageBar && <StageBar currentStage={currentStage} onSelect={scrollToStage} />}
+        </View>
         <View onLayout={handleObservationLayout} style={styles.stage}>
           {observationStage}
         </View>

@@ -33,7 +33,9 @@ export function RunFailure({ record, failureCode }: Props): ReactElement {
   const { title, advice } = FAILURE_TEXTS[failureCode];
   // Advice to take a new photo would send the user back toward the hazard.
   const isAdviceUnsafe = failureCode === 'unusable_evidence' && record.hazardNotices.length > 0;
-  const outcome = isUncharged ? `${NO_CHARGE_LABELS[record.mode]}, and everything you added is saved.` : 'Everything you added is saved.';
+  const outcome = isUncharged
+    ? `${NO_CHARGE_LABELS[record.mode]}, and everything you added is saved.`
+    : 'Everything you added is saved.';
   return (
     <EmptyState
       icon={failureCode === 'timeout' ? 'hourglass-outline' : 'alert-circle-outline'}

@@ -29,7 +29,9 @@ const ANSWER_FADE = FadeIn.delay(FADE_DURATION_MS).duration(FADE_DURATION_MS);
 
 function formatAnswer({ state, heading, name, reading }: RecordSummary): string {
   const answer = `${heading}: ${name}.`;
-  return reading && state === 'determined' ? `${answer} ${reading.heading}: ${reading.name}.` : answer;
+  return reading && state === 'determined'
+    ? `${answer} ${reading.heading}: ${reading.name}.`
+    : answer;
 }
 
 /** Gives a haptic and an announcement when the answer arrives or changes on an open screen. */

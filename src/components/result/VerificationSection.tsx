@@ -96,13 +96,20 @@ export function VerificationSection({ record, result, onOpen }: Props): ReactEle
         })}
       </ListCard>
       <FindingsTable result={result} findings={record.findings} />
-      {hasEvidenceToReassess(record) && <ReassessButton key={result.id} record={record} variant="secondary" />}
+      {hasEvidenceToReassess(record) && (
+        <ReassessButton key={result.id} record={record} variant="secondary" />
+      )}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1 },
   note: { paddingBottom: spacing.md },
 });

@@ -105,7 +105,12 @@ export function ZoomableMarkedPhoto({
         {areMarksVisible &&
           !focus &&
           layOutMarks(observations, image, frame).map((mark) => (
-            <Mark key={mark.number} mark={mark} zoomScale={state.scale} onOpen={onOpenObservation} />
+            <Mark
+              key={mark.number}
+              mark={mark}
+              zoomScale={state.scale}
+              onOpen={onOpenObservation}
+            />
           ))}
       </View>
     </ResumableZoom>

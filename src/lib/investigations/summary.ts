@@ -65,7 +65,8 @@ function joinLabels(candidates: Candidate[], conjunction: 'and' | 'or'): string 
 /** A step is open until it has a finding or a note, unless a hazard disables it. */
 function listOpenSteps(result: AnalysisResult, record: RecordFindings): VerificationStep[] {
   return listSteps(result, record.findings).filter(
-    ({ index, finding, isDisabled }) => !finding && !isDisabled && listStepNotes(record, result, index).length === 0,
+    ({ index, finding, isDisabled }) =>
+      !finding && !isDisabled && listStepNotes(record, result, index).length === 0,
   );
 }
 

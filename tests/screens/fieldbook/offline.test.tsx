@@ -42,7 +42,7 @@ test('offline, editing is disabled and says why', async () => {
   await pressButton(/Quarry block/);
 
   expect(screen.getByRole('button', { name: 'Add observation note' })).toBeDisabled();
-  expect(screen.getByText(/editing needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByText(/edits need a connection/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -83,7 +83,7 @@ describe('observation notes', () => {
 
   test('a note can be edited', async () => {
     await openRecord({ userObservations: [buildUserObservation({ text: 'Gritty.' })] });
-    await pressButton('Edit note');
+    await pressButton('Edit observation note');
 
     await enterText(NOTE_LABEL, 'Smooth.');
     await pressButton('Save');
@@ -95,7 +95,7 @@ describe('observation notes', () => {
   test('a note can be deleted', async () => {
     await openRecord({ userObservations: [buildUserObservation({ text: 'Gritty.' })] });
 
-    await pressButton('Delete note');
+    await pressButton('Delete observation note');
     await pressButton('Delete');
 
     expect(screen.queryByText('Gritty.')).toBeNull();
@@ -104,7 +104,7 @@ describe('observation notes', () => {
   test('an edit that conflicts with another phone shows both texts', async () => {
     const note = buildUserObservation({ text: 'Gritty.' });
     const context = await openRecord({ userObservations: [note] });
-    await pressButton('Edit note');
+    await pressButton('Edit observation note');
     await enterText(NOTE_LABEL, 'Smooth.');
     updateServerRecord(context, { userObservations: [{ ...note, text: 'Soapy.' }] });
 
@@ -141,7 +141,7 @@ describe('a note that another phone deletes while it is edited', () => {
     const context = await openRecord({
       userObservations: [buildUserObservation({ text: 'Gritty.' })],
     });
-    await pressButton('Edit note');
+    await pressButton('Edit observation note');
     await enterText(NOTE_LABEL, 'Smooth.');
     const record = updateServerRecord(context, { userObservations: [] });
     context.api.setHandler('POST /investigations/:id/observations', () => record);

@@ -124,7 +124,9 @@ test('"Something else" takes text, and counts against every candidate', async ()
   await pressButton('Save');
 
   expect(getSummary().getByText('None of these fits')).toBeOnTheScreen();
-  expect(serverData.records[0].findings).toMatchObject([{ kind: 'other', text: 'It turned green.' }]);
+  expect(serverData.records[0].findings).toMatchObject([
+    { kind: 'other', text: 'It turned green.' },
+  ]);
 });
 
 test('a step without outcomes takes a note that does not rank', async () => {

@@ -32,7 +32,10 @@ describe.each([
 ])('$name', ({ route, createRecord, sendRequest, progressText }) => {
   function openWithConsent(hasAiConsent: boolean) {
     const record = createRecord();
-    return renderApp(`/investigation/${record.id}`, { records: [record], profile: { hasAiConsent } });
+    return renderApp(`/investigation/${record.id}`, {
+      records: [record],
+      profile: { hasAiConsent },
+    });
   }
 
   test('says that the model is busy and that nothing was used', async () => {

@@ -74,7 +74,9 @@ test('a test sheet that is open when the new result arrives saves to its own res
 test('a failed reassessment says that it used no follow-up, and can be repeated', async () => {
   const failure = { status: 'failed', answer: null, failureCode: 'timeout' } as const;
 
-  await openContradictedRecord({ followUps: [buildFollowUp({ kind: 'reassessment', ...failure })] });
+  await openContradictedRecord({
+    followUps: [buildFollowUp({ kind: 'reassessment', ...failure })],
+  });
 
   expect(screen.getByTestId('summary')).toHaveTextContent(/This did not use a follow-up\./);
   expect(getSummaryButton('Reassess · 1 follow-up')).toBeEnabled();
