@@ -80,6 +80,7 @@ test('check 4: a Deep run of 3 photos has a comparison and takes 1 credit', asyn
   await signIn(page);
   await openForm(page);
   await addPhotos(page, ['cross-bedding', 'ripple-marks', 'graded-bed']);
+  await page.getByRole('radio', { name: /^Deep Analysis/ }).click();
 
   await getButton(page, 'Submit · 1 credit').click();
 
@@ -113,6 +114,7 @@ test('check 6: a timed-out Deep run is free, and its retry takes 1 credit', asyn
   await signIn(page);
   await openForm(page);
   await addPhotos(page, ['gneiss', 'augen-gneiss']);
+  await page.getByRole('radio', { name: /^Deep Analysis/ }).click();
   // The fake model hangs once for each distinct note.
   await page.getByLabel('Note', { exact: true }).fill(`#timeout ${user.id}`);
   await getButton(page, 'Submit · 1 credit').click();

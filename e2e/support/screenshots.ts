@@ -21,7 +21,7 @@ export async function captureScreen(page: Page, name: string) {
 /** Scrolls the section with the heading `title` to just below the screen header. */
 export async function scrollToSection(page: Page, title: string) {
   await page.getByRole('heading', { name: title, exact: true }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '76px';
+    heading.style.scrollMarginTop = '60px';
     heading.scrollIntoView();
   });
 }

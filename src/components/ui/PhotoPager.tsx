@@ -1,12 +1,6 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type NativeScrollEvent,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { usePhotoUri } from '@/src/lib/queries/photos';
 import type { Size } from '@/src/lib/investigations/marks';
@@ -39,7 +33,6 @@ export function PhotoPager<PagedPhoto extends PhotoReference & Partial<Size>>({
 }: Props<PagedPhoto>): ReactElement | null {
   const window = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
-  const [photoIndex, setPhotoIndex] = useState(0);
   if (photos.length === 0) return null;
 
   const width = layoutSize.width || window.width;
@@ -47,11 +40,6 @@ export function PhotoPager<PagedPhoto extends PhotoReference & Partial<Size>>({
   const maxHeight = window.height * MAX_HEIGHT_FRACTION;
   const height = Math.round(Math.max(MIN_HEIGHT, Math.min(width * heightRatio, maxHeight)));
   const frame = { width, height };
-
-  function updateIndex({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
-    if (layoutMeasurement.width > 0)
-      setPhotoIndex(Math.round(contentOffset.x / layoutMeasurement.width));
-  }
 
   return (
     <View onLayout={handleLayout} style={{ height }}>
@@ -61,8 +49,6 @@ export function PhotoPager<PagedPhoto extends PhotoReference & Partial<Size>>({
         pagingEnabled
         bounces={false}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => updateIndex(nativeEvent)}
       >
         {photos.map((photo, index) => (
           <View key={index} style={[styles.page, frame]}>
@@ -73,15 +59,15 @@ export function PhotoPager<PagedPhoto extends PhotoReference & Partial<Size>>({
               <BlurredCopy photo={photo} />
               <Photo photo={photo} variant="whole" style={frame} />
             </Touchable>
+            {photos.length > 1 && (
+              <View style={styles.counter}>
+                <Badge label={`${index + 1} / ${photos.length}`} isOverPhoto />
+              </View>
+            )}
             {renderOverlay?.(photo, frame)}
           </View>
         ))}
       </ScrollView>
-      {photos.length > 1 && (
-        <View style={styles.counter}>
-          <Badge label={`${photoIndex + 1} / ${photos.length}`} isOverPhoto />
-        </View>
-      )}
     </View>
   );
 }
@@ -89,5 +75,5 @@ export function PhotoPager<PagedPhoto extends PhotoReference & Partial<Size>>({
 const styles = StyleSheet.create({
   page: { overflow: 'hidden' },
   blurred: { position: 'absolute', inset: 0, opacity: 0.5 },
-  counter: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
+  counter: { position: 'absolute', left: spacing.sm, top: spacing.sm, pointerEvents: 'none' },
 });
