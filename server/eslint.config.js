@@ -2,7 +2,7 @@ import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-/** The directories of src/, lowest first. Each imports only those before it. */
+/** The directories of src/. Each imports only those before it, so the first two use no database or HTTP. */
 const LAYERS = [
   'model',
   'analysis',

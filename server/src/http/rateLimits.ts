@@ -11,8 +11,6 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
-  /** Defaults to "rate_limited". */
-  errorCode?: ErrorCode;
 }
 
 interface ConcurrencyLimit {
@@ -46,22 +44,11 @@ export async function consumeRateLimit(
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     throw new HttpError(
       429,
-      limit.errorCode ?? 'rate_limited',
+      'rate_limited',
       `The ${limit.name} limit of ${limit.maxCount} in ${limit.windowSeconds} s is exceeded.`,
       { 'Retry-After': String(Math.ceil(rejection.msBeforeNext / 1000)) },
     );
   }
-}
-
-/** Takes back one counted request. The limiter's own reward() could make the count negative. */
-export async function refundRateLimit(
-  database: Database,
-  limit: RateLimit,
-  key: string,
-): Promise<void> {
-  await database.query('UPDATE rate_limits SET points = points - 1 WHERE key = $1 AND points > 0', [
-    `${limit.name}:${key}`,
-  ]);
 }
 
 /** Deletes the counts of `key` under every limit. */

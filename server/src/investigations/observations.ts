@@ -30,7 +30,7 @@ const observationRequestSchema = z
       .meta({ description: 'In the current result.' }),
   })
   .meta({ id: 'ObservationRequest' });
-export type ObservationRequest = z.infer<typeof observationRequestSchema>;
+type ObservationRequest = z.infer<typeof observationRequestSchema>;
 
 const observationUpdateSchema = z
   .object({

@@ -14,7 +14,7 @@ import type { Investigation } from './schemas.js';
 const WRITE_LIMIT: RateLimit = { name: 'record_write', maxCount: 20_000, windowSeconds: 3600 };
 
 function buildInvestigation({ storedHazards, results, ...row }: InvestigationRow): Investigation {
-  // Checked at every read, so that the name list also covers results that are older than its entries.
+  // Checked at every read, so that a name added to the list also covers the stored results.
   const candidates = results.flatMap(({ primary, alternatives }) => [primary, ...alternatives]);
   const hazards = [...storedHazards, ...findLabelHazards(candidates.map(({ label }) => label))];
   const [result = null, ...previousResults] = results.map((stored) =>

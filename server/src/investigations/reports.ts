@@ -3,11 +3,11 @@ import { lockProfile } from '../accounts/profileQueries.js';
 import { textSchema } from '../commonSchemas.js';
 import type { Database } from '../database/pool.js';
 import { getSingleRow } from '../database/rows.js';
-import { runTransaction } from '../database/transaction.js';
 import { HttpError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { lockInvestigation } from './queries.js';
+import { runRecordWrite } from './records.js';
 
 const MAX_REPORT_COUNT = 500;
 
@@ -54,7 +54,7 @@ export const reportRoute = defineRoute(
     errors: { 409: '`report_limit`' },
   },
   ({ userId, params, body }, { pool }) =>
-    runTransaction(pool, async (transaction) => {
+    runRecordWrite(pool, userId, async (transaction) => {
       await lockProfile(transaction, userId);
       await lockInvestigation(transaction, userId, params.id);
       await upsertReport(transaction, userId, params.id, body.reason);

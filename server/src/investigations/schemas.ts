@@ -64,7 +64,6 @@ export const geoUnitSummarySchema = z.object({
   color: z.string().nullable(),
   sourceCitation: z.string(),
 });
-export type GeoUnitSummary = z.infer<typeof geoUnitSummarySchema>;
 
 const mapContextSchema = z
   .object({
