@@ -1,3 +1,4 @@
+import { Writable } from 'node:stream';
 import type { NextFunction, Request, Response } from 'express';
 import { HttpError, NotFoundError } from './httpError.js';
 
@@ -21,6 +22,14 @@ function convertToHttpError(error: unknown): HttpError {
   return new HttpError(500, 'internal_error', 'The server failed to handle the request.');
 }
 
+/**
+ * Some clients read the response only once they have sent the whole body. Node would discard it at
+ * full speed, which starves other requests in a flood, so this takes one chunk an event-loop turn.
+ */
+function discardBody(request: Request): void {
+  request.pipe(new Writable({ write: (_chunk, _encoding, callback) => setImmediate(callback) }));
+}
+
 export function handleUnknownRoute(request: Request): never {
   throw new NotFoundError('Route', `${request.method} ${request.path}`);
 }
@@ -36,5 +45,6 @@ export function handleError(
   // A 5xx with Retry-After sheds load by design, and needs no alert.
   const isFault = httpError.status >= 500 && !httpError.headers['Retry-After'];
   if (isFault) request.log.error({ error }, 'request failed');
+  if (!request.complete) discardBody(request);
   response.status(httpError.status).set(httpError.headers).json(httpError.getBody());
 }
