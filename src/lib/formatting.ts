@@ -21,11 +21,7 @@ export function formatDate(timestamp: string): string {
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
-export function formatRelativeDate(timestamp: string): string {
-  return dayjs(timestamp).isSame(dayjs(), 'day') ? 'Today' : formatDate(timestamp);
-}
-
-export function formatTime(timestamp: string): string {
+function formatTime(timestamp: string): string {
   return dayjs(timestamp).format('HH:mm');
 }
 

@@ -26,7 +26,11 @@ export default function HomeScreen(): ReactElement {
   const account = useAccount();
   const entries = useFieldbookEntries('createdAt');
   const { isSyncing, syncErrorCode } = useSyncStatus();
-  const { refresh } = useRefreshOnFocus(PROFILE_QUERY_KEY, FIELDBOOK_QUERY_KEY, TODAY_QUERY_KEY);
+  const { refresh, hasFailed } = useRefreshOnFocus(
+    PROFILE_QUERY_KEY,
+    FIELDBOOK_QUERY_KEY,
+    TODAY_QUERY_KEY,
+  );
   const hasNoEntries = entries.length === 0 && !isSyncing;
 
   function refreshHome(): Promise<unknown> {
@@ -38,7 +42,7 @@ export default function HomeScreen(): ReactElement {
       <HomeHeader />
       <ScreenContent refreshControl={<PullToRefresh onRefresh={refreshHome} />}>
         <AllowancePills />
-        {!hasNoEntries && <ServerNotice />}
+        {!hasNoEntries && <ServerNotice hasOtherFailure={hasFailed} />}
         <FieldbookNotices />
         {!hasNoEntries && <RecentInvestigations entries={entries} />}
         {hasNoEntries && syncErrorCode === null && (

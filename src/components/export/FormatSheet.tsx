@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useProfile } from '@/src/lib/queries/profile';
 import { getErrorCode } from '@/src/lib/appError';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
 import { createNotebook, type ExportFormat } from '@/src/lib/fieldbook/export/exporter';
 import { MAX_PDF_PHOTO_COUNT } from '@/src/lib/fieldbook/export/pdfPhotos';
-import { formatCount } from '@/src/lib/formatting';
+import { useProfile } from '@/src/lib/queries/profile';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
@@ -68,7 +67,7 @@ export function FormatSheet({
       {hasTooManyPhotos && (
         <Notice
           tone="error"
-          message={`A PDF holds up to ${MAX_PDF_PHOTO_COUNT} photos, and these records have ${formatCount(photoCount, 'photo')}. Narrow the dates.`}
+          message={`A PDF holds up to ${MAX_PDF_PHOTO_COUNT} photos, and these records have ${photoCount}. Narrow the dates or the search.`}
         />
       )}
       {state.status === 'failed' && (

@@ -7,8 +7,13 @@ import { useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { refreshAccount } from '@/src/lib/session/account';
 import { RefreshNotice } from '../ui/RefreshNotice';
 
+interface Props {
+  /** True when another query of the screen could not refresh. */
+  hasOtherFailure?: boolean;
+}
+
 /** Shown when the latest sync, poll or upload got no usable response. */
-export function ServerNotice(): ReactElement {
+export function ServerNotice({ hasOtherFailure = false }: Props): ReactElement {
   const account = useAccount();
   const { syncErrorCode } = useSyncStatus();
   const drafts = useStore(account.draftStore.state, (state) => state.drafts);
@@ -19,7 +24,7 @@ export function ServerNotice(): ReactElement {
   );
   return (
     <RefreshNotice
-      hasFailed={syncErrorCode !== null || hasUploadFailed}
+      hasFailed={syncErrorCode !== null || hasUploadFailed || hasOtherFailure}
       refresh={() => refreshAccount(account)}
     />
   );

@@ -1,12 +1,10 @@
+import type { DevicePosition } from '@/src/services/location';
 import type { AnalysisMode, EvidenceType, Investigation } from '../api/generated/types.gen';
 import { getCaptureTime, getDraftTitle, isSaveOnly, type Draft } from '../drafts/draft';
-import type { Coordinates } from '../formatting';
 import { getCaptureDay, type CaptureTime } from '../investigations/captureTime';
 import { summarizeRecord, type RecordSummary } from '../investigations/summary';
 import { getHeadline, type Headline } from '../investigations/titles';
 import type { PhotoReference } from '../photos/imageCache';
-
-export type Position = Coordinates & { accuracyMeters: number | null };
 
 export interface EntryFields extends CaptureTime {
   id: string;
@@ -17,7 +15,7 @@ export interface EntryFields extends CaptureTime {
   /** Null for a stop that is saved without an analysis. */
   mode: AnalysisMode | null;
   note: string | null;
-  position: Position | null;
+  position: DevicePosition | null;
   captureDay: string;
   createdAt: string;
   photos: (PhotoReference & { id: string })[];

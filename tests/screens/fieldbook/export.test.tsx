@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { parse } from 'papaparse';
-import { buildImage, buildRecord } from '../../support/builders';
+import { buildImage, buildRecord, NOW } from '../../support/builders';
 import { hangRequest, throwNetworkError } from '../../support/fakeApi';
 import {
   advanceTime,
@@ -11,7 +11,12 @@ import {
   renderApp,
 } from '../../support/renderApp';
 import { createTestContext, type TestContext } from '../../support/testContext';
-import { buildQueuedDraft, createDeferred } from '../../support/uploadContext';
+import {
+  buildQueuedDraft,
+  createDeferred,
+  createUploadContext,
+  launchSession,
+} from '../../support/uploadContext';
 
 const ENCODED_PHOTO = { base64: 'AAAA', width: 1200, height: 900 };
 
@@ -69,6 +74,25 @@ describe('the exported records', () => {
       'Stop 7',
       'Stop 9',
     ]);
+  });
+
+  test('include a finding that is still queued after a restart', async () => {
+    const record = buildRecord();
+    const context = await createUploadContext({ records: [record] });
+    const { fieldbookStore, sessionStore } = await launchSession(context);
+    context.setOnline(false);
+    await fieldbookStore.queueFinding({
+      recordId: record.id,
+      resultId: record.result.id,
+      stepIndex: 0,
+      request: { kind: 'other', text: 'It crumbles' },
+      createdAt: NOW,
+    });
+    sessionStore.stopSession();
+    await launchApp(context, '/fieldbook');
+    await pressButton('Export the Fieldbook');
+
+    expect(await exportCsvColumn(context, 'findings')).toEqual(['Scratch hardness: It crumbles']);
   });
 
   test('are those that the search shows', async () => {

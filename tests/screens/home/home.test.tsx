@@ -1,5 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildFollowUp, buildRecord, buildResult, PROCESSING } from '../../support/builders';
+import {
+  buildDraft,
+  buildFollowUp,
+  buildRecord,
+  buildResult,
+  PROCESSING,
+} from '../../support/builders';
 import { createErrorResponse, hangRequest } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { doublePressButton, setAppState } from '../../support/flows';
@@ -27,6 +33,15 @@ describe('counters', () => {
     await renderApp('/', { profile: { quickScansRemaining: 0 } });
 
     expect(screen.getByText('Resets Mon 11 Jan (Mon 00:00, your time)')).toBeOnTheScreen();
+  });
+
+  test('a failed refresh is reported', async () => {
+    const { api } = await renderApp('/fieldbook', { records: [buildRecord()] });
+    api.setHandler('GET /account', () => createErrorResponse(500, 'internal_error'));
+
+    await pressControl('tab', 'Home');
+
+    expect(await screen.findByText(/this may be out of date/)).toBeOnTheScreen();
   });
 
   test('a run that completes while Home is open updates its row and the counter', async () => {
@@ -77,6 +92,15 @@ describe('recent investigations', () => {
     await pressButton('See all');
 
     expect(screen.getByLabelText('Search the Fieldbook')).toHaveDisplayValue('');
+  });
+
+  test('a partial sync says that records are missing', async () => {
+    const context = await createTestContext({ records: [buildRecord()], drafts: [buildDraft()] });
+    context.api.setHandler('GET /investigations', () => createErrorResponse(500, 'internal_error'));
+
+    await launchApp(context);
+
+    expect(await screen.findByText('1 record missing from this phone')).toBeOnTheScreen();
   });
 
   test('the empty state waits for the first sync', async () => {

@@ -1,10 +1,11 @@
+import type { DevicePosition } from '@/src/services/location';
 import type { AnalysisResult, Investigation } from '../../api/generated/types.gen';
 import { formatAccuracy, formatCoordinates } from '../../formatting';
 import { formatCaptureTime, formatUtcOffset } from '../../investigations/captureTime';
 import { EVIDENCE_LABELS, MODE_LABELS } from '../../investigations/labels';
 import { listMarkedObservations, type MarkedObservation } from '../../investigations/marks';
 import { formatFinding } from '../../investigations/ranking';
-import type { EntryFields, FieldbookEntry, Position } from '../entries';
+import type { EntryFields, FieldbookEntry } from '../entries';
 
 /** What a stop has only once it is a record. */
 const EMPTY_RECORD_FIELDS = {
@@ -95,7 +96,7 @@ export function formatCaptureDetails(record: ExportRecord): string {
   return [EVIDENCE_LABELS[record.evidenceType], modeLabel, time].filter(Boolean).join(' · ');
 }
 
-export function formatPosition(position: Position): string {
+export function formatPosition(position: DevicePosition): string {
   const accuracy = position.accuracyMeters === null ? '' : formatAccuracy(position.accuracyMeters);
   return `${formatCoordinates(position)} ${accuracy}`.trimEnd();
 }

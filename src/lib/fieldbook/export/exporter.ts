@@ -12,7 +12,7 @@ import { buildShortText } from './shortText';
 import { buildCsv, buildGeoJson } from './tables';
 
 /** In characters. File systems allow 255 bytes, and a character takes up to four. */
-const MAX_FILE_NAME_LENGTH = 60;
+const MAX_FILE_NAME_LENGTH = 50;
 
 export const PDF_FONT_ASSETS = {
   regular: Geist_400Regular,
@@ -46,8 +46,8 @@ export function createNotebook(
   const records = sortNewestFirst(entries, 'capturedAt')
     .reverse()
     .map((entry) => createExportRecord(entry, includesLocation));
-  const title = `${getNotebookTitle(records)} ${isIncomplete ? 'incomplete' : ''}`;
-  return { records, authorName, isIncomplete, name: sanitizeFileName(title) };
+  const name = sanitizeFileName(getNotebookTitle(records));
+  return { records, authorName, isIncomplete, name: isIncomplete ? `${name} incomplete` : name };
 }
 
 /** Only the PDF reads `photos`. */

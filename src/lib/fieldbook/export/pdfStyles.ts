@@ -36,6 +36,7 @@ header { margin-bottom: 12pt; }
 section { margin-bottom: 11pt; }
 footer { clear: both; padding-top: 5pt; border-top: 0.5pt solid #D4D4D8; break-inside: avoid; break-before: avoid; }
 article { break-inside: avoid; }
+article::after { content: ''; display: block; clear: both; }
 article + article { margin-top: 24pt; }
 .page + article, article + .page { break-before: page; margin-top: 0; }
 .page { break-inside: auto; }

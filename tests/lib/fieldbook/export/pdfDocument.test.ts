@@ -165,3 +165,9 @@ test.each([
 ])('the file of the record "%s" is named "%s"', (title, expectedName) => {
   expect(buildNotebook([buildRecord({ title })]).name).toBe(expectedName);
 });
+
+test('the file name says when the sync was incomplete', () => {
+  expect(buildNotebook([buildRecord(), buildRecord()], { isIncomplete: true }).name).toBe(
+    'Fieldbook 2027-01-09 incomplete',
+  );
+});
