@@ -26,7 +26,7 @@ function describeCandidateFields(mode: AnalysisMode): string {
   observationNumbers: the observations that it rests on, at least one.
   reasoning: how those observations lead to it, ${REASONING_LENGTHS[mode]}. Name features in words, not by number. Say so when you rely on the user’s report.
   label: one common field name, of up to five words, in sentence case. No "or", negation, brackets or remark.
-  description: what that is, in one plain sentence of up to 20 words for a beginner.
+  description: what that is, in one plain sentence of up to 12 words for a beginner.
   isRareClaim: true when this candidate is a meteorite, native gold, diamond, dinosaur remains or an artefact. Look-alikes are far more common than any of these, and are not rare claims.
   confidence: how often this name would be right on evidence like this. "high" is at least 9 times in 10, "medium" at least 2 times in 3, and "low" is less. Do not lower it for the number of photos or a missing scale: those limits are applied afterwards.
 - alternatives: 1 to 3 other candidates, the strongest first. Cover the different compositions and origins that look like this, not varieties or synonyms of the primary.`;

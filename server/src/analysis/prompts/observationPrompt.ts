@@ -41,5 +41,5 @@ Fields:
 - observations: empty when isGeological is false. Each has:
   text: one feature, in one or two short sentences, unnumbered.
   photoNumber: the photo that shows it best, from 1.
-  point: x and y of the centre of one clear example in that photo, from 0 to 1000 across from the left edge and down from the top edge. The user sees a magnified circle there, so put it on the feature itself, and away from the other points. Null when the observation is about the whole subject, or about something absent.`;
+  point: x and y of the centre of one clear example in that photo, from 0 to 1000 across from the left edge and down from the top edge. The user sees a magnified circle there, so put it on the feature itself, and where you can, choose an example at least 130 from the other points. Null when the observation is about the whole subject, its surroundings or something absent.`;
 }
