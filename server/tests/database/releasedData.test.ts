@@ -217,20 +217,28 @@ describe('the account', () => {
 });
 
 describe('pending jobs', () => {
-  test('a queued run ends', async () => {
+  test('a queued run fails, because its consent names no provider', async () => {
     await waitForEmptyJobQueue(server);
 
     const record = await getInvestigation(userWithJobs, accountWithJobs.queuedRunRecordId);
 
-    expect(record.status).not.toBe('processing');
+    expect(record).toMatchObject({ status: 'failed', failureCode: 'consent_withdrawn' });
   });
 
-  test('a queued follow-up ends', async () => {
+  test('a queued follow-up fails, because its consent names no provider', async () => {
     await waitForEmptyJobQueue(server);
 
     const record = await getInvestigation(userWithJobs, accountWithJobs.pendingFollowUpRecordId);
 
-    expect(record.followUps[0].status).not.toBe('pending');
+    expect(record.followUps).toMatchObject([
+      { status: 'failed', failureCode: 'consent_withdrawn' },
+    ]);
+  });
+
+  test('the failed run is not charged', async () => {
+    await waitForEmptyJobQueue(server);
+
+    expect((await userWithJobs.api.get('/account')).body.creditBalance).toBe(5);
   });
 
   test('the 2 deleted images of the 20 are removed', async () => {
