@@ -86,7 +86,9 @@ test.describe('a mark at 32% across and 67% down', () => {
 
   /** Returns the centre of `mark` in percent of the last photo in `container`, and its zoom. */
   async function measureMark(container: Locator, mark: string) {
-    const photo = (await container.locator('img').last().boundingBox())!;
+    const photo = await container.locator('img').last().boundingBox();
+    // The full-size image replaces the thumbnail's element.
+    if (!photo) return null;
     const { x, y, width, height } = (await container.getByTestId(mark).boundingBox())!;
     return {
       x: Math.round((100 * (x + width / 2 - photo.x)) / photo.width),

@@ -116,6 +116,7 @@ test('a marked Quick Scan', async ({ page, user }) => {
 test('the tests and determination of a Quick Scan', async ({ page, user }) => {
   await openRecord(page, await runInvestigation(user));
   await getButton(page, 'Check it: hand lens').click();
+  await captureScreen(page, 'result-test-open');
   await page.getByRole('radio', { name: 'Glassy' }).click();
   await captureScreen(page, 'result-test');
   await getButton(page, 'Save finding').click();

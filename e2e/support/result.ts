@@ -74,6 +74,7 @@ export async function buildFullLengthRecord(user: TestUser) {
     })),
     limitations: Array<string>(6).fill(SENTENCE.repeat(2)),
     noteAnswer: SENTENCE.repeat(2),
+    modelName: 'example-vision-model',
     comparison: SENTENCE.repeat(7),
   });
 }

@@ -16,6 +16,9 @@ import { Touchable } from '../ui/Touchable';
 import { Citations } from './Citations';
 import { FoldedText } from './FoldedText';
 
+/** The longest label that fits beside the confidence at heading size. */
+const MAX_HEADING_LENGTH = 22;
+
 function describeSource({
   priorFindings,
   isSameSubject,
@@ -29,9 +32,10 @@ function describeSource({
 interface AlternativeProps {
   candidate: Candidate;
   citations: ReactNode;
+  isCondensed: boolean;
 }
 
-function Alternative({ candidate, citations }: AlternativeProps): ReactElement {
+function Alternative({ candidate, citations, isCondensed }: AlternativeProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
@@ -49,7 +53,11 @@ function Alternative({ candidate, citations }: AlternativeProps): ReactElement {
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
         </View>
         {candidate.description !== null && (
-          <AppText variant="caption" color="textMuted" numberOfLines={isExpanded ? undefined : 1}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={isCondensed && !isExpanded ? 1 : undefined}
+          >
             {candidate.description}
           </AppText>
         )}
@@ -69,6 +77,8 @@ function Alternative({ candidate, citations }: AlternativeProps): ReactElement {
 interface Props {
   result: AnalysisResult;
   observations: MarkedObservation[];
+  /** Folds text early, to keep a Deep result short. */
+  isCondensed: boolean;
   onOpenObservation: (observationNumber: number) => void;
 }
 
@@ -76,6 +86,7 @@ interface Props {
 export function CandidateSections({
   result,
   observations,
+  isCondensed,
   onOpenObservation,
 }: Props): ReactElement {
   const { primary, alternatives, noteAnswer } = result;
@@ -100,7 +111,11 @@ export function CandidateSections({
       >
         <Card style={styles.primary}>
           <View style={styles.heading}>
-            <AppText variant="heading" selectable style={styles.label}>
+            <AppText
+              variant={primary.label.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+              selectable
+              style={styles.label}
+            >
               {primary.label}
             </AppText>
             <ConfidenceMeter confidence={primary.confidence} />
@@ -110,17 +125,16 @@ export function CandidateSections({
               {primary.description}
             </AppText>
           )}
-          <FoldedText text={primary.reasoning} />
+          <FoldedText text={primary.reasoning} foldedLineCount={isCondensed ? 3 : 6} />
           {renderCitations(primary)}
           {noteAnswer !== null && (
             <>
               <Divider />
-              <AppText variant="caption" color="textSecondary" selectable>
-                <AppText variant="captionStrong" color="interpretation">
-                  On your note:{' '}
-                </AppText>
-                {noteAnswer}
-              </AppText>
+              <FoldedText
+                label="On your note:"
+                text={noteAnswer}
+                foldedLineCount={isCondensed ? 2 : 6}
+              />
             </>
           )}
         </Card>
@@ -132,6 +146,7 @@ export function CandidateSections({
               key={candidate.label}
               candidate={candidate}
               citations={renderCitations(candidate)}
+              isCondensed={isCondensed}
             />
           ))}
         </ListCard>
@@ -163,6 +178,7 @@ export function PendingInterpretation({ hasStarted }: { hasStarted: boolean }): 
 const styles = StyleSheet.create({
   primary: {
     gap: spacing.sm,
+    paddingVertical: spacing.md,
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSurface,
   },

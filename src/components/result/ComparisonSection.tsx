@@ -40,14 +40,14 @@ export function ComparisonSection({ result, images, onOpen }: Props): ReactEleme
           </Touchable>
         ))}
       </View>
-      <FoldedText text={result.comparison} />
+      <FoldedText text={result.comparison} foldedLineCount={2} />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', gap: spacing.xs },
-  tile: { flex: 1, maxWidth: 84, height: 56, overflow: 'hidden', borderRadius: radius.sm },
+  tile: { flex: 1, maxWidth: 72, height: 48, overflow: 'hidden', borderRadius: radius.sm },
   number: {
     alignSelf: 'flex-start',
     paddingHorizontal: 6,

@@ -1,32 +1,47 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-const FOLDED_LINE_COUNT = 3;
-/** About four lines. Folding a shorter text would save no height. */
-const MAX_UNFOLDED_LENGTH = 170;
+const CHARACTERS_PER_LINE = 50;
 
 interface Props {
   text: string;
+  /** Highlighted before `text`. */
+  label?: string;
+  foldedLineCount: number;
 }
 
-export function FoldedText({ text }: Props): ReactElement {
+/** Shows the first lines of a long text, and all of it after a tap. */
+export function FoldedText({ text, label, foldedLineCount }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (isExpanded || text.length <= MAX_UNFOLDED_LENGTH) {
-    return (
-      <AppText color="textSecondary" selectable>
-        {text}
-      </AppText>
-    );
-  }
+  const isFolded = !isExpanded && text.length > foldedLineCount * CHARACTERS_PER_LINE;
+  const paragraph = (
+    <AppText
+      color="textSecondary"
+      selectable={!isFolded}
+      numberOfLines={isFolded ? foldedLineCount : undefined}
+    >
+      {label !== undefined && <AppText color="interpretation">{label} </AppText>}
+      {text}
+    </AppText>
+  );
+  if (!isFolded) return paragraph;
   return (
-    <Touchable aria-expanded={false} haptic="selection" onPress={() => setIsExpanded(true)}>
-      <AppText color="textSecondary" numberOfLines={FOLDED_LINE_COUNT}>
-        {text}
-      </AppText>
-      <AppText variant="captionStrong" color="accent">
-        Read more
-      </AppText>
+    <Touchable
+      aria-expanded={false}
+      haptic="selection"
+      onPress={() => setIsExpanded(true)}
+      style={styles.folded}
+    >
+      {paragraph}
+      <Icon name="chevron-down" size={18} color="accent" />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  folded: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+});

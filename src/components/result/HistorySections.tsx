@@ -76,7 +76,7 @@ function PreviousResultSheet({ record, result, onClose }: SheetProps): ReactElem
               </AppText>
               <ConfidenceMeter confidence={confidence} />
             </View>
-            <FoldedText text={reasoning} />
+            <FoldedText text={reasoning} foldedLineCount={2} />
           </View>
         ))}
       </ListCard>
@@ -100,7 +100,7 @@ function PreviousResultSheet({ record, result, onClose }: SheetProps): ReactElem
       </Section>
       {result.comparison !== null && (
         <Section title="Comparison" icon="images-outline" color="interpretation">
-          <FoldedText text={result.comparison} />
+          <FoldedText text={result.comparison} foldedLineCount={2} />
         </Section>
       )}
     </Sheet>

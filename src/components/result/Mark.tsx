@@ -12,6 +12,7 @@ import { Touchable } from '../ui/Touchable';
 import { NumberBadge } from './NumberBadge';
 
 const LINE_WIDTH = 2;
+const RING_RADIUS = RING_DIAMETER / 2;
 
 interface Props {
   mark: MarkLayout;
@@ -26,40 +27,46 @@ export function positionCircle({ x, y }: Point, diameter: number): ViewStyle {
   return { ...getCircleStyle(diameter), ...position, position: 'absolute', borderRadius: radius };
 }
 
-/** Joins the edge of the ring to its badge. */
+/** Joins the edge of the ring to its badge, in the coordinates of the ring. */
 function positionLeaderLine({ ringCenter, badgeCenter }: MarkLayout): ViewStyle {
   const angle = Math.atan2(badgeCenter.y - ringCenter.y, badgeCenter.x - ringCenter.x);
   return {
-    left: ringCenter.x,
-    top: ringCenter.y - LINE_WIDTH / 2,
-    width: Math.max(0, measureDistance(ringCenter, badgeCenter) - RING_DIAMETER / 2),
-    transform: [{ rotate: `${angle}rad` }, { translateX: RING_DIAMETER / 2 }],
+    width: Math.max(0, measureDistance(ringCenter, badgeCenter) - RING_RADIUS),
+    transform: [{ rotate: `${angle}rad` }, { translateX: RING_RADIUS }],
   };
 }
 
-/** A numbered ring. It fills the frame in which `mark` was laid out. */
+/** A numbered ring. Its parent must be the frame in which `mark` was laid out. */
 export function Mark({ mark, zoomScale, onOpen }: Props): ReactElement {
   const { number, ringCenter, badgeCenter } = mark;
-  const inverseZoom = useAnimatedStyle(() => ({
+  const ringStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / (zoomScale?.get() ?? 1) }],
   }));
-  const origin = { transformOrigin: [ringCenter.x, ringCenter.y, 0] };
+  const badgeStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scale: 1 / (zoomScale?.get() ?? 1) },
+      { translateX: badgeCenter.x - ringCenter.x },
+      { translateY: badgeCenter.y - ringCenter.y },
+    ],
+  }));
   return (
     <>
-      <Animated.View style={[styles.layer, origin, inverseZoom]}>
+      <Animated.View style={[positionCircle(ringCenter, RING_DIAMETER), ringStyle]}>
         <View style={[styles.leaderLine, positionLeaderLine(mark)]} />
         <Touchable
           aria-hidden
           testID={`mark-ring-${number}`}
           onPress={() => onOpen(number)}
-          style={[styles.ring, positionCircle(ringCenter, RING_DIAMETER)]}
+          style={styles.ring}
         />
       </Animated.View>
-      <Animated.View style={[styles.layer, styles.aboveRings, origin, inverseZoom]}>
+      <Animated.View
+        style={[positionCircle(ringCenter, TOUCH_TARGET_SIZE), styles.aboveRings, badgeStyle]}
+      >
         <Touchable
           aria-label={`Mark ${number}`}
           onPress={() => onOpen(number)}
-          style={positionCircle(badgeCenter, TOUCH_TARGET_SIZE)}
+          style={styles.badge}
         >
           <NumberBadge number={number} />
         </Touchable>
@@ -71,18 +78,22 @@ export function Mark({ mark, zoomScale, onOpen }: Props): ReactElement {
 const OUTLINE = `0 0 0 1px ${colors.backdrop}`;
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  badge: getCircleStyle(TOUCH_TARGET_SIZE),
   aboveRings: { zIndex: 1 },
   ring: {
+    ...getCircleStyle(RING_DIAMETER),
     borderWidth: LINE_WIDTH,
     borderColor: colors.text,
     boxShadow: `${OUTLINE}, inset ${OUTLINE}`,
   },
   leaderLine: {
     position: 'absolute',
+    left: RING_RADIUS,
+    top: RING_RADIUS - LINE_WIDTH / 2,
     height: LINE_WIDTH,
     backgroundColor: colors.text,
     boxShadow: OUTLINE,
     transformOrigin: 'left',
+    pointerEvents: 'none',
   },
 });

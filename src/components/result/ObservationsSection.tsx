@@ -16,10 +16,12 @@ const SKELETON_WIDTHS = ['72%', '54%', '64%'] as const;
 interface Props {
   /** Empty while the model is still looking. */
   observations: MarkedObservation[];
+  /** Also shortens each text while the list is folded. */
+  isCondensed: boolean;
   onOpen: (observationNumber: number) => void;
 }
 
-export function ObservationsSection({ observations, onOpen }: Props): ReactElement {
+export function ObservationsSection({ observations, isCondensed, onOpen }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isLoading = observations.length === 0;
   const isFolded = !isExpanded && observations.length > FOLDED_OBSERVATION_COUNT;
@@ -40,7 +42,10 @@ export function ObservationsSection({ observations, onOpen }: Props): ReactEleme
             style={styles.row}
           >
             <ObservationCrop observation={observation} observations={observations} />
-            <AppText numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}>
+            <AppText
+              numberOfLines={isFolded && isCondensed ? FOLDED_LINE_COUNT : undefined}
+              style={styles.text}
+            >
               {observation.text}
             </AppText>
           </Touchable>
@@ -58,6 +63,7 @@ export function ObservationsSection({ observations, onOpen }: Props): ReactEleme
             icon="chevron-down"
             color="observation"
             onPress={() => setIsExpanded(true)}
+            style={styles.expandButton}
           />
         )}
       </View>
@@ -73,4 +79,6 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingVertical: spacing.xs,
   },
+  text: { lineHeight: 20 },
+  expandButton: { marginBottom: -spacing.xs },
 });

@@ -48,7 +48,8 @@ export function RecordDetail({ record }: Props): ReactElement {
   const images = listImages(record);
   const observations = listMarkedObservations(record);
   const isRunning = status === 'processing';
-  const acceptsFollowUps = result !== null && record.mode === 'deep';
+  const isDeep = record.mode === 'deep';
+  const acceptsFollowUps = result !== null && isDeep;
 
   useAnswerFeedback(summary);
   useEffect(() => layoutRef.current?.scrollToTop(), [result?.id]);
@@ -101,7 +102,11 @@ export function RecordDetail({ record }: Props): ReactElement {
       hasStageBar={result !== null}
       observationStage={
         (result || isRunning) && (
-          <ObservationsSection observations={observations} onOpen={openObservation} />
+          <ObservationsSection
+            observations={observations}
+            isCondensed={isDeep}
+            onOpen={openObservation}
+          />
         )
       }
       interpretationStage={
@@ -111,6 +116,7 @@ export function RecordDetail({ record }: Props): ReactElement {
               key={result.id}
               result={result}
               observations={observations}
+              isCondensed={isDeep}
               onOpenObservation={openObservation}
             />
             <LimitationsSection limitations={result.limitations} />
@@ -145,7 +151,7 @@ export function RecordDetail({ record }: Props): ReactElement {
           onScrollRequest={(view) => layoutRef.current?.scrollToView(view)}
         />
       )}
-      {result && record.mode === 'quick' && <DeepAnalysisOffer record={record} />}
+      {result && !isDeep && <DeepAnalysisOffer record={record} />}
       <View style={styles.footnotes}>
         <Disclaimer />
         {result && (

@@ -53,7 +53,7 @@ export function useAnswerFeedback(summary: RecordSummary | null): void {
 
 function getNameVariant(name: string): 'display' | 'title' | 'heading' {
   if (name.length <= 20) return 'display';
-  return name.length <= 48 ? 'title' : 'heading';
+  return name.length <= 28 ? 'title' : 'heading';
 }
 
 function Support({ reading }: { reading: ResultSummary }): ReactElement | null {

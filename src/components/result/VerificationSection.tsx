@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult, Investigation } from '@/src/lib/api/generated/types.gen';
 import { isFindingQueued } from '@/src/lib/fieldbook/queuedFindings';
-import { hasEvidenceToReassess } from '@/src/lib/investigations/followUps';
+import { shouldOfferReassessment } from '@/src/lib/investigations/followUps';
 import {
   formatFinding,
   listStepNotes,
   listSteps,
   type VerificationStep,
 } from '@/src/lib/investigations/ranking';
-import { spacing, type ColorName } from '@/src/theme';
+import { spacing, TOUCH_TARGET_SIZE, type ColorName } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -26,7 +26,7 @@ function getStepStatus(step: VerificationStep, hasNotes: boolean): [string, Colo
   if (step.finding) return [formatFinding(step.finding), 'textSecondary'];
   if (step.isDisabled) return ['Not safe here. See the warning.', 'textMuted'];
   if (hasNotes) return [step.instruction, 'textSecondary'];
-  return [step.outcomes.length > 0 ? 'Try this test' : 'See what to do', 'verification'];
+  return [step.outcomes.length > 0 ? 'Try this test' : 'See how', 'verification'];
 }
 
 interface StepRowProps {
@@ -40,7 +40,7 @@ function StepRow({ step, hasNotes, onPress }: StepRowProps): ReactElement {
   return (
     <Touchable onPress={onPress} style={styles.step}>
       <StepLetter step={step} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !step.finding && styles.inlineTexts]}>
         <AppText variant="subheading" color={step.isDisabled ? 'textMuted' : 'text'}>
           {step.name}
         </AppText>
@@ -96,7 +96,7 @@ export function VerificationSection({ record, result, onOpen }: Props): ReactEle
         })}
       </ListCard>
       <FindingsTable result={result} findings={record.findings} />
-      {hasEvidenceToReassess(record) && (
+      {shouldOfferReassessment(record) && (
         <ReassessButton key={result.id} record={record} variant="secondary" />
       )}
     </Section>
@@ -105,11 +105,19 @@ export function VerificationSection({ record, result, onOpen }: Props): ReactEle
 
 const styles = StyleSheet.create({
   step: {
+    minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   note: { paddingBottom: spacing.md },
 });

@@ -10,7 +10,7 @@ import { Badge } from './Badge';
 import { Photo } from './Photo';
 import { Touchable } from './Touchable';
 
-const MAX_HEIGHT_FRACTION = 0.42;
+const MAX_HEIGHT_FRACTION = 0.4;
 /** Leaves room around a panorama for the numbers of its marks. */
 const MIN_HEIGHT = 200;
 

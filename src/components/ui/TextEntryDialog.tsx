@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { getErrorCode } from '@/src/lib/appError';
 import { describeError } from '@/src/lib/errorMessages';
 import { findTextError } from '@/src/lib/textLimits';
+import { spacing } from '@/src/theme';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { ConflictNotice } from './ConflictNotice';
@@ -66,14 +68,18 @@ export function TextEntryDialog({
   if (discardDialog) return discardDialog;
   return (
     <Dialog title={title} message={message} onClose={() => !isSubmitting && requestClose()}>
-      {suggestions.map((suggestion) => (
-        <Chip
-          key={suggestion}
-          label={suggestion}
-          isSelected={suggestion === field.value}
-          onPress={() => field.onChange(suggestion)}
-        />
-      ))}
+      {suggestions.length > 0 && (
+        <View style={styles.suggestions}>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              isSelected={suggestion === field.value}
+              onPress={() => field.onChange(suggestion)}
+            />
+          ))}
+        </View>
+      )}
       <TextField
         autoFocus={suggestions.length === 0}
         label={label}
@@ -96,3 +102,7 @@ export function TextEntryDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -14,15 +14,17 @@ export function canSendFollowUp(record: Investigation): boolean {
   return countRemainingFollowUps(record) > 0 && !hasPendingFollowUp(record);
 }
 
-/** True for a Deep Analysis to which the user has added something since its first result. */
-export function hasEvidenceToReassess(record: Investigation): boolean {
+/** True for a Deep Analysis with evidence that its result lacks, or an unfinished reassessment. */
+export function shouldOfferReassessment(record: Investigation): boolean {
   const { mode, result, findings, userObservations, followUps, mapContexts } = record;
+  if (mode !== 'deep' || !result) return false;
   return (
-    mode === 'deep' &&
-    (findings.some(({ resultId }) => resultId === result?.id) ||
-      mapContexts.some(({ isAddedAfterAnalysis }) => isAddedAfterAnalysis) ||
-      userObservations.length > 0 ||
-      followUps.length > 0 ||
-      record.isNoteChangedAfterAnalysis)
+    findings.some(({ resultId }) => resultId === result.id) ||
+    [...findings, ...userObservations, ...followUps].some(
+      ({ createdAt }) => Date.parse(createdAt) > Date.parse(result.createdAt),
+    ) ||
+    mapContexts.some(({ isAddedAfterAnalysis }) => isAddedAfterAnalysis) ||
+    record.isNoteChangedAfterAnalysis ||
+    followUps.some(({ kind, status }) => kind === 'reassessment' && status !== 'answered')
   );
 }

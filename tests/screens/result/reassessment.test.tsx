@@ -49,6 +49,12 @@ test('the new result lists the findings that it was made with', async () => {
   expect(screen.getByText('The steel skids')).toBeOnTheScreen();
 });
 
+test('another reassessment is not offered without new evidence', async () => {
+  await completeReassessment(await startReassessment());
+
+  expect(screen.queryByRole('button', { name: /^Reassess/ })).toBeNull();
+});
+
 test('the earlier result opens by its date, with its findings', async () => {
   await completeReassessment(await startReassessment());
 
