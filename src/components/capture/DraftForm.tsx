@@ -32,7 +32,7 @@ import { usePhotoImport } from './usePhotoImport';
 import { useScanPhotoChoice } from './useScanPhotoChoice';
 
 /** Below this height, in text-scaled points, the mode cards scroll with the form. */
-const MIN_HEIGHT_FOR_PINNED_MODES = 640;
+const MIN_HEIGHT_FOR_PINNED_MODES = 560;
 
 type Overlay = { kind: 'leave' } | { kind: 'position'; resume: () => Promise<void> };
 
