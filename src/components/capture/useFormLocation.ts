@@ -50,11 +50,13 @@ export function useFormLocation(editor: DraftEditor): FormLocation {
     });
   }
 
+  // Repeated after each photo, because a request times out while Android shows its camera app.
+  const photoCount = useStore(editor.state, ({ draft }) => draft.photos.length);
   const addRememberedLocation = useEffectEvent(() => {
-    if (isNeeded && draftStore.state.getState().formDefaults.addsLocation)
-      requestPosition('automatic');
+    const { addsLocation } = draftStore.state.getState().formDefaults;
+    if (addsLocation && isNeeded && !isPending) requestPosition(variables ?? 'automatic');
   });
-  useEffect(() => addRememberedLocation(), []);
+  useEffect(() => addRememberedLocation(), [photoCount]);
 
   return {
     isLocating: isNeeded && isPending,

@@ -173,6 +173,17 @@ describe('the current position', () => {
     expect(screen.getByText(/Location services are off/)).toBeOnTheScreen();
   });
 
+  test('a request that failed is repeated after a photo is taken', async () => {
+    const { services } = await openForm();
+    services.location.getPosition.mockRejectedValueOnce(new Error('No fix.'));
+    await pressButton('Add current location');
+    await screen.findByText(/Your position could not be found/);
+
+    await pressButton('Camera');
+
+    expect(await screen.findByText('39.6700° N, 105.2000° W')).toBeOnTheScreen();
+  });
+
   test('a request times out after 20 seconds', async () => {
     const { services } = await openForm();
     services.location.getPosition.mockImplementation(hangRequest);
