@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/src/context/AccountContext';
-import type { Draft } from '@/src/lib/drafts/draft';
+import { getRun, type Draft } from '@/src/lib/drafts/draft';
 import { getDraftStatus, getSendAttempt, type DraftStatus } from '@/src/lib/drafts/draftStatus';
 import { useIsOnline } from '@/src/lib/queryClient';
 
@@ -11,4 +11,12 @@ export function useDraftStatus(draft: Draft): DraftStatus {
     useAccount().retryScheduler.attempts,
     useShallow((attempts) => getDraftStatus(draft, getSendAttempt(draft, attempts), isOnline)),
   );
+}
+
+/** Returns the draft that has a run queued for `investigationId`, which may already be saved. */
+export function useDraftWithRun(investigationId: string): Draft | undefined {
+  const draft = useStore(useAccount().draftStore.state, ({ drafts }) =>
+    drafts.get(investigationId),
+  );
+  return draft && getRun(draft) ? draft : undefined;
 }

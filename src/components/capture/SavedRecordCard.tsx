@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useAccount } from '@/src/context/AccountContext';
+import { useDraftWithRun } from '@/src/hooks/useDraftStatus';
 import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
-import { getRun } from '@/src/lib/drafts/draft';
 import { COST_LABELS } from '@/src/lib/investigations/labels';
 import { PROFILE_QUERY_KEY, useProfile } from '@/src/lib/queries/profile';
 import { useRecordActions } from '@/src/lib/queries/recordActions';
@@ -31,7 +29,7 @@ interface Props {
 /** For a record that was saved without an analysis: says what one needs, and starts it. */
 export function SavedRecordCard({ record }: Props): ReactElement {
   const { id, images } = record;
-  const draft = useStore(useAccount().draftStore.state, ({ drafts }) => drafts.get(id));
+  const draftWithRun = useDraftWithRun(id);
   const [mode, setMode] = useState(record.mode);
   const allowance = useAllowance(mode, id);
   const { hasAiConsent } = useProfile();
@@ -52,7 +50,7 @@ export function SavedRecordCard({ record }: Props): ReactElement {
       : 'An analysis needs your consent.';
   }
 
-  if (draft && getRun(draft)) return <DraftStatusCard draft={draft} />;
+  if (draftWithRun) return <DraftStatusCard draft={draftWithRun} />;
   return (
     <View style={styles.section}>
       <View style={styles.heading}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftStatus } from '@/src/hooks/useDraftStatus';
+import { useDraftStatus, useDraftWithRun } from '@/src/hooks/useDraftStatus';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';
@@ -61,8 +61,10 @@ export function EntryBadge({
   entry,
   isOverPhoto,
 }: Props & { isOverPhoto?: boolean }): ReactElement {
+  const draftWithRun = useDraftWithRun(entry.id);
   if (entry.kind === 'draft') return <DraftStatusBadge draft={entry.draft} />;
   const { record, summary } = entry;
+  if (record.status === 'draft' && draftWithRun) return <DraftStatusBadge draft={draftWithRun} />;
   if (record.status === 'failed') {
     return <Badge label="Failed" color="error" icon="alert-circle-outline" />;
   }

@@ -96,6 +96,14 @@ describe('a Quick Scan that is saved and waits for a busy model', () => {
     expect(screen.getByText('Queued')).toBeOnTheScreen();
   });
 
+  test('it is listed as queued', async () => {
+    await openWaitingScan();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Creek bed boulder/ })).toHaveTextContent(/Queued/);
+  });
+
   test('removing it from the queue leaves the saved record', async () => {
     const { serverData } = await openWaitingScan();
 
