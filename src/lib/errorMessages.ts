@@ -51,15 +51,10 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
   account_deleted: defineError('none', 'This account has been deleted.'),
   invalid_identity_token: defineError('retry', 'Your sign-in could not be confirmed. Try again.'),
   identity_provider_unavailable: defineError('retry', 'Sign-in is unavailable. Try again shortly.'),
-  consent_required: defineError(
-    'consent',
-    'AI analysis is turned off for your account.',
-    'Needs your consent',
-  ),
+  consent_required: defineError('consent', 'AI analysis is turned off for your account.'),
   consent_outdated: defineError(
     'consent',
     'The terms of AI analysis have changed. Please read them again.',
-    'Needs your consent',
   ),
 
   investigation_deleted: defineError('none', 'This investigation has been deleted.'),
@@ -145,16 +140,8 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
     'Waiting for other uploads',
   ),
 
-  quota_exhausted: defineError(
-    'none',
-    'You have no free Quick Scans left this week.',
-    'Needs a free scan',
-  ),
-  insufficient_credit: defineError(
-    'store',
-    'A Deep Analysis needs 1 credit, and you had none.',
-    'Needs a credit',
-  ),
+  quota_exhausted: defineError('none', 'You have no free Quick Scans left this week.'),
+  insufficient_credit: defineError('store', 'A Deep Analysis needs 1 credit, and you had none.'),
   balance_reserved: defineError(
     'retry',
     'Your last scan or credit is in use. Try again when that analysis ends.',

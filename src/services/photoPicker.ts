@@ -42,9 +42,9 @@ export interface PhotoPicker {
   /** Returns what the camera or library delivered after Android had ended the app. */
   getPendingPhotos(): Promise<PickedPhoto[]>;
   readBytes(uri: string): Promise<ArrayBuffer>;
-  /** Both return the URI of a temporary upright image, which is never upscaled. */
-  convertToJpeg(uri: string, maxSidePx: number): Promise<string>;
-  convertToPng(uri: string, maxSidePx: number): Promise<string>;
+  /** Both return a temporary upright image, which is never upscaled. */
+  convertToJpeg(uri: string, maxSidePx: number): Promise<ImageResult>;
+  convertToPng(uri: string, maxSidePx: number): Promise<ImageResult>;
   /** Deletes the copies that picking and converting left, which can hold GPS tags. */
   clearCache(pickedUris: string[]): Promise<void>;
 }
@@ -79,10 +79,6 @@ export async function resizeImage(
   return output;
 }
 
-async function convertImage(uri: string, maxSidePx: number, format: SaveFormat): Promise<string> {
-  return (await resizeImage(uri, maxSidePx, { format, compress: JPEG_QUALITY })).uri;
-}
-
 export const systemPhotoPicker: PhotoPicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -109,8 +105,9 @@ export const systemPhotoPicker: PhotoPicker = {
 
   // Expo's fetch reads file: URIs. Android decodes no percent-escapes; picker paths have none.
   readBytes: async (uri) => (await fetch(uri)).arrayBuffer(),
-  convertToJpeg: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.JPEG),
-  convertToPng: (uri, maxSidePx) => convertImage(uri, maxSidePx, SaveFormat.PNG),
+  convertToJpeg: (uri, maxSidePx) =>
+    resizeImage(uri, maxSidePx, { format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
+  convertToPng: (uri, maxSidePx) => resizeImage(uri, maxSidePx, { format: SaveFormat.PNG }),
 
   async clearCache(pickedUris) {
     // Android's camera leaves a second copy, which it does not report, so whole directories go.

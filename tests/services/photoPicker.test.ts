@@ -131,13 +131,17 @@ describe('converting', () => {
   ])('an image that decodes to %i×%i becomes %s', async (width, height, expectedUri) => {
     setDecodedSize(width, height);
 
-    expect(await systemPhotoPicker.convertToJpeg(HEIC_ASSET.uri, 2048)).toBe(expectedUri);
+    expect(await systemPhotoPicker.convertToJpeg(HEIC_ASSET.uri, 2048)).toEqual({
+      uri: expectedUri,
+    });
   });
 
   test('a PNG is resized in the same way', async () => {
     setDecodedSize(4096, 1024);
 
-    expect(await systemPhotoPicker.convertToPng('file:///map.png', 2048)).toBe('2048x512.png');
+    expect(await systemPhotoPicker.convertToPng('file:///map.png', 2048)).toEqual({
+      uri: '2048x512.png',
+    });
   });
 });
 

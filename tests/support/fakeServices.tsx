@@ -85,8 +85,16 @@ export function createFakeServices() {
       getPendingPhotos: jest.fn(async (): Promise<PickedPhoto[]> => []),
       clearCache: jest.fn(async (_pickedUris: string[]) => {}),
       readBytes: jest.fn(async () => new ArrayBuffer(0)),
-      convertToJpeg: jest.fn(async () => 'file:///cache/resized.jpg'),
-      convertToPng: jest.fn(async () => 'file:///cache/resized.png'),
+      convertToJpeg: jest.fn(async () => ({
+        uri: 'file:///cache/resized.jpg',
+        width: 2048,
+        height: 1536,
+      })),
+      convertToPng: jest.fn(async () => ({
+        uri: 'file:///cache/resized.png',
+        width: 2048,
+        height: 1536,
+      })),
     },
     photoStorage: createFakePhotoStorage('file:///documents'),
     photoCache: createFakePhotoStorage('file:///cache'),

@@ -30,7 +30,8 @@ export async function openDeepDraft(
     const id = randomUUID();
     const uri = await imageCache.getPhotoUri(image, 'full');
     const draftPath = await draftStore.storePhoto(draft.id, id, uri);
-    photos.push({ id, draftPath, addedAt: draft.createdAt, time, position: null });
+    const { width, height } = image;
+    photos.push({ id, draftPath, width, height, addedAt: draft.createdAt, time, position: null });
   }
 
   await draftStore.openDraft({

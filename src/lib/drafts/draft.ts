@@ -23,6 +23,9 @@ export const draftPhotoSchema = z.object({
   id: z.string(),
   /** Relative to the photo storage. */
   draftPath: z.string(),
+  /** In pixels. Version 1 did not store them. */
+  width: z.number().optional(),
+  height: z.number().optional(),
   addedAt: z.iso.datetime(),
   time: captureTimeSchema.nullable(),
   position: coordinatesSchema.nullable(),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import type { ImageResult } from 'expo-image-manipulator';
 import type { PhotoPicker, PickedPhoto } from '@/src/services/photoPicker';
 import { AppError, getErrorCode, logBackgroundError, type AppErrorCode } from '../appError';
 import { createPhoneTime } from '../investigations/captureTime';
@@ -52,7 +53,7 @@ function validatePhoto({ format, byteCount, width, height }: PickedPhoto): void 
 async function resizePhoto(
   photoPicker: PhotoPicker,
   { uri, format }: PickedPhoto,
-): Promise<string> {
+): Promise<ImageResult> {
   try {
     return format === 'png' && hasPngTransparency(await photoPicker.readBytes(uri))
       ? await photoPicker.convertToPng(uri, MAX_SIDE_PX)
@@ -72,14 +73,16 @@ async function importPhoto(
     throw new AppError('too_many_photos', `The draft has ${MAX_PHOTO_COUNT} photos.`);
   }
   validatePhoto(pickedPhoto);
-  const resizedUri = await resizePhoto(photoPicker, pickedPhoto);
+  const { uri, width, height } = await resizePhoto(photoPicker, pickedPhoto);
   // A file stored for a closed form would belong to no draft.
   if (!editor.isOpen()) return;
   const id = randomUUID();
   const addedAt = new Date().toISOString();
   const photo = {
     id,
-    draftPath: await draftStore.storePhoto(editor.state.getState().draft.id, id, resizedUri),
+    draftPath: await draftStore.storePhoto(editor.state.getState().draft.id, id, uri),
+    width,
+    height,
     addedAt,
     time: source === 'camera' ? createPhoneTime(addedAt) : readExifTime(pickedPhoto.exif),
     position: readExifPosition(pickedPhoto.exif),

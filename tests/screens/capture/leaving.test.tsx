@@ -73,7 +73,7 @@ describe('closing the form', () => {
   test('a photo that arrives after Discard leaves no file', async () => {
     const { services } = await openForm();
     services.photoPicker.convertToJpeg.mockImplementation(
-      (uri) => new Promise((resolve) => setTimeout(resolve, 10_000, uri)),
+      (uri) => new Promise((resolve) => setTimeout(resolve, 10_000, { uri, width: 1, height: 1 })),
     );
     await pressButton('Camera');
     await pressButton('Close');
