@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { privacyManifests } from './config/privacyManifest';
 import { withAsyncStorageSize } from './config/withAsyncStorageSize';
 import { withIosSourceMap } from './config/withIosSourceMap';
+import { withLargeHeap } from './config/withLargeHeap';
 
 const APPLICATION_ID = 'app.handlens.mobile';
 const BACKGROUND_COLOR = '#000000';
@@ -79,4 +80,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withIosSourceMap(withAsyncStorageSize(config));
+export default withIosSourceMap(withAsyncStorageSize(withLargeHeap(config)));

@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 const config: ExpoConfig = {
   name: 'Handlens',
   slug: 'handlens',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'handlens',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'dark',

@@ -76,6 +76,10 @@ describe('Android', () => {
     ]);
   });
 
+  test('the app has a large heap, for printing a notebook', () => {
+    expect(android.manifest.manifest.application[0].$['android:largeHeap']).toBe('true');
+  });
+
   test('AsyncStorage can grow to 512 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',

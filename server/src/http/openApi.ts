@@ -52,7 +52,7 @@ export function buildOpenApiDocument(routes: Route[]): ReturnType<typeof createD
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Handlens API', version: '1.0.0' },
+    info: { title: 'Handlens API', version: '2.0.0' },
     components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     paths,
   });
