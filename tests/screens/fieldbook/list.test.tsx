@@ -81,7 +81,7 @@ test('the row of a saved record shows its note, and no mode', async () => {
 
   await renderApp('/fieldbook', { records: [record] });
 
-  expect(screen.getByTestId('entry-row')).toHaveTextContent(/152\/38 SW.*Saved.*Rock · 09:38/);
+  expect(screen.getByTestId('entry-row')).toHaveTextContent(/152\/38 SW.*Rock · 09:38.*Saved/);
 });
 
 test('stops from one day in another time zone keep their day and clock times', async () => {
