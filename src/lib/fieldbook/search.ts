@@ -69,7 +69,7 @@ export function searchEntries(
     if (words === '' || names.includes(words)) return 0;
     if (names.some((name) => name.startsWith(words))) return 1;
     if (names.some((name) => name.includes(` ${words}`))) return 2;
-    if (includesTerm(text, { text: phrase, isExact: true })) return 3;
+    if (terms.length > 1 && includesTerm(text, { text: phrase, isExact: true })) return 3;
     return names.some((name) => name.includes(words.trimEnd())) ? 4 : 5;
   }
 

@@ -34,6 +34,7 @@ p + p { margin-top: 3pt; }
 a { color: inherit; text-decoration: none; }
 header { margin-bottom: 12pt; }
 section { margin-bottom: 11pt; }
+section:has(table) { clear: both; }
 footer { clear: both; padding-top: 5pt; border-top: 0.5pt solid #D4D4D8; break-inside: avoid; break-before: avoid; }
 article { break-inside: avoid; }
 article::after { content: ''; display: block; clear: both; }
