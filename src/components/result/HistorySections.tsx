@@ -80,7 +80,7 @@ function PreviousResultSheet({ record, result, onClose }: SheetProps): ReactElem
           </View>
         ))}
       </ListCard>
-      <LimitationsSection limitations={result.limitations} />
+      <LimitationsSection limitations={result.limitations} isCondensed />
       <Section title="Your findings" icon="flask-outline" color="verification">
         <ListCard>
           {steps.map((step) => {

@@ -10,11 +10,13 @@ const MAX_UNFOLDED_COUNT = 3;
 
 interface Props {
   limitations: string[];
+  /** Folds a long list. */
+  isCondensed: boolean;
 }
 
-export function LimitationsSection({ limitations }: Props): ReactElement {
+export function LimitationsSection({ limitations, isCondensed }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const isFolded = !isExpanded && limitations.length > MAX_UNFOLDED_COUNT;
+  const isFolded = isCondensed && !isExpanded && limitations.length > MAX_UNFOLDED_COUNT;
   const shown = isFolded ? limitations.slice(0, FOLDED_LIMITATION_COUNT) : limitations;
   const expandAction = {
     label: `Show all ${limitations.length}`,

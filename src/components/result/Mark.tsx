@@ -55,6 +55,7 @@ export function Mark({ mark, zoomScale, onOpen }: Props): ReactElement {
         <View style={[styles.leaderLine, positionLeaderLine(mark)]} />
         <Touchable
           aria-hidden
+          tabIndex={-1}
           testID={`mark-ring-${number}`}
           onPress={() => onOpen(number)}
           style={styles.ring}

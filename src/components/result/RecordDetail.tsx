@@ -119,7 +119,7 @@ export function RecordDetail({ record }: Props): ReactElement {
               isCondensed={isDeep}
               onOpenObservation={openObservation}
             />
-            <LimitationsSection limitations={result.limitations} />
+            <LimitationsSection limitations={result.limitations} isCondensed={isDeep} />
           </>
         ) : (
           isRunning && <PendingInterpretation hasStarted={observations.length > 0} />

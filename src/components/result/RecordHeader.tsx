@@ -118,7 +118,7 @@ export function RecordHeader({ record, summary }: Props): ReactElement {
       {overlay === 'delete' && (
         <ConfirmDialog
           title="Delete this investigation?"
-          message="Its photos, result and notes will be erased. This can’t be undone."
+          message="Its photos, result and notes will be erased. This can’t be undone. If you reported its answer, the report keeps the AI model’s text until you delete your account."
           confirmLabel="Delete"
           onConfirm={() => deleteRecord(navigateBack)}
           onClose={closeOverlay}

@@ -70,8 +70,10 @@ export function RecordLayout({
     scrollToOffset(stageOffsets[stage]);
   }
 
-  function updateStage({ contentOffset }: NativeScrollEvent): void {
-    const position = contentOffset.y + STAGE_THRESHOLD;
+  function updateStage({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    // A short last stage never reaches the stage bar.
+    const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+    const position = isAtEnd ? contentSize.height : contentOffset.y + STAGE_THRESHOLD;
     setCurrentStage(STAGES.findLast((stage) => stageOffsets[stage] <= position) ?? 'observation');
   }
 

@@ -24,7 +24,9 @@ import { Mark, positionCircle } from './Mark';
 
 const MAX_SCALE = 8;
 /** On screen, once the zoom has reached the feature. */
-const SPOTLIGHT_DIAMETER = 170;
+const SPOTLIGHT_DIAMETER = 190;
+/** The spotlight shows more than a crop, because a point is approximate. */
+const SPOTLIGHT_TO_CROP_RATIO = 1.4;
 const SPOTLIGHT_LINE_WIDTH = 3;
 
 interface Props {
@@ -58,7 +60,7 @@ export function ZoomableMarkedPhoto({
   const frame = { width: viewport.width, height: viewport.height - topInset };
   const photoRect = fitPhoto(image, frame);
   const focus = focusPoint && projectPoint(focusPoint, photoRect);
-  const featureDiameter = measureFeatureDiameter(photoRect);
+  const featureDiameter = SPOTLIGHT_TO_CROP_RATIO * measureFeatureDiameter(photoRect);
   const scale = focus ? Math.min(MAX_SCALE, SPOTLIGHT_DIAMETER / featureDiameter) : 1;
   const translateX = focus ? (viewport.width / 2 - focus.x) * scale : 0;
   const translateY = focus ? (viewport.height / 2 - topInset - focus.y) * scale : 0;

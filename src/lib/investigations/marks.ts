@@ -134,7 +134,7 @@ export function layOutMarks(
   return marks;
 }
 
-/** Returns how much of `photo` a crop or the spotlight shows, in the units of `photo`. */
+/** Returns how much of `photo` a crop shows, in the units of `photo`. */
 export function measureFeatureDiameter({ width, height }: Size): number {
   return FEATURE_FRACTION * Math.sqrt(width * height);
 }

@@ -191,6 +191,12 @@ describe('reporting', () => {
     return context;
   }
 
+  test('the dialog says how long a report keeps the text of the model', async () => {
+    await typeReport();
+
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/text until you delete your account/);
+  });
+
   test('a report is confirmed', async () => {
     await typeReport();
 

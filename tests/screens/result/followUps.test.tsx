@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import type { FollowUp } from '@/src/lib/api/generated/types.gen';
 import { buildFollowUp } from '../../support/builders';
-import { throwNetworkError } from '../../support/fakeApi';
+import { loseResponse, throwNetworkError } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { doublePressButton, listRequestBodies, openRecord } from '../../support/flows';
 import { advanceTime, enterText, pressButton } from '../../support/renderApp';
@@ -93,6 +93,21 @@ describe('a follow-up that the model failed', () => {
     expect(screen.getByText('Is the grey mineral quartz?')).toBeOnTheScreen();
     expect(screen.getByText(/too long\. This did not use a follow-up\./)).toBeOnTheScreen();
     expect(screen.getByText('5 of 5 left')).toBeOnTheScreen();
+  });
+
+  test('Retry asks once when its response is lost and it is pressed again', async () => {
+    const { api, serverData } = await openDeepRecord([failedFollowUp]);
+    api.interceptRouteOnce(FOLLOW_UP_ROUTE, (commitRequest) => {
+      api.isReachable = false;
+      loseResponse(commitRequest);
+    });
+    await pressButton('Retry');
+    api.isReachable = true;
+
+    await pressButton('Retry');
+
+    expect(serverData.acceptedRequests.size).toBe(1);
+    expect(screen.getByText('Weighing your question…')).toBeOnTheScreen();
   });
 
   test('Retry sends the question under a new ID', async () => {

@@ -116,8 +116,8 @@ describe('a complete run', () => {
     expect(screen.getByText('Six.')).toBeOnTheScreen();
   });
 
-  test('a long list of limitations is shown on request', async () => {
-    await openRecord({ result: buildResult({ limitations: ['One.', 'Two.', 'Three.', 'Four.'] }) });
+  test('the long list of limitations of a Deep Analysis is shown on request', async () => {
+    await openRecord({ mode: 'deep', result: buildResult({ limitations: ['One.', 'Two.', 'Three.', 'Four.'] }) });
 
     await pressButton('Show all 4');
 
@@ -219,13 +219,13 @@ describe('the stage bar', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1500, animated: true });
   });
 
-  test('scrolling selects the stage in view', async () => {
+  test.each([[1100, 'Interpretation'], [1300, 'Verification']])('scrolling to %i of 1300 selects %s', async (y, expectedStage) => {
     await openLaidOutRecord();
 
     fireEvent.scroll(screen.getByTestId('record-scroll-view'), {
-      nativeEvent: { contentOffset: { y: 1100 } },
+      nativeEvent: { contentOffset: { y }, contentSize: { height: 2000 }, layoutMeasurement: { height: 700 } },
     });
 
-    expect(screen.getByRole('tab', { name: 'Interpretation' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: expectedStage })).toBeSelected();
   });
 });
