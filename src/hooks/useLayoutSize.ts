@@ -1,10 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/src/lib/investigations/marks';
 
 /** Returns a view's size, which is 0 × 0 until it is laid out, and its `onLayout` handler. */
 export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {

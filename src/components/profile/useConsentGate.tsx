@@ -53,7 +53,7 @@ export function useConsentGate(declineAction?: {
   };
 }
 
-export interface ModelRequest<Variables> {
+interface ModelRequest<Variables> {
   send: (variables: Variables) => void;
   isPending: boolean;
   /** Never a consent error: that opens `consentSheet`, which the caller renders. */

@@ -12,7 +12,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { colors, spacing } from '@/src/theme';
-import { StageBar, STAGES, type Stage } from './StageBar';
+import { STAGES } from '../ui/StageProgress';
+import { StageBar, type Stage } from './StageBar';
 
 /** A stage becomes current this far before its top reaches the stage bar. */
 const STAGE_THRESHOLD = 120;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { STAGE_LABELS } from '@/src/lib/challenges/labels';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from '../ui/AppText';
+import { STAGES } from '../ui/StageProgress';
 import { Touchable } from '../ui/Touchable';
 
-export const STAGES = ['observation', 'interpretation', 'verification'] as const;
 export type Stage = (typeof STAGES)[number];
 
 interface Props {

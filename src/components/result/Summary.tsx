@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { Finding } from '@/src/lib/api/generated/types.gen';
 import { isFindingQueued } from '@/src/lib/fieldbook/queuedFindings';
 import { formatCount } from '@/src/lib/formatting';
@@ -36,19 +37,19 @@ function formatAnswer({ state, heading, name, reading }: RecordSummary): string 
 
 /** Gives a haptic and an announcement when the answer arrives or changes on an open screen. */
 export function useAnswerFeedback(summary: RecordSummary | null): void {
-  const answer = summary && formatAnswer(summary);
+  const answer = summary ? formatAnswer(summary) : undefined;
   const hasResult = Boolean(summary?.reading);
-  const previousRef = useRef({ answer, hasResult });
+  const [previous, setPrevious] = useState({ answer, hasResult });
+  const [message, setMessage] = useState<string>();
+  if (answer !== previous.answer) {
+    setPrevious({ answer, hasResult });
+    setMessage(hasResult && !previous.hasResult ? 'Your result is ready.' : answer);
+  }
 
+  useAnnouncement(message);
   useEffect(() => {
-    const previous = previousRef.current;
-    previousRef.current = { answer, hasResult };
-    if (answer === null || answer === previous.answer) return;
-    playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(
-      hasResult && !previous.hasResult ? 'Your result is ready.' : answer,
-    );
-  }, [answer, hasResult]);
+    if (message !== undefined) playHaptic('success');
+  }, [message]);
 }
 
 function getNameVariant(name: string): 'display' | 'title' | 'heading' {
@@ -56,7 +57,7 @@ function getNameVariant(name: string): 'display' | 'title' | 'heading' {
   return name.length <= 28 ? 'title' : 'heading';
 }
 
-function Support({ reading }: { reading: ResultSummary }): ReactElement | null {
+function EvidenceIndicator({ reading }: { reading: ResultSummary }): ReactElement | null {
   const { state, confidence, testCount, ranking } = reading;
   const tests = formatCount(testCount, 'test');
   if (confidence) return <ConfidenceMeter confidence={confidence} hasFullLabel />;
@@ -84,7 +85,7 @@ export function Summary({ summary, findings, children }: Props): ReactElement {
             <AppText variant="overline" color={HEADING_COLORS[state]}>
               {heading}
             </AppText>
-            {reading && state !== 'determined' && <Support reading={reading} />}
+            {reading && state !== 'determined' && <EvidenceIndicator reading={reading} />}
           </View>
           <AppText role="heading" variant={getNameVariant(name)} selectable>
             {name}

@@ -4,7 +4,7 @@ import { STAGE_LABELS } from '@/src/lib/challenges/labels';
 import { colors, radius } from '@/src/theme';
 import { AppText } from './AppText';
 
-const STAGES = ['observation', 'interpretation', 'verification'] as const;
+export const STAGES = ['observation', 'interpretation', 'verification'] as const;
 
 interface Props {
   currentStageIndex: number;

@@ -39,10 +39,6 @@ export const CONFIDENCE_LABELS: Record<Confidence, string> = {
   low: 'Low',
 };
 
-export function formatCitationLabel(observationNumbers: number[]): string {
-  return observationNumbers.length > 1 ? 'Based on observations' : 'Based on observation';
-}
-
 /** Returns "A" for index 0. */
 export function formatIndexLetter(index: number): string {
   return String.fromCharCode('A'.charCodeAt(0) + index);

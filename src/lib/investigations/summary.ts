@@ -15,7 +15,7 @@ import {
   type VerificationStep,
 } from './ranking';
 
-export type ResultState = 'best_fit' | 'still_possible' | 'favored' | 'none_fits';
+type ResultState = 'best_fit' | 'still_possible' | 'favored' | 'none_fits';
 
 interface Wording {
   /** "Oolitic chert", "Granite or Syenite" or "None of these fits". */

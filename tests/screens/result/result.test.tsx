@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
+import { writeValue } from '@/src/lib/keyValueStorage';
+import storageV1 from '../../fixtures/storageV1.json';
 import {
   buildImage,
   buildRecord,
@@ -13,10 +15,12 @@ import { DISCLAIMER_PATTERN, listHeadings, openRecord } from '../../support/flow
 import {
   advanceTime,
   enterText,
+  launchApp,
   pressButton,
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { createTestContext } from '../../support/testContext';
 
 const RESULT_HEADINGS = [
   'Observations',
@@ -117,7 +121,10 @@ describe('a complete run', () => {
   });
 
   test('the long list of limitations of a Deep Analysis is shown on request', async () => {
-    await openRecord({ mode: 'deep', result: buildResult({ limitations: ['One.', 'Two.', 'Three.', 'Four.'] }) });
+    await openRecord({
+      mode: 'deep',
+      result: buildResult({ limitations: ['One.', 'Two.', 'Three.', 'Four.'] }),
+    });
 
     await pressButton('Show all 4');
 
@@ -193,6 +200,18 @@ describe('a result without marks, descriptions or outcomes', () => {
   });
 });
 
+test('a result in version 1 storage opens offline, with its note under its step', async () => {
+  const context = await createTestContext({ isOnline: false });
+  for (const [key, value] of Object.entries(storageV1.values)) await writeValue(key, value);
+
+  await launchApp(context, '/investigation/00000000-0000-4000-8000-000000000005');
+
+  expect(screen.getByTestId('summary')).toHaveTextContent(
+    /Cross-bedded sandstone.*Oolitic limestone/,
+  );
+  expect(screen.getAllByTestId('verification-step')[0]).toHaveTextContent(/You found.*No fizz\./);
+});
+
 describe('a saved record without photos', () => {
   test('has a determination and notes, and no result section', async () => {
     await openRecord({ status: 'draft', savedAt: NOW, result: null, images: [] });
@@ -219,11 +238,18 @@ describe('the stage bar', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1500, animated: true });
   });
 
-  test.each([[1100, 'Interpretation'], [1300, 'Verification']])('scrolling to %i of 1300 selects %s', async (y, expectedStage) => {
+  test.each([
+    [1100, 'Interpretation'],
+    [1300, 'Verification'],
+  ])('scrolling to %i of 1300 selects %s', async (y, expectedStage) => {
     await openLaidOutRecord();
 
     fireEvent.scroll(screen.getByTestId('record-scroll-view'), {
-      nativeEvent: { contentOffset: { y }, contentSize: { height: 2000 }, layoutMeasurement: { height: 700 } },
+      nativeEvent: {
+        contentOffset: { y },
+        contentSize: { height: 2000 },
+        layoutMeasurement: { height: 700 },
+      },
     });
 
     expect(screen.getByRole('tab', { name: expectedStage })).toBeSelected();
