@@ -1,28 +1,32 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SystemDateTimeField } from '@/src/services/DateTimeField';
 
-function selectDate(date: Date) {
-  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
-  if (Platform.OS === 'ios') {
-    fireEvent(screen.getByLabelText('When'), 'change', event);
-    return;
-  }
-  jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(({ onValueChange }) => onValueChange?.(event, date));
-  fireEvent.press(screen.getByRole('button', { name: /^When/ }));
-}
+const mockSelection = { timestamp: new Date(2026, 11, 24, 23, 30).getTime(), utcOffset: 0 };
+
+// Android's dialogs are native modules, whose `open` resolves with the selection.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  return {
+    ...registry,
+    getEnforcing(name: string) {
+      if (!/^RNC.*Picker$/.test(name)) return registry.getEnforcing(name);
+      const action = name.includes('Date') ? 'dateSetAction' : 'timeSetAction';
+      return { open: async () => ({ action, ...mockSelection }) };
+    },
+  };
+});
 
 test.each([
   ['date', '2027-01-05', '2026-12-24'],
   ['time', '09:00', '23:30'],
-] as const)('the %s picker reports its selection as text', (mode, value, expectedValue) => {
+] as const)('the %s picker reports its selection as text', async (mode, value, expectedValue) => {
   const onChange = jest.fn();
   render(<SystemDateTimeField mode={mode} label="When" value={value} onChange={onChange} />);
 
-  selectDate(new Date(2026, 11, 24, 23, 30));
+  const control = screen.getByLabelText(/^When/);
+  if (Platform.OS === 'ios') fireEvent(control, 'change', { nativeEvent: mockSelection });
+  else fireEvent.press(control);
 
-  expect(onChange).toHaveBeenCalledWith(expectedValue);
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith(expectedValue));
 });

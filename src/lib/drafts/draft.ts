@@ -86,7 +86,7 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 export type DraftGeoUnit = z.infer<typeof draftGeoUnitSchema>;
-export type DraftRun = z.infer<typeof runSchema>;
+type DraftRun = z.infer<typeof runSchema>;
 
 export function createEmptyDraft(evidenceType: EvidenceType): Draft {
   return {
