@@ -17,6 +17,8 @@ export function StopCard({
   stops: { tappedStops, selectedStop, selectNextStop },
 }: Props): ReactElement | null {
   if (!selectedStop) return null;
+  // No-break spaces keep the date on one line in a narrow card.
+  const timeLabel = formatShortCaptureTime(selectedStop).replaceAll(' ', '\u00a0');
   return (
     <GlassPanel testID="stop-card" style={styles.card}>
       {tappedStops.length > 1 && (
@@ -27,7 +29,7 @@ export function StopCard({
           <TextButton label="Next stop" onPress={selectNextStop} />
         </View>
       )}
-      <EntryRow entry={selectedStop} timeLabel={formatShortCaptureTime(selectedStop)} />
+      <EntryRow entry={selectedStop} timeLabel={timeLabel} />
     </GlassPanel>
   );
 }
