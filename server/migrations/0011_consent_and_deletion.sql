@@ -8,6 +8,12 @@ ALTER TABLE profiles
   -- True until the erase_account job deletes the row.
   ADD is_deleted boolean NOT NULL DEFAULT false;
 
+-- Queued work would now fail with consent_withdrawn, which version 1.0 of the app cannot parse.
+UPDATE investigations SET status = 'failed', failure_code = 'timeout', pending_observations = NULL
+WHERE status = 'processing';
+
+UPDATE follow_ups SET status = 'failed', failure_code = 'timeout' WHERE status = 'pending';
+
 -- A session outlives its account with a NULL user_id, so that its phone learns of the deletion.
 ALTER TABLE sessions
   ALTER user_id DROP NOT NULL,

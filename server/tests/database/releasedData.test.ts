@@ -217,22 +217,20 @@ describe('the account', () => {
 });
 
 describe('pending jobs', () => {
-  test('a queued run fails, because its consent names no provider', async () => {
+  test('a queued run fails with a code that version 1.0 of the app can parse', async () => {
     await waitForEmptyJobQueue(server);
 
     const record = await getInvestigation(userWithJobs, accountWithJobs.queuedRunRecordId);
 
-    expect(record).toMatchObject({ status: 'failed', failureCode: 'consent_withdrawn' });
+    expect(record).toMatchObject({ status: 'failed', failureCode: 'timeout' });
   });
 
-  test('a queued follow-up fails, because its consent names no provider', async () => {
+  test('a queued follow-up fails with a code that version 1.0 of the app can parse', async () => {
     await waitForEmptyJobQueue(server);
 
     const record = await getInvestigation(userWithJobs, accountWithJobs.pendingFollowUpRecordId);
 
-    expect(record.followUps).toMatchObject([
-      { status: 'failed', failureCode: 'consent_withdrawn' },
-    ]);
+    expect(record.followUps).toMatchObject([{ status: 'failed', failureCode: 'timeout' }]);
   });
 
   test('the failed run is not charged', async () => {
