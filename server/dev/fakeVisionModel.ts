@@ -101,7 +101,11 @@ export function buildCannedOutput(request: ModelRequest): object {
       return { ...output, limitations: [SAMPLE_NOTICE, ...output.limitations] };
     }
     case 'follow_up_answer':
-      return { answer: `${SAMPLE_NOTICE} A real answer says which reading your evidence favours.` };
+      return {
+        answer: `${SAMPLE_NOTICE} A real answer says which reading your evidence favours.`,
+        hazards: [],
+        fieldTests: [],
+      };
   }
 }
 

@@ -14,7 +14,7 @@ function buildSampleOutput(
     case 'evidence_interpretation':
       return buildInterpretationOutput(analysis, request);
     case 'follow_up_answer':
-      return { answer: followUp?.answer };
+      return { answer: followUp?.answer, hazards: [], fieldTests: [] };
   }
 }
 

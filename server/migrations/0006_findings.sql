@@ -10,6 +10,9 @@ UPDATE investigations SET analyzed_image_ids = ARRAY(
   SELECT id FROM evidence_images WHERE investigation_id = investigations.id ORDER BY sort_order, id
 ) WHERE run_id IS NOT NULL;
 
+-- A Deep Analysis that was queued offline inherits these even if its source is deleted first.
+ALTER TABLE investigation_tombstones ADD hazards text[] NOT NULL DEFAULT '{}';
+
 -- A reassessment adds a result. The one with the highest revision is current.
 ALTER TABLE analysis_results
   ADD revision integer NOT NULL DEFAULT 1,

@@ -120,7 +120,9 @@ export function createInterpretationOutputSchema(
 }
 
 export const followUpOutputSchema = z.object({
+  hazards: hazardListSchema,
   answer: createRequiredTextSchema(MAX_PASSAGE_LENGTH),
+  fieldTests: createListSchema(z.enum(FIELD_TESTS), 0, FIELD_TESTS.length),
 });
 
 /** True when `number` refers to one of `itemCount` items that are numbered from 1. */

@@ -11,6 +11,7 @@ import {
 } from './prompts/interpretationPrompt.js';
 import { rejectForbiddenClaims } from './rules/forbiddenClaims.js';
 import { listOutputHazards } from './rules/hazardDetection.js';
+import { rejectUnsafeTests } from './rules/hazards.js';
 import { buildResult } from './rules/resultRules.js';
 import type { Hazard, ObservedEvidence, ResultContent } from './schemas.js';
 
@@ -89,21 +90,22 @@ export function reassessEvidence(
   return interpretEvidence(context, 'reassess', currentResult);
 }
 
-export async function answerFollowUp(
+export function answerFollowUp(
   model: VisionModel,
   evidence: Evidence,
   { result, question }: { result: ResultContent; question: string },
   signal: AbortSignal,
+  listener?: ProgressListener,
 ): Promise<string> {
+  const context = trackHazards({ model, evidence, signal }, listener);
   const fieldContext = limitFieldContext(evidence.fieldContext);
-  const { answer } = await callModel(
-    { model, evidence, signal },
-    {
-      outputName: 'follow_up_answer',
-      outputSchema: followUpOutputSchema,
-      taskPrompt: buildFollowUpPrompt({ ...evidence, fieldContext }, result, question),
-      acceptOutput: rejectForbiddenClaims,
+  return callModel(context, {
+    outputName: 'follow_up_answer',
+    outputSchema: followUpOutputSchema,
+    taskPrompt: buildFollowUpPrompt({ ...evidence, fieldContext }, result, question),
+    acceptOutput({ answer, fieldTests }) {
+      rejectUnsafeTests(fieldTests, [...context.hazards]);
+      return rejectForbiddenClaims(answer);
     },
-  );
-  return answer;
+  });
 }

@@ -4,11 +4,11 @@ import type { Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
 import { listImages, replaceImageList, requireStoredImages } from '../images/queries.js';
 import { MAX_DRAFT_IMAGE_COUNT, MAX_IMAGE_COUNT } from '../images/schemas.js';
-import { hasTombstone } from './deletion.js';
+import { findTombstone } from './deletion.js';
 import { inheritFromSource } from './inheritance.js';
 import { replaceMapContexts } from './mapContextQueries.js';
 import { countInvestigations, markSaved, upsertDraft } from './queries.js';
-import { getInvestigation, listInvestigations, runRecordWrite } from './records.js';
+import { getInvestigation, runRecordWrite } from './records.js';
 import type { Investigation, InvestigationDraft } from './schemas.js';
 
 const MAX_DRAFT_COUNT = 500;
@@ -47,7 +47,7 @@ export function storeDraft(
   return runRecordWrite(pool, userId, async (transaction) => {
     // The lock orders this write with deletions, and with the other creates that are counted.
     await lockProfile(transaction, userId);
-    if (await hasTombstone(transaction, userId, draft.id)) {
+    if (await findTombstone(transaction, userId, draft.id)) {
       throw new HttpError(410, 'investigation_deleted', `Investigation ${draft.id} was deleted.`);
     }
     const isWritten = await upsertDraft(transaction, userId, draft);
@@ -57,8 +57,7 @@ export function storeDraft(
     await dropAccumulatedImages(transaction, draft.id);
     await replaceMapContexts(transaction, draft.id, draft.geoUnitIds ?? []);
     if (draft.sourceInvestigationId) {
-      const [source] = await listInvestigations(transaction, userId, [draft.sourceInvestigationId]);
-      if (source) await inheritFromSource(transaction, draft.id, source);
+      await inheritFromSource(transaction, userId, draft.id, draft.sourceInvestigationId);
     }
     return getInvestigation(transaction, userId, draft.id);
   });

@@ -1,6 +1,7 @@
 import type { Database } from '../database/pool.js';
+import { findTombstone } from './deletion.js';
 import { MAX_OBSERVATION_LENGTH } from './observations.js';
-import { findResult } from './records.js';
+import { findResult, listHazards, listInvestigations } from './records.js';
 import type { Investigation, UserObservation } from './schemas.js';
 
 /** The copy of a note belongs to no step, so its text names the test that it was written under. */
@@ -46,17 +47,28 @@ async function replaceFindings(
   );
 }
 
-/** Gives an unfinished draft the current hazards, tags, determination, notes and findings of `source`. */
+/**
+ * Gives an unfinished draft the current hazards, tags, determination, notes and findings of
+ * `sourceId`. Of a deleted source, only the hazards remain.
+ */
 export async function inheritFromSource(
   transaction: Database,
+  userId: string,
   draftId: string,
-  source: Investigation,
+  sourceId: string,
 ): Promise<void> {
-  const hazards = source.hazardNotices.map(({ hazard }) => hazard);
+  const tombstone = await findTombstone(transaction, userId, sourceId);
+  if (tombstone) {
+    const statement = 'UPDATE investigations SET hazards = $2 WHERE id = $1';
+    await transaction.query(statement, [draftId, tombstone.hazards]);
+  }
+  const [source] = await listInvestigations(transaction, userId, [sourceId]);
+  if (!source) return;
+
   await transaction.query(
     'UPDATE investigations SET hazards = $2, tags = $3, determination = $4 WHERE id = $1',
-    [draftId, hazards, source.tags, source.determination],
+    [draftId, listHazards(source), source.tags, source.determination],
   );
   await replaceNotes(transaction, draftId, source);
-  await replaceFindings(transaction, draftId, source.id);
+  await replaceFindings(transaction, draftId, sourceId);
 }

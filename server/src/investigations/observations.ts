@@ -45,7 +45,8 @@ export async function addObservation(
   { id, text, verificationStepIndex: stepIndex }: ObservationRequest,
 ): Promise<void> {
   const isNew = await insertAcceptedRequest(transaction, investigationId, 'observation', id);
-  if (!isNew) return;
+  const isInherited = userObservations.some((observation) => observation.id === id);
+  if (!isNew || isInherited) return;
 
   if (userObservations.length >= MAX_OBSERVATION_COUNT) {
     const message = `An investigation holds at most ${MAX_OBSERVATION_COUNT} observation notes.`;

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { findLabelHazards } from '../analysis/rules/hazardDetection.js';
 import { disableUnsafeTests, listHazardNotices } from '../analysis/rules/hazards.js';
-import type { AnalysisResult } from '../analysis/schemas.js';
+import type { AnalysisResult, Hazard } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
 import { runTransaction } from '../database/transaction.js';
 import { NotFoundError } from '../http/httpError.js';
@@ -47,6 +47,10 @@ export async function getInvestigation(
   const [investigation] = await listInvestigations(database, userId, [investigationId]);
   if (!investigation) throw new NotFoundError('Investigation', investigationId);
   return investigation;
+}
+
+export function listHazards({ hazardNotices }: Investigation): Hazard[] {
+  return hazardNotices.map(({ hazard }) => hazard);
 }
 
 export function findResult(

@@ -142,7 +142,7 @@ export const investigationDraftSchema = z
     geoUnitIds: z.array(textSchema.min(1)).max(MAX_MAP_CONTEXT_COUNT).optional(),
     sourceInvestigationId: uuidSchema.optional().meta({
       description:
-        'Its hazards, findings, observation notes, tags and determination are copied, if it exists.',
+        'Its hazards, findings, observation notes, tags and determination are copied. A deleted one leaves its hazards.',
     }),
   })
   .refine(isPositionPaired, 'lat and lon must be sent together')

@@ -3,6 +3,7 @@ import type { Evidence, FieldContext, MapUnit } from '../analysis/evidence.js';
 import type { Dependencies } from '../dependencies.js';
 import { measureUnitDistances } from '../geology/unitDistances.js';
 import { listImages } from '../images/queries.js';
+import { listHazards } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 
 /** A record can hold more photos than its run analyses, and in another order. */
@@ -56,7 +57,7 @@ export async function loadEvidence(
     evidenceType: investigation.evidenceType,
     mode: investigation.mode,
     images: await loadAnalyzedImages(dependencies, investigation),
-    knownHazards: investigation.hazardNotices.map(({ hazard }) => hazard),
+    knownHazards: listHazards(investigation),
     fieldContext: {
       note: investigation.note,
       observationNotes: listObservationNotes(investigation),

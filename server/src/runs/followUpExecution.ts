@@ -1,4 +1,5 @@
 import { answerFollowUp, reassessEvidence } from '../analysis/pipeline.js';
+import type { Hazard } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import type { JobPayloads } from '../jobQueue.js';
@@ -21,15 +22,14 @@ async function requestFollowUp(
   if (!result || !followUp)
     throw new Error(`Follow-up ${key.followUpId} or its result is missing.`);
 
+  const listener = { onHazards: (hazards: Hazard[]) => addHazards(pool, investigation, hazards) };
   if (followUp.kind === 'question') {
     const { question } = followUp;
-    const answer = await answerFollowUp(model, evidence, { result, question }, signal);
+    const answer = await answerFollowUp(model, evidence, { result, question }, signal, listener);
     return (transaction) => markFollowUpAnswered(transaction, key, answer);
   }
 
-  const newResult = await reassessEvidence(model, evidence, result, signal, {
-    onHazards: (hazards) => addHazards(pool, investigation, hazards),
-  });
+  const newResult = await reassessEvidence(model, evidence, result, signal, listener);
   return async (transaction) => {
     await insertResult(transaction, investigation, newResult);
     await markFollowUpAnswered(transaction, key, `Best fit: ${newResult.primary.label}.`);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   prepareDraft,
   runFollowUp,
@@ -100,4 +100,44 @@ test('a follow-up request permits only the tests that the hazard leaves', async 
   expect(model.listPrompts('follow_up_answer')[0]).toContain(
     'its safety note:\n- consult_specialist\n\n',
   );
+});
+
+describe('a follow-up answer', () => {
+  const SCRATCH_ANSWER = { answer: 'Scratch it with a nail.', fieldTests: ['scratch_hardness'] };
+  const LENS_ANSWER = { answer: 'Use a hand lens.', fieldTests: ['hand_lens'] };
+  const FIBRES = { hazards: ['fibrous_material'] };
+
+  async function askQuestion(outputs: object) {
+    const model = installStubModel(server, outputs);
+    const user = await signInUser(server, { creditCount: 1 });
+    const { id } = await runInvestigation(user, { mode: 'deep' });
+    return { ...(await runFollowUp(user, id)), prompts: model.listPrompts('follow_up_answer') };
+  }
+
+  test('that suggests a test which the record’s hazard excludes is replaced by its retry', async () => {
+    const { followUps } = await askQuestion({
+      evidence_observations: [FIBRES],
+      follow_up_answer: [SCRATCH_ANSWER, LENS_ANSWER],
+    });
+
+    expect(followUps).toMatchObject([{ answer: 'Use a hand lens.' }]);
+  });
+
+  test('that suggests a test which its own hazard excludes is retried with that test named', async () => {
+    const { prompts } = await askQuestion({ follow_up_answer: [{ ...SCRATCH_ANSWER, ...FIBRES }] });
+
+    expect(prompts[1]).toContain('A hazard excludes scratch_hardness.');
+  });
+
+  test('may suggest any test when there is no hazard', async () => {
+    const { followUps } = await askQuestion({ follow_up_answer: [SCRATCH_ANSWER] });
+
+    expect(followUps).toMatchObject([{ answer: 'Scratch it with a nail.' }]);
+  });
+
+  test('adds its hazard to the record', async () => {
+    const { hazardNotices } = await askQuestion({ follow_up_answer: [FIBRES] });
+
+    expect(hazardNotices).toMatchObject([{ hazard: 'fibrous_material' }]);
+  });
 });

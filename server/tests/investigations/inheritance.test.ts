@@ -35,6 +35,13 @@ async function createDerivedDraft(owner = user) {
   return (await createInvestigation(owner, derivedFields).expect(200)).body;
 }
 
+async function deleteHazardousRecord() {
+  installStubModel(server, { evidence_observations: [{ hazards: ['fibrous_material'] }] });
+  const { id } = await runInvestigation(user);
+  await user.api.delete(`/investigations/${id}`).expect(204);
+  return id;
+}
+
 const NOTHING_INHERITED = { tags: [], determination: null, userObservations: [], findings: [] };
 
 test('a derived draft gets the tags, determination, notes and findings of its source', async () => {
@@ -130,6 +137,28 @@ test('a deleted source does not block the submit', async () => {
     status: 'complete',
     ...NOTHING_INHERITED,
   });
+});
+
+test('a Deep result keeps the warning of a source that was deleted first', async () => {
+  const sourceInvestigationId = await deleteHazardousRecord();
+
+  const derived = await runInvestigation(user, { mode: 'deep', sourceInvestigationId });
+
+  expect(derived.hazardNotices).toMatchObject([{ hazard: 'fibrous_material' }]);
+});
+
+test('no hazard is copied from another user’s deleted record', async () => {
+  derivedFields.sourceInvestigationId = await deleteHazardousRecord();
+
+  expect((await createDerivedDraft(await signInUser(server))).hazardNotices).toEqual([]);
+});
+
+test('adding a note with the ID of an inherited one changes nothing', async () => {
+  const derived = await createDerivedDraft();
+
+  const response = await addObservation(user, derived.id, { id: source.userObservations[0].id });
+
+  expect(response.body).toEqual(derived);
 });
 
 test('nothing is copied from another user’s record', async () => {

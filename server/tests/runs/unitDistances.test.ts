@@ -32,6 +32,7 @@ test.each([
     [formatBox(3, 0, 4, 1), formatBox(1, 0, 2, 1)],
     111.2,
   ],
+  ['from a pole', { lat: -90, lon: 0 }, [formatBox(10, -89, 11, -88)], 111.2],
   ['along latitude 60', { lat: 60, lon: 0 }, [formatBox(1, 59, 2, 61)], 55.6],
   ['across longitude 180', { lat: 0, lon: 179.99 }, [formatBox(-179.99, -1, -179, 1)], 2.2],
 ])('the distance %s is measured', async (_name, position, geometries, expectedKm) => {

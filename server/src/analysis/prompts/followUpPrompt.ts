@@ -6,6 +6,7 @@ import {
   formatHazardWarnings,
   formatObservations,
   formatPermittedTests,
+  HAZARD_DEFINITIONS,
   joinSections,
 } from './promptData.js';
 
@@ -43,6 +44,9 @@ export function buildFollowUpPrompt(
     formatPermittedTests(knownHazards),
     formatData('question', question),
     'Answer the question first. Keep what the photos show apart from what the user reports and from what you infer. When there is new evidence, say which candidate it favours or counts against, and what is still open. The stored result stays as it is: do not restate or rewrite it. Name a test in ordinary words. Asked about safety or value, say that a photo cannot settle it, and give the usual precautions or whom to ask. If the question is not about this evidence or its geology, say so in one sentence.',
-    'Fields:\n- answer: at most 150 words.',
+    `Fields:
+- hazards: each that the photos or the user’s report give a reason for; usually none, and never for a bare question about safety. ${HAZARD_DEFINITIONS}
+- answer: at most 150 words.
+- fieldTests: each test above that your answer tells the user to do. Leave out those that it only discusses or warns against.`,
   ]);
 }

@@ -6,6 +6,7 @@ import {
   formatHazardWarnings,
   formatObservations,
   formatPermittedTests,
+  HAZARD_DEFINITIONS,
   joinSections,
 } from './promptData.js';
 
@@ -54,7 +55,7 @@ function describeOutputFields({ mode, images, fieldContext }: Evidence): string 
       : 'null.';
   return `Fields:
 ${describeCandidateFields(mode)}
-- hazards: each that would apply if any of your candidates were right; usually none. possible_ordnance for a munition or white phosphorus, fibrous_material for asbestos or a rock that often holds it, possible_toxic_mineral for a lead, mercury, arsenic, antimony or uranium mineral, unstable_face for a face that is shedding rock. With fibres or a toxic mineral, choose no test that raises dust or uses acid; with an unstable face, none at the face. Such steps are removed.
+- hazards: each that would apply if any of your candidates were right; usually none. ${HAZARD_DEFINITIONS} Such steps are removed.
 - noteAnswer: ${noteAnswer}
 - comparison: ${comparison}
 - limitations: 1 to 3 things that this evidence cannot settle and that matter here, one sentence each. Leave out blur, missing scale and the number of photos, which are reported separately.

@@ -2,6 +2,9 @@ import { getCatalogEntry } from '../rules/fieldTests.js';
 import { listHazardNotices, listPermittedTests } from '../rules/hazards.js';
 import type { Hazard, ObservedEvidence } from '../schemas.js';
 
+export const HAZARD_DEFINITIONS =
+  'possible_ordnance for a munition or white phosphorus, fibrous_material for asbestos or a rock that often holds it, possible_toxic_mineral for a lead, mercury, arsenic, antimony or uranium mineral, unstable_face for a face that is shedding rock. With fibres or a toxic mineral, choose no test that raises dust or uses acid; with an unstable face, none at the face.';
+
 /** Escapes "<", so that no text inside `value` can close a data tag. */
 export function serializeData(value: unknown): string {
   return JSON.stringify(value).replaceAll('<', '\\u003c');

@@ -1,3 +1,4 @@
+import { InvalidOutputError } from '../../model/modelError.js';
 import { FIELD_TESTS, type FieldTest } from './fieldTests.js';
 import type { InterpretationOutput, VerificationStep } from '../outputSchemas.js';
 import { hazardSchema, type AnalysisResult, type Hazard, type HazardNotice } from '../schemas.js';
@@ -66,6 +67,17 @@ export function listHazardNotices(hazards: Hazard[]): HazardNotice[] {
 export function listPermittedTests(hazards: Hazard[]): FieldTest[] {
   const excludedTests = hazards.flatMap((hazard) => HAZARD_RULES[hazard].excludedTests);
   return FIELD_TESTS.filter((fieldTest) => !excludedTests.includes(fieldTest));
+}
+
+/** For free text, from which a test cannot be removed as a step can. */
+export function rejectUnsafeTests(fieldTests: FieldTest[], hazards: Hazard[]): void {
+  const permittedTests = listPermittedTests(hazards);
+  const unsafeTests = fieldTests.filter((fieldTest) => !permittedTests.includes(fieldTest));
+  if (unsafeTests.length > 0) {
+    throw new InvalidOutputError(
+      `A hazard excludes ${unsafeTests.join(', ')}. Suggest only these: ${permittedTests.join(', ')}.`,
+    );
+  }
 }
 
 /** Keeps the order of the steps, because findings refer to a step by its index. */
