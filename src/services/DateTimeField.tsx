@@ -1,8 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
+import dayjs, { extend } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE, typography } from '@/src/theme';
+
+extend(utc);
 
 const VALUE_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
@@ -22,13 +25,14 @@ export function SystemDateTimeField({
   value,
   onChange,
 }: DateTimeFieldProps): ReactElement {
-  // The unused half of the date is one at which no time zone changes its offset.
-  const date = dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-10T${value}`);
+  // Hermes and the system disagree about the past offsets of a time zone, so both use UTC.
+  const date = dayjs.utc(mode === 'date' ? value : `2001-01-01T${value}`);
   const pickerProps = {
     mode,
     value: date.toDate(),
+    timeZoneName: 'UTC',
     onValueChange: (_event: unknown, selectedDate: Date) =>
-      onChange(dayjs(selectedDate).format(VALUE_FORMATS[mode])),
+      onChange(dayjs.utc(selectedDate).format(VALUE_FORMATS[mode])),
   };
 
   if (Platform.OS === 'ios') {
@@ -51,7 +55,9 @@ export function SystemDateTimeField({
       onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true })}
       style={styles.button}
     >
-      <Text style={styles.text}>{text}</Text>
+      <Text maxFontSizeMultiplier={2} style={styles.text}>
+        {text}
+      </Text>
     </Pressable>
   );
 }
