@@ -8,6 +8,12 @@ import { Touchable } from '../ui/Touchable';
 
 export type Stage = (typeof STAGES)[number];
 
+/**
+ * React Native measures a pinned header at its unpinned position, higher up. With the default
+ * offset, any movement of the finger would count as leaving the tab.
+ */
+const PRESS_RETENTION_OFFSET = { bottom: Infinity };
+
 interface Props {
   currentStage: Stage;
   onSelect: (stage: Stage) => void;
@@ -22,6 +28,7 @@ export function StageBar({ currentStage, onSelect }: Props): ReactElement {
           role="tab"
           aria-selected={stage === currentStage}
           haptic="selection"
+          pressRetentionOffset={PRESS_RETENTION_OFFSET}
           onPress={() => onSelect(stage)}
           style={[styles.tab, stage === currentStage && { borderColor: colors[stage] }]}
         >

@@ -17,13 +17,21 @@ export function AppText({
   style,
   ...textProps
 }: Props): ReactElement {
-  const font = typography[variant];
+  const { lineHeight, ...font } = typography[variant];
   return (
     <Text
       // Headings start large, so they grow less with the system's text size.
       maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.5 : 2}
       {...textProps}
-      style={[styles.text, font, { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        styles.text,
+        font,
+        // With a fixed line height, iOS can shrink text that fits to 4 pt.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }

@@ -33,7 +33,13 @@ export function Dialog({ title, message, onClose, children }: Props): ReactEleme
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, safePadding]}
         >
-          <View testID="dialog" onAccessibilityEscape={onClose} style={styles.dialog}>
+          {/* A collapsed view is no native ancestor, so it would not receive the escape gesture. */}
+          <View
+            testID="dialog"
+            collapsable={false}
+            onAccessibilityEscape={onClose}
+            style={styles.dialog}
+          >
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

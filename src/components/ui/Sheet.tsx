@@ -50,7 +50,12 @@ export function Sheet({ title, overline, onClose, children }: Props): ReactEleme
 
   return (
     <SheetModal topInset={insets.top + spacing.lg} backdropComponent={Backdrop} onClose={onClose}>
-      <BottomSheetScrollView testID="sheet" onAccessibilityEscape={onClose}>
+      <BottomSheetScrollView
+        testID="sheet"
+        // With the keyboard open, the default would capture the first tap in a child's dialog.
+        keyboardShouldPersistTaps="handled"
+        onAccessibilityEscape={onClose}
+      >
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View style={styles.header}>
             <View style={styles.titles}>
