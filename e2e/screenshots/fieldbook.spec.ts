@@ -32,7 +32,7 @@ test('the sample account: list, search, filter and offline', async ({ page, cont
   await context.setOffline(true);
   await queueInvestigation(page, ['conglomerate']);
   await getButton(page, 'Back').click();
-  await expect(getVisibleText(page, 'Offline · read-only')).toBeVisible();
+  await expect(getVisibleText(page, 'Offline · this phone’s copy')).toBeVisible();
   await captureScreen(page, 'fieldbook-offline');
 });
 

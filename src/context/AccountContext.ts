@@ -6,6 +6,8 @@ import type { ConsentQueue } from '@/src/lib/consentQueue';
 import type { DraftStore } from '@/src/lib/drafts/draftStore';
 import type { FieldbookStore } from '@/src/lib/fieldbook/fieldbookStore';
 import type { SendFindings } from '@/src/lib/fieldbook/findingQueue';
+import type { FindingStore } from '@/src/lib/fieldbook/queuedFindings';
+import type { RequestIdStore } from '@/src/lib/fieldbook/requestIdStore';
 import type { MapAreaStore } from '@/src/lib/geology/mapAreaStore';
 import type { ImageCache } from '@/src/lib/photos/imageCache';
 import type { PurchaseQueue } from '@/src/lib/purchases/purchaseQueue';
@@ -24,6 +26,8 @@ export interface Account {
   imageCache: ImageCache;
   draftStore: DraftStore;
   fieldbookStore: FieldbookStore;
+  findingStore: FindingStore;
+  requestIdStore: RequestIdStore;
   sendFindings: SendFindings;
   mapAreaStore: MapAreaStore;
   purchaseQueue: PurchaseQueue;

@@ -2,7 +2,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/src/context/AccountContext';
 import { getRun, type Draft } from '@/src/lib/drafts/draft';
-import { getDraftStatus, getSendAttempt, type DraftStatus } from '@/src/lib/drafts/draftStatus';
+import { getDraftStatus, type DraftStatus } from '@/src/lib/drafts/draftStatus';
+import { getSendAttempt } from '@/src/lib/drafts/uploadQueue';
 import { useIsOnline } from '@/src/lib/queryClient';
 
 export function useDraftStatus(draft: Draft): DraftStatus {

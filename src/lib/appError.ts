@@ -23,7 +23,12 @@ type PhoneErrorCode =
 
 export type AppErrorCode = ErrorCode | PhoneErrorCode;
 
-const RETRYABLE_CODES: AppErrorCode[] = ['unauthorized', 'balance_reserved', 'draft_image_limit'];
+const RETRYABLE_CODES: AppErrorCode[] = [
+  'unauthorized',
+  'balance_reserved',
+  'draft_image_limit',
+  'images_missing',
+];
 
 /** An expected failure. `code` selects the text that the user sees; `message` is for developers. */
 export class AppError extends Error {

@@ -44,6 +44,14 @@ export function loseResponse(commitRequest: () => unknown) {
   throwNetworkError();
 }
 
+/** Returns an interceptor: the request takes effect at once, and its response waits for `delivery`. */
+export function delayResponse(delivery: Promise<void>): Interceptor {
+  return (commitRequest) => {
+    const response = commitRequest();
+    return delivery.then(() => response);
+  };
+}
+
 /** A handler that never responds, so that the request times out. */
 export function hangRequest() {
   return new Promise<never>(() => {});

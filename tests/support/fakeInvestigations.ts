@@ -26,6 +26,7 @@ export const UPLOAD_ROUTES = {
 
 const NOT_FOUND = createErrorResponse(404, 'not_found');
 const EDIT_CONFLICT = createErrorResponse(409, 'edit_conflict');
+const IMAGES_MISSING = createErrorResponse(409, 'images_missing');
 const BALANCE_FIELDS = { quick: 'quickScansRemaining', deep: 'creditBalance' } as const;
 const BALANCE_ERRORS = { quick: 'quota_exhausted', deep: 'insufficient_credit' };
 
@@ -45,6 +46,10 @@ export function completeRun({ serverData }: Context, record = serverData.records
   serverData.profile[BALANCE_FIELDS[record.mode]] -= 1;
   const result = buildResult({ analyzedImageIds: record.analyzedImageIds });
   return changeRecord(record, { status: 'complete', result });
+}
+
+function hasImages({ images }: Investigation, imageIds: string[]) {
+  return imageIds.every((imageId) => images.some(({ id }) => id === imageId));
 }
 
 function omitFinding({ findings }: Investigation, { resultId, stepIndex }: Record<string, string>) {
@@ -182,14 +187,18 @@ export function createInvestigationRoutes(serverData: ServerData): Routes {
       return changeRecord(record, { lat: null, lon: null, ...body, note: body.note || null });
     },
     [UPLOAD_ROUTES.upload]({ params, body }) {
-      const images = findInvestigation(params.id)?.images;
-      if (!images) return NOT_FOUND;
+      const record = findInvestigation(params.id);
+      if (!record) return NOT_FOUND;
       const [id] = body.getAll('id');
-      if (!images.some((image) => image.id === id)) images.push(buildImage({ id }));
-      return images.find((image) => image.id === id);
+      if (!hasImages(record, [id])) {
+        if (record.status !== 'uploading') return createErrorResponse(409, 'already_submitted');
+        record.images.push(buildImage({ id }));
+      }
+      return record.images.find((image) => image.id === id);
     },
     [UPLOAD_ROUTES.save]: createEditHandler((record, { body }) => {
       if (record.status !== 'uploading') return {};
+      if (!hasImages(record, body.imageIds)) return IMAGES_MISSING;
       finishUpload(record, body.imageIds);
       return { status: 'draft', savedAt: NOW };
     }),
@@ -198,9 +207,16 @@ export function createInvestigationRoutes(serverData: ServerData): Routes {
       if (acceptedRequests.has(body.runId)) return {};
       if (record.status === 'processing' || record.status === 'complete') return {};
       if (!serverData.profile.hasAiConsent) return createErrorResponse(403, 'consent_required');
-      if (serverData.profile[BALANCE_FIELDS[mode]] === 0) {
-        return createErrorResponse(402, BALANCE_ERRORS[mode]);
+      if (mode === 'quick' && body.imageIds.length > 1) {
+        return createErrorResponse(400, 'invalid_request');
       }
+      if (!hasImages(record, body.imageIds)) return IMAGES_MISSING;
+      const balance = serverData.profile[BALANCE_FIELDS[mode]];
+      if (balance === 0) return createErrorResponse(402, BALANCE_ERRORS[mode]);
+      const reservations = serverData.records.filter(
+        (other) => other.mode === mode && other.status === 'processing',
+      );
+      if (balance <= reservations.length) return createErrorResponse(402, 'balance_reserved');
       acceptedRequests.set(body.runId, record.id);
       finishUpload(record, body.imageIds);
       Object.assign(record, { ...PROCESSING, mode, analyzedImageIds: body.imageIds });

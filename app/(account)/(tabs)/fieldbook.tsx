@@ -85,7 +85,7 @@ export default function FieldbookScreen(): ReactElement {
         {hasControls && <FilterBar filter={filter} onChange={changeFilter} />}
         {!isOnline && (
           <View style={styles.offlineBadge}>
-            <Badge label="Offline · read-only" icon="cloud-offline-outline" />
+            <Badge label="Offline · this phone’s copy" icon="cloud-offline-outline" />
           </View>
         )}
         {hasEntries && matches.length === 0 && (

@@ -73,7 +73,7 @@ export function AttachTargetRow({ entry, unit, onAttached }: Props): ReactElemen
           <Icon name="checkmark-circle" size={24} color="success" />
         )}
       </Touchable>
-      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      {error && blocker !== 'attached' && <ErrorNotice errorCode={getErrorCode(error)} />}
     </View>
   );
 }

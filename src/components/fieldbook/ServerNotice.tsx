@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { getErrorCode } from '@/src/lib/appError';
-import { getSendAttempt } from '@/src/lib/drafts/draftStatus';
+import { getSendAttempt } from '@/src/lib/drafts/uploadQueue';
 import { useSyncStatus } from '@/src/lib/queries/fieldbook';
 import { refreshAccount } from '@/src/lib/session/account';
 import { RefreshNotice } from '../ui/RefreshNotice';

@@ -26,13 +26,33 @@ export const versionListingSchema = z.object({
 });
 export type VersionListing = z.infer<typeof versionListingSchema>;
 
+const receivedJsonByRecord = new WeakMap<Investigation, unknown>();
+
+const receivedRecordSchema = z.unknown().transform((json, context) => {
+  const { data: record, error } = zInvestigation.safeParse(json);
+  if (error) {
+    context.addIssue(error.message);
+    return z.NEVER;
+  }
+  receivedJsonByRecord.set(record, json);
+  return record;
+});
+
+/**
+ * Returns the JSON from which `record` was parsed. Parsing drops unknown fields and enum values, so
+ * this is what to store for a later version of the app.
+ */
+export function getReceivedJson(record: Investigation): unknown {
+  return receivedJsonByRecord.get(record) ?? record;
+}
+
 function requestInvestigation(
   api: ApiClient,
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
   path: string,
   data?: object,
 ): Promise<Investigation> {
-  return api.requestJson(zInvestigation, { method, url: `/investigations${path}`, data });
+  return api.requestJson(receivedRecordSchema, { method, url: `/investigations${path}`, data });
 }
 
 /** Requires 204, because a captive portal responds with 200 to any request. */
@@ -82,7 +102,7 @@ export function addTag(api: ApiClient, id: string, tag: string): Promise<Investi
 }
 
 export function removeTag(api: ApiClient, id: string, tag: string): Promise<Investigation> {
-  return api.requestJson(zInvestigation, {
+  return api.requestJson(receivedRecordSchema, {
     method: 'DELETE',
     url: `/investigations/${id}/tags`,
     params: { tag },
@@ -104,7 +124,7 @@ export async function listInvestigations(
   const params = { ids: ids.join(',') };
   const items = await api.requestJson(unparsedRecordsSchema, { url: '/investigations', params });
   return {
-    records: items.flatMap((item) => zInvestigation.safeParse(item).data ?? []),
+    records: items.flatMap((item) => receivedRecordSchema.safeParse(item).data ?? []),
     existingIds: items.map(({ id }) => id),
   };
 }

@@ -4,6 +4,7 @@ import type { Investigation } from '../api/generated/types.gen';
 import { uploadImage } from '../api/images';
 import { createInvestigation, saveInvestigation, submitInvestigation } from '../api/investigations';
 import { AppError, getErrorCode, isRejection, isRetryable, logBackgroundError } from '../appError';
+import type { ConsentQueue } from '../consentQueue';
 import type { ImageCache } from '../photos/imageCache';
 import { buildCreateRequest, getRun, listAnalyzedPhotoIds, type Draft } from './draft';
 import { isDraftCurrent, type DraftStore } from './draftStore';
@@ -14,8 +15,11 @@ export interface SenderDependencies {
   draftStore: DraftStore;
   imageCache: ImageCache;
   photoStorage: PhotoStorage;
-  saveRecord: (record: Investigation) => Promise<void>;
-  sendPendingConsent: () => Promise<void>;
+  consentQueue: ConsentQueue;
+  fieldbookStore: {
+    getRevision(): number;
+    saveRecords(records: Investigation[], requestRevision: number): Promise<void>;
+  };
   sendFindings: (recordId: string) => Promise<void>;
   refreshProfile: () => Promise<void>;
 }
@@ -50,9 +54,10 @@ async function uploadDraft(
 }
 
 async function storeRecord(
-  { imageCache, saveRecord }: SenderDependencies,
+  { imageCache, fieldbookStore }: SenderDependencies,
   draft: Draft,
   record: Investigation,
+  requestRevision: number,
 ): Promise<void> {
   for (const { id, storageKey } of record.images) {
     const photo = draft.photos.find((draftPhoto) => draftPhoto.id === id);
@@ -60,7 +65,7 @@ async function storeRecord(
     // The server has the photo, so a full disk must not keep the draft, whose deletion frees space.
     await imageCache.storeOriginal(photo.draftPath, storageKey).catch(logBackgroundError);
   }
-  await saveRecord(record);
+  await fieldbookStore.saveRecords([record], requestRevision);
 }
 
 /** Saves, submits or does both. The draft is deleted last, so an interruption loses nothing. */
@@ -68,6 +73,7 @@ async function commitDraft(
   dependencies: SenderDependencies,
   draft: Draft,
   uploadedRecord: Investigation,
+  requestRevision: number,
 ): Promise<void> {
   const { api, draftStore, refreshProfile } = dependencies;
   const run = getRun(draft);
@@ -92,12 +98,12 @@ async function commitDraft(
     if (!isRejection(error)) throw error;
     const isSaved = record.status === 'draft';
     await draftStore.compareAndSwap(draft, applyRejection(draft, error, isSaved));
-    if (isSaved) await storeRecord(dependencies, draft, record);
+    if (isSaved) await storeRecord(dependencies, draft, record, requestRevision);
     if (isRetryable(error)) throw error;
     // The rejection may mean that the cached balance or consent is stale.
     return refreshProfile().catch(logBackgroundError);
   }
-  await storeRecord(dependencies, draft, record);
+  await storeRecord(dependencies, draft, record, requestRevision);
   await draftStore.deleteSentDraft(draft.id);
 }
 
@@ -110,7 +116,9 @@ export async function sendDraft(
   queuedDraft: Draft,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const { draftStore } = dependencies;
+  const { consentQueue, draftStore, fieldbookStore } = dependencies;
+  const revision = fieldbookStore.getRevision();
+  const hasRun = getRun(queuedDraft) !== null;
   let draft = queuedDraft;
 
   /** Resolves to false when the user has changed or opened the draft meanwhile. */
@@ -122,11 +130,12 @@ export async function sendDraft(
 
   try {
     if (!(await replaceDraft(startUpload(draft)))) return;
-    await dependencies.sendPendingConsent();
+    if (hasRun) await consentQueue.sendPendingDecision();
     const record = await uploadDraft(dependencies, draft, onProgress);
     // The user may have withdrawn during the upload.
-    await dependencies.sendPendingConsent();
-    if (await replaceDraft(lockDraft(draft))) await commitDraft(dependencies, draft, record);
+    if (hasRun) await consentQueue.sendPendingDecision();
+    if (!(await replaceDraft(lockDraft(draft)))) return;
+    await commitDraft(dependencies, draft, record, revision);
   } catch (error) {
     const errorCode = getErrorCode(error);
     if (errorCode === 'investigation_deleted') await draftStore.deleteSentDraft(draft.id);

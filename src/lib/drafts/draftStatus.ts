@@ -1,20 +1,12 @@
 import { getErrorCode } from '../appError';
 import { ERRORS } from '../errorMessages';
 import type { WriteAttempt } from '../retryScheduler';
-import { isQueued, isSaveOnly, type Draft } from './draft';
-import { getQueueKey } from './uploadQueue';
+import { isSaveOnly, type Draft } from './draft';
 
 /** A draft's status as the user is told it. */
 export interface DraftStatus {
   kind: 'draft' | 'rejected' | 'queued' | 'uploading';
   summary: string;
-}
-
-export function getSendAttempt(
-  draft: Draft,
-  attempts: Record<string, WriteAttempt | undefined>,
-): WriteAttempt {
-  return (isQueued(draft) && attempts[getQueueKey(draft)]) || {};
 }
 
 export function getDraftStatus(

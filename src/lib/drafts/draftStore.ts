@@ -152,7 +152,8 @@ export async function loadDraftStore(
         await photoStorage.copyPhoto(sourceUri, draftPath).catch(throwStorageError);
         return draftPath;
       }),
-    openDraft: (draft) => runUserWrite(draft.id, () => changeState({ openDraft: draft })),
+    openDraft: (draft) =>
+      runUserWrite(draft.id, (storedDraft) => changeState({ openDraft: storedDraft ?? draft })),
     saveOpenDraft: (draft) =>
       runUserWrite(draft.id, () =>
         writeValue(openDraftKey, draft).finally(() => changeState({ openDraft: draft })),

@@ -1,32 +1,52 @@
 import { deleteInvestigation } from '../api/investigations';
-import type { QueuedWrite, RetryScheduler } from '../retryScheduler';
+import { getErrorCode, type AppErrorCode } from '../appError';
+import type { QueuedWrite, RetryScheduler, WriteAttempt } from '../retryScheduler';
 import { getRun, isQueued, type Draft } from './draft';
 import { sendDraft, type SenderDependencies } from './draftSender';
-import { isDraftCurrent } from './draftStore';
+import { isDraftCurrent, type DraftStore } from './draftStore';
+
+/** These reject any submit until a run in progress ends. */
+const CAPACITY_ERROR_CODES: AppErrorCode[] = ['model_busy', 'balance_reserved'];
 
 /** A new submit, or a change to Save only, does not inherit the backoff of an earlier run. */
-export function getQueueKey(draft: Draft): string {
+function getQueueKey(draft: Draft): string {
   return getRun(draft)?.id ?? `save/${draft.id}`;
 }
 
-function listWrites(dependencies: SenderDependencies): QueuedWrite[] {
-  const { api, draftStore } = dependencies;
-  const state = draftStore.state.getState();
-  const deletions = state.discardedIds.map((id) => ({
-    key: `delete/${id}`,
-    send: () => deleteInvestigation(api, id).then(() => draftStore.deleteSentDraft(id)),
-  }));
-  const uploads = [...state.drafts.values()]
-    .filter((draft) => isQueued(draft) && isDraftCurrent(state, draft))
-    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
-    .map((draft): QueuedWrite => ({
-      key: getQueueKey(draft),
-      send: (reportProgress) => sendDraft(dependencies, draft, reportProgress),
-    }));
-  return [...deletions, ...uploads];
+export function getSendAttempt(
+  draft: Draft,
+  attempts: Record<string, WriteAttempt | undefined>,
+): WriteAttempt {
+  return (isQueued(draft) && attempts[getQueueKey(draft)]) || {};
 }
 
-/** Deletes discarded drafts on the server, then sends queued drafts, oldest first. */
+/** Oldest first. Of the drafts that wait for capacity, only the oldest is retried. */
+function listSendableDrafts(draftStore: DraftStore, scheduler: RetryScheduler): Draft[] {
+  const state = draftStore.state.getState();
+  const drafts = [...state.drafts.values()]
+    .filter((draft) => isQueued(draft) && isDraftCurrent(state, draft))
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+
+  function needsCapacity(draft: Draft): boolean {
+    const { failure } = getSendAttempt(draft, scheduler.attempts.getState());
+    return CAPACITY_ERROR_CODES.includes(getErrorCode(failure?.error));
+  }
+
+  const oldestWaitingDraft = drafts.find(needsCapacity);
+  return drafts.filter((draft) => draft === oldestWaitingDraft || !needsCapacity(draft));
+}
+
+/** Deletes discarded drafts on the server, then sends queued drafts. */
 export function addUploadQueue(scheduler: RetryScheduler, dependencies: SenderDependencies): void {
-  scheduler.addQueue(dependencies.draftStore.state, () => listWrites(dependencies));
+  const { api, draftStore } = dependencies;
+  scheduler.addQueue(draftStore.state, () => [
+    ...draftStore.state.getState().discardedIds.map((id) => ({
+      key: `delete/${id}`,
+      send: () => deleteInvestigation(api, id).then(() => draftStore.deleteSentDraft(id)),
+    })),
+    ...listSendableDrafts(draftStore, scheduler).map((draft): QueuedWrite => ({
+      key: getQueueKey(draft),
+      send: (reportProgress) => sendDraft(dependencies, draft, reportProgress),
+    })),
+  ]);
 }

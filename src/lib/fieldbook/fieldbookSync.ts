@@ -17,8 +17,8 @@ export async function storeResponse(
   { fieldbookStore }: SyncDependencies,
   sendRequest: () => Promise<Investigation>,
 ): Promise<void> {
-  const snapshot = fieldbookStore.state.getState().serverRecords;
-  await fieldbookStore.saveRecords([await sendRequest()], snapshot);
+  const revision = fieldbookStore.getRevision();
+  await fieldbookStore.saveRecords([await sendRequest()], revision);
 }
 
 /**
@@ -33,9 +33,9 @@ export async function fetchRecords(
   let unreadableCount = 0;
   for (let start = 0; start < ids.length && !signal?.aborted; start += MAX_BATCH_SIZE) {
     const batchIds = ids.slice(start, start + MAX_BATCH_SIZE);
-    const snapshot = fieldbookStore.state.getState().serverRecords;
+    const revision = fieldbookStore.getRevision();
     const { records, existingIds } = await listInvestigations(api, batchIds);
-    await fieldbookStore.saveRecords(records, snapshot);
+    await fieldbookStore.saveRecords(records, revision);
     await fieldbookStore.deleteRecords(batchIds.filter((id) => !existingIds.includes(id)));
     unreadableCount += existingIds.length - records.length;
   }
@@ -51,6 +51,8 @@ export async function syncRecords(
   // Read before the request: a record that is stored meanwhile can be missing from the response.
   const { records: snapshot, listing: knownListing } = fieldbookStore.state.getState();
   const listing = await listInvestigationVersions(api, knownListing);
+  // The sync that replaced this one may have stored a newer listing.
+  if (signal.aborted) return 0;
   if (listing !== knownListing) await fieldbookStore.saveListing(listing);
 
   // Compared after a 304 too, because the store can change while the server's list does not.

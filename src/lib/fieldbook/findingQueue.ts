@@ -1,52 +1,51 @@
 import { setFinding } from '../api/investigations';
-import { isRetryable, logBackgroundError } from '../appError';
+import { getErrorCode } from '../appError';
 import type { QueuedWrite, RetryScheduler } from '../retryScheduler';
 import { fetchRecords, storeResponse, type SyncDependencies } from './fieldbookSync';
-import type { QueuedFinding } from './queuedFindings';
+import { getStepKey, type FindingStore, type QueuedFinding } from './queuedFindings';
 
-/** Resolves once the server has every queued finding of the record. A rejection is retryable. */
+/** Resolves once the server has every queued finding of the record. */
 export type SendFindings = (recordId: string) => Promise<void>;
 
-async function sendFinding(dependencies: SyncDependencies, queued: QueuedFinding): Promise<void> {
-  const { api, fieldbookStore } = dependencies;
+interface FindingDependencies extends SyncDependencies {
+  findingStore: FindingStore;
+}
+
+/** Sends what is queued for the step now, which may have changed since the write was listed. */
+async function sendFinding(dependencies: FindingDependencies, stepKey: string): Promise<void> {
+  const { api, findingStore } = dependencies;
+  const queued = findingStore.state
+    .getState()
+    .findings.find((item) => getStepKey(item) === stepKey);
+  if (!queued) return;
   try {
     await storeResponse(dependencies, () =>
       setFinding(api, queued.recordId, queued, queued.request),
     );
   } catch (error) {
-    if (isRetryable(error)) throw error;
-    // The server no longer has the record or its result, so the finding belongs to nothing.
-    logBackgroundError(error);
+    // The phone has the only copy, so it is dropped only when its record or result is gone.
+    if (getErrorCode(error) !== 'not_found') throw error;
     await fetchRecords(dependencies, [queued.recordId]);
   }
-  await fieldbookStore.dequeueFinding(queued);
+  await findingStore.deleteFindings((finding) => finding === queued);
 }
 
 /** Sends findings as they are queued. Returns a function that sends a record's without delay. */
 export function addFindingQueue(
   scheduler: RetryScheduler,
-  dependencies: SyncDependencies,
+  dependencies: FindingDependencies,
 ): SendFindings {
-  const { state } = dependencies.fieldbookStore;
+  const { state } = dependencies.findingStore;
 
-  function createWrite(recordId: string): QueuedWrite {
-    return {
-      key: `findings/${recordId}`,
-      async send() {
-        for (const queued of state.getState().queuedFindings) {
-          if (queued.recordId === recordId) await sendFinding(dependencies, queued);
-        }
-      },
-    };
+  function createWrite(queued: QueuedFinding): QueuedWrite {
+    const stepKey = getStepKey(queued);
+    return { key: `findings/${stepKey}`, send: () => sendFinding(dependencies, stepKey) };
   }
 
-  const sendNow = scheduler.addQueue(state, () =>
-    state.getState().queuedFindings.map(({ recordId }) => createWrite(recordId)),
-  );
+  const sendNow = scheduler.addQueue(state, () => state.getState().findings.map(createWrite));
   return async (recordId) => {
-    const hasFindings = state
-      .getState()
-      .queuedFindings.some((queued) => queued.recordId === recordId);
-    if (hasFindings) await sendNow(createWrite(recordId));
+    for (const queued of state.getState().findings) {
+      if (queued.recordId === recordId) await sendNow(createWrite(queued));
+    }
   };
 }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Finding, Investigation } from '../api/generated/types.gen';
 import { zFindingRequest } from '../api/generated/zod.gen';
+import { deleteValue, readValues, writeValue } from '../keyValueStorage';
+import { createWriteLock } from '../writeLock';
 
 /** The stored format. A change needs a migration. */
-export const queuedFindingSchema = z.object({
+const queuedFindingSchema = z.object({
   recordId: z.string(),
   resultId: z.string(),
   stepIndex: z.number(),
@@ -12,6 +15,16 @@ export const queuedFindingSchema = z.object({
   createdAt: z.string(),
 });
 export type QueuedFinding = z.infer<typeof queuedFindingSchema>;
+
+/** Holds each finding until the server has it, across restarts and sign-outs. */
+export interface FindingStore {
+  /** Changes only after the write has succeeded, because the phone has the only copy. */
+  state: StoreApi<{ findings: QueuedFinding[] }>;
+  /** Replaces what is queued for the same step. */
+  queueFinding(queued: QueuedFinding): Promise<void>;
+  deleteFindings(predicate: (queued: QueuedFinding) => boolean): Promise<void>;
+  closeWrites(): Promise<void>;
+}
 
 export function getStepKey({
   resultId,
@@ -45,4 +58,32 @@ export function applyQueuedFinding(record: Investigation, queued: QueuedFinding)
     isQueued: true,
   };
   return { ...record, findings: [...findings, finding] };
+}
+
+export async function loadFindingStore(userId: string): Promise<FindingStore> {
+  const directory = `${userId}/findings`;
+  const { runWrite, closeWrites } = createWriteLock();
+  const { values } = await readValues(directory, queuedFindingSchema);
+  const state = createStore(() => ({ findings: values }));
+
+  function listOtherSteps(queued: QueuedFinding): QueuedFinding[] {
+    return state.getState().findings.filter((other) => getStepKey(other) !== getStepKey(queued));
+  }
+
+  return {
+    state,
+    queueFinding: (queued) =>
+      runWrite(async () => {
+        await writeValue(`${directory}/${getStepKey(queued)}`, queued);
+        state.setState({ findings: [...listOtherSteps(queued), queued] });
+      }),
+    deleteFindings: (predicate) =>
+      runWrite(async () => {
+        for (const queued of state.getState().findings.filter(predicate)) {
+          await deleteValue(`${directory}/${getStepKey(queued)}`);
+          state.setState({ findings: listOtherSteps(queued) });
+        }
+      }),
+    closeWrites,
+  };
 }

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import type { GeoUnit } from '../api/generated/types.gen';
-import { createMapContext, listGeoUnits } from '../api/geology';
+import { listGeoUnits } from '../api/geology';
 import { getErrorCode, logBackgroundError } from '../appError';
 import { addGeoUnit } from '../fieldbook/attachments';
 import type { FieldbookEntry } from '../fieldbook/entries';
@@ -10,6 +10,7 @@ import type { Coordinates } from '../formatting';
 import { wrapLongitude } from '../geology/geometry';
 import { isAreaInView, type MapArea } from '../geology/mapAreaStore';
 import { refreshQueries, useIsOnline } from '../queryClient';
+import { createRecordActions } from './recordActions';
 
 export const GEO_UNITS_QUERY_KEY = ['geo-units'];
 
@@ -87,10 +88,11 @@ export function useNearbyUnits(point: Coordinates | null): NearbyUnits {
 }
 
 export async function attachGeoUnit(
-  { api, draftStore, fieldbookStore }: Account,
+  account: Account,
   { kind, id }: FieldbookEntry,
   unit: GeoUnit,
 ): Promise<void> {
-  if (kind === 'draft') await draftStore.updateDraft(id, (draft) => addGeoUnit(draft, unit));
-  else await fieldbookStore.saveRecords([await createMapContext(api, id, unit.id)]);
+  if (kind === 'draft')
+    await account.draftStore.updateDraft(id, (draft) => addGeoUnit(draft, unit));
+  else await createRecordActions(account, id).attachGeoUnit(unit.id);
 }

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import { getAccount, updateAccount } from '../api/accounts';
 import type { Profile, ProfileUpdate } from '../api/generated/types.gen';
-import { getErrorCode } from '../appError';
+import { isRetryable } from '../appError';
 import type { ConsentDecision } from '../consentQueue';
 
 export const PROFILE_QUERY_KEY = ['profile'];
@@ -63,7 +63,7 @@ export async function updateProfile(
   queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
 }
 
-/** An outdated agreement is dropped, so the user is asked again before the next analysis. */
+/** A rejected agreement is dropped, so the user is asked again before the next analysis. */
 export async function sendConsentDecision(
   account: ProfileAccount,
   decision: ConsentDecision,
@@ -71,7 +71,7 @@ export async function sendConsentDecision(
   try {
     await updateProfile(account, decision);
   } catch (error) {
-    if (getErrorCode(error) !== 'consent_outdated') throw error;
+    if (!decision.hasAiConsent || isRetryable(error)) throw error;
     await refreshProfile(account);
   }
 }

@@ -51,7 +51,7 @@ interface RecordActions {
 }
 
 export function createRecordActions(account: Account, id: string): RecordActions {
-  const { api, fieldbookStore } = account;
+  const { api, draftStore, fieldbookStore, findingStore, requestIdStore } = account;
 
   function getRecord(): Investigation {
     const record = fieldbookStore.state.getState().records.get(id);
@@ -77,7 +77,7 @@ export function createRecordActions(account: Account, id: string): RecordActions
   ): Promise<void> {
     await account.consentQueue.sendPendingDecision();
     await account.sendFindings(id);
-    const requestId = await fieldbookStore.reserveRequestId(id, intent);
+    const requestId = await requestIdStore.reserveRequestId(id, intent);
     try {
       await sendEdit(() => sendRequest(requestId));
     } catch (error) {
@@ -85,7 +85,7 @@ export function createRecordActions(account: Account, id: string): RecordActions
       refreshProfile(account).catch(logBackgroundError);
       if (!getRecord().followUps.some((followUp) => followUp.id === requestId)) throw error;
     }
-    await fieldbookStore.releaseRequestIds(id);
+    await requestIdStore.releaseRequestIds(id);
   }
 
   /** Retrying a follow-up that has failed is a new intent. */
@@ -121,7 +121,7 @@ export function createRecordActions(account: Account, id: string): RecordActions
       sendEdit(() => investigationsApi.deleteMapContext(api, id, mapContextId)),
     setFinding({ resultId, stepIndex }, request) {
       const createdAt = new Date().toISOString();
-      return fieldbookStore.queueFinding({ recordId: id, resultId, stepIndex, request, createdAt });
+      return findingStore.queueFinding({ recordId: id, resultId, stepIndex, request, createdAt });
     },
     startRun: async (options) =>
       sendModelRequest(`run/${getRecord().version}`, (runId) =>
@@ -150,6 +150,8 @@ export function createRecordActions(account: Account, id: string): RecordActions
           if (getErrorCode(error) !== 'investigation_deleted') throw error;
         });
       onDeleted();
+      // A saved record's draft may still be waiting to submit it.
+      await draftStore.deleteSentDraft(id).catch(logBackgroundError);
       await fieldbookStore.deleteRecords([id]);
     },
   };

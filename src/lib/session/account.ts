@@ -9,6 +9,8 @@ import { loadDraftStore } from '../drafts/draftStore';
 import { addUploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore } from '../fieldbook/fieldbookStore';
 import { addFindingQueue } from '../fieldbook/findingQueue';
+import { loadFindingStore } from '../fieldbook/queuedFindings';
+import { createRequestIdStore } from '../fieldbook/requestIdStore';
 import { createMapAreaStore } from '../geology/mapAreaStore';
 import { createImageCache } from '../photos/imageCache';
 import { createPurchaseQueue } from '../purchases/purchaseQueue';
@@ -36,11 +38,18 @@ export async function loadAccount(
   const userId = initialProfile.id;
   const retryScheduler = createRetryScheduler(signal);
   const imageCache = createImageCache(userId, api, services);
-  const [consentQueue, draftStore, fieldbookStore] = await Promise.all([
+  const requestIdStore = createRequestIdStore(userId);
+  const [consentQueue, draftStore, findingStore] = await Promise.all([
     loadConsentQueue(userId, retryScheduler, (decision) => sendConsentDecision(account, decision)),
     loadDraftStore(userId, photoStorage),
-    loadFieldbookStore(userId, imageCache, retryScheduler),
+    loadFindingStore(userId),
   ]);
+  const fieldbookStore = await loadFieldbookStore(userId, {
+    findingStore,
+    imageCache,
+    requestIdStore,
+    retryScheduler,
+  });
   const account: Account = {
     userId,
     initialProfile,
@@ -51,7 +60,9 @@ export async function loadAccount(
     imageCache,
     draftStore,
     fieldbookStore,
-    sendFindings: addFindingQueue(retryScheduler, { api, fieldbookStore }),
+    findingStore,
+    requestIdStore,
+    sendFindings: addFindingQueue(retryScheduler, { api, fieldbookStore, findingStore }),
     mapAreaStore: createMapAreaStore(userId),
     purchaseQueue: createPurchaseQueue({
       userId,
@@ -62,13 +73,8 @@ export async function loadAccount(
     }),
   };
   addUploadQueue(retryScheduler, {
-    api,
-    draftStore,
-    imageCache,
+    ...account,
     photoStorage,
-    saveRecord: (record) => fieldbookStore.saveRecords([record]),
-    sendPendingConsent: consentQueue.sendPendingDecision,
-    sendFindings: account.sendFindings,
     refreshProfile: () => refreshProfile(account),
   });
   return account;
@@ -97,16 +103,6 @@ function refreshCreditsOnCharge(account: Account): () => void {
   });
 }
 
-/** A record hides its draft while the queue is finishing that. Deleting one deletes both. */
-function deleteDraftsWithRecords({ draftStore, fieldbookStore }: Account): () => void {
-  return fieldbookStore.state.subscribe(({ records }, previous) => {
-    for (const id of draftStore.state.getState().drafts.keys()) {
-      if (records.has(id) || !previous.records.has(id)) continue;
-      draftStore.deleteSentDraft(id).catch(logBackgroundError);
-    }
-  });
-}
-
 /** Starts the work that goes on whichever screen is open. Returns a function that stops it. */
 export function startBackgroundTasks(account: Account, services: Services): () => void {
   const { queryClient } = account;
@@ -118,7 +114,6 @@ export function startBackgroundTasks(account: Account, services: Services): () =
     watchThumbnails(account),
     account.purchaseQueue.watchPurchases(),
     refreshCreditsOnCharge(account),
-    deleteDraftsWithRecords(account),
     onlineManager.subscribe((isOnline) => isOnline && sendQueuedWrites(account)),
     focusManager.subscribe((isFocused) => isFocused && sendQueuedWrites(account)),
   ];

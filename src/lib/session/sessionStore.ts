@@ -45,10 +45,16 @@ export function createSessionStore(services: Services): SessionStore {
   async function stopAccount(account: Account, signOutReason: SignOutReason): Promise<void> {
     sessionController?.abort();
     state.setState({ account: null, signOutReason });
-    const { consentQueue, draftStore, fieldbookStore, imageCache, mapAreaStore } = account;
-    for (const writer of [consentQueue, draftStore, fieldbookStore, imageCache, mapAreaStore]) {
-      await writer.closeWrites();
-    }
+    const writers = [
+      account.consentQueue,
+      account.draftStore,
+      account.fieldbookStore,
+      account.findingStore,
+      account.requestIdStore,
+      account.imageCache,
+      account.mapAreaStore,
+    ];
+    for (const writer of writers) await writer.closeWrites();
   }
 
   /** The profile goes last: one without a token marks a cleanup that was interrupted. */
@@ -91,9 +97,11 @@ export function createSessionStore(services: Services): SessionStore {
     signal?: AbortSignal,
   ): ApiClient {
     function onUnauthorized(errorCode: AppErrorCode): void {
-      if (errorCode === 'account_deleted')
+      if (errorCode === 'account_deleted') {
         eraseAccount(userId, 'deleted').catch(logBackgroundError);
-      else closeSession(userId, 'expired').catch(logBackgroundError);
+      } else if (signal === sessionController?.signal) {
+        closeSession(userId, 'expired').catch(logBackgroundError);
+      }
     }
     return createApiClient(apiUrl, { sessionToken, signal, onUnauthorized });
   }

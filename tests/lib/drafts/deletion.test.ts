@@ -1,7 +1,13 @@
+import { createRecordActions } from '@/src/lib/queries/recordActions';
 import { buildDraft } from '../../support/builders';
-import { createErrorResponse, loseResponse } from '../../support/fakeApi';
+import { createErrorResponse, delayResponse, loseResponse } from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
-import { buildQueuedDraft, createUploadContext, launchSession } from '../../support/uploadContext';
+import {
+  buildQueuedDraft,
+  createDeferred,
+  createUploadContext,
+  launchSession,
+} from '../../support/uploadContext';
 
 const DELETE_ROUTE = 'DELETE /investigations/:id';
 
@@ -66,16 +72,55 @@ test('discarding a draft that never left the phone sends no request', async () =
   expect(context.api.listRequests(DELETE_ROUTE)).toEqual([]);
 });
 
-test('deleting a saved record deletes the draft that waits to submit it', async () => {
-  const draft = buildQueuedDraft({ photoCount: 2 });
-  const context = await createUploadContext({ drafts: [draft] });
-  context.api.setHandler(UPLOAD_ROUTES.submit, () =>
-    createErrorResponse(429, 'rate_limited', 3600),
-  );
-  const { fieldbookStore, listDrafts } = await launchSession(context);
+describe('a saved record whose draft waits to submit it', () => {
+  async function launchWithSavedDraft() {
+    const draft = buildQueuedDraft({ photoCount: 2 });
+    const context = await createUploadContext({ drafts: [draft] });
+    context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, () =>
+      createErrorResponse(503, 'model_busy', 5),
+    );
+    const session = await launchSession(context);
+    return { ...session, draft, context, actions: createRecordActions(session, draft.id) };
+  }
 
-  await fieldbookStore.deleteRecords([draft.id]);
-  await jest.advanceTimersByTimeAsync(0);
+  test('deleting the record deletes the draft', async () => {
+    const { actions, listDrafts } = await launchWithSavedDraft();
 
-  expect(listDrafts()).toEqual([]);
+    await actions.deleteRecord(jest.fn());
+
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test('a submit response that arrives after the deletion is ignored', async () => {
+    const { context, actions, listRecords } = await launchWithSavedDraft();
+    const delivery = createDeferred();
+    context.api.interceptRouteOnce(UPLOAD_ROUTES.submit, delayResponse(delivery.promise));
+    await jest.advanceTimersByTimeAsync(5000);
+
+    await actions.deleteRecord(jest.fn());
+    delivery.resolve();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listRecords()).toEqual([]);
+  });
+
+  test('a deletion on another phone deletes the draft at its next attempt', async () => {
+    const { draft, context, listDrafts } = await launchWithSavedDraft();
+    context.serverData.records = [];
+    context.serverData.deletedIds.add(draft.id);
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test('the draft is uploaded again if a restored backup lacks the record', async () => {
+    const { context, syncRecords, listRecords } = await launchWithSavedDraft();
+    context.serverData.records = [];
+
+    await syncRecords();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listRecords()).toMatchObject([{ status: 'complete', images: { length: 2 } }]);
+  });
 });

@@ -111,3 +111,12 @@ test('a photo that is removed only from the working copy keeps its file', async 
 
   expect(listPaths()).toEqual([draftPath]);
 });
+
+test('opening a stale copy of a draft opens the stored version', async () => {
+  const { draftStore, draft } = await launchWithStoredDraft();
+  await draftStore.compareAndSwap(draft, { ...draft, hasStartedUpload: true });
+
+  await draftStore.openDraft(draft);
+
+  expect(draftStore.state.getState().openDraft?.hasStartedUpload).toBe(true);
+});

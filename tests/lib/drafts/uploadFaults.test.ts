@@ -139,6 +139,7 @@ test.each([
   ['submit', 429, 'uncharged_run_limit'],
   ['upload', 429, 'upload_busy'],
   ['upload', 409, 'draft_image_limit'],
+  ['submit', 409, 'images_missing'],
 ] as const)(
   'a %s answered with %i %s stays queued and unlocked until its retry',
   async (step, status, code) => {
@@ -152,6 +153,41 @@ test.each([
     expect(listRecords()).toMatchObject([{ status: 'complete' }]);
   },
 );
+
+describe('50 queued runs while the model is busy', () => {
+  async function launchWithBusyModel() {
+    const context = await createUploadContext({
+      drafts: buildQueuedStops(50),
+      profile: { quickScansRemaining: 50 },
+    });
+    context.api.setHandler(UPLOAD_ROUTES.submit, () => createErrorResponse(503, 'model_busy', 5));
+    await launchSession(context);
+    return context;
+  }
+
+  test('every photo is uploaded', async () => {
+    const { api } = await launchWithBusyModel();
+
+    expect(api.listRequests(UPLOAD_ROUTES.upload)).toHaveLength(50);
+  });
+
+  test('only one submit is repeated', async () => {
+    const { api } = await launchWithBusyModel();
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(api.listRequests(UPLOAD_ROUTES.submit).length).toBe(51);
+  });
+
+  test('all are submitted once the model is free', async () => {
+    const { api, serverData } = await launchWithBusyModel();
+
+    api.restoreRoute(UPLOAD_ROUTES.submit);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(serverData.records).toHaveLength(50);
+  });
+});
 
 test('a long Retry-After of one draft does not delay the next', async () => {
   const context = await createUploadContext({ drafts: buildQueuedStops(2) });

@@ -155,9 +155,9 @@ test('a derived draft is created only after the queued findings of its source ar
   const drafts = [buildQueuedDraft({ mode: 'deep', sourceInvestigationId: source.id })];
   const context = await createUploadContext({ drafts, records: [source] });
   context.api.setHandler(UPLOAD_ROUTES.create, throwNetworkError);
-  const { fieldbookStore } = await launchSession(context);
+  const { findingStore } = await launchSession(context);
   context.api.setHandler(findingRoute, throwNetworkError);
-  await fieldbookStore.queueFinding({
+  await findingStore.queueFinding({
     recordId: source.id,
     resultId: source.result!.id,
     stepIndex: 0,

@@ -11,7 +11,6 @@ import { simulateFullDisk } from '../../support/storageFaults';
 import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
 
 const FINDING_ROUTE = 'PUT /investigations/.*/findings/:stepIndex';
-const CREDENTIAL = { provider: 'apple', subject: '1', identityToken: 'identity-token' } as const;
 const FIZZES = { kind: 'outcome', outcomeIndex: 0 } as const;
 
 /** Syncs a record with one test, whose finding on the server is `choices[0]`, and goes offline. */
@@ -164,25 +163,23 @@ test('a queued finding survives a restart', async () => {
 });
 
 test('a queued finding survives a sign-out', async () => {
-  const { record, sessionStore, setFinding, reconnect } = await launchOffline();
+  const { record, signOut, signIn, setFinding, reconnect } = await launchOffline();
   await setFinding(FIZZES);
-  await sessionStore.signOut();
+  await signOut();
   await reconnect();
 
-  await sessionStore.signIn(CREDENTIAL);
-  await jest.advanceTimersByTimeAsync(0);
+  await signIn();
 
   expect(record.findings).toMatchObject([{ text: 'Fizzes' }]);
 });
 
 test('a queued finding survives a 401', async () => {
-  const { context, record, sessionStore, setFinding, reconnect } = await launchOffline();
+  const { context, record, signIn, setFinding, reconnect } = await launchOffline();
   context.api.interceptRouteOnce(FINDING_ROUTE, () => createErrorResponse(401, 'unauthorized'));
   await setFinding(FIZZES);
   await reconnect();
 
-  await sessionStore.signIn(CREDENTIAL);
-  await jest.advanceTimersByTimeAsync(0);
+  await signIn();
 
   expect(record.findings).toMatchObject([{ text: 'Fizzes' }]);
 });
@@ -195,6 +192,16 @@ test('a queued finding is erased with a record that another phone deleted', asyn
   await reconnect();
 
   expect(await listFindingKeys()).toEqual([]);
+});
+
+test('a finding that the server rejects as invalid stays queued', async () => {
+  const { context, setFinding, reconnect, listRecords } = await launchOffline();
+  context.api.setHandler(FINDING_ROUTE, () => createErrorResponse(400, 'invalid_request'));
+  await setFinding(FIZZES);
+
+  await reconnect();
+
+  expect(listRecords()[0].findings).toMatchObject([{ text: 'Fizzes', isQueued: true }]);
 });
 
 describe('a finding in backoff', () => {

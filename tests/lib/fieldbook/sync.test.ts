@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildRecord, buildResult, USER_ID } from '../../support/builders';
+import { delayResponse } from '../../support/fakeApi';
 import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
 import { restoreWrites, simulateFullDisk } from '../../support/storageFaults';
 
@@ -57,7 +58,7 @@ test('a deletion on another phone removes the record and its thumbnail', async (
 
 test('a record added here and deleted elsewhere between two syncs is removed despite the 304', async () => {
   const { fieldbookStore, syncRecords, listRecords } = await launchWithRecords(0);
-  await fieldbookStore.saveRecords([buildRecord()]);
+  await fieldbookStore.saveRecords([buildRecord()], 0);
 
   await syncRecords();
 
@@ -67,7 +68,7 @@ test('a record added here and deleted elsewhere between two syncs is removed des
 test('a record submitted while the version list is in flight is kept', async () => {
   const { context, fieldbookStore, syncRecords, listRecords } = await launchWithRecords(0);
   context.api.setHandler('GET /investigations/versions', async () => {
-    await fieldbookStore.saveRecords([buildRecord()]);
+    await fieldbookStore.saveRecords([buildRecord()], 0);
     return [];
   });
 
@@ -79,8 +80,8 @@ test('a record submitted while the version list is in flight is kept', async () 
 test('an older version never replaces a newer one', async () => {
   const { records, fieldbookStore, listRecords } = await launchWithRecords(1);
 
-  await fieldbookStore.saveRecords([{ ...records[0], version: 3, title: 'Newer' }]);
-  await fieldbookStore.saveRecords([{ ...records[0], version: 2, title: 'Older' }]);
+  await fieldbookStore.saveRecords([{ ...records[0], version: 3, title: 'Newer' }], 0);
+  await fieldbookStore.saveRecords([{ ...records[0], version: 2, title: 'Older' }], 0);
 
   expect(listRecords()).toMatchObject([{ title: 'Newer' }]);
 });
@@ -99,6 +100,22 @@ test('a record deleted while a poll for it is in flight stays deleted', async ()
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listRecords()).toEqual([]);
+});
+
+test('the late version list of a replaced sync is ignored', async () => {
+  const { context, fieldbookStore, syncRecords } = await launchWithRecords(0);
+  const delivery = createDeferred();
+  context.serverData.records = [buildRecord()];
+  context.api.interceptRouteOnce('GET /investigations/versions', delayResponse(delivery.promise));
+  void syncRecords();
+  await jest.advanceTimersByTimeAsync(0);
+  context.serverData.records = [];
+  await syncRecords();
+
+  delivery.resolve();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(fieldbookStore.state.getState().listing?.versions).toEqual([]);
 });
 
 test('a failed sync is retried without a tap', async () => {
@@ -194,6 +211,14 @@ describe('with a newer server', () => {
 
   test('a record that cannot be parsed blocks no other', async () => {
     expect(await syncWithFields({ title: { en: 'Quarry block' } }, 119)).toHaveLength(119);
+  });
+
+  test('new values are stored as received, so that an updated app can read them', async () => {
+    const [{ id }] = await syncWithFields({ evidenceType: 'thin_section', weather: 'rain' });
+
+    const json = await AsyncStorage.getItem(`handlens/v1/${USER_ID}/cache/records/${id}`);
+
+    expect(JSON.parse(json!)).toMatchObject({ evidenceType: 'thin_section', weather: 'rain' });
   });
 
   test.each([

@@ -73,7 +73,8 @@ test('nothing can be written for an account after its deletion', async () => {
   await Promise.allSettled([
     session.draftStore.saveDraft(buildDraft()),
     session.draftStore.storePhoto('draft-1', 'photo-1', 'file:///picked.jpg'),
-    session.fieldbookStore.saveRecords([buildRecord()]),
+    session.fieldbookStore.saveRecords([buildRecord()], 0),
+    session.requestIdStore.reserveRequestId('record-1', 'run/1'),
     session.imageCache.storeThumbnail('a.jpg'),
     refreshProfile(session),
   ]);
@@ -159,6 +160,20 @@ test('a captive portal’s 401 does not end the session', async () => {
   context.api.setHandler('GET /account', () => new FakeResponse(401, '<html>Log in</html>'));
 
   const { sessionStore } = await launchSession(context);
+
+  expect(sessionStore.state.getState().account?.userId).toBe(USER_ID);
+});
+
+test('a late 401 to the sign-out request does not end the next session', async () => {
+  const context = await createUploadContext();
+  const response = createDeferred<FakeResponse>();
+  context.api.setHandler('DELETE /auth/session', () => response.promise);
+  const { sessionStore, signOut, signIn } = await launchSession(context);
+  await signOut();
+  await signIn();
+
+  response.resolve(createErrorResponse(401, 'unauthorized'));
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(sessionStore.state.getState().account?.userId).toBe(USER_ID);
 });

@@ -1,5 +1,7 @@
+import { queueSave } from '@/src/lib/drafts/draftTransitions';
 import { buildAgreement } from '@/src/lib/queries/profile';
-import { throwNetworkError } from '../../support/fakeApi';
+import { buildDraft } from '../../support/builders';
+import { createErrorResponse, throwNetworkError } from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import {
   buildQueuedStops,
@@ -104,4 +106,31 @@ test('a withdrawal made while the agreement is in flight precedes the submit', a
   agreement.resolve();
 
   expect(await reconnect(context)).toEqual(['draft']);
+});
+
+test('a failing consent request does not block Save only', async () => {
+  const { context, session } = await agreeOffline(0);
+  await session.draftStore.saveDraft(queueSave(buildDraft({ photoCount: 0 })));
+
+  context.api.setHandler('PATCH /account', () => createErrorResponse(500, 'internal_error'));
+
+  expect(await reconnect(context)).toEqual(['draft']);
+});
+
+test('a queued run is saved when its agreement gets a non-retryable error', async () => {
+  const { context } = await agreeOffline();
+
+  context.api.setHandler('PATCH /account', () => createErrorResponse(400, 'invalid_request'));
+
+  expect(await reconnect(context)).toEqual(['draft']);
+});
+
+test('a withdrawal that gets a non-retryable error stays queued', async () => {
+  const { context, session } = await agreeOffline(0);
+  await session.consentQueue.queueDecision(WITHDRAWAL);
+  context.api.setHandler('PATCH /account', () => createErrorResponse(400, 'invalid_request'));
+
+  await reconnect(context);
+
+  expect(session.consentQueue.state.getState().pendingDecision).toEqual(WITHDRAWAL);
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { buildDraft } from '../../support/builders';
+import { loadDraftStore } from '@/src/lib/drafts/draftStore';
+import { loadFindingStore } from '@/src/lib/fieldbook/queuedFindings';
+import { buildDraft, NOW, USER_ID } from '../../support/builders';
 import { throwNetworkError } from '../../support/fakeApi';
 import {
   doublePressButton,
@@ -8,8 +10,8 @@ import {
   pressDialogButton,
   setAppState,
 } from '../../support/flows';
-import { enterText, pressButton, renderApp } from '../../support/renderApp';
-import type { TestOptions } from '../../support/testContext';
+import { enterText, launchApp, pressButton, renderApp } from '../../support/renderApp';
+import { createTestContext, type TestOptions } from '../../support/testContext';
 
 async function openProfile(options: TestOptions = {}) {
   const context = await renderApp('/', options);
@@ -137,6 +139,46 @@ describe('signing out', () => {
     await pressButton('Sign out');
 
     expect(screen.getByText(/2 drafts will stay on this phone/)).toBeOnTheScreen();
+  });
+
+  test('the confirmation counts the queued findings that stay', async () => {
+    const context = await createTestContext({ isOnline: false });
+    const findingStore = await loadFindingStore(USER_ID);
+    await findingStore.queueFinding({
+      recordId: 'record-1',
+      resultId: 'result-1',
+      stepIndex: 0,
+      request: { kind: 'unclear' },
+      createdAt: NOW,
+    });
+    await launchApp(context, '/profile');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/1 queued finding will stay on this phone/)).toBeOnTheScreen();
+  });
+
+  test('the confirmation names an unsent withdrawal of consent', async () => {
+    await openProfile({ isOnline: false });
+    await pressButton('Privacy and AI');
+    await pressButton('Withdraw consent');
+    await pressButton('Back');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/Your withdrawal of consent has not been sent/)).toBeOnTheScreen();
+  });
+
+  test('the confirmation names an unsent deletion', async () => {
+    const draft = buildDraft({ hasStartedUpload: true });
+    const context = await createTestContext({ isOnline: false, drafts: [draft] });
+    const draftStore = await loadDraftStore(USER_ID, context.services.photoStorage);
+    await draftStore.discardDraft(draft.id);
+    await launchApp(context, '/profile');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/a deleted draft has not been erased yet/)).toBeOnTheScreen();
   });
 });
 

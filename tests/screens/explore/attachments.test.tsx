@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildDraft, buildRecord } from '../../support/builders';
-import { createErrorResponse } from '../../support/fakeApi';
+import { createErrorResponse, loseResponse } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { createTapEvent, doublePressButton } from '../../support/flows';
 import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
@@ -37,6 +37,15 @@ test('a unit attached to a saved investigation shows on its record', async () =>
     { params: { id: record.id }, body: { geoUnitId: 'dakota-group' } },
   ]);
   expect(await screen.findByText('Added after the analysis')).toBeOnTheScreen();
+});
+
+test('a unit whose response was lost shows as attached', async () => {
+  const { api } = await openPicker({ records: [buildRecord()] });
+  api.interceptRouteOnce(ATTACH_ROUTE, loseResponse);
+
+  await pressButton(/^Quarry block/);
+
+  expect(await screen.findByText('Already attached')).toBeOnTheScreen();
 });
 
 test('"Attached to" is gone once the unit has been removed from the record', async () => {

@@ -79,9 +79,9 @@ describe('the exported records', () => {
   test('include a finding that is still queued after a restart', async () => {
     const record = buildRecord();
     const context = await createUploadContext({ records: [record] });
-    const { fieldbookStore, sessionStore } = await launchSession(context);
+    const { findingStore, sessionStore } = await launchSession(context);
     context.setOnline(false);
-    await fieldbookStore.queueFinding({
+    await findingStore.queueFinding({
       recordId: record.id,
       resultId: record.result.id,
       stepIndex: 0,

@@ -37,7 +37,7 @@ test('a record that was never opened reads offline after a cold start, with each
 
 test('offline, editing is disabled and says why', async () => {
   await restartOffline();
-  expect(screen.getByText('Offline · read-only')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · this phone’s copy')).toBeOnTheScreen();
 
   await pressButton(/Quarry block/);
 
