@@ -71,6 +71,19 @@ test.describe('a full-length Deep result with portrait photos', () => {
     expect(await scrollView.evaluate(({ scrollHeight }) => scrollHeight)).toBeLessThan(2500);
   });
 
+  test('moves to the next photo and its marks on a swipe in the viewer', async ({ page }) => {
+    await getButton(page, 'Show photo 1').click();
+    const viewer = page.getByTestId('photo-viewer');
+    await expect(viewer.getByRole('button', { name: 'Mark 9' })).toBeVisible();
+
+    await viewer.hover({ position: { x: 300, y: 500 } });
+    await page.mouse.down();
+    await page.mouse.move(60, 500, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(viewer.getByRole('button', { name: /^Mark/ })).toHaveText(['10']);
+  });
+
   test('keeps the stage bar in view after it has scrolled to a stage', async ({ page }) => {
     await page.getByRole('tab', { name: 'Verification' }).click();
 

@@ -19,6 +19,10 @@ interface Props {
   onShowTests: () => void;
 }
 
+function formatTestPrompt(testName: string): string {
+  return testName.startsWith('Check ') ? testName : `Check it: ${testName.toLowerCase()}`;
+}
+
 function DeepAnalysisButton({ record }: Pick<Props, 'record'>): ReactElement {
   const { mutate, isPending, error } = useDeepDraft(record);
   return (
@@ -64,7 +68,7 @@ export function NextAction({ record, summary, onOpen, onShowTests }: Props): Rea
       <Button
         variant="verification"
         icon="flask-outline"
-        label={`Check it: ${nextStep.name.toLowerCase()}`}
+        label={formatTestPrompt(nextStep.name)}
         onPress={() => onOpen({ kind: 'test', resultId: result.id, stepIndex: nextStep.index })}
       />
     );

@@ -6,7 +6,6 @@ import {
   ResumableZoom,
   useTransformationState,
   type ResumableZoomRefType,
-  type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 import type { EvidenceImage } from '@/src/lib/api/generated/types.gen';
 import {
@@ -23,6 +22,7 @@ import { Photo } from '../ui/Photo';
 import { Mark, positionCircle } from './Mark';
 
 const MAX_SCALE = 8;
+const MIN_SWIPE_DISTANCE = 60;
 /** On screen, once the zoom has reached the feature. */
 const SPOTLIGHT_DIAMETER = 190;
 /** The spotlight shows more than a crop, because a point is approximate. */
@@ -75,14 +75,14 @@ export function ZoomableMarkedPhoto({
     zoomRef.current?.setTransformState({ scale, translateX, translateY });
   }, [scale, translateX, translateY, measuredHeight]);
 
-  function handleSwipe(direction: SwipeDirection): void {
-    'worklet';
-    if (direction === 'left') scheduleOnRN(onSwipe, 1);
-    if (direction === 'right') scheduleOnRN(onSwipe, -1);
+  // ResumableZoom's own `onSwipe` ignores any drag that is slower than a flick.
+  function handlePanEnd({ translationX }: { translationX: number }): void {
+    if (state.scale.get() === 1 && Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
+      onSwipe(translationX < 0 ? 1 : -1);
   }
 
   return (
-    <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} onUpdate={onUpdate} onSwipe={handleSwipe}>
+    <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} onUpdate={onUpdate} onPanEnd={handlePanEnd}>
       <View style={[frame, { marginTop: topInset }]}>
         <Photo photo={image} variant="zoomable" style={frame} />
         {areMarksVisible && focus && (
