@@ -1,6 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
-import { writeValue } from '@/src/lib/keyValueStorage';
 import storageV1 from '../../fixtures/storageV1.json';
 import {
   buildImage,
@@ -202,7 +202,8 @@ describe('a result without marks, descriptions or outcomes', () => {
 
 test('a result in version 1 storage opens offline, with its note under its step', async () => {
   const context = await createTestContext({ isOnline: false });
-  for (const [key, value] of Object.entries(storageV1.values)) await writeValue(key, value);
+  for (const [key, value] of Object.entries(storageV1.values))
+    await AsyncStorage.setItem(key, JSON.stringify(value));
 
   await launchApp(context, '/investigation/00000000-0000-4000-8000-000000000005');
 
