@@ -13,6 +13,7 @@ type PhoneErrorCode =
   | 'conversion_failed'
   | 'too_many_photos'
   | 'photo_missing'
+  | 'pdf_too_large'
   | 'location_not_granted'
   | 'location_denied'
   | 'location_disabled'

@@ -45,6 +45,10 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
     'This could not be saved on your phone. Free up some storage and try again.',
     'Waiting for free storage',
   ),
+  pdf_too_large: defineError(
+    'none',
+    'This is too much for one PDF. Narrow the dates or the search.',
+  ),
 
   unauthorized: defineError('none', 'Your session has ended. Sign in again.'),
   session_closed: defineError('none', 'You have been signed out. Sign in again.'),

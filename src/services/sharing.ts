@@ -3,11 +3,14 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { logBackgroundError, throwStorageError } from '@/src/lib/appError';
+import { AppError, logBackgroundError, throwStorageError } from '@/src/lib/appError';
 import { resizeImage } from './photoPicker';
 
 /** Android reports a share as finished while the receiving app may still be reading the file. */
 const FILE_RETENTION_MS = 60 * 60 * 1000;
+
+/** Android loads the HTML as a Base64 data URL, and silently drops one that exceeds 20 MiB. */
+const MAX_HTML_BYTES = 15_500_000;
 
 export interface EncodedPhoto {
   /** A JPEG without metadata. */
@@ -28,6 +31,7 @@ export interface Sharing {
   encodePhoto(uri: string, maxSidePx: number, quality: number): Promise<EncodedPhoto>;
   /** Returns a bundled font in Base64. */
   encodeFont(assetModule: number): Promise<string>;
+  /** Rejects with "pdf_too_large" when `html` exceeds MAX_HTML_BYTES. */
   sharePdf(fileName: string, html: string, page: PageLayout): Promise<void>;
   shareFile(fileName: string, text: string, mimeType: string): Promise<void>;
   shareText(text: string): Promise<void>;
@@ -72,6 +76,10 @@ export function createPhoneSharing(): Sharing {
       return new File(localUri ?? uri).base64();
     },
     async sharePdf(fileName, html, { width, height, margin }) {
+      const byteCount = new TextEncoder().encode(html).length;
+      if (byteCount > MAX_HTML_BYTES) {
+        throw new AppError('pdf_too_large', `html has ${byteCount} bytes, over ${MAX_HTML_BYTES}.`);
+      }
       const pdf = await printToFileAsync({
         html,
         width,

@@ -65,6 +65,14 @@ describe('a PDF', () => {
     });
   });
 
+  test('is rejected when its HTML exceeds 15.5 MB in UTF-8', async () => {
+    const html = 'é'.repeat(7_750_001);
+
+    await expect(createPhoneSharing().sharePdf('Fieldbook.pdf', html, PAGE)).rejects.toMatchObject({
+      code: 'pdf_too_large',
+    });
+  });
+
   test('is shared under its file name', async () => {
     await createPhoneSharing().sharePdf('Stop 6.pdf', '<p>Stop</p>', PAGE);
 

@@ -7,6 +7,8 @@ import type { ExportRecord } from './exportRecord';
 export const MAX_PDF_PHOTO_COUNT = 200;
 
 const PHOTO_SIDE_PX = 1200;
+/** Of all photos in Base64. The rest of the 15.5 MB that `sharePdf` accepts is for fonts and text. */
+const MAX_TOTAL_LENGTH = 12_000_000;
 
 interface PdfPhoto extends EncodedPhoto {
   isPreview: boolean;
@@ -22,7 +24,7 @@ interface EncodeOptions {
   onProgress: (photoIndex: number) => void;
 }
 
-/** The printer holds every photo in memory at once, so a large notebook is compressed more. */
+/** A large notebook is compressed more, so that its photos keep more pixels. */
 function getJpegQuality(photoCount: number): number {
   return photoCount <= MAX_PDF_PHOTO_COUNT / 2 ? 0.7 : 0.4;
 }
@@ -34,7 +36,15 @@ export async function encodePdfPhotos(
 ): Promise<PdfPhotos> {
   const encodedPhotos = new Map<string, PdfPhoto>();
   const quality = getJpegQuality(photos.length);
+  const maxLength = MAX_TOTAL_LENGTH / photos.length;
   let isServerReachable = true;
+
+  async function encodeWithinLimit(uri: string, sidePx: number): Promise<EncodedPhoto> {
+    const encoded = await sharing.encodePhoto(uri, sidePx, quality);
+    const areaFraction = maxLength / encoded.base64.length;
+    if (areaFraction >= 1) return encoded;
+    return encodeWithinLimit(uri, Math.floor(0.95 * sidePx * Math.sqrt(areaFraction)));
+  }
 
   async function findFullSizeUri(photo: PhotoReference): Promise<string | null> {
     if (!isServerReachable) return imageCache.findPhotoUri(photo, 'full');
@@ -54,9 +64,7 @@ export async function encodePdfPhotos(
     const fullSizeUri = await findFullSizeUri(photo);
     const uri = fullSizeUri ?? (await imageCache.findPhotoUri(photo, 'thumbnail'));
     if (uri === null) continue;
-    const encoded = await sharing
-      .encodePhoto(uri, PHOTO_SIDE_PX, quality)
-      .catch(logBackgroundError);
+    const encoded = await encodeWithinLimit(uri, PHOTO_SIDE_PX).catch(logBackgroundError);
     if (encoded) encodedPhotos.set(photo.id, { ...encoded, isPreview: fullSizeUri === null });
   }
   return encodedPhotos;
