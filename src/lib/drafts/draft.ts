@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import type { EvidenceType, InvestigationDraft } from '../api/generated/types.gen';
+import type { EvidenceType, Investigation, InvestigationDraft } from '../api/generated/types.gen';
 import { zAnalysisMode, zEvidenceType, zNote, zTitle } from '../api/generated/zod.gen';
 import { parseErrorCode } from '../errorMessages';
 import { createPhoneTime, type CaptureTime } from '../investigations/captureTime';
@@ -135,6 +135,15 @@ export function hasContent(draft: Draft): boolean {
     draft.photos.length + draft.geoUnits.length > 0 ||
     `${draft.title}${draft.note}`.trim() !== '' ||
     (draft.isLocationChosen && draft.location !== null)
+  );
+}
+
+/** True when `draft` has a photo, a title or a note that `record` does not. */
+export function hasUnsentContent({ photos, title, note }: Draft, record: Investigation): boolean {
+  return (
+    photos.some(({ id }) => !record.images.some((image) => image.id === id)) ||
+    !['', record.title].includes(title.trim()) ||
+    !['', record.note].includes(note.trim())
   );
 }
 

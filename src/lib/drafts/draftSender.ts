@@ -6,9 +6,9 @@ import { createInvestigation, saveInvestigation, submitInvestigation } from '../
 import { AppError, getErrorCode, isRejection, isRetryable, logBackgroundError } from '../appError';
 import type { ConsentQueue } from '../consentQueue';
 import type { ImageCache } from '../photos/imageCache';
-import { buildCreateRequest, getRun, listAnalyzedPhotoIds, type Draft } from './draft';
+import { buildCreateRequest, getRun, hasUnsentContent, isLocked, listAnalyzedPhotoIds, type Draft } from './draft';
 import { isDraftCurrent, type DraftStore } from './draftStore';
-import { applyRejection, lockDraft, rejectDraft, startUpload } from './draftTransitions';
+import { applyRejection, copyDraft, lockDraft, rejectDraft, startUpload } from './draftTransitions';
 
 export interface SenderDependencies {
   api: ApiClient;
@@ -132,6 +132,12 @@ export async function sendDraft(
     if (!(await replaceDraft(startUpload(draft)))) return;
     if (hasRun) await consentQueue.sendPendingDecision();
     const record = await uploadDraft(dependencies, draft, onProgress);
+    // A phone backup can restore a draft that has been sent since, and its record ignores changes.
+    if (record.status !== 'uploading' && !isLocked(draft) && hasUnsentContent(draft, record)) {
+      if (!isDraftCurrent(draftStore.state.getState(), draft)) return;
+      await draftStore.saveDraft(copyDraft(draft));
+      return await draftStore.deleteSentDraft(draft.id);
+    }
     // The user may have withdrawn during the upload.
     if (hasRun) await consentQueue.sendPendingDecision();
     if (!(await replaceDraft(lockDraft(draft)))) return;

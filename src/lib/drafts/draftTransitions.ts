@@ -41,6 +41,17 @@ export function keepDraft(editedDraft: Draft, storedDraft?: Draft): Draft {
   return isRunValid ? { ...editedDraft, status: storedDraft.status } : unqueueDraft(editedDraft);
 }
 
+/** Returns an unfinished draft with the same content, under IDs that the server does not have. */
+export function copyDraft(draft: Draft): Draft {
+  return {
+    ...draft,
+    id: randomUUID(),
+    status: { kind: 'unfinished' },
+    hasStartedUpload: false,
+    photos: draft.photos.map((photo) => ({ ...photo, id: randomUUID() })),
+  };
+}
+
 export function startUpload(draft: Draft): Draft {
   return draft.hasStartedUpload ? draft : { ...draft, hasStartedUpload: true };
 }

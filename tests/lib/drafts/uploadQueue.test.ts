@@ -1,5 +1,5 @@
 import { unqueueDraft } from '@/src/lib/drafts/draftTransitions';
-import { buildDraft, NOW, USER_ID } from '../../support/builders';
+import { buildDraft, buildImage, buildRecord, NOW, USER_ID } from '../../support/builders';
 import { throwNetworkError } from '../../support/fakeApi';
 import { buildTestedRecord } from '../../support/resultBuilders';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
@@ -172,4 +172,35 @@ test('a derived draft is created only after the queued findings of its source ar
   context.api.restoreRoute(findingRoute);
   await jest.advanceTimersByTimeAsync(60_000);
   expect(context.serverData.records).toHaveLength(2);
+});
+
+describe('a draft from a phone backup, which another phone has submitted since', () => {
+  /** The record has the title "Stop 1", no note and the draft's first photo. */
+  async function launchWithRestoredDraft(fields: Parameters<typeof buildDraft>[0]) {
+    const draft = buildQueuedDraft({ title: 'Stop 1', note: '', ...fields });
+    const images = [buildImage({ id: draft.photos[0].id })];
+    const record = buildRecord({ id: draft.id, title: 'Stop 1', note: null, images });
+    return launchSession(await createUploadContext({ drafts: [draft], records: [record] }));
+  }
+
+  test('it is deleted if the record has all of it', async () => {
+    const { listDrafts } = await launchWithRestoredDraft({});
+
+    expect(listDrafts()).toEqual([]);
+  });
+
+  test.each([{ note: 'Dips 40° east.' }, { title: 'Stop 1a' }])(
+    'its edit %j is kept in an unfinished draft',
+    async (fields) => {
+      const { listDrafts } = await launchWithRestoredDraft(fields);
+
+      expect(listDrafts()).toMatchObject([{ ...fields, status: { kind: 'unfinished' } }]);
+    },
+  );
+
+  test('the file of its added photo is kept', async () => {
+    const { imageCache, listDrafts } = await launchWithRestoredDraft({ photoCount: 2 });
+
+    expect(await imageCache.findPhotoUri(listDrafts()[0].photos[1], 'full')).not.toBeNull();
+  });
 });

@@ -1,4 +1,6 @@
-import { readStoredProfile, refreshProfile, updateProfile } from '@/src/lib/queries/profile';
+import { refreshProfile, updateProfile } from '@/src/lib/queries/profile';
+import { readStoredProfile } from '@/src/lib/session/storedProfile';
+import { delayResponse } from '../../support/fakeApi';
 import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
 
 test('a fetched profile is stored for an offline launch', async () => {
@@ -7,17 +9,14 @@ test('a fetched profile is stored for an offline launch', async () => {
 
   await launchSession(context);
 
-  expect(await readStoredProfile()).toMatchObject({ profile: { creditBalance: 7 } });
+  expect(await readStoredProfile()).toMatchObject({ creditBalance: 7 });
 });
 
 test('a slow profile response does not overwrite a later update', async () => {
   const context = await createUploadContext();
   const session = await launchSession(context);
   const delivery = createDeferred();
-  context.api.interceptRouteOnce('GET /account', (commitRequest) => {
-    const response = commitRequest();
-    return delivery.promise.then(() => response);
-  });
+  context.api.interceptRouteOnce('GET /account', delayResponse(delivery.promise));
 
   const refresh = refreshProfile(session);
   await jest.advanceTimersByTimeAsync(0);
@@ -26,5 +25,5 @@ test('a slow profile response does not overwrite a later update', async () => {
   await refresh;
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(await readStoredProfile()).toMatchObject({ profile: { displayName: 'Inge Lehmann' } });
+  expect(await readStoredProfile()).toMatchObject({ displayName: 'Inge Lehmann' });
 });
