@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { logBackgroundError } from '@/src/lib/appError';
-import { readLocationState, type LocationState } from '@/src/lib/location/locationState';
+import { readLocationState, type LocationState } from '@/src/lib/location/deviceLocation';
 import { useIsForeground } from '@/src/lib/queryClient';
 
 const QUERY_KEY = ['user-location'];

@@ -21,12 +21,8 @@ export function formatDate(timestamp: string): string {
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }
 
-function formatTime(timestamp: string): string {
-  return dayjs(timestamp).format('HH:mm');
-}
-
 export function formatDateTime(timestamp: string): string {
-  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+  return `${formatDate(timestamp)}, ${dayjs(timestamp).format('HH:mm')}`;
 }
 
 export function formatCoordinates({ lat, lon }: Coordinates): string {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import { throwStorageError } from './appError';
 
-/** "v1" is the format version of every stored value. */
+/** "v1" is the version of the key layout. A value of an older format is migrated by its schema. */
 const KEY_PREFIX = 'handlens/v1/';
 
 function parseValue<Value>(json: string | null, schema: z.ZodType<Value>): Value | undefined {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
-import { useDraftStatus } from '@/src/hooks/useDraftStatus';
+import { useDraftStatus } from '@/src/hooks/useDrafts';
 import { getErrorCode } from '@/src/lib/appError';
 import { getRun, isQueued, type Draft } from '@/src/lib/drafts/draft';
 import { describeQueuedRequest } from '@/src/lib/drafts/draftStatus';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftWithRun } from '@/src/hooks/useDraftStatus';
+import { useDraftWithRun } from '@/src/hooks/useDrafts';
 import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';

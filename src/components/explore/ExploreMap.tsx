@@ -12,7 +12,7 @@ import type { Coordinates } from '@/src/lib/formatting';
 import { findNearestPoint, findUnitAt } from '@/src/lib/geology/geometry';
 import { buildUnitFeatures } from '@/src/lib/geology/mapFeatures';
 import { playHaptic } from '@/src/lib/haptics';
-import type { LocationErrorCode } from '@/src/lib/location/locationState';
+import type { LocationErrorCode } from '@/src/lib/location/deviceLocation';
 import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { GeologyMapProps } from '@/src/services/geologyMap';
 import { colors, spacing } from '@/src/theme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/context/ServicesContext';
 import type { UserLocation } from '@/src/hooks/useUserLocation';
-import type { LocationErrorCode } from '@/src/lib/location/locationState';
+import type { LocationErrorCode } from '@/src/lib/location/deviceLocation';
 import { spacing } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { FeatureRow } from '../ui/FeatureRow';

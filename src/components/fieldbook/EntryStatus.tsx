@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftStatus, useDraftWithRun } from '@/src/hooks/useDraftStatus';
+import { useDraftStatus, useDraftWithRun } from '@/src/hooks/useDrafts';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
 import type { FieldbookEntry } from '@/src/lib/fieldbook/entries';

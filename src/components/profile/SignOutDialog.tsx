@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/src/context/AccountContext';
 import { useSessionStore } from '@/src/lib/session/SessionContext';
-import { useDraftCount } from '@/src/hooks/useDraftCount';
+import { useDraftCount } from '@/src/hooks/useDrafts';
 import { formatCount, formatList } from '@/src/lib/formatting';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

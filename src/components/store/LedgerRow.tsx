@@ -1,14 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LedgerEntry } from '@/src/lib/api/generated/types.gen';
-import { formatDateTime } from '@/src/lib/formatting';
-import { describeLedgerEntry, formatDelta } from '@/src/lib/purchases/ledger';
+import { formatCount, formatDateTime } from '@/src/lib/formatting';
+import { MODE_LABELS } from '@/src/lib/investigations/labels';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Skeleton } from '../ui/Skeleton';
 
 interface Props {
   entry: LedgerEntry;
+}
+
+function describeLedgerEntry({ reason, delta }: LedgerEntry): string {
+  switch (reason) {
+    case 'purchase':
+      return `Bought ${formatCount(delta, 'credit')}`;
+    case 'deep_used':
+      return MODE_LABELS.deep;
+    case 'refund':
+      return delta > 0 ? 'Refund reversed' : 'Purchase refunded';
+    case 'unknown':
+      return 'Balance adjusted';
+  }
+}
+
+/** Returns "+3", "−1" or "0". */
+function formatDelta(delta: number): string {
+  if (delta === 0) return '0';
+  return `${delta > 0 ? '+' : '−'}${Math.abs(delta)}`;
 }
 
 export function LedgerRow({ entry }: Props): ReactElement {

@@ -1,7 +1,7 @@
 import type { Coordinates } from '../formatting';
 import type { ApiClient } from './client';
-import type { GeoUnit, Investigation } from './generated/types.gen';
-import { zCreateMapContextResponse, zListGeoUnitsResponse } from './generated/zod.gen';
+import type { GeoUnit } from './generated/types.gen';
+import { zListGeoUnitsResponse } from './generated/zod.gen';
 
 export const SEARCH_RADIUS_KM = 10;
 /** A lookup returns at most this many units, nearest first. */
@@ -14,16 +14,4 @@ export function listGeoUnits(
 ): Promise<GeoUnit[]> {
   const params = { lat, lon, radiusKm: SEARCH_RADIUS_KM };
   return api.requestJson(zListGeoUnitsResponse, { url: '/geounits', params, signal });
-}
-
-export function createMapContext(
-  api: ApiClient,
-  investigationId: string,
-  geoUnitId: string,
-): Promise<Investigation> {
-  return api.requestJson(zCreateMapContextResponse, {
-    method: 'POST',
-    url: `/investigations/${investigationId}/map-contexts`,
-    data: { geoUnitId },
-  });
 }

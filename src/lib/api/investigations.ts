@@ -4,12 +4,8 @@ import { parseResponseBody, type ApiClient } from './client';
 import type {
   Finding,
   FindingRequest,
-  FollowUpRequest,
   Investigation,
   InvestigationDraft,
-  InvestigationUpdate,
-  ObservationRequest,
-  ObservationUpdate,
   SaveRequest,
   SubmitRequest,
 } from './generated/types.gen';
@@ -46,13 +42,18 @@ export function getReceivedJson(record: Investigation): unknown {
   return receivedJsonByRecord.get(record) ?? record;
 }
 
-function requestInvestigation(
+export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** `path` is relative to /investigations. Every write there responds with the whole record. */
+export function requestInvestigation(
   api: ApiClient,
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+  method: WriteMethod,
   path: string,
   data?: object,
 ): Promise<Investigation> {
-  return api.requestJson(receivedRecordSchema, { method, url: `/investigations${path}`, data });
+  // A DELETE has no body.
+  const input = method === 'DELETE' ? { params: data } : { data };
+  return api.requestJson(receivedRecordSchema, { method, url: `/investigations${path}`, ...input });
 }
 
 /** Requires 204, because a captive portal responds with 200 to any request. */
@@ -87,26 +88,6 @@ export function submitInvestigation(
   request: SubmitRequest,
 ): Promise<Investigation> {
   return requestInvestigation(api, 'POST', `/${id}/submit`, request);
-}
-
-export function updateInvestigation(
-  api: ApiClient,
-  id: string,
-  update: InvestigationUpdate,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'PATCH', `/${id}`, update);
-}
-
-export function addTag(api: ApiClient, id: string, tag: string): Promise<Investigation> {
-  return requestInvestigation(api, 'POST', `/${id}/tags`, { tag });
-}
-
-export function removeTag(api: ApiClient, id: string, tag: string): Promise<Investigation> {
-  return api.requestJson(receivedRecordSchema, {
-    method: 'DELETE',
-    url: `/investigations/${id}/tags`,
-    params: { tag },
-  });
 }
 
 export function deleteInvestigation(api: ApiClient, id: string): Promise<void> {
@@ -145,22 +126,6 @@ export async function listInvestigationVersions(
   return { versions, etag: headers.etag?.toString() };
 }
 
-export function createFollowUp(
-  api: ApiClient,
-  id: string,
-  request: FollowUpRequest,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'POST', `/${id}/followups`, request);
-}
-
-export function createReassessment(
-  api: ApiClient,
-  id: string,
-  requestId: string,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'POST', `/${id}/reassessments`, { id: requestId });
-}
-
 /** A null `request` clears the finding. */
 export function setFinding(
   api: ApiClient,
@@ -172,39 +137,6 @@ export function setFinding(
   return request
     ? requestInvestigation(api, 'PUT', path, request)
     : requestInvestigation(api, 'DELETE', path);
-}
-
-export function createObservation(
-  api: ApiClient,
-  id: string,
-  request: ObservationRequest,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'POST', `/${id}/observations`, request);
-}
-
-export function updateObservation(
-  api: ApiClient,
-  id: string,
-  observationId: string,
-  update: ObservationUpdate,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'PATCH', `/${id}/observations/${observationId}`, update);
-}
-
-export function deleteObservation(
-  api: ApiClient,
-  id: string,
-  observationId: string,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'DELETE', `/${id}/observations/${observationId}`);
-}
-
-export function deleteMapContext(
-  api: ApiClient,
-  id: string,
-  mapContextId: string,
-): Promise<Investigation> {
-  return requestInvestigation(api, 'DELETE', `/${id}/map-contexts/${mapContextId}`);
 }
 
 export function createReport(api: ApiClient, id: string, reason: string): Promise<void> {

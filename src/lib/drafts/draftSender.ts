@@ -6,7 +6,14 @@ import { createInvestigation, saveInvestigation, submitInvestigation } from '../
 import { AppError, getErrorCode, isRejection, isRetryable, logBackgroundError } from '../appError';
 import type { ConsentQueue } from '../consentQueue';
 import type { ImageCache } from '../photos/imageCache';
-import { buildCreateRequest, getRun, hasUnsentContent, isLocked, listAnalyzedPhotoIds, type Draft } from './draft';
+import {
+  buildCreateRequest,
+  getRun,
+  hasUnsentContent,
+  isLocked,
+  listAnalyzedPhotoIds,
+  type Draft,
+} from './draft';
 import { isDraftCurrent, type DraftStore } from './draftStore';
 import { applyRejection, copyDraft, lockDraft, rejectDraft, startUpload } from './draftTransitions';
 

@@ -21,8 +21,8 @@ export interface EntryFields extends CaptureTime {
   photos: (PhotoReference & { id: string })[];
 }
 
-export type DraftEntry = EntryFields & { kind: 'draft'; draft: Draft };
-export type RecordEntry = EntryFields & { kind: 'record'; record: Investigation };
+type DraftEntry = EntryFields & { kind: 'draft'; draft: Draft };
+type RecordEntry = EntryFields & { kind: 'record'; record: Investigation };
 
 /** A row of the Fieldbook: a draft on this phone, or a record in the account. */
 export type FieldbookEntry = DraftEntry | RecordEntry;

@@ -53,7 +53,7 @@ const WORD_CHARACTERS = /^[\p{LC}\d]{2}$/u;
 
 const foldedCharacters = new Map<string, string>();
 
-export interface SearchTerm {
+interface SearchTerm {
   text: string;
   /** True for a quoted phrase, which matches whole words only. */
   isExact: boolean;

@@ -1,10 +1,10 @@
 import type { DevicePosition, LocationService } from '@/src/services/location';
-import { AppError } from '../appError';
+import { AppError, logBackgroundError } from '../appError';
 
 const POSITION_TIMEOUT_MS = 20_000;
 
 /** Reads the position with a timeout. The permission must already be granted. */
-export function readPosition(location: LocationService): Promise<DevicePosition> {
+function readPosition(location: LocationService): Promise<DevicePosition> {
   return new Promise((resolve, reject) => {
     function rejectAsUnavailable(cause?: unknown): void {
       reject(new AppError('location_unavailable', 'getPosition failed or timed out.', { cause }));
@@ -28,4 +28,28 @@ export async function locateDevice(location: LocationService): Promise<DevicePos
     throw new AppError(code, `The location permission is ${permission}.`);
   }
   return readPosition(location);
+}
+
+export type LocationErrorCode = 'undetermined' | 'denied' | 'disabled' | 'unavailable';
+
+export interface LocationState {
+  position: DevicePosition | null;
+  errorCode: LocationErrorCode | null;
+}
+
+/**
+ * Never requests the permission. This runs on each return to the foreground, and on Android a
+ * request itself sends the app to the background.
+ */
+export async function readLocationState(location: LocationService): Promise<LocationState> {
+  try {
+    const permission = await location.getPermission();
+    if (permission === 'undetermined') return { position: null, errorCode: 'undetermined' };
+    if (!(await location.isEnabled())) return { position: null, errorCode: 'disabled' };
+    if (permission === 'denied') return { position: null, errorCode: 'denied' };
+    return { position: await readPosition(location), errorCode: null };
+  } catch (error) {
+    logBackgroundError(error);
+    return { position: null, errorCode: 'unavailable' };
+  }
 }

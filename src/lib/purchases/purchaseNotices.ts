@@ -3,7 +3,7 @@ import { describeError, describeErrorCode } from '../errorMessages';
 import { formatCount } from '../formatting';
 import type { PurchaseState, TrackedPurchase } from './purchaseState';
 
-export interface PurchaseNotice {
+interface PurchaseNotice {
   tone: 'info' | 'success' | 'warning' | 'error';
   title: string;
   message: string;

@@ -13,7 +13,7 @@ import { LEDGER_PAGE_SIZE, listLedgerEntries } from '../api/store';
 import { listOffers, type PackOffer } from '../purchases/offers';
 import { refreshProfile } from './profile';
 
-export const LEDGER_QUERY_KEY = ['credits', 'ledger'];
+const LEDGER_QUERY_KEY = ['credits', 'ledger'];
 
 /** Reloads the balance, and then the ledger in the background. */
 export async function refreshCredits(account: Account): Promise<void> {

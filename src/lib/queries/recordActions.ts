@@ -8,8 +8,12 @@ import type {
   ObservationRequest,
   SubmitRequest,
 } from '../api/generated/types.gen';
-import { createMapContext } from '../api/geology';
-import * as investigationsApi from '../api/investigations';
+import {
+  createReport,
+  deleteInvestigation,
+  requestInvestigation,
+  type WriteMethod,
+} from '../api/investigations';
 import { AppError, getErrorCode, logBackgroundError } from '../appError';
 import { fetchRecords, storeResponse } from '../fieldbook/fieldbookSync';
 import { syncFieldbook } from './fieldbook';
@@ -66,20 +70,22 @@ export function createRecordActions(account: Account, id: string): RecordActions
     throw isDeleted ? new AppError('investigation_deleted', `Record ${id} was deleted.`) : error;
   }
 
-  function sendEdit(sendRequest: () => Promise<Investigation>): Promise<void> {
-    return storeResponse(account, sendRequest).catch(refetchAndThrow);
+  function sendEdit(method: WriteMethod, path: string, data?: object): Promise<void> {
+    return storeResponse(account, () =>
+      requestInvestigation(api, method, `/${id}${path}`, data),
+    ).catch(refetchAndThrow);
   }
 
   /** Every attempt with the same `intent` has the same request ID, until one is known to be accepted. */
   async function sendModelRequest(
     intent: string,
-    sendRequest: (requestId: string) => Promise<Investigation>,
+    sendRequest: (requestId: string) => Promise<void>,
   ): Promise<void> {
     await account.consentQueue.sendPendingDecision();
     await account.sendFindings(id);
     const requestId = await requestIdStore.reserveRequestId(id, intent);
     try {
-      await sendEdit(() => sendRequest(requestId));
+      await sendRequest(requestId);
     } catch (error) {
       // The balance or the consent may have changed.
       refreshProfile(account).catch(logBackgroundError);
@@ -96,54 +102,49 @@ export function createRecordActions(account: Account, id: string): RecordActions
   }
 
   function updateRecord(changes: ExpectedFields, expected: ExpectedFields): Promise<void> {
-    return sendEdit(() => investigationsApi.updateInvestigation(api, id, { ...changes, expected }));
+    return sendEdit('PATCH', '', { ...changes, expected });
   }
 
   return {
     updateRecord,
     updateText: (field, text, expectedText) =>
       updateRecord({ [field]: text || null }, { [field]: expectedText || null }),
-    addTag: (tag) => sendEdit(() => investigationsApi.addTag(api, id, tag)),
-    removeTag: (tag) => sendEdit(() => investigationsApi.removeTag(api, id, tag)),
-    saveObservation: (request, expectedText) =>
-      sendEdit(async () => {
-        // A repeated create changes nothing, so different text needs an update.
-        const record = await investigationsApi.createObservation(api, id, request);
-        const stored = record.userObservations.find((observation) => observation.id === request.id);
-        if (stored?.text === request.text) return record;
-        const update = { text: request.text, expectedText: expectedText || undefined };
-        return investigationsApi.updateObservation(api, id, request.id, update);
-      }),
-    deleteObservation: (observationId) =>
-      sendEdit(() => investigationsApi.deleteObservation(api, id, observationId)),
-    attachGeoUnit: (geoUnitId) => sendEdit(() => createMapContext(api, id, geoUnitId)),
-    deleteMapContext: (mapContextId) =>
-      sendEdit(() => investigationsApi.deleteMapContext(api, id, mapContextId)),
+    addTag: (tag) => sendEdit('POST', '/tags', { tag }),
+    removeTag: (tag) => sendEdit('DELETE', '/tags', { tag }),
+    async saveObservation(request, expectedText) {
+      await sendEdit('POST', '/observations', request);
+      // A repeated create changes nothing, so different text needs an update.
+      const stored = getRecord().userObservations.find((note) => note.id === request.id);
+      if (stored?.text === request.text) return;
+      const update = { text: request.text, expectedText: expectedText || undefined };
+      await sendEdit('PATCH', `/observations/${request.id}`, update);
+    },
+    deleteObservation: (observationId) => sendEdit('DELETE', `/observations/${observationId}`),
+    attachGeoUnit: (geoUnitId) => sendEdit('POST', '/map-contexts', { geoUnitId }),
+    deleteMapContext: (mapContextId) => sendEdit('DELETE', `/map-contexts/${mapContextId}`),
     setFinding({ resultId, stepIndex }, request) {
       const createdAt = new Date().toISOString();
       return findingStore.queueFinding({ recordId: id, resultId, stepIndex, request, createdAt });
     },
     startRun: async (options) =>
       sendModelRequest(`run/${getRecord().version}`, (runId) =>
-        investigationsApi.submitInvestigation(api, id, { ...options, runId }),
+        sendEdit('POST', '/submit', { ...options, runId }),
       ),
     async askFollowUp(question) {
       const failedId = findFailedId((followUp) => followUp.question === question);
       await sendModelRequest(`question/${failedId}/${question}`, (requestId) =>
-        investigationsApi.createFollowUp(api, id, { id: requestId, question }),
+        sendEdit('POST', '/followups', { id: requestId, question }),
       );
     },
     async requestReassessment() {
       const failedId = findFailedId(({ kind }) => kind === 'reassessment');
       await sendModelRequest(`reassessment/${failedId}/${getRecord().result?.id}`, (requestId) =>
-        investigationsApi.createReassessment(api, id, requestId),
+        sendEdit('POST', '/reassessments', { id: requestId }),
       );
     },
-    reportOutput: (reason) =>
-      investigationsApi.createReport(api, id, reason).catch(refetchAndThrow),
+    reportOutput: (reason) => createReport(api, id, reason).catch(refetchAndThrow),
     async deleteRecord(onDeleted) {
-      await investigationsApi
-        .deleteInvestigation(api, id)
+      await deleteInvestigation(api, id)
         .catch(refetchAndThrow)
         .catch((error: unknown) => {
           // The record is gone after a lost response, or after a deletion on another phone.

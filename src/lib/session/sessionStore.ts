@@ -1,18 +1,18 @@
 import { focusManager } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account } from '@/src/context/AccountContext';
 import type { Credential } from '@/src/services/identity';
 import type { Services } from '@/src/services/services';
-import { deleteSession, requestAccountDeletion } from '../api/accounts';
+import { createSession, deleteSession, requestAccountDeletion } from '../api/accounts';
 import { createApiClient, type ApiClient } from '../api/client';
-import type { Profile } from '../api/generated/types.gen';
+import type { Profile, SignInResponse } from '../api/generated/types.gen';
 import { AppError, logBackgroundError, type AppErrorCode } from '../appError';
-import { deleteValues } from '../keyValueStorage';
+import { deleteValue, deleteValues, readValue, writeValue } from '../keyValueStorage';
 import { deleteCachedImages } from '../photos/imageCache';
 import { refreshProfile } from '../queries/profile';
 import { loadAccount, startBackgroundTasks } from './account';
-import { exchangeCredential } from './signIn';
 import { deleteStoredProfile, readStoredProfile, writeStoredProfile } from './storedProfile';
 
 export type SignOutReason =
@@ -28,11 +28,24 @@ export interface SessionStore {
   /** Opens the stored session, if there is one, without a request. */
   restoreSession(): Promise<void>;
   signIn(credential: Credential): Promise<void>;
-  /** Clears the token, the cache and cached images. Drafts stay, under their owner's ID. */
+  /** Deletes the token and the cached data. Drafts and queued writes stay, under the user's ID. */
   signOut(account: Account): Promise<void>;
   deleteAccount(account: Account): Promise<void>;
   /** Ends requests and background tasks, and keeps the stored session. */
   stopSession(): void;
+}
+
+/** Apple gives the name only once, so it stays stored until the server has received it. */
+async function exchangeCredential(
+  apiUrl: string,
+  { subject, ...request }: Credential,
+): Promise<SignInResponse> {
+  const nameKey = `session/pending-name/${subject}`;
+  if (request.displayName) await writeValue(nameKey, request.displayName);
+  const displayName = await readValue(nameKey, z.string());
+  const response = await createSession(createApiClient(apiUrl), { ...request, displayName });
+  await deleteValue(nameKey);
+  return response;
 }
 
 export function createSessionStore(services: Services): SessionStore {

@@ -12,7 +12,7 @@ const granite = buildChallenge({ topic: 'Igneous', title: 'A quarry block' });
 const basalt = buildChallenge({ topic: 'Igneous', title: 'Beside the track' });
 const answeredFold = buildChallenge({ topic: 'Structures', attempt: buildAttempt() });
 
-test('an attempt updates the topic and leaves the streak unchanged', async () => {
+test('an attempt updates the topic’s progress on every screen', async () => {
   await renderLearn('/learn', { practice: [granite, basalt] });
   await pressButton('Igneous, 0 of 2 done');
   await pressButton('A quarry block, Not tried yet');
@@ -24,6 +24,17 @@ test('an attempt updates the topic and leaves the streak unchanged', async () =>
 
   await pressButton('Back');
   expect(screen.getByRole('button', { name: 'Igneous, 1 of 2 done' })).toBeOnTheScreen();
+});
+
+test('an attempt leaves the streak unchanged', async () => {
+  await renderLearn('/learn', { practice: [granite, basalt] });
+  await pressButton('Igneous, 0 of 2 done');
+  await pressButton('A quarry block, Not tried yet');
+
+  await submitAnswers();
+  await pressButton('Close');
+  await pressButton('Back');
+
   expect(await findChallengeCard('Read this road cut, 3-day streak')).toBeOnTheScreen();
 });
 

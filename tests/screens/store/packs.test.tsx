@@ -10,14 +10,24 @@ import {
   renderStore,
 } from '../../support/storeContext';
 
-test('shows the balance, what a credit buys and each pack’s prices', async () => {
+test('shows each pack’s price and unit price', async () => {
   await renderStore();
 
   expect(await screen.findByRole('button', { name: 'Buy 3 credits for £2.99' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Buy 10 credits for £7.99' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Buy 30 credits for £19.99' })).toBeEnabled();
   expect(screen.getByText(/0[.,]80.* each/)).toBeOnTheScreen();
+});
+
+test('shows what a credit buys', async () => {
+  await renderStore();
+
   expect(screen.getByText(/up to 6 photos, a comparison and 5\sfollow-ups/)).toBeOnTheScreen();
+});
+
+test('shows the balance', async () => {
+  await renderStore();
+
   expect(await findBalance(0)).toBeOnTheScreen();
 });
 

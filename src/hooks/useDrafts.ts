@@ -21,3 +21,10 @@ export function useDraftWithRun(investigationId: string): Draft | undefined {
   );
   return draft && getRun(draft) ? draft : undefined;
 }
+
+export function useDraftCount(): number {
+  return useStore(
+    useAccount().draftStore.state,
+    (state) => state.drafts.size + state.unreadableCount,
+  );
+}
