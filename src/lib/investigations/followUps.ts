@@ -14,7 +14,7 @@ export function canSendFollowUp(record: Investigation): boolean {
   return countRemainingFollowUps(record) > 0 && !hasPendingFollowUp(record);
 }
 
-/** True for a Deep Analysis with evidence that its result lacks, or an unfinished reassessment. */
+/** True for a Deep Analysis with evidence or a follow-up that is newer than its result. */
 export function shouldOfferReassessment(record: Investigation): boolean {
   const { mode, result, findings, userObservations, followUps, mapContexts } = record;
   if (mode !== 'deep' || !result) return false;
@@ -24,7 +24,6 @@ export function shouldOfferReassessment(record: Investigation): boolean {
       ({ createdAt }) => Date.parse(createdAt) > Date.parse(result.createdAt),
     ) ||
     mapContexts.some(({ isAddedAfterAnalysis }) => isAddedAfterAnalysis) ||
-    record.isNoteChangedAfterAnalysis ||
-    followUps.some(({ kind, status }) => kind === 'reassessment' && status !== 'answered')
+    record.isNoteChangedAfterAnalysis
   );
 }

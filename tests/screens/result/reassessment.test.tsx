@@ -10,6 +10,13 @@ import {
 } from '../../support/resultBuilders';
 import type { TestContext } from '../../support/testContext';
 
+const FAILED_REASSESSMENT = {
+  kind: 'reassessment',
+  status: 'failed',
+  answer: null,
+  failureCode: 'timeout',
+} as const;
+
 function openContradictedRecord(fields: Parameters<typeof buildTestedRecord>[0] = {}) {
   return openRecord(buildTestedRecord({ mode: 'deep', choices: { 0: 0, 1: 1 }, ...fields }));
 }
@@ -78,15 +85,25 @@ test('a test sheet that is open when the new result arrives saves to its own res
 });
 
 test('a failed reassessment says that it used no follow-up, and can be repeated', async () => {
-  const failure = { status: 'failed', answer: null, failureCode: 'timeout' } as const;
-
-  await openContradictedRecord({
-    followUps: [buildFollowUp({ kind: 'reassessment', ...failure })],
-  });
+  await openContradictedRecord({ followUps: [buildFollowUp(FAILED_REASSESSMENT)] });
 
   expect(screen.getByTestId('summary')).toHaveTextContent(/This did not use a follow-up\./);
   expect(getSummaryButton('Reassess · 1 follow-up')).toBeEnabled();
 });
+
+test.each([
+  ['before', '2027-01-08T12:00:00Z', 0],
+  ['after', '2027-01-10T12:00:00Z', 1],
+])(
+  'a reassessment that failed %s the result (%s) gives %i Reassess buttons',
+  async (_order, createdAt, expectedCount) => {
+    const followUps = [buildFollowUp({ ...FAILED_REASSESSMENT, createdAt })];
+
+    await openRecord(buildTestedRecord({ mode: 'deep', followUps }));
+
+    expect(screen.queryAllByRole('button', { name: /^Reassess/ })).toHaveLength(expectedCount);
+  },
+);
 
 test('Reassess is disabled at the follow-up limit', async () => {
   await openContradictedRecord({ followUpCount: 5 });
