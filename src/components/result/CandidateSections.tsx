@@ -155,7 +155,7 @@ export function CandidateSections({
   );
 }
 
-/** Stands in for the candidates during a run. */
+/** The placeholder for the candidates during a run. */
 export function PendingInterpretation({ hasStarted }: { hasStarted: boolean }): ReactElement {
   return (
     <Section

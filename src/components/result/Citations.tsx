@@ -15,14 +15,16 @@ interface Props {
 }
 
 export function Citations({ observationNumbers, observations, onOpen }: Props): ReactElement {
-  const cited = observations.filter(({ number }) => observationNumbers.includes(number));
+  const citedObservations = observations.filter(({ number }) =>
+    observationNumbers.includes(number),
+  );
   return (
     <View style={styles.citations}>
       <AppText variant="caption" color="textMuted" style={styles.label}>
         Based on
       </AppText>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        {cited.map((observation) => (
+        {citedObservations.map((observation) => (
           <Touchable
             key={observation.number}
             aria-label={`Show observation ${observation.number}`}

@@ -17,7 +17,7 @@ interface Props {
 export function LimitationsSection({ limitations, isCondensed }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isFolded = isCondensed && !isExpanded && limitations.length > MAX_UNFOLDED_COUNT;
-  const shown = isFolded ? limitations.slice(0, FOLDED_LIMITATION_COUNT) : limitations;
+  const visibleLimitations = isFolded ? limitations.slice(0, FOLDED_LIMITATION_COUNT) : limitations;
   const expandAction = {
     label: `Show all ${limitations.length}`,
     onPress: () => setIsExpanded(true),
@@ -29,7 +29,7 @@ export function LimitationsSection({ limitations, isCondensed }: Props): ReactEl
       action={isFolded ? expandAction : undefined}
     >
       <View style={styles.list}>
-        {shown.map((text, index) => (
+        {visibleLimitations.map((text, index) => (
           <View key={index} style={styles.limitation}>
             <AppText aria-hidden color="textMuted">
               •

@@ -1,20 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import type { EvidenceImage } from '@/src/lib/api/generated/types.gen';
 import type { MarkedObservation } from '@/src/lib/investigations/marks';
-import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { PreviewBadge } from '../ui/PreviewBadge';
 import { ScreenFooter } from '../ui/ScreenFooter';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { ViewerModal } from '../ui/ViewerModal';
 import { ZoomableMarkedPhoto } from './ZoomableMarkedPhoto';
-
-const HEADER_HEIGHT = TOUCH_TARGET_SIZE + 2 * spacing.sm;
 
 /** Previous and Next step through the items of the same kind. */
 export interface ViewerTarget {
@@ -32,8 +26,6 @@ interface Props {
 
 /** Full screen: one photo with its marks, or one observation in a spotlight. */
 export function ObservationViewer({ images, observations, target, onChange }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
-  const [viewport, handleLayout] = useLayoutSize();
   const [areMarksVisible, setAreMarksVisible] = useState(true);
 
   const isObservation = target.kind === 'observation';
@@ -50,92 +42,82 @@ export function ObservationViewer({ images, observations, target, onChange }: Pr
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onChange(null)}
+    <ViewerModal
+      currentPhoto={image}
+      renderViewport={(viewport, topInset) =>
+        image && (
+          <ZoomableMarkedPhoto
+            key={image.id}
+            image={image}
+            viewport={viewport}
+            topInset={topInset}
+            observations={observations}
+            focusPoint={observation?.point ?? null}
+            areMarksVisible={areMarksVisible}
+            onOpenObservation={(number) => onChange({ kind: 'observation', number })}
+            onSwipe={moveTarget}
+          />
+        )
+      }
+      headerContent={
+        hasMarks && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={areMarksVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={areMarksVisible ? 'Hide marks' : 'Show marks'}
+            onPress={() => setAreMarksVisible(!areMarksVisible)}
+          />
+        )
+      }
+      onClose={() => onChange(null)}
     >
-      <GestureHandlerRootView testID="photo-viewer" style={styles.viewer}>
-        <View testID="photo-viewport" onLayout={handleLayout} style={styles.viewport}>
-          {image && viewport.width > 0 && (
-            <ZoomableMarkedPhoto
-              key={image.id}
-              image={image}
-              viewport={viewport}
-              topInset={insets.top + HEADER_HEIGHT}
-              observations={observations}
-              focusPoint={observation?.point ?? null}
-              areMarksVisible={areMarksVisible}
-              onOpenObservation={(number) => onChange({ kind: 'observation', number })}
-              onSwipe={moveTarget}
-            />
-          )}
-          <View style={[styles.header, { top: insets.top }]}>
-            <ScreenHeader onClose={() => onChange(null)}>
-              {hasMarks && (
-                <Button
-                  isCompact
-                  variant="secondary"
-                  icon={areMarksVisible ? 'eye-off-outline' : 'eye-outline'}
-                  label={areMarksVisible ? 'Hide marks' : 'Show marks'}
-                  onPress={() => setAreMarksVisible(!areMarksVisible)}
-                />
-              )}
-            </ScreenHeader>
-            {image && <PreviewBadge photo={image} />}
-          </View>
-        </View>
-        {(isObservation || itemCount > 1) && (
-          <ScreenFooter>
-            <View style={styles.titleRow}>
-              <AppText role="heading" variant="overline" color="observation">
-                {title}
-              </AppText>
-              {observation && (
-                <AppText variant="caption" color="textMuted">
-                  {observation.point ? 'Position is approximate' : 'No single position'}
-                </AppText>
-              )}
-            </View>
+      {(isObservation || itemCount > 1) && (
+        <ScreenFooter>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="overline" color="observation">
+              {title}
+            </AppText>
             {observation && (
-              <ScrollView key={observation.number} style={styles.textArea}>
-                <AppText variant="bodyStrong" selectable style={styles.text}>
-                  {observation.text}
-                </AppText>
-              </ScrollView>
+              <AppText variant="caption" color="textMuted">
+                {observation.point ? 'Position is approximate' : 'No single position'}
+              </AppText>
             )}
-            <View style={styles.buttons}>
-              <Button
-                isCompact
-                variant="secondary"
-                icon="chevron-back"
-                label="Previous"
-                isDisabled={target.number === 1}
-                onPress={() => moveTarget(-1)}
-                style={styles.button}
-              />
-              <Button
-                isCompact
-                variant="secondary"
-                icon="chevron-forward"
-                label="Next"
-                isDisabled={target.number === itemCount}
-                onPress={() => moveTarget(1)}
-                style={[styles.button, styles.trailingIcon]}
-              />
-            </View>
-          </ScreenFooter>
-        )}
-      </GestureHandlerRootView>
-    </Modal>
+          </View>
+          {observation && (
+            <ScrollView key={observation.number} style={styles.textArea}>
+              <AppText variant="bodyStrong" selectable style={styles.text}>
+                {observation.text}
+              </AppText>
+            </ScrollView>
+          )}
+          <View style={styles.buttons}>
+            <Button
+              isCompact
+              variant="secondary"
+              icon="chevron-back"
+              label="Previous"
+              isDisabled={target.number === 1}
+              onPress={() => moveTarget(-1)}
+              style={styles.button}
+            />
+            <Button
+              isCompact
+              variant="secondary"
+              icon="chevron-forward"
+              label="Next"
+              isDisabled={target.number === itemCount}
+              onPress={() => moveTarget(1)}
+              style={[styles.button, styles.trailingIcon]}
+            />
+          </View>
+        </ScreenFooter>
+      )}
+    </ViewerModal>
   );
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: colors.page },
-  viewport: { flex: 1, overflow: 'hidden' },
-  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,7 +14,7 @@ const FOLDED_LINE_COUNT = 3;
 const SKELETON_WIDTHS = ['72%', '54%', '64%'] as const;
 
 interface Props {
-  /** Empty while the model is still looking. */
+  /** Empty until the observation call returns. */
   observations: MarkedObservation[];
   /** Also shortens each text while the list is folded. */
   isCondensed: boolean;
@@ -25,7 +25,9 @@ export function ObservationsSection({ observations, isCondensed, onOpen }: Props
   const [isExpanded, setIsExpanded] = useState(false);
   const isLoading = observations.length === 0;
   const isFolded = !isExpanded && observations.length > FOLDED_OBSERVATION_COUNT;
-  const shown = isFolded ? observations.slice(0, FOLDED_OBSERVATION_COUNT) : observations;
+  const visibleObservations = isFolded
+    ? observations.slice(0, FOLDED_OBSERVATION_COUNT)
+    : observations;
   return (
     <Section
       title="Observations"
@@ -34,7 +36,7 @@ export function ObservationsSection({ observations, isCondensed, onOpen }: Props
       caption={isLoading ? 'Looking closely…' : 'Made without your note'}
     >
       <View>
-        {shown.map((observation) => (
+        {visibleObservations.map((observation) => (
           <Touchable
             key={observation.number}
             aria-label={`Observation ${observation.number}: ${observation.text}`}

@@ -20,19 +20,19 @@ export function ReassessButton({ record, variant }: Props): ReactElement {
   const { send, isPending, error, consentSheet } = useModelRequest(
     useRecordActions(record.id).requestReassessment,
   );
-  const latest = record.followUps.findLast(({ kind }) => kind === 'reassessment');
-  const isRunning = isPending || latest?.status === 'pending';
-  const cost = countRemainingFollowUps(record) > 0 ? '1 follow-up' : 'no follow-ups left';
+  const lastAttempt = record.followUps.findLast(({ kind }) => kind === 'reassessment');
+  const isRunning = isPending || lastAttempt?.status === 'pending';
+  const costLabel = countRemainingFollowUps(record) > 0 ? '1 follow-up' : 'no follow-ups left';
   return (
     <>
-      {latest?.failureCode && (
-        <FollowUpFailure failureCode={latest.failureCode} retryError={error} />
+      {lastAttempt?.failureCode && (
+        <FollowUpFailure failureCode={lastAttempt.failureCode} retryError={error} />
       )}
       {error && !isRunning && <ErrorNotice errorCode={getErrorCode(error)} />}
       <Button
         variant={variant}
         icon="refresh"
-        label={isRunning ? 'Reassessing…' : `Reassess · ${cost}`}
+        label={isRunning ? 'Reassessing…' : `Reassess · ${costLabel}`}
         haptic="medium"
         isBusy={isRunning}
         isDisabled={!isOnline || !canSendFollowUp(record)}

@@ -38,14 +38,14 @@ test('no scroll view takes the first tap from a dialog in a sheet while the keyb
   ]);
 });
 
-test.each([['dialog', 'Quarry block. Edit title']])(
-  'the escape gesture of VoiceOver closes the %s',
-  async (testId, buttonName) => {
-    await openRecord();
-    await pressButton(buttonName);
+test.each([
+  ['dialog', 'Quarry block. Edit title'],
+  ['photo-viewer', 'Show observation 1'],
+])('the escape gesture of VoiceOver closes the %s', async (testId, buttonName) => {
+  await openRecord();
+  await pressButton(buttonName);
 
-    fireEvent(screen.getByTestId(testId), 'accessibilityEscape');
+  fireEvent(screen.getByTestId(testId), 'accessibilityEscape');
 
-    expect(screen.queryByTestId(testId)).not.toBeOnTheScreen();
-  },
-);
+  expect(screen.queryByTestId(testId)).not.toBeOnTheScreen();
+});
