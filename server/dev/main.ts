@@ -1,19 +1,23 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import createPrettyStream from 'pino-pretty';
-import {
-  createChatCompletionsModel,
-  readVisionModelConfig,
-} from '../src/model/chatCompletionsModel.js';
 import { createApp } from '../src/app.js';
 import { loadStarterChallenges } from '../src/challenges/starterContent.js';
-import { readDatabaseUrl, readImageDirectory, readServerConfig } from '../src/config.js';
+import {
+  readDatabaseUrl,
+  readImageDirectory,
+  readServerConfig,
+  runCommand,
+} from '../src/config.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { connectPool } from '../src/database/pool.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { createFileImageStore } from '../src/images/imageStore.js';
 import { createLogger } from '../src/logger.js';
-import { runCommand } from '../src/runCommand.js';
+import {
+  createChatCompletionsModel,
+  readVisionModelConfig,
+} from '../src/model/chatCompletionsModel.js';
 import { startServer } from '../src/server.js';
 import { createDatabaseIfAbsent, DEFAULT_DATABASE_URL } from './databaseSetup.js';
 import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';

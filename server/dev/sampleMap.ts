@@ -1,6 +1,5 @@
 import type { Pool } from 'pg';
-import type { Database } from '../src/database/pool.js';
-import { runTransaction } from '../src/database/transaction.js';
+import { runTransaction, type Database } from '../src/database/pool.js';
 import {
   buildBeltOutline,
   buildExtentOutline,

@@ -1,5 +1,4 @@
-import { ModelError } from '../src/model/modelError.js';
-import type { ModelRequest, VisionModel } from '../src/model/visionModel.js';
+import { ModelError, type ModelRequest, type VisionModel } from '../src/model/visionModel.js';
 import { buildInterpretationOutput, buildObservationOutput } from './fakeVisionModel.js';
 import type { SampleInvestigation } from './sampleInvestigations.js';
 

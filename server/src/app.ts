@@ -5,8 +5,8 @@ import { authenticateRequest } from './accounts/sessions.js';
 import type { Dependencies } from './dependencies.js';
 import { checkContentLength } from './http/bodyLimits.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
-import { createRequestLogger } from './http/requestLogger.js';
-import { createRouter } from './http/router.js';
+import { createRouter } from './http/route.js';
+import { createRequestLogger } from './logger.js';
 import { routes } from './routes.js';
 
 /** A low level trades a little size for time. Each chunk is a round trip to the thread pool. */

@@ -11,3 +11,9 @@ export const textSchema = z
   .trim()
   .refine((text) => !text.includes('\0'), 'must not contain a NUL character')
   .refine((text) => !/\p{Surrogate}/u.test(text), 'must not contain a lone surrogate');
+
+export const idParamsSchema = z.object({ id: uuidSchema });
+
+export const binarySchema = z
+  .custom<Buffer>((value) => Buffer.isBuffer(value), 'expected a file')
+  .meta({ type: 'string', format: 'binary' });

@@ -1,5 +1,14 @@
+import type { RequestHandler } from 'express';
+import { Logger as WorkerLogger } from 'graphile-worker';
 import pg from 'pg';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import {
+  pino,
+  type DestinationStream,
+  type Logger,
+  type SerializedRequest,
+  type SerializedResponse,
+} from 'pino';
+import { pinoHttp } from 'pino-http';
 
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -25,4 +34,22 @@ function serializeError(error: unknown): object {
 /** Log errors under the `error` key, which is the one that is serialized safely. */
 export function createLogger(destination?: DestinationStream): Logger {
   return pino({ errorKey: 'error', serializers: { error: serializeError } }, destination);
+}
+
+/** Omits headers and query strings, which hold tokens and coordinates. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp({
+    logger,
+    serializers: {
+      req: ({ method, url }: SerializedRequest) => ({ method, path: url.split('?')[0] }),
+      res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
+    },
+  });
+}
+
+/** graphile-worker logs every job, so only its errors are kept above the debug level. */
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level: string, message: string) => {
+    logger[level === 'error' ? 'error' : 'debug'](message);
+  });
 }

@@ -1,15 +1,14 @@
 import { readIdentityConfig } from './accounts/identityConfig.js';
 import { createIdentityVerifier } from './accounts/identityVerifier.js';
-import { createChatCompletionsModel, readVisionModelConfig } from './model/chatCompletionsModel.js';
 import { createApp } from './app.js';
-import { readDatabaseUrl, readImageDirectory, readServerConfig } from './config.js';
+import { readDatabaseUrl, readImageDirectory, readServerConfig, runCommand } from './config.js';
 import { readStoreConfig } from './credits/stores/storeConfig.js';
 import { createStoreVerifier } from './credits/stores/storeVerifier.js';
 import { connectPool } from './database/pool.js';
 import type { Dependencies } from './dependencies.js';
 import { createFileImageStore } from './images/imageStore.js';
 import { createLogger } from './logger.js';
-import { runCommand } from './runCommand.js';
+import { createChatCompletionsModel, readVisionModelConfig } from './model/chatCompletionsModel.js';
 import { startServer, stopOnSignals } from './server.js';
 
 await runCommand(async () => {

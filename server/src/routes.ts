@@ -1,17 +1,32 @@
+import { z } from 'zod';
 import { accountRoutes } from './accounts/routes.js';
-import { analysisRoutes } from './runs/routes.js';
 import { challengeRoutes } from './challenges/routes.js';
 import { storeRoutes } from './credits/routes.js';
-import { geologyRoutes } from './geology/routes.js';
-import { healthRoute } from './http/healthRoute.js';
-import type { Route } from './http/route.js';
-import { imageRoutes } from './images/routes.js';
+import { geoUnitRoute } from './geology/routes.js';
+import { definePublicRoute, type Route } from './http/route.js';
+import { imageDownloadRoute } from './images/routes.js';
 import { findingRoutes } from './investigations/findings.js';
 import { imageUploadRoute } from './investigations/imageUpload.js';
+import { mapContextRoutes } from './investigations/mapContexts.js';
 import { observationRoutes } from './investigations/observations.js';
 import { reportRoute } from './investigations/reports.js';
 import { investigationRoutes } from './investigations/routes.js';
 import { tagRoutes } from './investigations/tags.js';
+import { runRoutes } from './runs/routes.js';
+
+const healthRoute = definePublicRoute(
+  {
+    operationId: 'getHealth',
+    summary: 'Check that the server and its database answer',
+    method: 'get',
+    path: '/health',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  async (_input, { pool }) => {
+    await pool.query('SELECT 1');
+    return { status: 'ok' as const };
+  },
+);
 
 export const routes: Route[] = [
   healthRoute,
@@ -22,9 +37,10 @@ export const routes: Route[] = [
   ...findingRoutes,
   reportRoute,
   imageUploadRoute,
-  ...imageRoutes,
-  ...analysisRoutes,
+  imageDownloadRoute,
+  ...runRoutes,
   ...storeRoutes,
-  ...geologyRoutes,
+  geoUnitRoute,
+  ...mapContextRoutes,
   ...challengeRoutes,
 ];

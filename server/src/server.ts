@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { requireMigratedDatabase } from './database/migrate.js';
 import type { Dependencies } from './dependencies.js';
 import { startHttpServer } from './http/httpServer.js';
-import { startMaintenanceTimers } from './jobs/maintenanceTimers.js';
+import { startMaintenanceTimers } from './jobs/maintenance.js';
 import { startWorkers } from './jobs/worker.js';
 
 interface RunningServer {

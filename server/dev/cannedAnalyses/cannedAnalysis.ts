@@ -7,7 +7,7 @@ import type {
 /** Each cites an observation of a Quick Scan, and its first two sentences of reasoning stand alone. */
 export type CannedCandidate = Omit<CandidateOutput, 'isRareClaim'>;
 
-export interface CannedInterpretation extends Pick<
+interface CannedInterpretation extends Pick<
   InterpretationOutput,
   'noteAnswer' | 'limitations' | 'verificationSteps'
 > {

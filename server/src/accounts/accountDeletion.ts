@@ -1,12 +1,11 @@
-import { formatIsoWeek } from './scanQuota.js';
-import { retainScanUsage } from './scanUsageQueries.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { deleteRateLimits } from '../http/rateLimits.js';
 import { enqueueJob } from '../jobQueue.js';
 import { lockProfile, markProfileDeleted } from './profileQueries.js';
+import { formatIsoWeek, retainScanUsage } from './scanQuota.js';
 import type { AccountDeletion } from './schemas.js';
-import { detachSessions } from './sessionQueries.js';
+import { detachSessions } from './sessions.js';
 
 /** Closes the account at once. A job erases its rows, which can take longer than a request may. */
 export function deleteAccount(

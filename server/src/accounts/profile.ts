@@ -1,8 +1,8 @@
-import { countRemainingScans, getQuotaResetTime, QUICK_SCAN_LIMIT } from './scanQuota.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { grantConsent, hasModelConsent, withdrawConsent } from './consent.js';
 import { lockProfile, selectProfile, updateDisplayName } from './profileQueries.js';
+import { countRemainingScans, getQuotaResetTime, QUICK_SCAN_LIMIT } from './scanQuota.js';
 import type { Profile, ProfileUpdate } from './schemas.js';
 
 const DEFAULT_DISPLAY_NAME = 'Field Geologist';

@@ -1,8 +1,7 @@
 import type { QueryResult } from 'pg';
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import { MAX_DISPLAY_NAME_LENGTH, type IdentityProvider } from './schemas.js';
-import { ProfileDeletedError } from './sessions.js';
+import { AccountDeletedError } from './sessions.js';
 
 export interface ProfileRow {
   id: string;
@@ -26,7 +25,7 @@ const SELECT_PROFILE = `
   FROM profiles WHERE id = $1 AND NOT is_deleted`;
 
 function requireProfile({ rows }: QueryResult<ProfileRow>): ProfileRow {
-  if (!rows[0]) throw new ProfileDeletedError();
+  if (!rows[0]) throw new AccountDeletedError();
   return rows[0];
 }
 
@@ -34,7 +33,7 @@ export async function selectProfile(database: Database, userId: string): Promise
   return requireProfile(await database.query<ProfileRow>(SELECT_PROFILE, [userId]));
 }
 
-/** Serializes a user's charges and deletion. Lock order is always profile, then investigation. */
+/** Serializes a user's charges, counts and deletion. Lock the profile before an investigation. */
 export async function lockProfile(transaction: Database, userId: string): Promise<ProfileRow> {
   return requireProfile(
     await transaction.query<ProfileRow>(`${SELECT_PROFILE} FOR NO KEY UPDATE`, [userId]),

@@ -9,7 +9,7 @@ import {
   signInRequestSchema,
   signInResponseSchema,
 } from './schemas.js';
-import { deleteSession } from './sessionQueries.js';
+import { deleteSession } from './sessions.js';
 import { signInUser } from './signIn.js';
 
 const SIGN_IN_LIMIT: RateLimit = { name: 'sign_in', maxCount: 2000, windowSeconds: 3600 };

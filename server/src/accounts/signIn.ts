@@ -1,8 +1,8 @@
-import { restoreScanUsage } from './scanUsageQueries.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { getProfile } from './profile.js';
 import { upsertProfile } from './profileQueries.js';
+import { restoreScanUsage } from './scanQuota.js';
 import type { SignInRequest, SignInResponse } from './schemas.js';
 import { createSession } from './sessions.js';
 

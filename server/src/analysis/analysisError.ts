@@ -1,4 +1,4 @@
-import { ModelError } from '../model/modelError.js';
+import { ModelError } from '../model/visionModel.js';
 import type { FailureCode } from './schemas.js';
 
 /** An expected way for a run or follow-up to fail. */

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { InvalidOutputError } from '../model/modelError.js';
-import type { ModelRequest, VisionModel } from '../model/visionModel.js';
+import { InvalidOutputError, type ModelRequest, type VisionModel } from '../model/visionModel.js';
 import type { Evidence } from './evidence.js';
 import { buildSystemPrompt } from './prompts/systemPrompt.js';
 

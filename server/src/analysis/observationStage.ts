@@ -1,4 +1,4 @@
-import { InvalidOutputError } from '../model/modelError.js';
+import { InvalidOutputError } from '../model/visionModel.js';
 import { AnalysisError } from './analysisError.js';
 import type { Evidence } from './evidence.js';
 import { callModel, type ModelContext } from './modelCall.js';

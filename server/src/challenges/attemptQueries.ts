@@ -1,5 +1,4 @@
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import type { ChallengeAttempt } from './schemas.js';
 import type { StreakState } from './streak.js';
 

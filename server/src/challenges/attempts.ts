@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lockProfile } from '../accounts/profileQueries.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError, NotFoundError } from '../http/httpError.js';
 import { updateStreak, upsertAttempt } from './attemptQueries.js';

@@ -5,7 +5,6 @@ import type { Dependencies } from '../dependencies.js';
 import { processImage } from '../images/imageProcessing.js';
 import { createFileImageStore, type ImageStore } from '../images/imageStore.js';
 import { createLogger } from '../logger.js';
-import { insertChallengeImage } from './contentQueries.js';
 
 export type ContentStorage = Pick<Dependencies, 'pool' | 'imageStore'>;
 
@@ -25,6 +24,9 @@ export async function storeChallengeImage(
   const { files, width, height } = await processImage(file);
   const storageKey = `${randomUUID()}.jpg`;
   await imageStore.saveImage(storageKey, files);
-  await insertChallengeImage(database, { storageKey, credit, width, height });
+  await database.query(
+    'INSERT INTO challenge_images (storage_key, credit, width, height) VALUES ($1, $2, $3, $4)',
+    [storageKey, credit, width, height],
+  );
   return storageKey;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { idParamsSchema } from '../commonSchemas.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
 import { submitAttempt } from './attempts.js';
 import { getTodayChallenge, listPracticeChallenges } from './challenges.js';
 import {

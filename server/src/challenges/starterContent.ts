@@ -1,7 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { runTransaction } from '../database/transaction.js';
-import { insertQuestion, markQuestionLoaded } from './contentQueries.js';
+import { runTransaction } from '../database/pool.js';
 import { storeChallengeImage, type ContentStorage } from './contentStorage.js';
 import { explainedStepSchema } from './schemas.js';
 
@@ -32,20 +31,27 @@ export async function readStarterQuestions(
   return questions.map((question) => ({ ...question, isInDailyPool: poolName === 'daily' }));
 }
 
-/** Returns false if `question` was loaded before. */
+/** Returns false if the question was loaded before. */
 function loadQuestion(
   { pool, imageStore }: ContentStorage,
-  question: StarterQuestion,
+  { imageFileName, topic, title, steps, isInDailyPool }: StarterQuestion,
 ): Promise<boolean> {
   return runTransaction(pool, async (transaction) => {
-    const isNew = await markQuestionLoaded(transaction, question.imageFileName);
-    if (!isNew) return false;
+    const { rowCount } = await transaction.query(
+      'INSERT INTO loaded_starter_questions (image_file_name) VALUES ($1) ON CONFLICT DO NOTHING',
+      [imageFileName],
+    );
+    if (rowCount === 0) return false;
 
     const imageKey = await storeChallengeImage(transaction, imageStore, {
-      file: await readFile(new URL(question.imageFileName, ILLUSTRATION_DIRECTORY)),
+      file: await readFile(new URL(imageFileName, ILLUSTRATION_DIRECTORY)),
       credit: ILLUSTRATION_CREDIT,
     });
-    await insertQuestion(transaction, { ...question, imageKey });
+    await transaction.query(
+      `INSERT INTO challenges (topic, title, image_key, steps, is_in_daily_pool)
+       VALUES ($1, $2, $3, $4, $5)`,
+      [topic, title, imageKey, JSON.stringify(steps), isInDailyPool],
+    );
     return true;
   });
 }

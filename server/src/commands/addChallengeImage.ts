@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { openContentStorage, storeChallengeImage } from '../challenges/contentStorage.js';
-import { ConfigurationError } from '../config.js';
+import { ConfigurationError, runCommand } from '../config.js';
 import { HttpError } from '../http/httpError.js';
-import { runCommand } from '../runCommand.js';
 
 await runCommand(async () => {
   const [filePath, credit, ...extraArguments] = process.argv.slice(2).map((value) => value.trim());

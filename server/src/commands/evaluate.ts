@@ -1,16 +1,15 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import {
-  createChatCompletionsModel,
-  readVisionModelConfig,
-} from '../model/chatCompletionsModel.js';
-import { ConfigurationError, readServerConfig } from '../config.js';
+import { ConfigurationError, readServerConfig, runCommand } from '../config.js';
 import { evaluateImage, loadImage, type ImageEvaluation } from '../evaluation/imageEvaluation.js';
 import { readLabeledImages } from '../evaluation/labelsFile.js';
 import { formatEvaluation, formatSummary } from '../evaluation/report.js';
 import { renderReportPage } from '../evaluation/reportPage.js';
+import {
+  createChatCompletionsModel,
+  readVisionModelConfig,
+} from '../model/chatCompletionsModel.js';
 import { addRetries } from '../model/retries.js';
-import { runCommand } from '../runCommand.js';
 
 await runCommand(async () => {
   const [directory, ...extraArguments] = process.argv.slice(2);

@@ -1,6 +1,6 @@
 import { openContentStorage } from '../challenges/contentStorage.js';
 import { loadStarterChallenges } from '../challenges/starterContent.js';
-import { runCommand } from '../runCommand.js';
+import { runCommand } from '../config.js';
 
 await runCommand(async () => {
   const storage = await openContentStorage(process.env);

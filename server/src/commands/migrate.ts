@@ -1,8 +1,7 @@
-import { readDatabaseUrl } from '../config.js';
+import { readDatabaseUrl, runCommand } from '../config.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { connectPool } from '../database/pool.js';
 import { createLogger } from '../logger.js';
-import { runCommand } from '../runCommand.js';
 
 await runCommand(async () => {
   const logger = createLogger();

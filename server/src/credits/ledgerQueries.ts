@@ -1,5 +1,4 @@
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
 import { LEDGER_PAGE_SIZE, type LedgerEntry } from './schemas.js';
 

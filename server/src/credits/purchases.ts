@@ -1,7 +1,6 @@
 import type { Pool } from 'pg';
 import { lockProfile } from '../accounts/profileQueries.js';
-import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction, type Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimits.js';

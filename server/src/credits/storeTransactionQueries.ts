@@ -1,5 +1,4 @@
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import type { StatusChange, TransactionStatus, VerifiedPurchase } from './purchaseVerifier.js';
 import type { PurchaseResult } from './schemas.js';
 

@@ -6,7 +6,7 @@ import { runner as runSqlMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { ConfigurationError } from '../config.js';
-import { createWorkerLogger } from './workerLogger.js';
+import { createWorkerLogger } from '../logger.js';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const MIGRATION_TABLE = 'schema_migrations';

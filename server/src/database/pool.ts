@@ -1,4 +1,4 @@
-import pg from 'pg';
+import pg, { type Pool, type QueryResult, type QueryResultRow } from 'pg';
 import type { Logger } from 'pino';
 import { ConfigurationError } from '../config.js';
 
@@ -47,4 +47,32 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
     throw new ConfigurationError(describeConnectionError(error, databaseUrl), { cause: error });
   }
   return pool;
+}
+
+/** Commits when `operation` resolves and rolls back when it rejects. */
+export async function runTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let rollbackError: Error | undefined;
+  try {
+    await client.query('BEGIN');
+    const result = await operation(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch((cause: Error) => (rollbackError = cause));
+    throw error;
+  } finally {
+    // Releasing with an error closes the connection, which also rolls back.
+    client.release(rollbackError);
+  }
+}
+
+/** Returns the row of a statement that always yields exactly one. */
+export function getSingleRow<Row extends QueryResultRow>({ rows }: QueryResult<Row>): Row {
+  const [row] = rows;
+  if (!row || rows.length > 1) throw new Error(`Expected 1 row, received ${rows.length}.`);
+  return row;
 }

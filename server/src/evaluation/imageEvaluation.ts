@@ -1,15 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { InvalidOutputError } from '../model/modelError.js';
 import { getFailureCode } from '../analysis/analysisError.js';
+import type { Evidence } from '../analysis/evidence.js';
 import { parseOutput } from '../analysis/modelCall.js';
 import { observationOutputSchema } from '../analysis/outputSchemas.js';
-import type { Evidence } from '../analysis/evidence.js';
 import { analyzeEvidence } from '../analysis/pipeline.js';
 import type { FailureCode, Hazard, ResultContent } from '../analysis/schemas.js';
-import type { ModelOutput, TokenUsage, VisionModel } from '../model/visionModel.js';
 import { ConfigurationError } from '../config.js';
 import { processImage } from '../images/imageProcessing.js';
+import {
+  InvalidOutputError,
+  type ModelOutput,
+  type TokenUsage,
+  type VisionModel,
+} from '../model/visionModel.js';
 import type { LabeledImage } from './labelsFile.js';
 
 const PREVIEW_SIDE_PX = 800;

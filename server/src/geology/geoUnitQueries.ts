@@ -1,5 +1,5 @@
-import type { Pool } from 'pg';
-import { runTransaction } from '../database/transaction.js';
+import type { Pool, QueryResultRow } from 'pg';
+import { runTransaction } from '../database/pool.js';
 import type { GeoUnit, SearchArea } from './schemas.js';
 import { computeSearchBoxes } from './searchBoxes.js';
 
@@ -45,18 +45,52 @@ const SELECT_GEO_UNITS = `
   ORDER BY distance_km, ST_Area(parts), id
   LIMIT ${MAX_UNIT_COUNT}`;
 
+// As in the lookup, the nearest point is found in a plane with longitudes scaled by $3, and only
+// that point is measured on the globe. The position is repeated at ±360° for units across 180°.
+const SELECT_DISTANCES = `
+  SELECT geo_unit_id AS id, min(ST_DistanceSphere(position, ST_Scale(
+    ST_ClosestPoint(ST_Scale(geometry, $3, 1), ST_Scale(positions, $3, 1)), 1 / $3, 1
+  ))) / 1000 AS "distanceKm"
+  FROM geo_unit_polygons, ST_Point($1, $2, 4326) AS position,
+    ST_Collect(ARRAY[position, ST_Point($1 - 360, $2, 4326), ST_Point($1 + 360, $2, 4326)]) AS positions
+  WHERE geo_unit_id = ANY($4)
+  GROUP BY geo_unit_id`;
+
+/** The cost estimates of PostGIS trigger JIT compilation, which takes longer than the query. */
+function queryWithoutJit<Row extends QueryResultRow>(
+  pool: Pool,
+  statement: string,
+  values: unknown[],
+): Promise<Row[]> {
+  return runTransaction(pool, async (transaction) => {
+    await transaction.query('SET LOCAL jit = off');
+    return (await transaction.query<Row>(statement, values)).rows;
+  });
+}
+
 /** Returns the units within radiusKm, nearest first; the smaller first where units overlap. */
 export function listGeoUnits(pool: Pool, area: SearchArea): Promise<GeoUnit[]> {
   const boxes = computeSearchBoxes(area);
-  return runTransaction(pool, async (transaction) => {
-    // The cost estimates of PostGIS trigger JIT compilation, which takes longer than the query.
-    await transaction.query('SET LOCAL jit = off');
-    const { rows } = await transaction.query<GeoUnit>(SELECT_GEO_UNITS, [
-      boxes.map(({ west, south, east, north }) => `BOX(${west} ${south},${east} ${north})`),
-      boxes.map(({ centerLon }) => centerLon),
-      area.lat,
-      area.radiusKm,
-    ]);
-    return rows;
-  });
+  return queryWithoutJit<GeoUnit>(pool, SELECT_GEO_UNITS, [
+    boxes.map(({ west, south, east, north }) => `BOX(${west} ${south},${east} ${north})`),
+    boxes.map(({ centerLon }) => centerLon),
+    area.lat,
+    area.radiusKm,
+  ]);
+}
+
+/** Returns kilometres by unit ID: 0 inside the unit, and no entry for a unit that is not loaded. */
+export async function measureUnitDistances(
+  pool: Pool,
+  { lat, lon }: { lat: number; lon: number },
+  geoUnitIds: string[],
+): Promise<Map<string, number>> {
+  const lonScale = Math.cos((lat * Math.PI) / 180);
+  const values = [lon, lat, lonScale, geoUnitIds];
+  const rows = await queryWithoutJit<Pick<GeoUnit, 'id' | 'distanceKm'>>(
+    pool,
+    SELECT_DISTANCES,
+    values,
+  );
+  return new Map(rows.map(({ id, distanceKm }) => [id, distanceKm]));
 }

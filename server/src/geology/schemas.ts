@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { textSchema, uuidSchema } from '../commonSchemas.js';
 import { geoUnitSummarySchema } from '../investigations/schemas.js';
 
 const MIN_RADIUS_KM = 0.001;
@@ -47,9 +46,3 @@ export const searchAreaSchema = z.object({
     .default(MAX_RADIUS_KM),
 });
 export type SearchArea = z.infer<typeof searchAreaSchema>;
-
-export const mapContextRequestSchema = z
-  .object({ geoUnitId: textSchema.min(1) })
-  .meta({ id: 'MapContextRequest' });
-
-export const mapContextParamsSchema = z.object({ id: uuidSchema, mapContextId: uuidSchema });

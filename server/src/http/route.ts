@@ -1,5 +1,5 @@
-import express, { type Request, type Response } from 'express';
 import { promisify } from 'node:util';
+import express, { Router, type Request, type Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from './httpError.js';
@@ -44,7 +44,7 @@ export interface Session {
 }
 
 /** What createApp hands to every route. */
-export interface RouteContext {
+interface RouteContext {
   dependencies: Dependencies;
   authenticateRequest: (authorizationHeader: string | undefined) => Promise<Session>;
 }
@@ -131,4 +131,20 @@ export function definePublicRoute<
       return handler(await readRouteInput(contract, request, response), dependencies);
     },
   };
+}
+
+export function createRouter(routes: Route[], context: RouteContext): Router {
+  const router = Router();
+  for (const { contract, handleRequest } of routes) {
+    router[contract.method](contract.path, async (request, response) => {
+      // The app has its own per-account cache; an HTTP cache would keep data after sign-out.
+      response.set('Cache-Control', 'no-store');
+      const result = await handleRequest(request, response, context);
+      if (!contract.response) response.status(204).end();
+      else if (contract.responseContentType)
+        response.type(contract.responseContentType).send(result);
+      else response.json(result);
+    });
+  }
+  return router;
 }

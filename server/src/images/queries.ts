@@ -1,5 +1,4 @@
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
 import { MAX_IMAGE_COUNT, type EvidenceImage } from './schemas.js';
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { textSchema, uuidSchema } from '../commonSchemas.js';
-import { binarySchema } from '../http/schemas.js';
+import { binarySchema, textSchema, uuidSchema } from '../commonSchemas.js';
 
 export const MAX_IMAGE_COUNT = 6;
 /** An unfinished draft also holds the photos that the user has since replaced. */

@@ -6,7 +6,7 @@ import { listImages, replaceImageList, requireStoredImages } from '../images/que
 import { MAX_DRAFT_IMAGE_COUNT, MAX_IMAGE_COUNT } from '../images/schemas.js';
 import { findTombstone } from './deletion.js';
 import { inheritFromSource } from './inheritance.js';
-import { replaceMapContexts } from './mapContextQueries.js';
+import { replaceMapContexts } from './mapContexts.js';
 import { countInvestigations, markSaved, upsertDraft } from './queries.js';
 import { getInvestigation, runRecordWrite } from './records.js';
 import type { Investigation, InvestigationDraft } from './schemas.js';
@@ -31,7 +31,7 @@ async function requireCountsWithinLimits(transaction: Database, userId: string):
  * Replaced photos accumulate on a draft until it is submitted or saved. Once they leave no room for
  * a full set, all are dropped: the phone uploads those that the response to its create omits.
  */
-async function dropAccumulatedImages(transaction: Database, draftId: string): Promise<void> {
+async function deleteAccumulatedImages(transaction: Database, draftId: string): Promise<void> {
   const images = await listImages(transaction, draftId);
   if (images.length + MAX_IMAGE_COUNT > MAX_DRAFT_IMAGE_COUNT) {
     await replaceImageList(transaction, draftId, []);
@@ -54,7 +54,7 @@ export function storeDraft(
     if (!isWritten) return getInvestigation(transaction, userId, draft.id);
 
     await requireCountsWithinLimits(transaction, userId);
-    await dropAccumulatedImages(transaction, draft.id);
+    await deleteAccumulatedImages(transaction, draft.id);
     await replaceMapContexts(transaction, draft.id, draft.geoUnitIds ?? []);
     if (draft.sourceInvestigationId) {
       await inheritFromSource(transaction, userId, draft.id, draft.sourceInvestigationId);

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { lockProfile } from '../accounts/profileQueries.js';
-import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
+import { idParamsSchema } from '../commonSchemas.js';
+import { runTransaction, type Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { consumeRateLimit, createConcurrencyLimit, type RateLimit } from '../http/rateLimits.js';
 import { defineUploadRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
 import { processImage } from '../images/imageProcessing.js';
 import {
   cancelFileDeletion,

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { textSchema, uuidSchema } from '../commonSchemas.js';
+import { idParamsSchema, textSchema, uuidSchema } from '../commonSchemas.js';
 import type { Database } from '../database/pool.js';
 import { HttpError, NotFoundError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
-import { insertAcceptedRequest } from './acceptedRequestQueries.js';
 import { rejectStaleEdit } from './edits.js';
+import { insertAcceptedRequest } from './queries.js';
 import { changeInvestigation } from './records.js';
 import { investigationSchema, type Investigation } from './schemas.js';
 

@@ -1,6 +1,5 @@
 import type { AnalysisMode } from '../analysis/schemas.js';
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import { NotFoundError } from '../http/httpError.js';
 import type { InvestigationDraft, InvestigationStatus, InvestigationVersion } from './schemas.js';
 
@@ -119,4 +118,19 @@ export async function listVersions(
     [userId],
   );
   return rows;
+}
+
+/** Returns false if `requestId` is a replay. A rejection rolls the row back, so it can be retried. */
+export async function insertAcceptedRequest(
+  transaction: Database,
+  investigationId: string,
+  kind: 'run' | 'observation' | 'follow_up',
+  requestId: string,
+): Promise<boolean> {
+  const { rowCount } = await transaction.query(
+    `INSERT INTO accepted_requests (investigation_id, kind, id) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [investigationId, kind, requestId],
+  );
+  return rowCount === 1;
 }

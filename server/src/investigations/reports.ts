@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { lockProfile } from '../accounts/profileQueries.js';
-import { textSchema } from '../commonSchemas.js';
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { idParamsSchema, textSchema } from '../commonSchemas.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
 import { lockInvestigation } from './queries.js';
 import { runRecordWrite } from './records.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { idParamsSchema } from '../commonSchemas.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
 import { deleteInvestigation } from './deletion.js';
 import { saveInvestigation, storeDraft } from './drafts.js';
 import { updateInvestigation } from './edits.js';

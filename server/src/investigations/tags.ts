@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { textSchema } from '../commonSchemas.js';
+import { idParamsSchema, textSchema } from '../commonSchemas.js';
 import type { Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
 import { changeInvestigation } from './records.js';
 import { investigationSchema, type Investigation } from './schemas.js';
 

@@ -1,11 +1,11 @@
 import { run, type TaskList } from 'graphile-worker';
 import { deleteProfile } from '../accounts/profileQueries.js';
-import { executeFollowUp } from '../runs/followUpExecution.js';
-import { executeRun } from '../runs/runExecution.js';
 import { syncGoogleRefunds } from '../credits/storeNotifications.js';
 import type { Dependencies } from '../dependencies.js';
 import type { JobPayloads } from '../jobQueue.js';
-import { createWorkerLogger } from '../database/workerLogger.js';
+import { createWorkerLogger } from '../logger.js';
+import { executeFollowUp } from '../runs/followUpExecution.js';
+import { executeRun } from '../runs/runExecution.js';
 
 /** Hourly, once across all server processes. Its 5 attempts end before the next hour begins. */
 const CRONTAB = '0 * * * * sync_google_refunds ?max=5';

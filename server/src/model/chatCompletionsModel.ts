@@ -1,9 +1,14 @@
 import OpenAI, { type APIError } from 'openai';
 import { z } from 'zod';
 import { parseEnvironment, type Environment } from '../config.js';
-import { InvalidOutputError, ModelError } from './modelError.js';
 import { convertRequestError } from './requestErrors.js';
-import type { ModelOutput, ModelRequest, VisionModel } from './visionModel.js';
+import {
+  InvalidOutputError,
+  ModelError,
+  type ModelOutput,
+  type ModelRequest,
+  type VisionModel,
+} from './visionModel.js';
 
 /** A result is about 5 kB; the rest is room for a model that returns its reasoning. */
 const MAX_RESPONSE_BYTES = 1_000_000;

@@ -1,6 +1,6 @@
 import { APIConnectionError, APIError } from 'openai';
 import { z } from 'zod';
-import { ModelError, TransientModelError } from './modelError.js';
+import { ModelError, TransientModelError } from './visionModel.js';
 
 /** Any other value is left out, as the provider's message is, because it can quote the request. */
 const identifierSchema = z

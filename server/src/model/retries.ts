@@ -1,8 +1,7 @@
 import timers from 'node:timers/promises';
 import pLimit from 'p-limit';
 import pRetry from 'p-retry';
-import { TransientModelError } from './modelError.js';
-import type { ModelOutput, VisionModel } from './visionModel.js';
+import { TransientModelError, type ModelOutput, type VisionModel } from './visionModel.js';
 
 const BACKOFF = { minTimeout: 250, maxTimeout: 15_000, randomize: true };
 

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Evidence, FieldContext, MapUnit } from '../analysis/evidence.js';
 import type { Dependencies } from '../dependencies.js';
-import { measureUnitDistances } from '../geology/unitDistances.js';
+import { measureUnitDistances } from '../geology/geoUnitQueries.js';
 import { listImages } from '../images/queries.js';
 import { listHazards } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';

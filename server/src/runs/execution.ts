@@ -1,19 +1,17 @@
 import { hasModelConsent } from '../accounts/consent.js';
 import { lockProfile, selectProfile } from '../accounts/profileQueries.js';
-import { ProfileDeletedError } from '../accounts/sessions.js';
+import { AccountDeletedError } from '../accounts/sessions.js';
 import { AnalysisError, getFailureCode } from '../analysis/analysisError.js';
 import type { Evidence } from '../analysis/evidence.js';
 import type { FailureCode } from '../analysis/schemas.js';
-import type { Database } from '../database/pool.js';
-import { runTransaction } from '../database/transaction.js';
+import { runTransaction, type Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { NotFoundError } from '../http/httpError.js';
 import { lockInvestigation } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
-import { TransientModelError } from '../model/modelError.js';
 import { addRetries } from '../model/retries.js';
-import type { VisionModel } from '../model/visionModel.js';
+import { TransientModelError, type VisionModel } from '../model/visionModel.js';
 import { loadEvidence } from './evidence.js';
 import {
   deleteModelUse,
@@ -22,7 +20,7 @@ import {
   type ModelUseKey,
 } from './modelUseQueries.js';
 
-/** Not the user's doing, so these never count as uncharged uses. */
+/** The service causes these, so they never count as uncharged uses. */
 const SERVICE_FAULTS: FailureCode[] = ['model_unavailable', 'timeout', 'internal_error'];
 
 export interface ModelJobInput {
@@ -57,8 +55,7 @@ async function requireActiveJob(
   database: Database,
   job: Execution,
 ): Promise<void> {
-  if (getCurrentTime() >= job.deadlineAt)
-    throw new AnalysisError('timeout', 'deadlineAt has passed.');
+  if (getCurrentTime() >= job.deadlineAt) throw new AnalysisError('timeout', 'deadlineAt passed.');
   if (!hasModelConsent(await selectProfile(database, job.userId), visionModel.providerName)) {
     throw new AnalysisError('consent_withdrawn', 'The profile no longer has consent.');
   }
@@ -101,7 +98,7 @@ function completeJob(
 
 function failJob({ pool, logger }: Dependencies, job: Execution, error: unknown): Promise<void> {
   const { investigationId, requestId } = job;
-  const isDeleted = error instanceof NotFoundError || error instanceof ProfileDeletedError;
+  const isDeleted = error instanceof NotFoundError || error instanceof AccountDeletedError;
   const failureCode = isDeleted ? undefined : getFailureCode(error, job.signal);
   const isServiceFault = failureCode !== undefined && SERVICE_FAULTS.includes(failureCode);
   logger[isServiceFault ? 'error' : 'warn'](

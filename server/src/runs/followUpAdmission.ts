@@ -1,6 +1,6 @@
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
-import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
+import { insertAcceptedRequest } from '../investigations/queries.js';
 import { getInvestigation } from '../investigations/records.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';

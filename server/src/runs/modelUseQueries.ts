@@ -1,5 +1,4 @@
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 
 const SUBJECT_HASH = "sha256(convert_to($1, 'UTF8'))";
 const UNCHARGED_WINDOW = "interval '24 hours'";

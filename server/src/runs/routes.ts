@@ -1,5 +1,5 @@
+import { idParamsSchema } from '../commonSchemas.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema } from '../http/schemas.js';
 import { investigationSchema } from '../investigations/schemas.js';
 import { submitFollowUp } from './followUpAdmission.js';
 import { submitInvestigation } from './runAdmission.js';
@@ -23,7 +23,7 @@ const FOLLOW_UP_ERRORS = {
   409: '`follow_up_limit`, `follow_up_pending`, `follow_up_unavailable`',
 };
 
-export const analysisRoutes = [
+export const runRoutes = [
   defineRoute(
     {
       operationId: 'submitInvestigation',

@@ -3,8 +3,7 @@ import type { AnalysisMode } from '../analysis/schemas.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { replaceImageList, requireStoredImages } from '../images/queries.js';
-import { insertAcceptedRequest } from '../investigations/acceptedRequestQueries.js';
-import { revertToDraft } from '../investigations/queries.js';
+import { insertAcceptedRequest, revertToDraft } from '../investigations/queries.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';
 import {

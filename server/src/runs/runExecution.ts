@@ -1,5 +1,5 @@
 import { selectProfile } from '../accounts/profileQueries.js';
-import { incrementScanUsage } from '../accounts/scanUsageQueries.js';
+import { incrementScanUsage } from '../accounts/scanQuota.js';
 import { AnalysisError } from '../analysis/analysisError.js';
 import { analyzeEvidence } from '../analysis/pipeline.js';
 import { insertDeepRunCharge } from '../credits/ledgerQueries.js';

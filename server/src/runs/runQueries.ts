@@ -1,6 +1,5 @@
-import type { Database } from '../database/pool.js';
-import { getSingleRow } from '../database/rows.js';
 import type { AnalysisMode, FailureCode, Hazard, ResultContent } from '../analysis/schemas.js';
+import { getSingleRow, type Database } from '../database/pool.js';
 import type { Investigation } from '../investigations/schemas.js';
 
 export interface RunKey {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { deleteProfile } from '../../src/accounts/profileQueries.js';
-import { runTransaction } from '../../src/database/transaction.js';
+import { runTransaction } from '../../src/database/pool.js';
 import {
   addObservation,
   createInvestigation,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { deleteExpiredRows } from '../../src/jobs/retention.js';
+import { deleteExpiredRows } from '../../src/jobs/maintenance.js';
 import { getInvestigation, prepareDraft, runInvestigation } from '../support/investigations.js';
 import { listImageFiles, setServerTime } from '../support/serverState.js';
 import { installStubModel } from '../support/stubModel.js';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { applyStatusChange } from '../../src/credits/refunds.js';
+import { applyStatusChange } from '../../src/credits/storeNotifications.js';
 import { runInvestigation } from '../support/investigations.js';
 import { waitForEmptyJobQueue } from '../support/serverState.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runTransaction } from '../../src/database/transaction.js';
+import { runTransaction } from '../../src/database/pool.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { runInvestigation, waitForRun } from '../support/investigations.js';
 import { createTestDeployment } from '../support/testDeployment.js';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runTransaction } from '../../src/database/transaction.js';
+import { runTransaction } from '../../src/database/pool.js';
 import { signInUser } from '../support/users.js';
 import { startMapServer } from './maps.js';
 

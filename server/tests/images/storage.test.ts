@@ -3,7 +3,7 @@ import { mkdtemp, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createFileImageStore } from '../../src/images/imageStore.js';
-import { deleteExpiredRows } from '../../src/jobs/retention.js';
+import { deleteExpiredRows } from '../../src/jobs/maintenance.js';
 import { createLogger } from '../../src/logger.js';
 import { createSolidImage } from '../support/images.js';
 import {

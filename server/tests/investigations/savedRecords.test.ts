@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { deleteExpiredRows } from '../../src/jobs/retention.js';
+import { deleteExpiredRows } from '../../src/jobs/maintenance.js';
 import {
   addObservation,
   createInvestigation,

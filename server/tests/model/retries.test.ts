@@ -1,8 +1,8 @@
 import timers from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { TransientModelError } from '../../src/model/modelError.js';
 import { addRetries } from '../../src/model/retries.js';
+import { TransientModelError } from '../../src/model/visionModel.js';
 
 beforeEach(() => {
   vi.useFakeTimers({ now: 0 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { readServerConfig } from '../../src/config.js';
-import { runTransaction } from '../../src/database/transaction.js';
+import { runTransaction } from '../../src/database/pool.js';
 import { lockInvestigation } from '../../src/investigations/queries.js';
 import {
   prepareDraft,

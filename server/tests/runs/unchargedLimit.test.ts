@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { deleteExpiredRows } from '../../src/jobs/retention.js';
-import { ModelError, TransientModelError } from '../../src/model/modelError.js';
+import { deleteExpiredRows } from '../../src/jobs/maintenance.js';
+import { ModelError, TransientModelError } from '../../src/model/visionModel.js';
 import {
   prepareDraft,
   runFollowUp,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { measureUnitDistances } from '../../src/geology/unitDistances.js';
+import { measureUnitDistances } from '../../src/geology/geoUnitQueries.js';
 import { formatBox, importMap, startMapServer } from '../geology/maps.js';
 import { runInvestigation } from '../support/investigations.js';
 import { installStubModel } from '../support/stubModel.js';

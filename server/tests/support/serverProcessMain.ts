@@ -1,17 +1,22 @@
-// The entry point of src/main.ts with fake sign-in and purchases, for startServerProcess.
 import { fakeIdentityVerifier } from '../../dev/fakeIdentityVerifier.js';
 import { fakePurchaseVerifier } from '../../dev/fakePurchaseVerifier.js';
+import { createApp } from '../../src/app.js';
+import {
+  readDatabaseUrl,
+  readImageDirectory,
+  readServerConfig,
+  runCommand,
+} from '../../src/config.js';
+import { connectPool } from '../../src/database/pool.js';
+import { createFileImageStore } from '../../src/images/imageStore.js';
+import { createLogger } from '../../src/logger.js';
 import {
   createChatCompletionsModel,
   readVisionModelConfig,
 } from '../../src/model/chatCompletionsModel.js';
-import { createApp } from '../../src/app.js';
-import { readDatabaseUrl, readImageDirectory, readServerConfig } from '../../src/config.js';
-import { connectPool } from '../../src/database/pool.js';
-import { createFileImageStore } from '../../src/images/imageStore.js';
-import { createLogger } from '../../src/logger.js';
-import { runCommand } from '../../src/runCommand.js';
 import { startServer, stopOnSignals } from '../../src/server.js';
+
+// The entry point of src/main.ts with fake sign-in and purchases, for startServerProcess.
 
 await runCommand(async () => {
   const logger = createLogger();

@@ -1,4 +1,4 @@
-import { InvalidOutputError } from '../../model/modelError.js';
+import { InvalidOutputError } from '../../model/visionModel.js';
 import { buildTermSource, buildWordPattern } from './termPatterns.js';
 
 /** Ends a sentence, or starts a contrast or a conclusion. A decimal point does not match. */

@@ -1,7 +1,7 @@
-import { InvalidOutputError } from '../../model/modelError.js';
-import { FIELD_TESTS, type FieldTest } from './fieldTests.js';
+import { InvalidOutputError } from '../../model/visionModel.js';
 import type { InterpretationOutput, VerificationStep } from '../outputSchemas.js';
 import { hazardSchema, type AnalysisResult, type Hazard, type HazardNotice } from '../schemas.js';
+import { FIELD_TESTS, type FieldTest } from './fieldTests.js';
 
 interface HazardRule {
   title: string;

@@ -1,14 +1,26 @@
-import { failExpiredFollowUps } from '../runs/followUpQueries.js';
-import { failExpiredRuns } from '../runs/runQueries.js';
+import { deleteRetainedScanUsage, formatIsoWeek } from '../accounts/scanQuota.js';
+import { deleteExpiredSessions } from '../accounts/sessions.js';
 import type { Database } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
-import { deleteExpiredRows } from './retention.js';
+import { deleteExpiredRateLimits } from '../http/rateLimits.js';
+import { deleteStaleDrafts } from '../investigations/queries.js';
+import { failExpiredFollowUps } from '../runs/followUpQueries.js';
+import { deleteExpiredModelUses } from '../runs/modelUseQueries.js';
+import { failExpiredRuns } from '../runs/runQueries.js';
 
 const DEADLINE_INTERVAL_MS = 1000;
 const RETENTION_INTERVAL_MS = 10 * 60 * 1000;
 
 type MaintenanceTask = (database: Database, now: Date) => Promise<void>;
 type StopTimer = () => Promise<void>;
+
+export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
+  await deleteStaleDrafts(database, now);
+  await deleteExpiredSessions(database, now);
+  await deleteRetainedScanUsage(database, formatIsoWeek(now));
+  await deleteExpiredRateLimits(database, now);
+  await deleteExpiredModelUses(database, now);
+}
 
 /** Runs `task` every `intervalMs`, skipping a tick while the previous execution is in progress. */
 function startTimer(
