@@ -19,6 +19,9 @@ export async function grantConsent(
   providerName: string,
 ): Promise<void> {
   const { modelProviderName, consentVersion } = agreement;
+  if (modelProviderName === undefined) {
+    throw new HttpError(403, 'consent_required', 'An agreement must name modelProviderName.');
+  }
   if (modelProviderName !== providerName || consentVersion !== profile.consentVersion) {
     const message = `An agreement needs modelProviderName "${providerName}" and consentVersion ${profile.consentVersion}.`;
     throw new HttpError(409, 'consent_outdated', message);

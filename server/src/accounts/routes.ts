@@ -61,7 +61,10 @@ export const accountRoutes = [
       path: '/account',
       body: profileUpdateSchema,
       response: profileSchema,
-      errors: { 409: '`consent_outdated`' },
+      errors: {
+        403: '`consent_required`: the agreement names no provider',
+        409: '`consent_outdated`',
+      },
     },
     async ({ userId, body }, dependencies) => {
       await updateProfile(dependencies, userId, body);

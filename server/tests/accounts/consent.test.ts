@@ -30,12 +30,12 @@ test('a repeated agreement is accepted', async () => {
   expect((await sendAgreement(user, shownProfile)).body.hasAiConsent).toBe(true);
 });
 
-test('an agreement that names no provider is rejected', async () => {
+test('an agreement that names no provider gets consent_required', async () => {
   const user = await signInUser(server, { hasAiConsent: false });
 
-  expect(await user.api.patch('/account').send({ hasAiConsent: true })).toMatchObject(
-    CONSENT_OUTDATED,
-  );
+  const response = await user.api.patch('/account').send({ hasAiConsent: true });
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'consent_required' } });
 });
 
 describe('after the operator changes the provider', () => {
