@@ -61,10 +61,13 @@ test('the refresh token is stored encrypted', async () => {
   });
 });
 
-test('deleting the account revokes the refresh token', async () => {
-  const deletion = await deleteAccount(await signInWithCode());
+test('an account with a refresh token needs no manual revocation', async () => {
+  expect(await deleteAccount(await signInWithCode())).toEqual({ requiresManualRevocation: false });
+});
 
-  expect(deletion).toEqual({ requiresManualRevocation: false });
+test('deleting the account revokes the refresh token', async () => {
+  await deleteAccount(await signInWithCode());
+
   expect(mock.revocationForms).toEqual([
     {
       client_id: 'app.handlens.mobile',

@@ -47,7 +47,8 @@ test('one draft submitted to two processes at once runs once and is charged once
   expect(model.requestCount).toBe(2);
 });
 
-test('a run whose process is killed fails uncharged, and Retry completes it', async () => {
+/** Kills a process during a Deep run, and waits until another process has ended that run. */
+async function killProcessDuringRun() {
   const { pool, startProcess, startSuspendedRun } = await createTestDeployment();
   const killedServer = await startProcess();
   const initialUser = await signInUser(killedServer, { creditCount: 1 });
@@ -58,11 +59,18 @@ test('a run whose process is killed fails uncharged, and Retry completes it', as
   await pool.query('UPDATE investigations SET run_deadline_at = $1', [new Date()]);
 
   const user = connectUser(initialUser, await startProcess());
-  expect(await waitForRun(user, draft.id)).toMatchObject({
-    status: 'failed',
-    failureCode: 'timeout',
-  });
+  return { user, draft, record: await waitForRun(user, draft.id) };
+}
+
+test('a run whose process is killed fails uncharged', async () => {
+  const { user, record } = await killProcessDuringRun();
+
+  expect(record).toMatchObject({ status: 'failed', failureCode: 'timeout' });
   expect(await getProfile(user)).toMatchObject({ creditBalance: 1 });
+});
+
+test('Retry completes a run whose process was killed', async () => {
+  const { user, draft } = await killProcessDuringRun();
 
   await submitDraft(user, draft).expect(200);
 

@@ -51,11 +51,14 @@ beforeEach(async () => {
   user = await signInUser(server, { creditCount: 1 });
 });
 
-test('valid output completes the run in two calls, under the configured names', async () => {
+test('valid output completes the run in two calls, under the configured name', async () => {
   const { result } = await runInvestigation(user);
 
   expect(mock.requests.map(({ body }) => body.model)).toEqual(['mock-vision-1', 'mock-vision-1']);
   expect(result.modelName).toBe('mock-vision-1');
+});
+
+test('the profile names the configured provider', async () => {
   expect((await getProfile(user)).modelProviderName).toBe('Mock Provider');
 });
 

@@ -9,7 +9,7 @@ import {
   submitDraft,
 } from '../support/investigations.js';
 import { setServerTime, waitForEmptyJobQueue } from '../support/serverState.js';
-import { createStubModel, installPausedModel, installStubModel } from '../support/stubModel.js';
+import { installModel, installPausedModel, installStubModel } from '../support/stubModel.js';
 import { startTestServer } from '../support/testServer.js';
 import { signInUser, withdrawConsent, type TestUser } from '../support/users.js';
 
@@ -54,7 +54,7 @@ async function runUntilInterrupted(interruptRun) {
 }
 
 function runWithModel(generateOutput) {
-  server.dependencies.visionModel = { ...createStubModel(), generateOutput };
+  installModel(server, { generateOutput });
   return runInvestigation(user);
 }
 

@@ -1,6 +1,6 @@
 import { expect, onTestFinished } from 'vitest';
-import { buildCannedOutput, createFakeVisionModel } from '../../dev/fakeVisionModel.js';
-import type { ModelRequest } from '../../src/model/visionModel.js';
+import { buildCannedOutput } from '../../dev/fakeVisionModel.js';
+import type { ModelRequest, VisionModel } from '../../src/model/visionModel.js';
 import { waitForEmptyJobQueue } from './serverState.js';
 import type { TestServer } from './testServer.js';
 
@@ -26,9 +26,12 @@ export function createStubModel(outputs: Partial<Record<OutputName, StubOutput[]
     return { text: JSON.stringify({ ...buildCannedOutput(request), ...output }), usage: null };
   }
 
-  // The same provider, so that a consent given before the stub was installed still holds.
-  const { providerName } = createFakeVisionModel(0);
-  return { modelName: 'stub', providerName, generateOutput, requests, listPrompts };
+  return { modelName: 'stub', generateOutput, requests, listPrompts };
+}
+
+/** Keeps the server's providerName, so that an earlier consent still holds. */
+export function installModel(server: TestServer, model: Partial<VisionModel>) {
+  server.dependencies.visionModel = { ...server.dependencies.visionModel, ...model };
 }
 
 export function installStubModel(
@@ -36,7 +39,7 @@ export function installStubModel(
   outputs?: Parameters<typeof createStubModel>[0],
 ) {
   const model = createStubModel(outputs);
-  server.dependencies.visionModel = model;
+  installModel(server, model);
   return model;
 }
 
@@ -56,14 +59,14 @@ export function installPausedModel(
   }
   onTestFinished(resumeModel);
 
-  server.dependencies.visionModel = {
+  installModel(server, {
     ...model,
     async generateOutput(request) {
       const output = await model.generateOutput(request);
       if (request.outputName === outputName) await resumed;
       return output;
     },
-  };
+  });
   return {
     listPrompts: model.listPrompts,
     resumeModel,
