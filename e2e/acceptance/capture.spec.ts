@@ -1,17 +1,10 @@
-import { grantConsent, runInvestigation, setCreditBalance } from '../support/api';
+import { grantConsent, listRecords, runInvestigation, setCreditBalance } from '../support/api';
 import { queryDatabase } from '../support/database';
 import { API_URL } from '../support/environment';
 import { queueInvestigation } from '../support/fieldbook';
-import { expect, test, type TestUser } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { forceProfile } from '../support/forcedStates';
 import { addPhotos, getButton, getVisibleText, openForm, signIn } from '../support/pages';
-
-async function listRecords({ api }: TestUser) {
-  const versions: { id: string }[] = await (await api.get('/investigations/versions')).json();
-  return Promise.all(
-    versions.map(async ({ id }) => (await api.get(`/investigations/${id}`)).json()),
-  );
-}
 
 test('a repeat stop takes three taps, and has the type and a location', async ({ page, user }) => {
   await signIn(page);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { parse } from 'papaparse';
-import { grantConsent } from '../support/api';
+import { grantConsent, listRecords } from '../support/api';
 import { exportFile, exportNotebook, getEntryRows, getSearchField } from '../support/fieldbook';
 import { expect, test, type TestUser } from '../support/fixtures';
 import { addPhotos, getButton, getVisibleText, openForm, openTab, signIn } from '../support/pages';
@@ -23,12 +23,8 @@ async function fillForm(page: Page, title: string, photoName: string | null) {
   await expect(getVisibleText(page, '39.6700° N, 105.2000° W')).toBeVisible();
 }
 
-async function listStatuses({ api }: TestUser) {
-  const versions = await (await api.get('/investigations/versions')).json();
-  if (versions.length === 0) return [];
-  const ids = versions.map(({ id }) => id).join();
-  const records = await (await api.get('/investigations', { params: { ids } })).json();
-  return records.map(({ status }) => status).sort();
+async function listStatuses(user: TestUser) {
+  return (await listRecords(user)).map(({ status }) => status).sort();
 }
 
 test('a student records ten stops offline, then corrects and exports them on a second phone', async ({

@@ -16,11 +16,11 @@ test('the tests of a Quick Scan overturn its best fit', async ({ page, user }) =
   await expect(getSummary(page)).toContainText(/Best fit · not tested.*Granite/);
 
   await saveOutcome(page, 'Check it: hand lens', 'Glassy, with curved breaks');
-  await expect(getSummary(page)).toContainText(/Still possible.*Granite or Arkose/);
+  await expect(getSummary(page)).toContainText(/Still possible.*Granite or arkose/);
   await saveOutcome(page, 'Check it: scratch hardness', 'Whole grains break away');
 
   await expect(getSummary(page)).toContainText(
-    /Your tests favour.*Fits 2 of 2 tests.*Arkose.*The photo alone suggested Granite\./,
+    /Your tests favour.*Fits 2 of 2 tests.*Arkose.*The photo alone suggested granite\./,
   );
   await getButton(page, 'Back').click();
   await expect(getButton(page, /Quarry block.*Arkose/)).toBeVisible();

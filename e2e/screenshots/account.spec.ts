@@ -3,7 +3,7 @@ import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { forceProfile } from '../support/forcedStates';
 import { getButton, getVisibleText, signIn } from '../support/pages';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, scrollToSection } from '../support/screenshots';
 
 test('sign-in, pending and failed', async ({ page }) => {
   const abortRequest = new Promise<() => Promise<void>>((resolve) =>
@@ -12,6 +12,8 @@ test('sign-in, pending and failed', async ({ page }) => {
   await page.goto('/');
   await expect(getButton(page, 'Use an empty account')).toBeVisible();
   await captureScreen(page, 'sign-in');
+  await getButton(page, 'Privacy policy').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sign-in-privacy-link');
 
   await getButton(page, 'Use an empty account').click();
   await expect(page.getByLabel('Signing in')).toBeVisible();
@@ -88,6 +90,19 @@ test('Privacy and AI', async ({ page, user }) => {
   await getButton(page, 'Withdraw consent').click();
   await expect(getButton(page, 'Agree to AI analysis')).toBeEnabled();
   await captureScreen(page, 'privacy-withdrawn');
+  await scrollToSection(page, 'Your data');
+  await captureScreen(page, 'privacy-data');
+});
+
+test('Privacy and AI with an unsent withdrawal', async ({ page, context, user }) => {
+  await grantConsent(user);
+  await signIn(page);
+  await context.setOffline(true);
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Privacy and AI').click();
+  await getButton(page, 'Withdraw consent').click();
+  await expect(getVisibleText(page, /^You have withdrawn/)).toBeVisible();
+  await captureScreen(page, 'privacy-withdrawal-unsent');
 });
 
 test('sign-in after deleting the account', async ({ page }) => {

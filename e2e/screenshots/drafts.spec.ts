@@ -76,3 +76,19 @@ test('rejected by a limit of the account', async ({ page, context }) => {
   await expect(page.getByRole('heading', { name: 'Your account is full' })).toBeVisible();
   await captureScreen(page, 'draft-rejected');
 });
+
+test('delayed by a busy model', async ({ page, context }) => {
+  await queueInvestigation(page, ['gneiss']);
+  await page.route(`${API_URL}/investigations/*/submit`, (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { 'Retry-After': '60', 'Access-Control-Expose-Headers': 'Retry-After' },
+      json: { code: 'model_busy', message: 'The run queue is full.' },
+    }),
+  );
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole('heading', { name: 'Waiting for the AI model' })).toBeVisible();
+  await captureScreen(page, 'draft-model-busy');
+});

@@ -62,7 +62,7 @@ test('an unreachable server, an unreadable draft and the longest title', async (
     photoNames: ['graded-bed'],
   });
   await signIn(page);
-  await expect(getEntryRows(page).locator('img')).toBeVisible();
+  await expect(getEntryRows(page).getByTestId('photo')).toBeVisible();
   await page.evaluate(
     (key) => localStorage.setItem(key, '{'),
     `handlens/v1/${user.id}/drafts/damaged`,

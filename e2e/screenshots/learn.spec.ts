@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Challenge } from '@/src/lib/api/generated/types.gen';
 import { zTodayChallenge } from '@/src/lib/api/generated/zod.gen';
 import { runInvestigation } from '../support/api';
+import { queryDatabase } from '../support/database';
 import { API_URL } from '../support/environment';
 import { expect, test, type TestUser } from '../support/fixtures';
 import { getChallengeCard, selectAnswers, submitAnswers } from '../support/learn';
@@ -19,6 +20,7 @@ async function stubDailyChallenge(page: Page, user: TestUser, { isLate = false }
     ...challenges.find(({ title }) => title === 'Read this road cut'),
     date: '2027-01-09',
     streak: 3,
+    isReview: false,
     completedDates: ['2027-01-06', '2027-01-07', '2027-01-08'],
   });
   await page.clock.setSystemTime(isLate ? '2027-01-10T02:00' : '2027-01-09T09:41');
@@ -97,6 +99,29 @@ test('an operator’s question with long texts', async ({ page, user }) => {
   await getChallengeCard(page).click();
   await expect(page.getByRole('radio')).toHaveCount(6);
   await captureScreen(page, 'challenge-long-texts');
+});
+
+test('a daily challenge that is a review', async ({ page, user }) => {
+  const today = await stubDailyChallenge(page, user);
+  today.isReview = true;
+  await openLearn(page);
+  await expect(getChallengeCard(page)).toContainText('Review');
+  await captureScreen(page, 'learn-review');
+  await getChallengeCard(page).click();
+  await expect(getVisibleText(page, /you have had this question before/)).toBeVisible();
+  await captureScreen(page, 'challenge-review');
+});
+
+test('a daily challenge about a map', async ({ page, user }) => {
+  const [mapChallenge] = await queryDatabase(
+    `SELECT title, topic, steps, image_key AS "imageKey" FROM challenges
+     WHERE image_key LIKE '%map-plunging-fold%'`,
+  );
+  Object.assign(await stubDailyChallenge(page, user), mapChallenge);
+  await openLearn(page);
+  await getChallengeCard(page).click();
+  await expect(getButton(page, /^Zoom in/).getByTestId('photo')).toBeVisible();
+  await captureScreen(page, 'challenge-map');
 });
 
 test('the viewer, a failed send, the discard dialog and a late attempt', async ({ page, user }) => {

@@ -27,6 +27,13 @@ export async function getInvestigation(user: TestUser, id: string) {
   return (await user.api.get(`/investigations/${id}`)).json();
 }
 
+export async function listRecords({ api }: TestUser) {
+  const versions: { id: string }[] = await (await api.get('/investigations/versions')).json();
+  return Promise.all(
+    versions.map(async ({ id }) => (await api.get(`/investigations/${id}`)).json()),
+  );
+}
+
 async function uploadDraft(user: TestUser, { photoNames = ['granite'], ...fields } = {}) {
   const id = randomUUID();
   await user.api.post('/investigations', {

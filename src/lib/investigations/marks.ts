@@ -41,8 +41,6 @@ const BADGE_ORBIT_RADIUS = RING_DIAMETER / 2 + 3;
 const BADGE_ANGLES_DEGREES = [-45, -135, 45, 135, -90, 0, 180, 90];
 /** The size of a feature, as a fraction of the side of a square with the photo's area. */
 const FEATURE_FRACTION = 0.13;
-/** How far a crop may shift from its point on each axis, as a fraction of its diameter. */
-const MAX_CROP_SHIFT = 0.25;
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
@@ -141,17 +139,13 @@ export function measureFeatureDiameter({ width, height }: Size): number {
 
 /**
  * Returns where to draw `photo` behind a round window of `diameter` to magnify `point`. Near an edge
- * the window shifts inwards, but never so far that the point leaves the circle.
+ * the window shifts inwards, so that the photo always fills it.
  */
 export function layOutCrop(photo: Size, point: Point, diameter: number): Rect {
   const scale = diameter / measureFeatureDiameter(photo);
   const width = photo.width * scale;
   const height = photo.height * scale;
-  const getOffset = (length: number, thousandths: number): number => {
-    const centeredOffset = diameter / 2 - (thousandths / POINT_RANGE) * length;
-    const coveringOffset = clamp(centeredOffset, diameter - length, 0);
-    const maxShift = diameter * MAX_CROP_SHIFT;
-    return clamp(coveringOffset, centeredOffset - maxShift, centeredOffset + maxShift);
-  };
+  const getOffset = (length: number, thousandths: number): number =>
+    clamp(diameter / 2 - (thousandths / POINT_RANGE) * length, diameter - length, 0);
   return { left: getOffset(width, point.x), top: getOffset(height, point.y), width, height };
 }

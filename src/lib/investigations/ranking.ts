@@ -8,6 +8,7 @@ import type {
   VerificationTest,
 } from '../api/generated/types.gen';
 import { formatCount } from '../formatting';
+import { formatLeadingNames } from './candidateNames';
 
 export type FindingEffect = 'fits' | 'against' | 'neutral';
 
@@ -88,13 +89,14 @@ export function rankCandidates(result: AnalysisResult, findings: Finding[]): Ran
     );
 }
 
-/** Returns the labels of the candidates on which the finding of `stepIndex` has `effect`. */
-export function listLabelsByEffect(
+/** Returns "Limestone, dolostone": the candidates on which the finding of `stepIndex` has `effect`. */
+export function formatLabelsByEffect(
   ranking: RankedCandidate[],
   stepIndex: number,
   effect: FindingEffect,
-): string[] {
-  return ranking.filter(({ effects }) => effects[stepIndex] === effect).map(({ label }) => label);
+): string {
+  const candidates = ranking.filter(({ effects }) => effects[stepIndex] === effect);
+  return formatLeadingNames(candidates.map(({ label }) => label)).join(', ');
 }
 
 /** Returns "Fits 2 tests", "1 counts against it" or "Fits 1 test, 2 count against it". */

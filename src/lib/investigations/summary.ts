@@ -5,6 +5,7 @@ import type {
   Investigation,
 } from '../api/generated/types.gen';
 import { formatCount, formatList } from '../formatting';
+import { formatInlineName, formatLeadingNames } from './candidateNames';
 import { CONFIDENCE_LABELS } from './labels';
 import {
   getOutcomeEffect,
@@ -18,7 +19,7 @@ import {
 type ResultState = 'best_fit' | 'still_possible' | 'favored' | 'none_fits';
 
 interface Wording {
-  /** "Oolitic chert", "Granite or Syenite" or "None of these fits". */
+  /** "Oolitic chert", "Granite or syenite" or "None of these fits". */
   name: string;
   /** Stands above the name: "Your tests favour". */
   heading: string;
@@ -58,7 +59,7 @@ const DIFFERENT_SUBJECTS_NOTE =
   'The photos show different things. This is for photo 1; the comparison covers the rest.';
 
 function joinLabels(candidates: Candidate[], conjunction: 'and' | 'or'): string {
-  const labels = candidates.map(({ label }) => label);
+  const labels = candidates.map(({ label }) => formatInlineName(label));
   return formatList(labels, conjunction);
 }
 
@@ -99,7 +100,7 @@ function describeFavored(result: AnalysisResult, favored: RankedCandidate): Word
     detail:
       favored.candidateNumber === 1
         ? `Your findings count against ${joinLabels(result.alternatives, 'and')}.`
-        : `${source} suggested ${result.primary.label}.`,
+        : `${source} suggested ${formatInlineName(result.primary.label)}.`,
   };
 }
 
@@ -108,7 +109,7 @@ function describeStillPossible(remaining: RankedCandidate[], hasNextStep: boolea
     ? 'Another test can tell them apart.'
     : 'No listed test can tell them apart.';
   return {
-    name: joinLabels(remaining, 'or'),
+    name: formatList(formatLeadingNames(remaining.map(({ label }) => label)), 'or'),
     heading: 'Still possible',
     caption: 'Still possible',
     detail:

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { listLabelsByEffect, rankCandidates } from '@/src/lib/investigations/ranking';
+import { formatLabelsByEffect, rankCandidates } from '@/src/lib/investigations/ranking';
 import {
   buildCandidate,
   buildFinding,
@@ -49,10 +49,10 @@ test('a step is neutral for a candidate that none of its outcomes lists', () => 
   ]);
 });
 
-test('listLabelsByEffect names the candidates that one finding counts against', () => {
+test('formatLabelsByEffect names the candidates that one finding counts against', () => {
   const ranking = rankRecord({ choices: { 0: 0, 1: 1 } });
 
-  expect(listLabelsByEffect(ranking, 1, 'against')).toEqual(['Limestone', 'Dolostone']);
+  expect(formatLabelsByEffect(ranking, 1, 'against')).toBe('Limestone, dolostone');
 });
 
 describe('properties of rankCandidates', () => {

@@ -22,7 +22,7 @@ describe('without a finding that counts', () => {
       heading: 'Best fit · not tested',
       name: 'Limestone',
       confidence: 'medium',
-      detail: 'Could also be Chert or Dolostone.',
+      detail: 'Could also be chert or dolostone.',
       nextStep: { name: 'Dilute acid' },
     });
   });
@@ -62,7 +62,7 @@ describe('when several candidates fit', () => {
   test('names them all', () => {
     expect(getReading({ choices: { 1: 0 } })).toMatchObject({
       state: 'still_possible',
-      name: 'Limestone or Dolostone',
+      name: 'Limestone or dolostone',
     });
   });
 
@@ -93,7 +93,7 @@ describe('when one candidate remains', () => {
       state: 'favored',
       heading: 'Your tests favour',
       name: 'Chert',
-      detail: 'The photo alone suggested Limestone.',
+      detail: 'The photo alone suggested limestone.',
       testCount: 2,
       confidence: null,
     });
@@ -101,7 +101,7 @@ describe('when one candidate remains', () => {
 
   test('a result made with findings is not attributed to the photo', () => {
     expect(getReading({ result: { priorFindings }, choices: { 0: 2 } })?.detail).toBe(
-      'The model had suggested Limestone.',
+      'The model had suggested limestone.',
     );
   });
 

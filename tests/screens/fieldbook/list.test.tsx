@@ -61,7 +61,7 @@ test.each([
 
 test.each([
   ['no finding', {}, /^Limestone.*Best fit · not tested.*Medium/],
-  ['two candidates left', { choices: { 1: 0 } }, /^Limestone or Dolostone.*Still possible.*1 test/],
+  ['two candidates left', { choices: { 1: 0 } }, /^Limestone or dolostone.*Still possible.*1 test/],
   ['one candidate left', { choices: { 0: 2, 1: 1 } }, /^Chert.*Your tests favour this.*2 tests/],
   ['no candidate left', { choices: { 0: 0, 1: 1 } }, /^None of these fits.*After 2 tests/],
   ['a determination', { determination: 'Oolite' }, /^Oolite.*Your determination.*Yours/],

@@ -28,7 +28,7 @@ test('an untested summary has the name, confidence, alternatives and next test',
   await openTestedRecord();
 
   expect(screen.getByTestId('summary')).toHaveTextContent(
-    /^Best fit · not tested.*Medium confidence.*Limestone.*An interpretation\. Could also be Chert or Dolostone\..*Check it: dilute acid$/,
+    /^Best fit · not tested.*Medium confidence.*Limestone.*An interpretation\. Could also be chert or dolostone\..*Check it: dilute acid$/,
   );
 });
 
@@ -83,7 +83,7 @@ describe('an outcome that overturns the best fit', () => {
 
   test('changes the summary after three taps', () => {
     expect(screen.getByTestId('summary')).toHaveTextContent(
-      /^Your tests favour.*Fits 1 of 1 test.*Chert.*The photo alone suggested Limestone\./,
+      /^Your tests favour.*Fits 1 of 1 test.*Chert.*The photo alone suggested limestone\./,
     );
   });
 
@@ -186,7 +186,7 @@ test('several fitting candidates come with a test that separates them', async ()
   await openTestedRecord({ choices: { 1: 0 } });
 
   expect(screen.getByTestId('summary')).toHaveTextContent(
-    /^Still possible.*Limestone or Dolostone.*Check it: dilute acid$/,
+    /^Still possible.*Limestone or dolostone.*Check it: dilute acid$/,
   );
 });
 

@@ -3,7 +3,7 @@ import { formatCaptureTime } from '../../investigations/captureTime';
 import { CONFIDENCE_LABELS, MAP_CONTEXT_BANNER } from '../../investigations/labels';
 import {
   formatFinding,
-  listLabelsByEffect,
+  formatLabelsByEffect,
   listSteps,
   rankCandidates,
   type VerificationStep,
@@ -101,8 +101,8 @@ function renderFindingsTable(result: AnalysisResult, record: ExportRecord): Cont
     (step) => markup`<tr>
       <td><b>${step.name}</b></td>
       <td>${describeStep(step, notedIndexes)}</td>
-      <td>${listLabelsByEffect(ranking, step.index, 'fits').join(', ')}</td>
-      <td>${listLabelsByEffect(ranking, step.index, 'against').join(', ')}</td>
+      <td>${formatLabelsByEffect(ranking, step.index, 'fits')}</td>
+      <td>${formatLabelsByEffect(ranking, step.index, 'against')}</td>
     </tr>`,
   );
   return markup`<table>

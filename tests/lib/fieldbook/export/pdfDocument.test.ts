@@ -43,7 +43,7 @@ test.each([
   ['map unit', 'Dakota Group , Early Cretaceous Regional context — not proof'],
   ['observations', 'Observations · by the AI model, from the photo 1 Round cream grains'],
   ['interpretation', 'Interpretation · by the AI model Limestone · Medium confidence.'],
-  ['findings', 'Dilute acid No fizz Chert Limestone, Dolostone'],
+  ['findings', 'Dilute acid No fizz Chert Limestone, dolostone'],
   ['open tests', 'Hand lens Not done'],
   ['disclaimer and model', 'qualified judgement. AI model: example-vision.'],
 ])('a record shows its %s', (_name, expectedText) => {

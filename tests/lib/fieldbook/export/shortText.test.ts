@@ -19,7 +19,7 @@ Oolitic chert
 
 INTERPRETATION
 Your tests favour: Chert
-The photo alone suggested Limestone.
+The photo alone suggested limestone.
 AI model: example-vision
 
 YOUR FINDINGS
@@ -34,7 +34,7 @@ Handlens supports investigation and learning only. It does not replace field ver
 
 test('an untested result has its confidence and alternatives', () => {
   expect(buildText(buildRecord())).toContain(
-    'Best fit · not tested: Granite (Medium confidence)\nCould also be Syenite.',
+    'Best fit · not tested: Granite (Medium confidence)\nCould also be syenite.',
   );
 });
 
