@@ -39,7 +39,7 @@ export default function PrivacyScreen(): ReactElement {
             />
             <FeatureRow
               icon="trash-outline"
-              title="After you delete a record"
+              title="After you delete an investigation"
               description="Its ID, any safety warning and any credit that it used stay until you delete your account. If you reported it, so do your reason and the model’s text."
             />
             <FeatureRow

@@ -42,7 +42,10 @@ test('a withdrawal made offline reaches the server on reconnection', async ({ pa
   await expect.poll(() => getProfile(user)).toMatchObject({ hasAiConsent: false });
 });
 
-test('a scan queued before an offline withdrawal is saved, not analysed', async ({ page, user }) => {
+test('a scan queued before an offline withdrawal is saved, not analysed', async ({
+  page,
+  user,
+}) => {
   await signIn(page);
   await page.context().setOffline(true);
   await openForm(page);

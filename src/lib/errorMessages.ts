@@ -85,7 +85,7 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
   ),
   record_limit: defineError(
     'none',
-    'Your Fieldbook is full. Export and delete records that you no longer need.',
+    'Your Fieldbook is full. Export and delete investigations that you no longer need.',
     'Your Fieldbook is full',
   ),
   tag_limit: defineError('none', 'An investigation holds up to 20 tags. Remove one first.'),

@@ -7,6 +7,7 @@ import { removeGeoUnit } from '@/src/lib/drafts/draftEdits';
 import { addGeoUnit } from '@/src/lib/fieldbook/attachments';
 import { MapContextSection } from '../explore/MapContextSection';
 import { UnitSuggestion } from '../explore/UnitSuggestion';
+import { Notice } from '../ui/Notice';
 import { EvidenceTypePicker } from './EvidenceTypePicker';
 import { PhotoSection } from './PhotoSection';
 import { TimeAndPositionField } from './TimeAndPositionField';
@@ -35,6 +36,9 @@ export function DraftFields({ draft, editor, photoImport, formLocation }: Props)
 
   return (
     <>
+      {draft.sourceInvestigationId !== null && (
+        <Notice tone="info" message="Includes your Quick Scan’s findings and notes." />
+      )}
       <PhotoSection draft={draft} editor={editor} photoImport={photoImport} />
       <EvidenceTypePicker selectedType={draft.evidenceType} onSelect={selectEvidenceType} />
       <TitleAndNoteField draft={draft} onChange={updateFields} />

@@ -50,7 +50,7 @@ export function PhotoSection({ draft, editor, photoImport }: Props): ReactElemen
   return (
     <>
       {ordnanceNotice && (
-        <Notice tone="warning" title={ordnanceNotice.title} message={ordnanceNotice.message} />
+        <Notice tone="hazard" title={ordnanceNotice.title} message={ordnanceNotice.message} />
       )}
       {photoImport.errors.map(({ fileName, errorCode }, index) => (
         <ErrorNotice key={index} title={fileName ?? undefined} errorCode={errorCode} />

@@ -27,13 +27,13 @@ export function PositionWaitDialog({
 
   return (
     <Dialog
-      title="No position yet"
-      message="Wait here and it goes as soon as your position is found, or go without one."
+      title="No location yet"
+      message="If you wait, this is sent as soon as your location is found."
       onClose={onClose}
     >
       {errorCode && <ErrorNotice errorCode={errorCode} />}
       <Button
-        label={errorCode ? 'Try again' : 'Waiting for position'}
+        label={errorCode ? 'Retry' : 'Waiting for location'}
         variant="secondary"
         isBusy={!errorCode}
         onPress={addCurrentLocation}

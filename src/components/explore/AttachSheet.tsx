@@ -64,7 +64,7 @@ export function AttachSheet({ unit, onAttached, onDraftCreated, onClose }: Props
       />
       {draftCreation.error && <ErrorNotice errorCode={getErrorCode(draftCreation.error)} />}
       {renderSection('Drafts', drafts)}
-      {renderSection('Saved investigations', records.slice(0, recordLimit))}
+      {renderSection('In your Fieldbook', records.slice(0, recordLimit))}
       {records.length > recordLimit && (
         <TextButton
           label="Show older investigations"

@@ -17,10 +17,10 @@ interface Props {
 export function ShareSheet({ record, onClose }: Props): ReactElement {
   return (
     <FormatSheet
-      title="Share this record"
+      title="Share investigation"
       entries={[createRecordEntry(record)]}
       formatOptions={FORMAT_OPTIONS}
-      actionLabel="Share record"
+      actionLabel="Share a copy"
       includesLocationByDefault={false}
       isIncomplete={false}
       onClose={onClose}

@@ -63,7 +63,7 @@ export function EntryCard({ entry, size }: Props): ReactElement {
           <EntrySubtitle entry={entry} />
           {nextStep && (
             <AppText variant="caption" color="verification">
-              Next: {nextStep.name}
+              Next: {nextStep.name.toLowerCase()}
             </AppText>
           )}
         </View>

@@ -78,7 +78,7 @@ export function DeterminationDialog({ record, onClose }: DialogProps): ReactElem
   return (
     <TextEntryDialog
       title="Your determination"
-      message="It becomes this record’s name, marked as yours."
+      message="Your Fieldbook shows this name, marked as yours."
       label="Name"
       suggestions={candidates.map(({ label }) => label)}
       schema={zDetermination}

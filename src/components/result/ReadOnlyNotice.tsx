@@ -2,12 +2,20 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { Notice } from '../ui/Notice';
 
-export function ReadOnlyNotice(): ReactElement | null {
+interface Props {
+  hasTests?: boolean;
+}
+
+export function ReadOnlyNotice({ hasTests }: Props): ReactElement | null {
   if (useIsOnline()) return null;
   return (
     <Notice
       tone="offline"
-      message="You’re offline. You can read this and record tests. Other edits need a connection."
+      message={
+        hasTests
+          ? 'You’re offline. You can record tests, but other edits need a connection.'
+          : 'You’re offline. Edits need a connection.'
+      }
     />
   );
 }

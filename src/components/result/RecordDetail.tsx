@@ -79,7 +79,7 @@ export function RecordDetail({ record }: Props): ReactElement {
           />
           <View style={styles.overview}>
             {record.hazardNotices.map(({ title, message }) => (
-              <Notice key={title} tone="warning" title={title} message={message} />
+              <Notice key={title} tone="hazard" title={title} message={message} />
             ))}
             {summary && (
               <Summary summary={summary} findings={record.findings}>
@@ -91,7 +91,7 @@ export function RecordDetail({ record }: Props): ReactElement {
                 />
               </Summary>
             )}
-            <ReadOnlyNotice />
+            <ReadOnlyNotice hasTests={result !== null} />
             <ServerNotice />
             {isRunning && <StageProgress currentStageIndex={observations.length > 0 ? 1 : 0} />}
             {failureCode !== null && <RunFailure record={record} failureCode={failureCode} />}

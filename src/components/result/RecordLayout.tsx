@@ -129,5 +129,5 @@ export function RecordLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  stage: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  stage: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

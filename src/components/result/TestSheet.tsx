@@ -82,7 +82,7 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
     >
       {isDisabled ? (
         <Notice
-          tone="warning"
+          tone="hazard"
           title="Don’t do this test"
           message={record.hazardNotices.map(({ message }) => message).join('\n')}
         />

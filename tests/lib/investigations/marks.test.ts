@@ -5,7 +5,6 @@ import {
   layOutMarks,
   listMarkedObservations,
   measureDistance,
-  projectPoint,
   type Point,
   type Size,
 } from '@/src/lib/investigations/marks';

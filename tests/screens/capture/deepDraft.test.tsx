@@ -27,6 +27,16 @@ test('it is created with its source, and the title, note, time and position of t
   ]);
 });
 
+test('the form says what it inherits', async () => {
+  await openRecord({});
+
+  await pressButton('Run a Deep Analysis');
+
+  expect(
+    await screen.findByText('Includes your Quick Scan’s findings and notes.'),
+  ).toBeOnTheScreen();
+});
+
 test('the scanned photo becomes its first', async () => {
   const images = [
     buildImage({ storageKey: 'other.jpg' }),

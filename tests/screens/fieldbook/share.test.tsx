@@ -12,7 +12,7 @@ async function openShareSheet() {
 test('a record is shared as a PDF named by its title', async () => {
   const { sharePdf } = await openShareSheet();
 
-  await pressButton('Share record');
+  await pressButton('Share a copy');
 
   expect(sharePdf).toHaveBeenCalledWith('Quarry block.pdf', expect.stringContaining('No fizz'), {
     width: 595,
@@ -24,7 +24,7 @@ test('a record is shared as a PDF named by its title', async () => {
 test('the location is left out by default', async () => {
   const { sharePdf } = await openShareSheet();
 
-  await pressButton('Share record');
+  await pressButton('Share a copy');
 
   expect(sharePdf.mock.lastCall[1]).not.toMatch(/50\.6250|Dakota/);
 });
@@ -34,7 +34,7 @@ test('the switch adds the location', async () => {
   await pressControl('radio', /^Short text/);
   await pressControl('switch', 'Include location');
 
-  await pressButton('Share record');
+  await pressButton('Share a copy');
 
   expect(shareText).toHaveBeenCalledWith(expect.stringContaining('50.6250° N, 115.2500° W'));
 });
@@ -43,7 +43,7 @@ test('a double tap shares once, with the result and disclaimer', async () => {
   const { shareText } = await openShareSheet();
   await pressControl('radio', /^Short text/);
 
-  await doublePressButton('Share record');
+  await doublePressButton('Share a copy');
 
   expect(shareText.mock.calls).toEqual([[expect.stringMatching(/Chert.*qualified judgement\.$/s)]]);
 });
@@ -52,7 +52,7 @@ test('a failed share is reported in the sheet', async () => {
   const { sharePdf } = await openShareSheet();
   sharePdf.mockRejectedValueOnce(new Error('The PDF was not rendered.'));
 
-  await pressButton('Share record');
+  await pressButton('Share a copy');
 
   expect(screen.getByText('Nothing was shared')).toBeOnTheScreen();
 });

@@ -72,7 +72,7 @@ describe('recent investigations', () => {
     await renderApp('/', { records: [buildRecord({ title: 'Rock, 9 Jan, 09:38' })] });
 
     expect(screen.getByTestId('entry-row')).toHaveTextContent(
-      /Medium.*Granite.*Best fit · not tested.*Next: Scratch hardness/,
+      /Medium.*Granite.*Best fit · not tested.*Next: scratch hardness/,
     );
   });
 

@@ -112,7 +112,7 @@ test('a reassessed result lists the findings that it was made with', () => {
 
 test('a previous result is dated and keeps its findings', () => {
   expect(buildText([buildReassessedRecord()])).toMatch(
-    /Earlier Interpretation · by the AI model, 8 Jan 2027, 10:00 Limestone .* It turned green Limestone, Chert, Dolostone/,
+    /Earlier Interpretation · by the AI model, 8 Jan 2027, 10:00 Limestone .* It turned green Limestone, chert, dolostone/,
   );
 });
 
