@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { AppRoot } from '@/src/AppRoot';
 import { systemPhotoPicker } from '@/src/services/photoPicker';
 import type { Services } from '@/src/services/services';
@@ -15,6 +16,9 @@ import { browserTokenStorage } from './browser/tokenStorage';
 import { getDevSettings } from './devSettings';
 import { DevSignInButton } from './DevSignInButton';
 import { fakeBilling } from './fakeBilling';
+
+// react-native-web lacks this method.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 const settings = getDevSettings(window.location.hostname);
 

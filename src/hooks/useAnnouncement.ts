@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '@/src/lib/screenReader';
 
 /** Makes a screen reader speak `message` when it is set or changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+    if (message !== undefined) announceMessage(message);
   }, [message]);
 }

@@ -5,13 +5,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '@/src/context/AccountContext';
 import { getTodayChallenge, listPracticeChallenges, submitAttempt } from '../api/challenges';
 import type { AttemptResult, Challenge, TodayChallenge } from '../api/generated/types.gen';
 import { formatScore } from '../challenges/labels';
 import { useLocalDate } from '../challenges/localDate';
 import { playHaptic } from '../haptics';
+import { announceMessage } from '../screenReader';
 import { getRetryInterval } from '../queryClient';
 
 /** A prefix: the full key ends with the local date. */
@@ -82,7 +82,7 @@ export function useAttemptMutation(challenge: Challenge): AttemptMutation {
       if (challenge.date === null) await storePracticeAttempt(queryClient, result);
       else storeDailyAttempt(queryClient, result);
       playHaptic('success');
-      AccessibilityInfo.announceForAccessibility(formatScore(result));
+      announceMessage(formatScore(result));
     },
   });
 }

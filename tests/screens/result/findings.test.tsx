@@ -88,8 +88,9 @@ describe('an outcome that overturns the best fit', () => {
   });
 
   test('is announced', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       'Your tests favour: Chert.',
+      { priority: 'high' },
     );
   });
 

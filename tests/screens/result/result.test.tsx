@@ -56,8 +56,9 @@ describe('a run in progress', () => {
 
     expect(screen.getByRole('heading', { name: 'Granite' })).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar')).toBeNull();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
       'Your result is ready.',
+      { priority: 'high' },
     );
   });
 });

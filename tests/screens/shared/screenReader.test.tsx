@@ -28,8 +28,9 @@ test('the error of a text field is announced', async () => {
   await enterText('Title', '');
   await pressButton('Save');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'This can’t be empty.',
+    { priority: 'high' },
   );
 });
 
@@ -38,7 +39,8 @@ test('a cited observation is announced when it opens', async () => {
 
   await pressButton('Show observation 1');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'Observation 1 of 2. Coarse crystals interlock.',
+    { priority: 'high' },
   );
 });

@@ -55,8 +55,9 @@ test.each([
 test('an unverified purchase is announced to screen readers', async () => {
   await buyWithFailedVerification();
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     expect.stringMatching(/^Your payment is safe/),
+    { priority: 'high' },
   );
 });
 
