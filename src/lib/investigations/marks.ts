@@ -36,6 +36,7 @@ export const BADGE_DIAMETER = 24;
 const POINT_RANGE = 1000;
 /** One touch target, so that every badge can be tapped. */
 const BADGE_SPACING = 44;
+const BADGE_MARGIN = BADGE_SPACING / 2;
 const BADGE_ORBIT_RADIUS = RING_DIAMETER / 2 + 3;
 /** Clockwise from the right, in order of preference. */
 const BADGE_ANGLES_DEGREES = [-45, -135, 45, 135, -90, 0, 180, 90];
@@ -87,23 +88,24 @@ export function projectPoint(point: Point, photoRect: Rect): Point {
   };
 }
 
-/** Returns the positions on the ring, then a grid over `frame` from the nearest to the farthest. */
-function listBadgePositions(ringCenter: Point, frame: Size): Point[] {
-  const margin = BADGE_SPACING / 2;
-  const listGridLines = (length: number): number[] =>
-    Array.from({ length: Math.floor(length / margin) }, (_, index) => (index + 1) * margin);
-  const onRing = BADGE_ANGLES_DEGREES.map((degrees) => ({
+function listRingPositions(ringCenter: Point): Point[] {
+  return BADGE_ANGLES_DEGREES.map((degrees) => ({
     x: ringCenter.x + BADGE_ORBIT_RADIUS * Math.cos((degrees * Math.PI) / 180),
     y: ringCenter.y + BADGE_ORBIT_RADIUS * Math.sin((degrees * Math.PI) / 180),
   }));
-  const onGrid = listGridLines(frame.width)
+}
+
+/** Returns a grid over `frame`, nearest to `origin` first. */
+function listGridPositions(origin: Point, frame: Size): Point[] {
+  const listGridLines = (length: number): number[] =>
+    Array.from({ length: length / BADGE_MARGIN }, (_, index) => (index + 1) * BADGE_MARGIN);
+  return listGridLines(frame.width)
     .flatMap((x) => listGridLines(frame.height).map((y) => ({ x, y })))
-    .sort(
-      (first, second) => measureDistance(first, ringCenter) - measureDistance(second, ringCenter),
-    );
-  return [...onRing, ...onGrid].filter(
-    ({ x, y }) => Math.min(x, y, frame.width - x, frame.height - y) >= margin,
-  );
+    .sort((first, second) => measureDistance(first, origin) - measureDistance(second, origin));
+}
+
+function isInsideFrame({ x, y }: Point, frame: Size): boolean {
+  return Math.min(x, y, frame.width - x, frame.height - y) >= BADGE_MARGIN;
 }
 
 /**
@@ -123,10 +125,14 @@ export function layOutMarks(
   );
   const marks: MarkLayout[] = [];
   const isFree = (position: Point): boolean =>
+    isInsideFrame(position, frame) &&
     marks.every(({ badgeCenter }) => measureDistance(position, badgeCenter) >= BADGE_SPACING) &&
     rings.every(({ ringCenter }) => measureDistance(position, ringCenter) > BADGE_ORBIT_RADIUS - 1);
   for (const ring of rings) {
-    const badgeCenter = listBadgePositions(ring.ringCenter, frame).find(isFree) ?? ring.ringCenter;
+    const badgeCenter =
+      listRingPositions(ring.ringCenter).find(isFree) ??
+      listGridPositions(ring.ringCenter, frame).find(isFree) ??
+      ring.ringCenter;
     marks.push({ ...ring, badgeCenter });
   }
   return marks;

@@ -21,15 +21,15 @@ type ResultState = 'best_fit' | 'still_possible' | 'favored' | 'none_fits';
 interface Wording {
   /** "Oolitic chert", "Granite or syenite" or "None of these fits". */
   name: string;
-  /** Stands above the name: "Your tests favour". */
+  /** Shown above the name: "Your tests favour". */
   heading: string;
-  /** Stands after the name in a list: "Your tests favour this". */
+  /** Shown after the name in a list: "Your tests favour this". */
   caption: string;
   /** One or two sentences on the other candidates. */
   detail: string;
 }
 
-/** The model's result, read in the light of the user's findings. */
+/** The model's result, ranked by the user's findings. */
 export interface ResultSummary extends Wording {
   state: ResultState;
   /** Null once findings count, except for a favoured rare claim, which stays at Low. */
@@ -105,7 +105,7 @@ function describeFavored(result: AnalysisResult, favored: RankedCandidate): Word
 }
 
 function describeStillPossible(remaining: RankedCandidate[], hasNextStep: boolean): Wording {
-  const outlook = hasNextStep
+  const nextStepHint = hasNextStep
     ? 'Another test can tell them apart.'
     : 'No listed test can tell them apart.';
   return {
@@ -114,7 +114,7 @@ function describeStillPossible(remaining: RankedCandidate[], hasNextStep: boolea
     caption: 'Still possible',
     detail:
       remaining.length > 1
-        ? outlook
+        ? nextStepHint
         : 'Your findings count against the others, but none supports this one yet.',
   };
 }
@@ -132,14 +132,23 @@ export function summarizeResult(result: AnalysisResult, record: RecordFindings):
     ranking.some(({ effects }) => effects[index] !== 'neutral'),
   ).length;
   const remaining = ranking.filter(({ againstCount }) => againstCount === 0);
-  const named = testCount === 0 ? [result.primary] : remaining;
-  const referral = named.some(({ isRareClaim }) => isRareClaim) ? RARE_CLAIM_REFERRAL : null;
+  const namedCandidates = testCount === 0 ? [result.primary] : remaining;
+  const referral = namedCandidates.some(({ isRareClaim }) => isRareClaim)
+    ? RARE_CLAIM_REFERRAL
+    : null;
   const subjectNote = result.isSameSubject ? null : DIFFERENT_SUBJECTS_NOTE;
-  const common = { ranking, testCount, referral, subjectNote, confidence: null, nextStep: null };
+  const baseSummary = {
+    ranking,
+    testCount,
+    referral,
+    subjectNote,
+    confidence: null,
+    nextStep: null,
+  };
 
   if (testCount === 0) {
     return {
-      ...common,
+      ...baseSummary,
       ...describeBestFit(result),
       state: 'best_fit',
       confidence: result.primary.confidence,
@@ -147,14 +156,14 @@ export function summarizeResult(result: AnalysisResult, record: RecordFindings):
     };
   }
   const [leader] = remaining;
-  if (!leader) return { ...common, ...describeNoneFits(testCount), state: 'none_fits' };
+  if (!leader) return { ...baseSummary, ...describeNoneFits(testCount), state: 'none_fits' };
   if (remaining.length === 1 && leader.fitCount > 0) {
     const confidence = leader.isRareClaim ? 'low' : null;
-    return { ...common, ...describeFavored(result, leader), state: 'favored', confidence };
+    return { ...baseSummary, ...describeFavored(result, leader), state: 'favored', confidence };
   }
   const nextStep = openSteps.find((step) => canNarrow(step, remaining)) ?? null;
   const wording = describeStillPossible(remaining, nextStep !== null);
-  return { ...common, ...wording, state: 'still_possible', nextStep };
+  return { ...baseSummary, ...wording, state: 'still_possible', nextStep };
 }
 
 /** Returns the name of a record and whose it is, or null without a result or determination. */
