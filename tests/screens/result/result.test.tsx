@@ -209,7 +209,7 @@ test('a result in version 1 storage opens offline, with its note under its step'
   await launchApp(context, '/investigation/00000000-0000-4000-8000-000000000005');
 
   expect(screen.getByTestId('summary')).toHaveTextContent(
-    /Cross-bedded sandstone.*Oolitic limestone/,
+    /Cross-bedded sandstone.*oolitic limestone/,
   );
   expect(screen.getAllByTestId('verification-step')[0]).toHaveTextContent(/You found.*No fizz\./);
 });
