@@ -236,7 +236,9 @@ export function createInvestigationRoutes(serverData: ServerData): Routes {
     }),
     'POST /investigations/:id/reports': ({ params }) =>
       findInvestigation(params.id) ? new FakeResponse(204) : NOT_FOUND,
-    'DELETE /investigations/:id'({ params }) {
+    'DELETE /investigations/:id'({ params, query }) {
+      const isRecord = serverData.records.some(({ id }) => id === params.id);
+      if (query.isDraftOnly && isRecord) return NOT_FOUND;
       const response = findInvestigation(params.id) ? new FakeResponse(204) : NOT_FOUND;
       deletedIds.add(params.id);
       serverData.records = serverData.records.filter(({ id }) => id !== params.id);

@@ -7,6 +7,7 @@ import { updateInvestigation } from './edits.js';
 import { listVersions } from './queries.js';
 import { changeInvestigation, getInvestigation, listInvestigations } from './records.js';
 import {
+  deletionQuerySchema,
   investigationBatchQuerySchema,
   investigationDraftSchema,
   investigationSchema,
@@ -104,7 +105,8 @@ export const investigationRoutes = [
       method: 'delete',
       path: '/investigations/:id',
       params: idParamsSchema,
+      query: deletionQuerySchema,
     },
-    ({ userId, params }, { pool }) => deleteInvestigation(pool, userId, params.id),
+    ({ userId, params, query }, { pool }) => deleteInvestigation(pool, userId, params.id, query),
   ),
 ];

@@ -184,6 +184,12 @@ export const investigationVersionSchema = z
   .meta({ id: 'InvestigationVersion' });
 export type InvestigationVersion = z.infer<typeof investigationVersionSchema>;
 
+export const deletionQuerySchema = z.object({
+  isDraftOnly: z.stringbool().default(false).meta({
+    description: 'When true, a submitted or saved record is kept, and gives 404.',
+  }),
+});
+
 export const investigationBatchQuerySchema = z.object({
   ids: z
     .string()

@@ -57,6 +57,27 @@ describe.each([
   });
 });
 
+describe('a deletion with isDraftOnly', () => {
+  test.each([
+    ['a submitted record', runInvestigation],
+    ['a saved record', createSavedRecord],
+  ])('keeps %s', async (_description, createRecord) => {
+    const { id } = await createRecord(user);
+
+    await user.api.delete(`/investigations/${id}?isDraftOnly=true`).expect(404);
+
+    expect((await user.api.get(`/investigations/${id}`)).status).toBe(200);
+  });
+
+  test('deletes an unfinished draft', async () => {
+    const { id } = await prepareDraft(user);
+
+    await user.api.delete(`/investigations/${id}?isDraftOnly=true`).expect(204);
+
+    expect((await user.api.get(`/investigations/${id}`)).status).toBe(404);
+  });
+});
+
 test('a create that arrives after its deletion is rejected', async () => {
   const id = randomUUID();
   await user.api.delete(`/investigations/${id}`).expect(404);

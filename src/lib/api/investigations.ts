@@ -1,3 +1,4 @@
+import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import { AppError, getErrorCode } from '../appError';
 import { parseResponseBody, type ApiClient } from './client';
@@ -57,13 +58,8 @@ export function requestInvestigation(
 }
 
 /** Requires 204, because a captive portal responds with 200 to any request. */
-async function requestNoContent(
-  api: ApiClient,
-  method: 'POST' | 'DELETE',
-  path: string,
-  data?: object,
-): Promise<void> {
-  const { status } = await api.sendRequest({ method, url: `/investigations${path}`, data });
+async function requestNoContent(api: ApiClient, config: AxiosRequestConfig): Promise<void> {
+  const { status } = await api.sendRequest(config);
   if (status !== 204) throw new AppError('unreachable', `Expected status 204, received ${status}.`);
 }
 
@@ -90,11 +86,17 @@ export function submitInvestigation(
   return requestInvestigation(api, 'POST', `/${id}/submit`, request);
 }
 
-export function deleteInvestigation(api: ApiClient, id: string): Promise<void> {
-  return requestNoContent(api, 'DELETE', `/${id}`).catch((error: unknown) => {
-    // "not_found" means that it never arrived, or has already been deleted.
-    if (getErrorCode(error) !== 'not_found') throw error;
-  });
+export function deleteInvestigation(
+  api: ApiClient,
+  id: string,
+  params?: { isDraftOnly: boolean },
+): Promise<void> {
+  return requestNoContent(api, { method: 'DELETE', url: `/investigations/${id}`, params }).catch(
+    (error: unknown) => {
+      // "not_found" means that it never arrived, or has already been deleted.
+      if (getErrorCode(error) !== 'not_found') throw error;
+    },
+  );
 }
 
 /** Takes up to MAX_BATCH_SIZE IDs. A record that cannot be parsed is only in `existingIds`. */
@@ -140,5 +142,9 @@ export function setFinding(
 }
 
 export function createReport(api: ApiClient, id: string, reason: string): Promise<void> {
-  return requestNoContent(api, 'POST', `/${id}/reports`, { reason });
+  return requestNoContent(api, {
+    method: 'POST',
+    url: `/investigations/${id}/reports`,
+    data: { reason },
+  });
 }

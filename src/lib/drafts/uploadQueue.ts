@@ -42,7 +42,11 @@ export function addUploadQueue(scheduler: RetryScheduler, dependencies: SenderDe
   scheduler.addQueue(draftStore.state, () => [
     ...draftStore.state.getState().discardedIds.map((id) => ({
       key: `delete/${id}`,
-      send: () => deleteInvestigation(api, id).then(() => draftStore.deleteSentDraft(id)),
+      // A draft that a phone backup restored may have become a record since.
+      send: () =>
+        deleteInvestigation(api, id, { isDraftOnly: true }).then(() =>
+          draftStore.deleteSentDraft(id),
+        ),
     })),
     ...listSendableDrafts(draftStore, scheduler).map((draft): QueuedWrite => ({
       key: getQueueKey(draft),

@@ -1,5 +1,5 @@
 import { createRecordActions } from '@/src/lib/queries/recordActions';
-import { buildDraft } from '../../support/builders';
+import { buildDraft, buildRecord } from '../../support/builders';
 import { createErrorResponse, delayResponse, loseResponse } from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import {
@@ -37,6 +37,16 @@ test('discarding a rejected draft deletes its copy on the server', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(context.serverData.uploads).toEqual([]);
+});
+
+test('discarding a draft keeps the record that it became on another phone', async () => {
+  const { draft, context, draftStore } = await launchWithRejectedUpload();
+  context.serverData.records.push(buildRecord({ id: draft.id }));
+
+  await draftStore.discardDraft(draft.id);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(context.serverData.records).toHaveLength(1);
 });
 
 test('a deletion made offline is sent after a restart', async () => {
