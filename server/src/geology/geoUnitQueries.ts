@@ -92,5 +92,5 @@ export async function measureUnitDistances(
     SELECT_DISTANCES,
     values,
   );
-  return new Map(rows.map(({ id, distanceKm }) => [id, distanceKm]));
+  return new Map(rows.map(({ id, distanceKm }) => [id, Number(distanceKm.toFixed(3))]));
 }

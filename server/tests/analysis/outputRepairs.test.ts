@@ -5,20 +5,22 @@ import { buildSteps, ONE_CITATION, runPipeline, SHARP_IMAGE } from '../support/p
 import { createStubModel } from '../support/stubModel.js';
 
 describe('parseOutput', () => {
+  const answerSchema = followUpOutputSchema.pick({ answer: true });
+
   test.each([
     ['a JSON fence', '```json\n{"answer":"No."}\n```'],
     ['a bare fence', '\n```\n{"answer":"No."}\n```\n'],
     ['a leading think block', '<think>\nIs it {granite}?\n</think>\n{"answer":"No."}'],
     ['a think block and a fence', '<think></think>\n```JSON\r\n{"answer":"No."}\r\n```'],
   ])('removes %s', (_description, text) => {
-    expect(parseOutput(text, followUpOutputSchema)).toEqual({ answer: 'No.' });
+    expect(parseOutput(text, answerSchema)).toEqual({ answer: 'No.' });
   });
 
   test.each([
     ['prose around the JSON', 'Here it is: {"answer":"No."}'],
     ['two fences', '```json\n{"answer":"No."}\n```\n```json\n{"answer":"Yes."}\n```'],
   ])('rejects %s', (_description, text) => {
-    expect(() => parseOutput(text, followUpOutputSchema)).toThrow('not valid JSON');
+    expect(() => parseOutput(text, answerSchema)).toThrow('not valid JSON');
   });
 });
 
