@@ -72,7 +72,7 @@ test('a rejected file and a denied location', async ({ page }) => {
   await signIn(page);
   await openForm(page);
   await getButton(page, 'Add current location').click();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getVisibleText(page, /^Handlens can’t use your location/)).toBeInViewport();
   await captureScreen(page, 'capture-location-denied');
 
   const fileChooser = page.waitForEvent('filechooser');

@@ -36,6 +36,8 @@ export function TimeAndPositionField({ draft, editor, formLocation }: Props): Re
 
   return (
     <>
+      {/* Below the field, the footer would cover it on a short screen. */}
+      {errorCode && <ErrorNotice errorCode={errorCode} />}
       <View style={styles.field}>
         {draft.location ? (
           <TimeAndPosition time={time} position={draft.location} />
@@ -72,7 +74,6 @@ export function TimeAndPositionField({ draft, editor, formLocation }: Props): Re
           The photo has no usable date, so this is when you added it.
         </AppText>
       )}
-      {errorCode && <ErrorNotice errorCode={errorCode} />}
       {isCorrecting && (
         <TimeAndPositionDialog
           time={time}

@@ -4,7 +4,7 @@ import { zReportReason, zTitle } from '@/src/lib/api/generated/zod.gen';
 import { formatShortCaptureTime } from '@/src/lib/investigations/captureTime';
 import { EVIDENCE_LABELS, SHORT_MODE_LABELS } from '@/src/lib/investigations/labels';
 import type { RecordSummary } from '@/src/lib/investigations/summary';
-import { getHeadline } from '@/src/lib/investigations/titles';
+import { getHeadline, isGeneratedTitle } from '@/src/lib/investigations/titles';
 import { navigateBack } from '@/src/lib/navigation';
 import { useRecordActions } from '@/src/lib/queries/recordActions';
 import { useIsOnline } from '@/src/lib/queryClient';
@@ -27,17 +27,19 @@ interface Props {
   summary: RecordSummary | null;
 }
 
+/** Omits the evidence type and time when `title` is generated from them. */
+function formatSubtitle(record: Investigation, title: string): string {
+  const modeLabel = record.status === 'draft' ? 'Saved' : SHORT_MODE_LABELS[record.mode];
+  if (isGeneratedTitle(title)) return modeLabel;
+  return `${EVIDENCE_LABELS[record.evidenceType]} · ${modeLabel} · ${formatShortCaptureTime(record)}`;
+}
+
 /** The record's title, with the share sheet, the menu and the menu's dialogs. */
 export function RecordHeader({ record, summary }: Props): ReactElement {
   const { updateText, reportOutput, deleteRecord } = useRecordActions(record.id);
   const isOnline = useIsOnline();
   const [overlay, setOverlay] = useState<HeaderOverlay | null>(null);
   const { title } = getHeadline(record.title, summary);
-  const subtitle = [
-    EVIDENCE_LABELS[record.evidenceType],
-    record.status === 'draft' ? 'Saved' : SHORT_MODE_LABELS[record.mode],
-    formatShortCaptureTime(record),
-  ].join(' · ');
 
   /** Leaves open an overlay that has replaced the current one. */
   function closeOverlay(): void {
@@ -48,7 +50,7 @@ export function RecordHeader({ record, summary }: Props): ReactElement {
     <>
       <DetailHeader
         title={title}
-        subtitle={subtitle}
+        subtitle={formatSubtitle(record, title)}
         onRename={isOnline ? () => setOverlay('rename') : undefined}
       >
         <IconButton icon="share-outline" label="Share" onPress={() => setOverlay('share')} />

@@ -33,7 +33,7 @@ export function Section({
           </AppText>
         </View>
         {caption !== undefined && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.caption}>
             {caption}
           </AppText>
         )}
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { marginLeft: 'auto' },
   action: { justifyContent: 'flex-end' },
   content: { gap: spacing.md },
 });

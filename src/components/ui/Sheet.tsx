@@ -43,6 +43,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 /** A titled sheet over a backdrop. Open while it is mounted. */
 export function Sheet({ title, overline, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
   const registerSheet = useRegisterSheet();
   useAnnouncement(title);
 
@@ -56,7 +57,7 @@ export function Sheet({ title, overline, onClose, children }: Props): ReactEleme
         keyboardShouldPersistTaps="handled"
         onAccessibilityEscape={onClose}
       >
-        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <View style={[styles.content, { paddingBottom }]}>
           <View style={styles.header}>
             <View style={styles.titles}>
               {overline}

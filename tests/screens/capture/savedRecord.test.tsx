@@ -18,6 +18,12 @@ function openSavedRecord(fields: Partial<Investigation> = {}, profile: Partial<P
   return renderApp(`/investigation/${record.id}`, { records: [record], profile });
 }
 
+test('the subtitle does not repeat a generated title', async () => {
+  await openSavedRecord({ title: 'Rock, 9 Jan, 10:20' });
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
 test('a Quick Scan analyses the chosen photo', async () => {
   const images = [buildImage(), buildImage()];
   const { serverData } = await openSavedRecord({ images });
