@@ -115,16 +115,17 @@ test('a daily challenge that is a review', async ({ page, user }) => {
 test('a daily challenge about a map', async ({ page, user }) => {
   const [mapChallenge] = await queryDatabase(
     `SELECT title, topic, steps, image_key AS "imageKey" FROM challenges
-     WHERE image_key LIKE '%map-plunging-fold%'`,
+     WHERE title = 'Four hills and a river'`,
   );
   Object.assign(await stubDailyChallenge(page, user), mapChallenge);
   await openLearn(page);
+  await expect(getChallengeCard(page)).toContainText('Four hills and a river');
   await getChallengeCard(page).click();
   await expect(getButton(page, /^Zoom in/).getByTestId('photo')).toBeVisible();
   await captureScreen(page, 'challenge-map');
 });
 
-test('the viewer, a failed send, the discard dialog and a late attempt', async ({ page, user }) => {
+test('the viewer, a failed send, the leave dialog and a late attempt', async ({ page, user }) => {
   await stubDailyChallenge(page, user, { isLate: true });
   await signIn(page);
   await getChallengeCard(page).click();
@@ -137,8 +138,8 @@ test('the viewer, a failed send, the discard dialog and a late attempt', async (
   await expect(getButton(page, 'Send again')).toBeVisible();
   await captureScreen(page, 'challenge-send-failed');
   await getButton(page, 'Close').click();
-  await expect(getButton(page, 'Discard')).toBeVisible();
-  await captureScreen(page, 'challenge-discard');
+  await expect(getButton(page, 'Leave')).toBeVisible();
+  await captureScreen(page, 'challenge-leave');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Send again').click();
   await expect(getVisibleText(page, /didn’t count towards your streak/)).toBeVisible();

@@ -10,6 +10,7 @@ import {
 import type { EvidenceImage } from '@/src/lib/api/generated/types.gen';
 import {
   fitPhoto,
+  getCoveringCenter,
   layOutMarks,
   measureFeatureDiameter,
   projectPoint,
@@ -62,8 +63,10 @@ export function ZoomableMarkedPhoto({
   const focus = focusPoint && projectPoint(focusPoint, photoRect);
   const featureDiameter = SPOTLIGHT_TO_CROP_RATIO * measureFeatureDiameter(photoRect);
   const scale = focus ? Math.min(MAX_SCALE, SPOTLIGHT_DIAMETER / featureDiameter) : 1;
-  const translateX = focus ? (viewport.width / 2 - focus.x) * scale : 0;
-  const translateY = focus ? (viewport.height / 2 - topInset - focus.y) * scale : 0;
+  const viewSize = { width: frame.width / scale, height: frame.height / scale };
+  const center = focus && getCoveringCenter(focus, photoRect, viewSize);
+  const translateX = center ? (viewport.width / 2 - center.x) * scale : 0;
+  const translateY = center ? (viewport.height / 2 - topInset - center.y) * scale + topInset / 2 : 0;
   const shadeWidth = Math.hypot(frame.width, frame.height);
 
   // ResumableZoom clamps a transform to its measured size, so the zoom waits for that measurement.

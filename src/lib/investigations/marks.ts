@@ -155,3 +155,14 @@ export function layOutCrop(photo: Size, point: Point, diameter: number): Rect {
     clamp(diameter / 2 - (thousandths / POINT_RANGE) * length, diameter - length, 0);
   return { left: getOffset(width, point.x), top: getOffset(height, point.y), width, height };
 }
+
+/** Returns the centre nearest to `focus` at which the photo covers as much of `viewSize` as it can. */
+export function getCoveringCenter(focus: Point, photoRect: Rect, viewSize: Size): Point {
+  const { left, top, width, height } = photoRect;
+  const marginX = Math.min(viewSize.width, width) / 2;
+  const marginY = Math.min(viewSize.height, height) / 2;
+  return {
+    x: clamp(focus.x, left + marginX, left + width - marginX),
+    y: clamp(focus.y, top + marginY, top + height - marginY),
+  };
+}

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {
   fitPhoto,
+  getCoveringCenter,
   layOutCrop,
   layOutMarks,
   listMarkedObservations,
@@ -138,5 +139,22 @@ describe('layOutCrop', () => {
       }),
       PARAMETERS,
     );
+  });
+});
+
+describe('getCoveringCenter', () => {
+  const photoRect = { left: 0, top: 100, width: 400, height: 200 };
+  const viewSize = { width: 100, height: 160 };
+
+  test('returns a focus that is far from the edges', () => {
+    expect(getCoveringCenter({ x: 150, y: 190 }, photoRect, viewSize)).toEqual({ x: 150, y: 190 });
+  });
+
+  test('shifts inwards from a corner', () => {
+    expect(getCoveringCenter({ x: 10, y: 290 }, photoRect, viewSize)).toEqual({ x: 50, y: 220 });
+  });
+
+  test('centres a photo that is shorter than the view', () => {
+    expect(getCoveringCenter({ x: 150, y: 110 }, photoRect, { width: 100, height: 300 }).y).toBe(200);
   });
 });

@@ -25,7 +25,7 @@ ${buildFontFace('GeistMono', 400, fonts.mono)}
 @page { size: ${A4_PAGE.width}pt ${A4_PAGE.height}pt; margin: ${A4_PAGE.margin}pt; }
 @page { @bottom-right { content: counter(page); font: 7.5pt Geist, sans-serif; color: #55555A; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
-body { font: 9.5pt/1.45 Geist, sans-serif; color: #1A1A1E; overflow-wrap: break-word; }
+body { font: 9pt/1.38 Geist, sans-serif; color: #1A1A1E; overflow-wrap: break-word; }
 h1, h2, b, .name { font-weight: 600; }
 h1, p, td { white-space: pre-wrap; unicode-bidi: plaintext; }
 h1 { font-size: 22pt; line-height: 1.15; letter-spacing: -0.02em; margin-bottom: 4pt; }
@@ -33,7 +33,7 @@ h2 { overflow: hidden; min-width: 28%; margin-bottom: 5pt; padding-bottom: 2pt; 
 p + p { margin-top: 3pt; }
 a { color: inherit; text-decoration: none; }
 header { margin-bottom: 12pt; }
-section { margin-bottom: 11pt; }
+section { margin-bottom: 9pt; }
 section:has(table) { clear: both; }
 footer { clear: both; padding-top: 5pt; border-top: 0.5pt solid #D4D4D8; break-inside: avoid; break-before: avoid; }
 article { break-inside: avoid; }
@@ -59,12 +59,13 @@ article + article { margin-top: 24pt; }
 figure { display: inline-block; vertical-align: top; margin-bottom: 11pt; break-inside: avoid; }
 figure:nth-child(odd) { margin-right: 2.5%; }
 .lead figure { float: left; }
+.lead section:not(.user) { overflow: hidden; min-width: 28%; }
 figure svg { display: block; width: 100%; }
 figcaption { padding-top: 3pt; }
 .missing { width: 48%; padding: 28pt 12pt; border: 0.5pt dashed #A1A1A6; text-align: center; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr { break-inside: avoid; }
-th, td { padding: 3pt 10pt 3pt 0; text-align: left; vertical-align: baseline; font-weight: 400; }
-.contents td { border-top: 0.5pt solid #E4E4E7; }
+th, td { padding: 2pt 10pt 2pt 0; text-align: left; vertical-align: baseline; font-weight: 400; }
+.contents td { padding-block: 4pt; border-top: 0.5pt solid #E4E4E7; }
 `;
 }
