@@ -74,18 +74,17 @@ export function ChallengeImage({ challenge }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   photo: { width: '100%', borderRadius: radius.md, backgroundColor: colors.input },
+  // Legends, north arrows and scale bars are on the right.
   overlay: {
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    right: spacing.sm,
-    flexDirection: 'row',
+    bottom: spacing.sm,
     alignItems: 'flex-start',
-    gap: spacing.sm,
   },
   credit: { marginTop: -spacing.sm },
   zoomIcon: {
-    marginLeft: 'auto',
+    marginTop: 'auto',
     padding: 6,
     borderRadius: radius.pill,
     backgroundColor: colors.glass,

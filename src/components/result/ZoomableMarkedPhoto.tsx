@@ -66,7 +66,9 @@ export function ZoomableMarkedPhoto({
   const viewSize = { width: frame.width / scale, height: frame.height / scale };
   const center = focus && getCoveringCenter(focus, photoRect, viewSize);
   const translateX = center ? (viewport.width / 2 - center.x) * scale : 0;
-  const translateY = center ? (viewport.height / 2 - topInset - center.y) * scale + topInset / 2 : 0;
+  const translateY = center
+    ? (viewport.height / 2 - topInset - center.y) * scale + topInset / 2
+    : 0;
   const shadeWidth = Math.hypot(frame.width, frame.height);
 
   // ResumableZoom clamps a transform to its measured size, so the zoom waits for that measurement.

@@ -155,6 +155,8 @@ describe('getCoveringCenter', () => {
   });
 
   test('centres a photo that is shorter than the view', () => {
-    expect(getCoveringCenter({ x: 150, y: 110 }, photoRect, { width: 100, height: 300 }).y).toBe(200);
+    expect(getCoveringCenter({ x: 150, y: 110 }, photoRect, { width: 100, height: 300 }).y).toBe(
+      200,
+    );
   });
 });
