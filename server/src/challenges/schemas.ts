@@ -4,13 +4,10 @@ import { timestampSchema, uuidSchema } from '../commonSchemas.js';
 const STEP_COUNT = 3;
 
 export const localZoneSchema = z.object({
-  timeZone: z
-    .string()
-    .max(100)
-    .meta({
-      id: 'TimeZone',
-      description: 'As the phone names it, such as "America/Bogota" or "GMT+05:30".',
-    }),
+  timeZone: z.string().max(100).meta({
+    id: 'TimeZone',
+    description: 'As the phone names it, such as "America/Bogota" or "GMT+05:30".',
+  }),
   utcOffsetMinutes: z.coerce.number().int().min(-840).max(840).optional().meta({
     description: 'Used when the server does not know `timeZone`.',
   }),
