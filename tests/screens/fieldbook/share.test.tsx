@@ -17,7 +17,7 @@ test('a record is shared as a PDF named by its title', async () => {
   expect(sharePdf).toHaveBeenCalledWith('Quarry block.pdf', expect.stringContaining('No fizz'), {
     width: 595,
     height: 842,
-    margin: 42,
+    margin: 36,
   });
 });
 

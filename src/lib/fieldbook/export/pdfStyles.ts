@@ -1,6 +1,6 @@
 import type { PageLayout } from '@/src/services/sharing';
 
-export const A4_PAGE: PageLayout = { width: 595, height: 842, margin: 42 };
+export const A4_PAGE: PageLayout = { width: 595, height: 842, margin: 36 };
 
 /** TrueType files in Base64. */
 export interface PdfFonts {
@@ -25,7 +25,7 @@ ${buildFontFace('GeistMono', 400, fonts.mono)}
 @page { size: ${A4_PAGE.width}pt ${A4_PAGE.height}pt; margin: ${A4_PAGE.margin}pt; }
 @page { @bottom-right { content: counter(page); font: 7.5pt Geist, sans-serif; color: #55555A; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
-body { font: 9pt/1.38 Geist, sans-serif; color: #1A1A1E; overflow-wrap: break-word; }
+body { font: 9pt/1.3 Geist, sans-serif; color: #1A1A1E; overflow-wrap: break-word; }
 h1, h2, b, .name { font-weight: 600; }
 h1, p, td { white-space: pre-wrap; unicode-bidi: plaintext; }
 h1 { font-size: 22pt; line-height: 1.15; letter-spacing: -0.02em; margin-bottom: 4pt; }
