@@ -54,6 +54,11 @@ export function StoreContent(): ReactElement {
     void purchaseQueue.buyPack(packId);
   }
 
+  function restorePurchases(): void {
+    purchaseQueue.clearOutcome();
+    restore.mutate();
+  }
+
   return (
     <ScreenContent ref={scrollViewRef}>
       <CreditBalance />
@@ -62,7 +67,7 @@ export function StoreContent(): ReactElement {
         <Notice key={notice.message} {...notice} />
       ))}
       <PackList busyPackId={getBusyPackId(state)} onBuy={buyPack} />
-      <PurchaseHistory isRestoring={restore.isPending} onRestore={restore.mutate} />
+      <PurchaseHistory isRestoring={restore.isPending} onRestore={restorePurchases} />
     </ScreenContent>
   );
 }

@@ -55,9 +55,13 @@ function getCheckoutNotice({ checkout }: PurchaseState): PurchaseNotice | null {
   return { tone: 'error', title: 'The purchase didn’t go through', message };
 }
 
-function getRestoreNotice({ isSuccess, error }: RestoreOutcome): PurchaseNotice | null {
+/** Credits that were added since a Restore began supersede its failure. */
+function getRestoreNotice(
+  { addedCreditCount }: PurchaseState,
+  { isSuccess, error }: RestoreOutcome,
+): PurchaseNotice | null {
   if (isSuccess) return RESTORED_NOTICE;
-  if (!error) return null;
+  if (!error || addedCreditCount > 0) return null;
   const message = describeError(error);
   return { tone: 'error', title: 'Restore didn’t finish', message };
 }
@@ -88,9 +92,10 @@ export function listPurchaseNotices(
   restoreOutcome: RestoreOutcome,
 ): PurchaseNotice[] {
   const notices = [
-    getSuccessNotice(state) ?? getRestoreNotice(restoreOutcome),
+    getSuccessNotice(state),
     getCheckoutNotice(state),
     ...[...state.purchases.values()].map(getStatusNotice),
+    getRestoreNotice(state, restoreOutcome),
   ].filter((notice) => notice !== null);
   return [...new Map(notices.map((notice) => [notice.message, notice])).values()];
 }

@@ -135,6 +135,17 @@ describe('the notice of a failed Restore', () => {
   });
 });
 
+test('a Restore replaces the notice of an earlier purchase with its own', async () => {
+  await renderStore();
+  await pressButton(BUY_LABEL);
+  await screen.findByText(/^10 credits added/);
+
+  await pressButton('Restore');
+
+  expect(await screen.findByText('Restore finished')).toBeOnTheScreen();
+  expect(screen.queryByText(/^10 credits added/)).toBeNull();
+});
+
 test('a checkout clears the notice of an earlier Restore', async () => {
   await renderStore();
   await pressButton('Restore');
