@@ -30,6 +30,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     <BottomSheetBackdrop
       {...props}
       accessible={false}
+      accessibilityRole="none"
       pressBehavior="none"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
