@@ -17,3 +17,10 @@ export const idParamsSchema = z.object({ id: uuidSchema });
 export const binarySchema = z
   .custom<Buffer>((value) => Buffer.isBuffer(value), 'expected a file')
   .meta({ type: 'string', format: 'binary' });
+
+export const MAX_UTC_OFFSET_MINUTES = 840;
+
+export const utcOffsetMinutesSchema = z
+  .int()
+  .min(-MAX_UTC_OFFSET_MINUTES)
+  .max(MAX_UTC_OFFSET_MINUTES);

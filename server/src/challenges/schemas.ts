@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema, uuidSchema } from '../commonSchemas.js';
+import { MAX_UTC_OFFSET_MINUTES, timestampSchema, uuidSchema } from '../commonSchemas.js';
 
 const STEP_COUNT = 3;
 
@@ -8,9 +8,15 @@ export const localZoneSchema = z.object({
     id: 'TimeZone',
     description: 'As the phone names it, such as "America/Bogota" or "GMT+05:30".',
   }),
-  utcOffsetMinutes: z.coerce.number().int().min(-840).max(840).optional().meta({
-    description: 'Used when the server does not know `timeZone`.',
-  }),
+  utcOffsetMinutes: z.coerce
+    .number()
+    .int()
+    .min(-MAX_UTC_OFFSET_MINUTES)
+    .max(MAX_UTC_OFFSET_MINUTES)
+    .optional()
+    .meta({
+      description: 'Used when the server does not know `timeZone`.',
+    }),
 });
 export type LocalZone = z.infer<typeof localZoneSchema>;
 

@@ -3,12 +3,8 @@ import { lockProfile } from '../accounts/profileQueries.js';
 import type { Hazard } from '../analysis/schemas.js';
 import type { Database } from '../database/pool.js';
 import { NotFoundError } from '../http/httpError.js';
+import { isPermanentRecord } from './queries.js';
 import { listHazards, listInvestigations, runRecordWrite } from './records.js';
-import type { Investigation } from './schemas.js';
-
-function isPermanent({ savedAt, analyzedImageIds }: Investigation): boolean {
-  return savedAt !== null || analyzedImageIds.length > 0;
-}
 
 /** Leaves a tombstone for an unknown ID too, because its create may still be in flight. */
 export async function deleteInvestigation(
@@ -20,10 +16,10 @@ export async function deleteInvestigation(
   const key = [userId, investigationId];
   const { rowCount } = await runRecordWrite(pool, userId, async (transaction) => {
     await lockProfile(transaction, userId);
-    const investigations = await listInvestigations(transaction, userId, [investigationId]);
-    if (isDraftOnly && investigations.some(isPermanent)) {
+    if (isDraftOnly && (await isPermanentRecord(transaction, userId, investigationId))) {
       throw new NotFoundError('Draft', investigationId);
     }
+    const investigations = await listInvestigations(transaction, userId, [investigationId]);
     await transaction.query(
       `INSERT INTO investigation_tombstones (user_id, id, hazards) VALUES ($1, $2, $3)
        ON CONFLICT DO NOTHING`,

@@ -28,6 +28,18 @@ export async function lockInvestigation(
   return rows[0];
 }
 
+export async function isPermanentRecord(
+  database: Database,
+  userId: string,
+  investigationId: string,
+): Promise<boolean> {
+  const { rows } = await database.query(
+    `SELECT FROM investigations WHERE id = $1 AND user_id = $2 AND ${IS_PERMANENT}`,
+    [investigationId, userId],
+  );
+  return rows.length > 0;
+}
+
 /** Returns false, changing nothing, when the ID is permanent or belongs to another user. */
 export async function upsertDraft(
   database: Database,

@@ -9,7 +9,12 @@ import {
   hazardNoticeSchema,
   observationMarkSchema,
 } from '../analysis/schemas.js';
-import { textSchema, timestampSchema, uuidSchema } from '../commonSchemas.js';
+import {
+  textSchema,
+  timestampSchema,
+  uuidSchema,
+  utcOffsetMinutesSchema,
+} from '../commonSchemas.js';
 import { evidenceImageSchema, imageIdsSchema } from '../images/schemas.js';
 
 const MAX_BATCH_SIZE = 50;
@@ -28,7 +33,6 @@ const determinationSchema = textSchema.min(1).max(80).meta({ id: 'Determination'
 const latSchema = z.number().min(-90).max(90);
 const lonSchema = z.number().min(-180).max(180);
 const accuracyMetersSchema = z.number().min(0).max(MAX_ACCURACY_METERS);
-const utcOffsetMinutesSchema = z.int().min(-840).max(840);
 
 /** Keeps a four-digit year under any UTC offset, which every ISO 8601 parser accepts. */
 function isSupportedTime(time: string): boolean {
