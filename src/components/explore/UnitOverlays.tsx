@@ -37,7 +37,7 @@ function AttachmentNotice({ unitId, entryId }: Attachment): ReactElement | null 
   );
 }
 
-/** The selected unit's sheet, which the attachment picker replaces while it is open. */
+/** The selected unit's sheet, and the attachment picker that opens above it. */
 export function UnitOverlays({ unit, onClose, ...sheetProps }: Props): ReactElement | null {
   const isFocused = useIsFocused();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -47,28 +47,33 @@ export function UnitOverlays({ unit, onClose, ...sheetProps }: Props): ReactElem
   // Sheets are drawn above the navigator, where they would cover the next screen.
   if (!isFocused) return null;
 
-  if (isPickerOpen) {
-    return (
-      <AttachSheet
-        unit={unit}
-        onAttached={(entry) => {
-          playHaptic('success');
-          setAttachment({ unitId: unit.id, entryId: entry.id });
-          setIsPickerOpen(false);
-        }}
-        onDraftCreated={() => {
-          onClose();
-          router.navigate('/capture');
-        }}
-        onClose={() => setIsPickerOpen(false)}
-      />
-    );
-  }
   return (
-    <UnitSheet {...sheetProps} unitId={unit.id} onAttach={openPicker} onClose={onClose}>
-      <UnitDetails unit={unit} onClose={onClose}>
-        {attachment?.unitId === unit.id && <AttachmentNotice {...attachment} />}
-      </UnitDetails>
-    </UnitSheet>
+    <>
+      <UnitSheet
+        {...sheetProps}
+        contentKey={`${unit.id}/${attachment?.entryId}`}
+        onAttach={openPicker}
+        onClose={onClose}
+      >
+        <UnitDetails unit={unit} onClose={onClose}>
+          {attachment?.unitId === unit.id && <AttachmentNotice {...attachment} />}
+        </UnitDetails>
+      </UnitSheet>
+      {isPickerOpen && (
+        <AttachSheet
+          unit={unit}
+          onAttached={(entry) => {
+            playHaptic('success');
+            setAttachment({ unitId: unit.id, entryId: entry.id });
+            setIsPickerOpen(false);
+          }}
+          onDraftCreated={() => {
+            onClose();
+            router.navigate('/capture');
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
   );
 }

@@ -11,9 +11,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { SHEET_HANDLE_HEIGHT, SheetModal } from '../ui/SheetModal';
+import { SheetUnderlay } from '../ui/SheetProvider';
 
 interface Props {
-  unitId: string;
+  /** A new value scrolls the sheet to its top. */
+  contentKey: string;
   maxHeight: number;
   onHeightChange?: (height: number) => void;
   /** Must be stable: a new function remounts the footer. */
@@ -24,7 +26,7 @@ interface Props {
 
 /** Unlike Sheet, it has no backdrop, so the map above it stays visible and takes gestures. */
 export function UnitSheet({
-  unitId,
+  contentKey,
   maxHeight,
   onHeightChange,
   onAttach,
@@ -37,7 +39,7 @@ export function UnitSheet({
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [unitId]);
+  }, [contentKey]);
 
   const renderFooter = useCallback(
     (footerProps: BottomSheetFooterProps) => (
@@ -56,7 +58,12 @@ export function UnitSheet({
   );
 
   return (
-    <SheetModal maxDynamicContentSize={maxHeight} footerComponent={renderFooter} onClose={onClose}>
+    <SheetModal
+      containerComponent={SheetUnderlay}
+      maxDynamicContentSize={maxHeight}
+      footerComponent={renderFooter}
+      onClose={onClose}
+    >
       <BottomSheetScrollView
         ref={scrollRef}
         testID="unit-sheet"

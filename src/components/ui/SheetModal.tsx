@@ -22,7 +22,10 @@ export function SheetModal({ onClose, ...modalProps }: Props): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    const sheet = sheetRef.current;
+    sheet?.present();
+    // Unmounting alone leaves the sheet in its portal if the opening animation has not started.
+    return () => sheet?.dismiss();
   }, []);
 
   function handleDismiss(): void {

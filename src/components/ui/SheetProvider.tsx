@@ -1,5 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '@/src/context/useRequiredContext';
 
@@ -7,17 +14,24 @@ import { useRequiredContext } from '@/src/context/useRequiredContext';
 type RegisterSheet = () => () => void;
 
 const SheetContext = createContext<RegisterSheet | null>(null);
+const IsSheetOpenContext = createContext(false);
 
 export function useRegisterSheet(): RegisterSheet {
   return useRequiredContext(SheetContext, 'SheetContext');
 }
 
-interface Props {
-  children: ReactNode;
+/** Fills the window, and hides `children` from screen readers while a Sheet covers them. */
+export function SheetUnderlay({ children }: PropsWithChildren): ReactElement {
+  return (
+    // A collapsable view would reparent the native screens whenever aria-hidden changes.
+    <View aria-hidden={use(IsSheetOpenContext)} collapsable={false} style={styles.underlay}>
+      {children}
+    </View>
+  );
 }
 
-/** Draws sheets above `children`, which are hidden from screen readers while a sheet is open. */
-export function SheetProvider({ children }: Props): ReactElement {
+/** Draws sheets above `children`. */
+export function SheetProvider({ children }: PropsWithChildren): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   const registerSheet = useCallback(() => {
     setOpenSheetCount((count) => count + 1);
@@ -26,16 +40,15 @@ export function SheetProvider({ children }: Props): ReactElement {
 
   return (
     <SheetContext value={registerSheet}>
-      <BottomSheetModalProvider>
-        {/* A collapsable view would reparent the native screens whenever aria-hidden changes. */}
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.screens}>
-          {children}
-        </View>
-      </BottomSheetModalProvider>
+      <IsSheetOpenContext value={openSheetCount > 0}>
+        <BottomSheetModalProvider>
+          <SheetUnderlay>{children}</SheetUnderlay>
+        </BottomSheetModalProvider>
+      </IsSheetOpenContext>
     </SheetContext>
   );
 }
 
 const styles = StyleSheet.create({
-  screens: { flex: 1 },
+  underlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { buildDraft, buildRecord } from '../../support/builders';
 import { createErrorResponse, loseResponse } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
@@ -37,6 +38,15 @@ test('a unit attached to a saved investigation shows on its record', async () =>
     { params: { id: record.id }, body: { geoUnitId: 'dakota-group' } },
   ]);
   expect(await screen.findByText('Added after the analysis')).toBeOnTheScreen();
+});
+
+test('the unit sheet scrolls to the notice of an attachment', async () => {
+  await openPicker({ records: [buildRecord()] });
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressButton(/^Quarry block/);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test('a unit whose response was lost shows as attached', async () => {
