@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../commonSchemas.js';
+import { createConcurrencyLimit } from '../http/rateLimits.js';
 import { defineRoute } from '../http/route.js';
 import { deleteInvestigation } from './deletion.js';
 import { saveInvestigation, storeDraft } from './drafts.js';
@@ -15,6 +16,13 @@ import {
   investigationVersionSchema,
   saveRequestSchema,
 } from './schemas.js';
+
+/** A list can hold megabytes, and serializing many at once would stall the other accounts. */
+const queueListRead = createConcurrencyLimit({
+  maxActiveCount: 1,
+  maxWaitingCount: 19,
+  errorCode: 'rate_limited',
+});
 
 export const investigationRoutes = [
   defineRoute(
@@ -58,7 +66,8 @@ export const investigationRoutes = [
       query: investigationBatchQuerySchema,
       response: z.array(investigationSchema),
     },
-    ({ userId, query }, { pool }) => listInvestigations(pool, userId, query.ids),
+    ({ userId, query }, { pool }) =>
+      queueListRead(userId, () => listInvestigations(pool, userId, query.ids)),
   ),
   defineRoute(
     {
@@ -69,7 +78,7 @@ export const investigationRoutes = [
       path: '/investigations/versions',
       response: z.array(investigationVersionSchema),
     },
-    ({ userId }, { pool }) => listVersions(pool, userId),
+    ({ userId }, { pool }) => queueListRead(userId, () => listVersions(pool, userId)),
   ),
   defineRoute(
     {
