@@ -1,6 +1,7 @@
 import type { Database } from '../database/pool.js';
 import { findTombstone } from './deletion.js';
 import { MAX_OBSERVATION_LENGTH } from './observations.js';
+import { isPermanentRecord, type LockedInvestigation } from './queries.js';
 import { findResult, listHazards, listInvestigations } from './records.js';
 import type { Investigation, UserObservation } from './schemas.js';
 
@@ -45,6 +46,17 @@ async function replaceFindings(
      SELECT $1, ${columns} FROM findings WHERE investigation_id = $2`,
     [draftId, sourceId],
   );
+}
+
+/** Gives a record that has no result yet the current findings of its source, if that still exists. */
+export async function refreshInheritedFindings(
+  transaction: Database,
+  userId: string,
+  { id, sourceId }: LockedInvestigation,
+): Promise<void> {
+  if (sourceId && (await isPermanentRecord(transaction, userId, sourceId))) {
+    await replaceFindings(transaction, id, sourceId);
+  }
 }
 
 /**

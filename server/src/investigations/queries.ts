@@ -11,6 +11,7 @@ export interface LockedInvestigation {
   status: InvestigationStatus;
   /** True once it has been submitted or saved; until then it is an unfinished draft. */
   isPermanent: boolean;
+  sourceId: string | null;
 }
 
 /** Checks ownership and takes the lock that every write to the record or its children needs. */
@@ -20,7 +21,7 @@ export async function lockInvestigation(
   investigationId: string,
 ): Promise<LockedInvestigation> {
   const { rows } = await transaction.query<LockedInvestigation>(
-    `SELECT id, mode, status, ${IS_PERMANENT} AS "isPermanent"
+    `SELECT id, mode, status, ${IS_PERMANENT} AS "isPermanent", source_investigation_id AS "sourceId"
      FROM investigations WHERE id = $1 AND user_id = $2 FOR UPDATE`,
     [investigationId, userId],
   );

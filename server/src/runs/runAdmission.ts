@@ -3,6 +3,7 @@ import type { AnalysisMode } from '../analysis/schemas.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import { replaceImageList, requireStoredImages } from '../images/queries.js';
+import { refreshInheritedFindings } from '../investigations/inheritance.js';
 import { insertAcceptedRequest, revertToDraft } from '../investigations/queries.js';
 import type { Investigation } from '../investigations/schemas.js';
 import { enqueueJob } from '../jobQueue.js';
@@ -62,6 +63,7 @@ async function admitRun(
 
   // Only an unfinished draft can hold photos that the user has since removed.
   if (!investigation.isPermanent) await replaceImageList(transaction, investigation.id, imageIds);
+  await refreshInheritedFindings(transaction, userId, investigation);
   await markRunProcessing(transaction, { ...run, imageIds, mode }, formatIsoWeek(now), deadlineAt);
   await enqueueJob(transaction, 'execute_run', { userId, ...run });
 }

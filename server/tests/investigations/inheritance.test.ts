@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   addObservation,
   createInvestigation,
   getInvestigation,
+  prepareDraft,
   runInvestigation,
+  submitDraft,
+  waitForRun,
 } from '../support/investigations.js';
 import {
   addTag,
   buildFindingPath,
+  saveDraft,
   setFinding,
   updateInvestigation,
 } from '../support/recordEdits.js';
@@ -163,4 +167,29 @@ test('adding a note with the ID of an inherited one changes nothing', async () =
 
 test('nothing is copied from another user’s record', async () => {
   expect(await createDerivedDraft(await signInUser(server))).toMatchObject(NOTHING_INHERITED);
+});
+
+describe('a derived record that is saved, and analysed later', () => {
+  let draft;
+  beforeEach(async () => {
+    draft = await prepareDraft(user, derivedFields);
+    await saveDraft(user, draft).expect(200);
+  });
+
+  async function listPriorFindings() {
+    await submitDraft(user, draft).expect(200);
+    return (await waitForRun(user, draft.id)).result.priorFindings;
+  }
+
+  test('gets a finding that its source has gained meanwhile', async () => {
+    await setFinding(user, source, 1, { kind: 'outcome', outcomeIndex: 0 }).expect(200);
+
+    expect(await listPriorFindings()).toHaveLength(2);
+  });
+
+  test('keeps the findings of a source that has been deleted meanwhile', async () => {
+    await user.api.delete(`/investigations/${source.id}`).expect(204);
+
+    expect(await listPriorFindings()).toHaveLength(1);
+  });
 });
