@@ -16,7 +16,7 @@ import { Section } from '@/src/components/ui/Section';
 import { TextEntryDialog } from '@/src/components/ui/TextEntryDialog';
 import { useAccount } from '@/src/context/AccountContext';
 import { useRefreshOnFocus } from '@/src/hooks/useRefreshOnFocus';
-import { PROFILE_QUERY_KEY, updateProfile, useProfile } from '@/src/lib/queries/profile';
+import { PROFILE_QUERY_KEY, updateDisplayName, useProfile } from '@/src/lib/queries/profile';
 import { zDisplayName } from '@/src/lib/api/generated/zod.gen';
 import { spacing } from '@/src/theme';
 
@@ -88,7 +88,7 @@ export default function ProfileScreen(): ReactElement {
           label="Display name"
           schema={zDisplayName}
           initialText={displayName}
-          onSave={(text) => updateProfile(account, { displayName: text })}
+          onSave={(text, expectedText) => updateDisplayName(account, text, expectedText)}
           onClose={() => setOverlay(null)}
         />
       )}

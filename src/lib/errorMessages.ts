@@ -72,7 +72,7 @@ export const ERRORS: Record<AppErrorCode, ErrorDescription> = {
   ),
   edit_conflict: defineError(
     'none',
-    'This was changed on another phone. Check it, then save again.',
+    'This was changed on another phone. Check it, then try again.',
   ),
   observation_deleted: defineError(
     'none',

@@ -40,8 +40,13 @@ export function createAccountRoutes(serverData: ServerData): Routes {
     'POST /auth/session': () => ({ sessionToken: 'session-token', profile: serverData.profile }),
     'DELETE /auth/session': () => new FakeResponse(204),
     'GET /account': () => serverData.profile,
-    'PATCH /account'({ body: { modelProviderName, consentVersion, ...update } }) {
+    'PATCH /account'({
+      body: { modelProviderName, consentVersion, expectedDisplayName, ...update },
+    }) {
       const { profile } = serverData;
+      const knownNames = [expectedDisplayName ?? profile.displayName, update.displayName];
+      if (!knownNames.includes(profile.displayName))
+        return createErrorResponse(409, 'edit_conflict');
       const isCurrent =
         modelProviderName === profile.modelProviderName &&
         consentVersion === profile.consentVersion;

@@ -1,5 +1,6 @@
 import { runTransaction } from '../database/pool.js';
 import type { Dependencies } from '../dependencies.js';
+import { rejectStaleEdit } from '../http/staleEdit.js';
 import { grantConsent, hasModelConsent, withdrawConsent } from './consent.js';
 import { lockProfile, selectProfile, updateDisplayName } from './profileQueries.js';
 import { countRemainingScans, getQuotaResetTime, QUICK_SCAN_LIMIT } from './scanQuota.js';
@@ -29,10 +30,18 @@ export function updateProfile(
   userId: string,
   update: ProfileUpdate,
 ): Promise<void> {
-  const { displayName, hasAiConsent } = update;
+  const { displayName, expectedDisplayName, hasAiConsent } = update;
   return runTransaction(pool, async (transaction) => {
     const profile = await lockProfile(transaction, userId);
-    if (displayName) await updateDisplayName(transaction, userId, displayName);
+    if (displayName) {
+      const stored = profile.displayName ?? DEFAULT_DISPLAY_NAME;
+      rejectStaleEdit('displayName', {
+        stored,
+        expected: expectedDisplayName,
+        updated: displayName,
+      });
+      await updateDisplayName(transaction, userId, displayName);
+    }
     if (hasAiConsent) await grantConsent(transaction, profile, update, visionModel.providerName);
     if (hasAiConsent === false) await withdrawConsent(transaction, userId);
   });

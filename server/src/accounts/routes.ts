@@ -63,7 +63,7 @@ export const accountRoutes = [
       response: profileSchema,
       errors: {
         403: '`consent_required`: the agreement names no provider',
-        409: '`consent_outdated`',
+        409: '`consent_outdated`, `edit_conflict`',
       },
     },
     async ({ userId, body }, dependencies) => {

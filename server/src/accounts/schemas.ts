@@ -52,6 +52,7 @@ export type SignInResponse = z.infer<typeof signInResponseSchema>;
 export const profileUpdateSchema = z
   .object({
     displayName: displayNameSchema.optional(),
+    expectedDisplayName: textSchema.optional().meta({ description: 'The name being replaced.' }),
     hasAiConsent: z.boolean().optional().meta({
       description: 'True needs the modelProviderName and consentVersion that the user saw.',
     }),

@@ -1,22 +1,12 @@
 import type { Database } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
+import { rejectStaleEdit, type FieldValue } from '../http/staleEdit.js';
 import {
   editableFieldsSchema,
   type EditableFields,
   type Investigation,
   type InvestigationUpdate,
 } from './schemas.js';
-
-type FieldValue = string | number | null | undefined;
-
-/** Accepts a stored value that already equals `updated`, so that a repeated request succeeds. */
-export function rejectStaleEdit(
-  fieldName: string,
-  { stored, expected, updated }: Record<'stored' | 'expected' | 'updated', FieldValue>,
-): void {
-  if (expected === undefined || stored === expected || stored === updated) return;
-  throw new HttpError(409, 'edit_conflict', `${fieldName} no longer has the expected value.`);
-}
 
 /** Returns one representation for equal values: a time has many, and an empty note is null. */
 function getCanonicalValue(

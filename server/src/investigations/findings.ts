@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { VerificationTest } from '../analysis/schemas.js';
 import { textSchema, uuidSchema } from '../commonSchemas.js';
 import type { Database } from '../database/pool.js';
 import { HttpError, NotFoundError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
+import { isStaleEdit } from '../http/staleEdit.js';
+import { addObservation } from './observations.js';
 import { changeInvestigation, findResult } from './records.js';
 import { investigationSchema, type Investigation } from './schemas.js';
 
@@ -13,6 +16,12 @@ const findingParamsSchema = z.object({
   id: uuidSchema,
   resultId: uuidSchema,
   stepIndex: z.coerce.number().int().min(0).max(99),
+});
+
+const findingQuerySchema = z.object({
+  expectedText: textSchema.optional().meta({
+    description: 'The typed finding being replaced, or empty. A different one is kept as a note.',
+  }),
 });
 
 const findingRequestSchema = z
@@ -41,6 +50,22 @@ function getFindingText(request: FindingRequest, { outcomes }: VerificationTest)
     throw new HttpError(400, 'invalid_request', message);
   }
   return outcome.text;
+}
+
+/** A queued finding has no screen on which to show a conflict, so both texts are kept. */
+async function preserveUnseenText(
+  transaction: Database,
+  investigation: Investigation,
+  { resultId, stepIndex }: StepKey,
+  { expectedText, updatedText }: { expectedText?: string; updatedText?: string },
+): Promise<void> {
+  const stored = investigation.findings.find(
+    (finding) => finding.resultId === resultId && finding.stepIndex === stepIndex,
+  );
+  if (stored?.kind !== 'other') return;
+  if (!isStaleEdit({ stored: stored.text, expected: expectedText, updated: updatedText })) return;
+  const note = { id: randomUUID(), text: `${stored.testName}: ${stored.text}` };
+  await addObservation(transaction, investigation, note);
 }
 
 /** Accepts a superseded result and a disabled step: the finding may have been recorded offline. */
@@ -92,13 +117,17 @@ export const findingRoutes = [
       method: 'put',
       path: FINDING_PATH,
       params: findingParamsSchema,
+      query: findingQuerySchema,
       body: findingRequestSchema,
       response: investigationSchema,
+      errors: { 409: '`note_limit`' },
     },
-    ({ userId, params: { id, ...step }, body }, { pool }) =>
-      changeInvestigation(pool, userId, id, (transaction, investigation) =>
-        setFinding(transaction, investigation, step, body),
-      ),
+    ({ userId, params: { id, ...step }, query, body }, { pool }) =>
+      changeInvestigation(pool, userId, id, async (transaction, investigation) => {
+        const updatedText = body.kind === 'other' ? body.text : undefined;
+        await preserveUnseenText(transaction, investigation, step, { ...query, updatedText });
+        await setFinding(transaction, investigation, step, body);
+      }),
   ),
   defineRoute(
     {
@@ -107,9 +136,14 @@ export const findingRoutes = [
       method: 'delete',
       path: FINDING_PATH,
       params: findingParamsSchema,
+      query: findingQuerySchema,
       response: investigationSchema,
+      errors: { 409: '`note_limit`' },
     },
-    ({ userId, params: { id, ...step } }, { pool }) =>
-      changeInvestigation(pool, userId, id, (transaction) => deleteFinding(transaction, id, step)),
+    ({ userId, params: { id, ...step }, query }, { pool }) =>
+      changeInvestigation(pool, userId, id, async (transaction, investigation) => {
+        await preserveUnseenText(transaction, investigation, step, query);
+        await deleteFinding(transaction, id, step);
+      }),
   ),
 ];

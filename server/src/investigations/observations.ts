@@ -3,12 +3,12 @@ import { idParamsSchema, textSchema, uuidSchema } from '../commonSchemas.js';
 import type { Database } from '../database/pool.js';
 import { HttpError, NotFoundError } from '../http/httpError.js';
 import { defineRoute } from '../http/route.js';
-import { rejectStaleEdit } from './edits.js';
+import { rejectStaleEdit } from '../http/staleEdit.js';
 import { insertAcceptedRequest } from './queries.js';
 import { changeInvestigation } from './records.js';
 import { investigationSchema, type Investigation } from './schemas.js';
 
-const MAX_OBSERVATION_COUNT = 100;
+const MAX_NOTE_COUNT = 100;
 export const MAX_OBSERVATION_LENGTH = 2000;
 
 const observationTextSchema = textSchema
@@ -47,8 +47,8 @@ export async function addObservation(
   const isInherited = userObservations.some((observation) => observation.id === id);
   if (!isNew || isInherited) return;
 
-  if (userObservations.length >= MAX_OBSERVATION_COUNT) {
-    const message = `An investigation holds at most ${MAX_OBSERVATION_COUNT} observation notes.`;
+  if (userObservations.length >= MAX_NOTE_COUNT) {
+    const message = `An investigation holds at most ${MAX_NOTE_COUNT} observation notes.`;
     throw new HttpError(409, 'note_limit', message);
   }
   const stepCount = result?.verificationSteps.length ?? 0;

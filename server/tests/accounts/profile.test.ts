@@ -20,6 +20,23 @@ test('changing the display name trims it and leaves the consent unchanged', asyn
 });
 
 test.each([
+  ['the stored name', 'Mary Anning', 200],
+  ['another name', 'Marie Tharp', 409],
+])(
+  'a new display name that expects %s, "%s", gets %i',
+  async (_description, expectedDisplayName, status) => {
+    const user = await signInUser(server);
+    await user.api.patch('/account').send({ displayName: 'Mary Anning' });
+
+    const response = await user.api
+      .patch('/account')
+      .send({ displayName: 'Inge Lehmann', expectedDisplayName });
+
+    expect(response.status).toBe(status);
+  },
+);
+
+test.each([
   ['is blank', '  '],
   ['has 81 characters', 'a'.repeat(81)],
   ['has a NUL character', 'a\0b'],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { runInvestigation, waitForFollowUp } from '../support/investigations.js';
 import { buildFindingPath, setFinding } from '../support/recordEdits.js';
 import { startTestServer } from '../support/testServer.js';
@@ -117,4 +117,29 @@ test('the result of another record gives 404', async () => {
 
 test.each(['-1', '0.5', 'first', '4294967296'])('stepIndex %s is rejected', async (stepIndex) => {
   expect((await user.api.delete(buildFindingPath(investigation, stepIndex))).status).toBe(400);
+});
+
+describe('a typed finding from another phone', () => {
+  beforeEach(() => setFinding(user, investigation, 0, { kind: 'other', text: 'Green needles' }));
+
+  test.each([
+    ['put', OUTCOME],
+    ['put', { kind: 'other', text: 'Black flakes' }],
+    ['delete', undefined],
+  ])('becomes a note after a %s of %j that did not expect it', async (method, finding) => {
+    const path = `${buildFindingPath(investigation, 0)}?expectedText=`;
+
+    const { body } = await user.api[method](path).send(finding).expect(200);
+
+    expect(body.userObservations).toMatchObject([{ text: 'Hand lens: Green needles' }]);
+  });
+
+  test.each([
+    ['expects it', 'Green needles', OUTCOME],
+    ['has the same text', '', { kind: 'other', text: 'Green needles' }],
+  ])('leaves no note after a request that %s', async (_description, expectedText, finding) => {
+    const { body } = await setFinding(user, investigation, 0, finding).query({ expectedText });
+
+    expect(body.userObservations).toEqual([]);
+  });
 });

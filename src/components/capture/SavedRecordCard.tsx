@@ -34,9 +34,11 @@ export function SavedRecordCard({ record }: Props): ReactElement {
   const allowance = useAllowance(mode, id);
   const { hasAiConsent } = useProfile();
   const isOnline = useIsOnline();
-  const { send, isPending, error, consentSheet } = useModelRequest(useRecordActions(id).startRun);
+  const { sendRequest, isPending, error, consentSheet } = useModelRequest(
+    useRecordActions(id).startRun,
+  );
   const { chooseScanPhoto, scanPhotoSheet } = useScanPhotoChoice(images, mode, (photoId) =>
-    send({ mode, imageIds: photoId ? [photoId] : images.map((image) => image.id) }),
+    sendRequest({ mode, imageIds: photoId ? [photoId] : images.map((image) => image.id) }),
   );
   const errorCode = error && getErrorCode(error);
   useRefreshOnFocus(PROFILE_QUERY_KEY);

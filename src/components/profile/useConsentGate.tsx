@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
-import { getErrorCode, logBackgroundError } from '@/src/lib/appError';
+import { getErrorCode, isRejection, logBackgroundError } from '@/src/lib/appError';
 import { ERRORS } from '@/src/lib/errorMessages';
 import { refreshProfile, useProfile } from '@/src/lib/queries/profile';
 import { ConsentSheet } from './ConsentSheet';
@@ -27,26 +27,26 @@ export function useConsentGate(declineAction?: {
 }): ConsentGate {
   const account = useAccount();
   const { hasAiConsent } = useProfile();
-  const [blocked, setBlocked] = useState<{ action: () => void } | null>(null);
+  const [pendingAction, setPendingAction] = useState<{ action: () => void } | null>(null);
 
   function closeSheet(nextAction?: () => void): void {
-    setBlocked(null);
+    setPendingAction(null);
     nextAction?.();
   }
 
   return {
-    requireConsent: (action) => (hasAiConsent ? action() : setBlocked({ action })),
+    requireConsent: (action) => (hasAiConsent ? action() : setPendingAction({ action })),
     async recoverConsent(error, retry) {
       if (!isConsentError(error)) return;
       // The sheet must name the current provider.
       await refreshProfile(account).catch(logBackgroundError);
-      setBlocked({ action: retry });
+      setPendingAction({ action: retry });
     },
-    consentSheet: blocked && (
+    consentSheet: pendingAction && (
       <ConsentSheet
         declineLabel={declineAction?.label ?? 'Not now'}
         onDecline={() => closeSheet(declineAction?.onPress)}
-        onConsent={() => closeSheet(blocked.action)}
+        onConsent={() => closeSheet(pendingAction.action)}
         onClose={() => closeSheet()}
       />
     ),
@@ -54,10 +54,13 @@ export function useConsentGate(declineAction?: {
 }
 
 interface ModelRequest<Variables> {
-  send: (variables: Variables) => void;
+  sendRequest: (variables: Variables) => void;
+  clearError: () => void;
   isPending: boolean;
   /** Never a consent error: that opens `consentSheet`, which the caller renders. */
   error: Error | null;
+  /** True while the request may have been accepted without the phone having seen that. */
+  isOutcomeUnknown: boolean;
   consentSheet: ReactElement | null;
 }
 
@@ -74,9 +77,11 @@ export function useModelRequest<Variables = void>(
   // Another screen, such as the Store, can remove the cause of an error.
   useFocusEffect(useCallback(() => reset, [reset]));
   return {
-    send: (variables) => requireConsent(() => mutate(variables)),
+    sendRequest: (variables) => requireConsent(() => mutate(variables)),
+    clearError: reset,
     isPending,
     error: isConsentError(error) ? null : error,
+    isOutcomeUnknown: isPending || (error !== null && !isRejection(error)),
     consentSheet,
   };
 }

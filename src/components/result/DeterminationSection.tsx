@@ -27,7 +27,7 @@ export function DeterminationSection({ record, onEdit }: SectionProps): ReactEle
   const { determination } = record;
   const isOnline = useIsOnline();
   const { updateText } = useRecordActions(record.id);
-  const clearing = useMutation({
+  const clearMutation = useMutation({
     mutationFn: (expectedText: string) => updateText('determination', '', expectedText),
   });
   return (
@@ -55,13 +55,13 @@ export function DeterminationSection({ record, onEdit }: SectionProps): ReactEle
             label="Clear determination"
             variant="plain"
             color="textMuted"
-            isDisabled={!isOnline || clearing.isPending}
-            onPress={() => clearing.mutate(determination)}
+            isDisabled={!isOnline || clearMutation.isPending}
+            onPress={() => clearMutation.mutate(determination)}
           />
         )}
       </View>
-      {clearing.error && determination !== null && (
-        <ErrorNotice errorCode={getErrorCode(clearing.error)} />
+      {clearMutation.error && determination !== null && (
+        <ErrorNotice errorCode={getErrorCode(clearMutation.error)} />
       )}
     </Section>
   );

@@ -25,8 +25,8 @@ export function FollowUpComposer({ record }: Props): ReactElement {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const { askFollowUp } = useRecordActions(record.id);
-  const { send, isPending, error, consentSheet } = useModelRequest((sentQuestion: string) =>
-    askFollowUp(sentQuestion).then(() => setText('')),
+  const { sendRequest, clearError, isPending, error, consentSheet } = useModelRequest(
+    (sentQuestion: string) => askFollowUp(sentQuestion).then(() => setText('')),
   );
 
   const question = text.trim();
@@ -36,14 +36,27 @@ export function FollowUpComposer({ record }: Props): ReactElement {
   const isEditable = isOnline && !isLimitReached && !isPending;
   const canSend = isEditable && !textError && canSendFollowUp(record);
 
+  // After a lost response, a later sync shows that the question in the box has been asked.
+  const lastFollowUp = record.followUps.at(-1);
+  const [seenFollowUpId, setSeenFollowUpId] = useState(lastFollowUp?.id);
+  if (lastFollowUp?.id !== seenFollowUpId) {
+    setSeenFollowUpId(lastFollowUp?.id);
+    if (lastFollowUp?.question === question) setText('');
+  }
+
+  function changeText(newText: string): void {
+    clearError();
+    setText(newText);
+  }
+
   function sendQuestion(): void {
     Keyboard.dismiss();
-    send(question);
+    sendRequest(question);
   }
 
   return (
     <ScreenFooter>
-      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      {error && question !== '' && <ErrorNotice errorCode={getErrorCode(error)} />}
       {isLimitReached && (
         <AppText variant="caption" color="textSecondary">
           {describeErrorCode('follow_up_limit')}
@@ -61,7 +74,7 @@ export function FollowUpComposer({ record }: Props): ReactElement {
             value={text}
             editable={isEditable}
             errorMessage={question === '' ? undefined : textError}
-            onChangeText={setText}
+            onChangeText={changeText}
           />
         </View>
         <IconButton

@@ -6,15 +6,19 @@ import { useIsKnownUncharged } from './RunFailure';
 
 interface Props {
   failureCode: FailureCode;
-  retryError: Error | null;
+  isRetryOutcomeUnknown: boolean;
   /** Absent while a retry is not possible, or has its own button. */
   onRetry?: () => void;
 }
 
 /** Why a question or a reassessment got no answer. */
-export function FollowUpFailure({ failureCode, retryError, onRetry }: Props): ReactElement {
+export function FollowUpFailure({
+  failureCode,
+  isRetryOutcomeUnknown,
+  onRetry,
+}: Props): ReactElement {
   const { title } = FAILURE_TEXTS[failureCode];
-  const isUncharged = useIsKnownUncharged(retryError);
+  const isUncharged = useIsKnownUncharged(isRetryOutcomeUnknown);
   return (
     <Notice
       tone="error"

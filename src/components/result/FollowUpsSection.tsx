@@ -63,8 +63,8 @@ function Exchange({
       {failureCode !== null && (
         <FollowUpFailure
           failureCode={failureCode}
-          retryError={retry.error}
-          onRetry={canRetry ? () => retry.send(question) : undefined}
+          isRetryOutcomeUnknown={retry.isOutcomeUnknown}
+          onRetry={canRetry ? () => retry.sendRequest(question) : undefined}
         />
       )}
       {retry.error && <ErrorNotice errorCode={getErrorCode(retry.error)} />}

@@ -19,7 +19,7 @@ export function ObservationNote({ recordId, observation, onEdit }: Props): React
   const { id, text, createdAt, verificationStepIndex } = observation;
   const { deleteObservation } = useRecordActions(recordId);
   const isOnline = useIsOnline();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [textToDelete, setTextToDelete] = useState<string | null>(null);
   return (
     <View style={styles.note}>
       <View style={styles.header}>
@@ -40,19 +40,19 @@ export function ObservationNote({ recordId, observation, onEdit }: Props): React
           variant="plain"
           color="textMuted"
           isDisabled={!isOnline}
-          onPress={() => setIsConfirmingDeletion(true)}
+          onPress={() => setTextToDelete(text)}
         />
       </View>
       <AppText selectable style={styles.text}>
         {text}
       </AppText>
-      {isConfirmingDeletion && (
+      {textToDelete !== null && (
         <ConfirmDialog
           title="Delete this note?"
           message="This can’t be undone."
           confirmLabel="Delete"
-          onConfirm={() => deleteObservation(id)}
-          onClose={() => setIsConfirmingDeletion(false)}
+          onConfirm={() => deleteObservation(id, textToDelete)}
+          onClose={() => setTextToDelete(null)}
         />
       )}
     </View>

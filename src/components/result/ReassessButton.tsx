@@ -17,7 +17,7 @@ interface Props {
 /** Starts a reassessment, and shows its progress or failure. */
 export function ReassessButton({ record, variant }: Props): ReactElement {
   const isOnline = useIsOnline();
-  const { send, isPending, error, consentSheet } = useModelRequest(
+  const { sendRequest, isPending, error, isOutcomeUnknown, consentSheet } = useModelRequest(
     useRecordActions(record.id).requestReassessment,
   );
   const lastAttempt = record.followUps.findLast(({ kind }) => kind === 'reassessment');
@@ -26,7 +26,10 @@ export function ReassessButton({ record, variant }: Props): ReactElement {
   return (
     <>
       {lastAttempt?.failureCode && (
-        <FollowUpFailure failureCode={lastAttempt.failureCode} retryError={error} />
+        <FollowUpFailure
+          failureCode={lastAttempt.failureCode}
+          isRetryOutcomeUnknown={isOutcomeUnknown}
+        />
       )}
       {error && !isRunning && <ErrorNotice errorCode={getErrorCode(error)} />}
       <Button
@@ -36,7 +39,7 @@ export function ReassessButton({ record, variant }: Props): ReactElement {
         haptic="medium"
         isBusy={isRunning}
         isDisabled={!isOnline || !canSendFollowUp(record)}
-        onPress={send}
+        onPress={sendRequest}
       />
       {consentSheet}
     </>

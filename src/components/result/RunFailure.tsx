@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.gen';
-import { getErrorCode, isRejection } from '@/src/lib/appError';
+import { getErrorCode } from '@/src/lib/appError';
 import { FAILURE_TEXTS } from '@/src/lib/investigations/failures';
 import { NO_CHARGE_LABELS } from '@/src/lib/investigations/labels';
 import { useSyncStatus } from '@/src/lib/queries/fieldbook';
@@ -13,9 +13,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice } from '../ui/ErrorNotice';
 
 /** False while a retry may have been accepted without the phone having seen its outcome. */
-export function useIsKnownUncharged(retryError: Error | null): boolean {
-  const { syncErrorCode } = useSyncStatus();
-  return syncErrorCode === null && (retryError === null || isRejection(retryError));
+export function useIsKnownUncharged(isRetryOutcomeUnknown: boolean): boolean {
+  return useSyncStatus().syncErrorCode === null && !isRetryOutcomeUnknown;
 }
 
 interface Props {
@@ -25,10 +24,10 @@ interface Props {
 
 export function RunFailure({ record, failureCode }: Props): ReactElement {
   const { startRun } = useRecordActions(record.id);
-  const { send, isPending, error, consentSheet } = useModelRequest(() =>
+  const { sendRequest, isPending, error, isOutcomeUnknown, consentSheet } = useModelRequest(() =>
     startRun({ imageIds: record.analyzedImageIds }),
   );
-  const isUncharged = useIsKnownUncharged(error);
+  const isUncharged = useIsKnownUncharged(isOutcomeUnknown);
   const isOnline = useIsOnline();
   const { title, advice } = FAILURE_TEXTS[failureCode];
   // Advice to take a new photo would send the user back toward the hazard.
@@ -50,7 +49,7 @@ export function RunFailure({ record, failureCode }: Props): ReactElement {
         haptic="medium"
         isDisabled={!isOnline}
         isBusy={isPending}
-        onPress={send}
+        onPress={sendRequest}
       />
       {failureCode === 'unusable_evidence' && !isAdviceUnsafe && (
         <Button

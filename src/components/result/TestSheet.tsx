@@ -46,6 +46,11 @@ function Instructions({ step }: { step: VerificationStep }): ReactElement {
   );
 }
 
+interface FindingChange {
+  request: FindingRequest | null;
+  expectedText: string;
+}
+
 interface Props {
   record: Investigation;
   /** A reassessment can supersede this result while the sheet is open. */
@@ -59,7 +64,8 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
   const { setFinding } = useRecordActions(record.id);
   const [isTyping, setIsTyping] = useState(false);
   const { mutate, mutateAsync, isPending, error } = useMutation({
-    mutationFn: (request: FindingRequest | null) => setFinding({ resultId, stepIndex }, request),
+    mutationFn: ({ request, expectedText }: FindingChange) =>
+      setFinding({ resultId, stepIndex }, request, expectedText),
     onSuccess: onClose,
   });
   const result = [record.result, ...record.previousResults].find((other) => other?.id === resultId);
@@ -70,6 +76,11 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
   const { finding, isDisabled } = step;
   const hasOutcomes = step.outcomes.length > 0;
   const ownText = finding?.kind === 'other' ? finding.text : null;
+
+  function saveFinding(request: FindingRequest | null): void {
+    mutate({ request, expectedText: ownText ?? '' });
+  }
+
   return (
     <Sheet
       title={step.name}
@@ -95,7 +106,7 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
         <OutcomeForm
           step={step}
           isSaving={isPending}
-          onSave={mutate}
+          onSave={saveFinding}
           onDescribeOther={() => setIsTyping(true)}
         />
       )}
@@ -106,7 +117,9 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
           onPress={() => setIsTyping(true)}
         />
       )}
-      {finding && <TextButton label="Clear finding" color="error" onPress={() => mutate(null)} />}
+      {finding && (
+        <TextButton label="Clear finding" color="error" onPress={() => saveFinding(null)} />
+      )}
       {isTyping && (
         <TextEntryDialog
           isMultiline
@@ -115,7 +128,9 @@ export function TestSheet({ record, resultId, stepIndex, onClose }: Props): Reac
           label="What you saw or measured"
           schema={zFindingText}
           initialText={ownText ?? ''}
-          onSave={(text) => mutateAsync({ kind: 'other', text })}
+          onSave={(text, expectedText) =>
+            mutateAsync({ request: { kind: 'other', text }, expectedText })
+          }
           onClose={() => setIsTyping(false)}
         />
       )}

@@ -43,7 +43,7 @@ export function getReceivedJson(record: Investigation): unknown {
   return receivedJsonByRecord.get(record) ?? record;
 }
 
-export type WriteMethod = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+export type WriteMethod = 'POST' | 'PATCH' | 'DELETE';
 
 /** `path` is relative to /investigations. Every write there responds with the whole record. */
 export function requestInvestigation(
@@ -134,11 +134,14 @@ export function setFinding(
   id: string,
   { resultId, stepIndex }: Pick<Finding, 'resultId' | 'stepIndex'>,
   request: FindingRequest | null,
+  expectedText: string,
 ): Promise<Investigation> {
-  const path = `/${id}/results/${resultId}/findings/${stepIndex}`;
-  return request
-    ? requestInvestigation(api, 'PUT', path, request)
-    : requestInvestigation(api, 'DELETE', path);
+  return api.requestJson(receivedRecordSchema, {
+    method: request ? 'PUT' : 'DELETE',
+    url: `/investigations/${id}/results/${resultId}/findings/${stepIndex}`,
+    params: { expectedText },
+    data: request ?? undefined,
+  });
 }
 
 export function createReport(api: ApiClient, id: string, reason: string): Promise<void> {

@@ -20,7 +20,7 @@ async function sendFinding(dependencies: FindingDependencies, stepKey: string): 
   if (!queued) return;
   try {
     await storeResponse(dependencies, () =>
-      setFinding(api, queued.recordId, queued, queued.request),
+      setFinding(api, queued.recordId, queued, queued.request, queued.expectedText),
     );
   } catch (error) {
     // The phone has the only copy, so it is dropped only when its record or result is gone.

@@ -12,6 +12,8 @@ const queuedFindingSchema = z.object({
   stepIndex: z.number(),
   /** Null clears the step's finding. */
   request: zFindingRequest.nullable(),
+  /** The typed finding on the server that the user knew of, or empty. */
+  expectedText: z.string().default(''),
   createdAt: z.string(),
 });
 export type QueuedFinding = z.infer<typeof queuedFindingSchema>;
@@ -20,7 +22,7 @@ export type QueuedFinding = z.infer<typeof queuedFindingSchema>;
 export interface FindingStore {
   /** Changes only after the write has succeeded, because the phone has the only copy. */
   state: StoreApi<{ findings: QueuedFinding[] }>;
-  /** Replaces what is queued for the same step. */
+  /** Replaces what is queued for the same step, whose `expectedText` still describes the server. */
   queueFinding(queued: QueuedFinding): Promise<void>;
   deleteFindings(predicate: (queued: QueuedFinding) => boolean): Promise<void>;
   closeWrites(): Promise<void>;
@@ -72,8 +74,11 @@ export async function loadFindingStore(userId: string): Promise<FindingStore> {
 
   return {
     state,
-    queueFinding: (queued) =>
+    queueFinding: (finding) =>
       runWrite(async () => {
+        const { findings } = state.getState();
+        const replaced = findings.find((other) => getStepKey(other) === getStepKey(finding));
+        const queued = { ...finding, expectedText: (replaced ?? finding).expectedText };
         await writeValue(`${directory}/${getStepKey(queued)}`, queued);
         state.setState({ findings: [...listOtherSteps(queued), queued] });
       }),

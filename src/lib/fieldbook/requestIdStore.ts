@@ -8,8 +8,11 @@ const requestIdsByIntentSchema = z.record(z.string(), z.string());
 
 /** The IDs of runs, follow-ups and reassessments that the server may already have accepted. */
 export interface RequestIdStore {
-  /** Returns the same ID for the same `intent`, also after a restart, until it is released. */
-  reserveRequestId(recordId: string, intent: string): Promise<string>;
+  /**
+   * Returns the same ID for the same `intent`, also after a restart, until it is released or is one
+   * of `failedIds`.
+   */
+  reserveRequestId(recordId: string, intent: string, failedIds: string[]): Promise<string>;
   /** Never rejects. */
   releaseRequestIds(recordId: string): Promise<void>;
   closeWrites(): Promise<void>;
@@ -19,11 +22,12 @@ export function createRequestIdStore(userId: string): RequestIdStore {
   const directory = `${userId}/cache/request-ids`;
   const { runWrite, closeWrites } = createWriteLock();
   return {
-    reserveRequestId: (recordId, intent) =>
+    reserveRequestId: (recordId, intent, failedIds) =>
       runWrite(async () => {
         const key = `${directory}/${recordId}`;
         const requestIds = await readValue(key, requestIdsByIntentSchema);
-        const requestId = requestIds?.[intent] ?? randomUUID();
+        const reservedId = requestIds?.[intent];
+        const requestId = reservedId && !failedIds.includes(reservedId) ? reservedId : randomUUID();
         await writeValue(key, { ...requestIds, [intent]: requestId });
         return requestId;
       }),

@@ -24,7 +24,8 @@ export const FAILURE_TEXTS: Record<FailureCode, { title: string; advice: string 
   },
   consent_withdrawn: {
     title: 'AI analysis was turned off',
-    advice: 'It stopped when you withdrew your consent. Nothing more was sent to the model.',
+    advice:
+      'It stopped when you withdrew your consent, or the AI provider changed. Nothing more was sent to the model.',
   },
   internal_error: { title: 'Something went wrong on our side', advice: 'Try again in a moment.' },
 };

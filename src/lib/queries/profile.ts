@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import { getAccount, updateAccount } from '../api/accounts';
 import type { Profile, ProfileUpdate } from '../api/generated/types.gen';
-import { isRetryable } from '../appError';
+import { isRetryable, logBackgroundError } from '../appError';
 import type { ConsentDecision } from '../consentQueue';
 
 export const PROFILE_QUERY_KEY = ['profile'];
@@ -54,13 +54,29 @@ export function refreshProfile({ queryClient }: ProfileAccount): Promise<void> {
   return queryClient.refetchQueries({ queryKey: PROFILE_QUERY_KEY }, { throwOnError: true });
 }
 
-export async function updateProfile(
+async function updateProfile(
   { api, queryClient }: ProfileAccount,
   update: ProfileUpdate,
 ): Promise<void> {
   const profile = await updateAccount(api, update);
   await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
   queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+}
+
+/** After a failure the profile has been fetched again, so a conflict can show the other name. */
+export async function updateDisplayName(
+  account: ProfileAccount,
+  displayName: string,
+  expectedDisplayName: string,
+): Promise<void> {
+  try {
+    await updateProfile(account, { displayName, expectedDisplayName });
+  } catch (error) {
+    await refreshProfile(account).catch(logBackgroundError);
+    const profile = account.queryClient.getQueryData<Profile>(PROFILE_QUERY_KEY);
+    // It has the new name if only the response was lost.
+    if (profile?.displayName !== displayName) throw error;
+  }
 }
 
 /** A rejected agreement is dropped, so the user is asked again before the next analysis. */

@@ -3,7 +3,6 @@ import type {
   ExpectedFields,
   Finding,
   FindingRequest,
-  FollowUp,
   Investigation,
   ObservationRequest,
   SubmitRequest,
@@ -36,13 +35,14 @@ interface RecordActions {
   removeTag: (tag: string) => Promise<void>;
   /** Creates the note, or replaces `expectedText` if its ID exists. */
   saveObservation: (request: ObservationRequest, expectedText: string) => Promise<void>;
-  deleteObservation: (observationId: string) => Promise<void>;
+  deleteObservation: (observationId: string, expectedText: string) => Promise<void>;
   attachGeoUnit: (geoUnitId: string) => Promise<void>;
   deleteMapContext: (mapContextId: string) => Promise<void>;
   /** Works offline: it resolves once the finding is queued. A null `request` clears the finding. */
   setFinding: (
     step: Pick<Finding, 'resultId' | 'stepIndex'>,
     request: FindingRequest | null,
+    expectedText: string,
   ) => Promise<void>;
   /** Retries a failed run, or analyses a saved record. */
   startRun: (options: Omit<SubmitRequest, 'runId'>) => Promise<void>;
@@ -63,17 +63,35 @@ export function createRecordActions(account: Account, id: string): RecordActions
     return record;
   }
 
-  /** If the record cannot be fetched either, the sync query keeps trying and reports the failure. */
+  /** Resolves to false if that fails. The sync query then keeps trying, and reports the failure. */
+  async function refetchRecord(): Promise<boolean> {
+    try {
+      await fetchRecords(account, [id]);
+      return true;
+    } catch (error) {
+      logBackgroundError(error);
+      void syncFieldbook(account);
+      return false;
+    }
+  }
+
   async function refetchAndThrow(error: unknown): Promise<never> {
-    await fetchRecords(account, [id]).catch(() => void syncFieldbook(account));
+    await refetchRecord();
     const isDeleted = !fieldbookStore.state.getState().records.has(id);
     throw isDeleted ? new AppError('investigation_deleted', `Record ${id} was deleted.`) : error;
   }
 
-  function sendEdit(method: WriteMethod, path: string, data?: object): Promise<void> {
-    return storeResponse(account, () =>
-      requestInvestigation(api, method, `/${id}${path}`, data),
-    ).catch(refetchAndThrow);
+  /** Every edit is idempotent, so one whose response is lost is repeated if the server can be reached. */
+  async function sendEdit(method: WriteMethod, path: string, data?: object): Promise<void> {
+    const sendRequest = (): Promise<void> =>
+      storeResponse(account, () => requestInvestigation(api, method, `/${id}${path}`, data));
+    try {
+      await sendRequest();
+    } catch (error) {
+      if (getErrorCode(error) !== 'unreachable') return refetchAndThrow(error);
+      if (!(await refetchRecord())) throw error;
+      await sendRequest().catch(refetchAndThrow);
+    }
   }
 
   /** Every attempt with the same `intent` has the same request ID, until one is known to be accepted. */
@@ -81,9 +99,12 @@ export function createRecordActions(account: Account, id: string): RecordActions
     intent: string,
     sendRequest: (requestId: string) => Promise<void>,
   ): Promise<void> {
+    const { sourceInvestigationId, followUps } = getRecord();
     await account.consentQueue.sendPendingDecision();
+    if (sourceInvestigationId) await account.sendFindings(sourceInvestigationId);
     await account.sendFindings(id);
-    const requestId = await requestIdStore.reserveRequestId(id, intent);
+    const failedIds = followUps.filter(({ status }) => status === 'failed').map((item) => item.id);
+    const requestId = await requestIdStore.reserveRequestId(id, intent, failedIds);
     try {
       await sendRequest(requestId);
     } catch (error) {
@@ -92,13 +113,6 @@ export function createRecordActions(account: Account, id: string): RecordActions
       if (!getRecord().followUps.some((followUp) => followUp.id === requestId)) throw error;
     }
     await requestIdStore.releaseRequestIds(id);
-  }
-
-  /** Retrying a follow-up that has failed is a new intent. */
-  function findFailedId(predicate: (followUp: FollowUp) => boolean): string | undefined {
-    return getRecord().followUps.findLast(
-      (followUp) => followUp.status === 'failed' && predicate(followUp),
-    )?.id;
   }
 
   function updateRecord(changes: ExpectedFields, expected: ExpectedFields): Promise<void> {
@@ -119,29 +133,33 @@ export function createRecordActions(account: Account, id: string): RecordActions
       const update = { text: request.text, expectedText: expectedText || undefined };
       await sendEdit('PATCH', `/observations/${request.id}`, update);
     },
-    deleteObservation: (observationId) => sendEdit('DELETE', `/observations/${observationId}`),
+    async deleteObservation(observationId, expectedText) {
+      // Compared here, because a note is too long for the URL of a DELETE.
+      await fetchRecords(account, [id]);
+      const stored = getRecord().userObservations.find((note) => note.id === observationId);
+      if (stored && stored.text !== expectedText) {
+        throw new AppError('edit_conflict', `Note ${observationId} no longer has expectedText.`);
+      }
+      await sendEdit('DELETE', `/observations/${observationId}`);
+    },
     attachGeoUnit: (geoUnitId) => sendEdit('POST', '/map-contexts', { geoUnitId }),
     deleteMapContext: (mapContextId) => sendEdit('DELETE', `/map-contexts/${mapContextId}`),
-    setFinding({ resultId, stepIndex }, request) {
+    setFinding(step, request, expectedText) {
       const createdAt = new Date().toISOString();
-      return findingStore.queueFinding({ recordId: id, resultId, stepIndex, request, createdAt });
+      return findingStore.queueFinding({ ...step, recordId: id, request, expectedText, createdAt });
     },
     startRun: async (options) =>
       sendModelRequest(`run/${getRecord().version}`, (runId) =>
         sendEdit('POST', '/submit', { ...options, runId }),
       ),
-    async askFollowUp(question) {
-      const failedId = findFailedId((followUp) => followUp.question === question);
-      await sendModelRequest(`question/${failedId}/${question}`, (requestId) =>
+    askFollowUp: (question) =>
+      sendModelRequest(`question/${question}`, (requestId) =>
         sendEdit('POST', '/followups', { id: requestId, question }),
-      );
-    },
-    async requestReassessment() {
-      const failedId = findFailedId(({ kind }) => kind === 'reassessment');
-      await sendModelRequest(`reassessment/${failedId}/${getRecord().result?.id}`, (requestId) =>
+      ),
+    requestReassessment: async () =>
+      sendModelRequest(`reassessment/${getRecord().result?.id}`, (requestId) =>
         sendEdit('POST', '/reassessments', { id: requestId }),
-      );
-    },
+      ),
     reportOutput: (reason) => createReport(api, id, reason).catch(refetchAndThrow),
     async deleteRecord(onDeleted) {
       await deleteInvestigation(api, id)

@@ -27,7 +27,8 @@ async function launchOffline(choices = {}) {
     context.setOnline(true);
     await jest.advanceTimersByTimeAsync(0);
   }
-  const setFinding = (request: FindingRequest | null) => actions.setFinding(step, request);
+  const setFinding = (request: FindingRequest | null, expectedText = '') =>
+    actions.setFinding(step, request, expectedText);
   return { ...session, context, record, actions, setFinding, reconnect };
 }
 
@@ -80,6 +81,18 @@ test('only the last change of a step is sent', async () => {
   await reconnect();
 
   expect(context.api.listRequests(FINDING_ROUTE)).toMatchObject([{ body: FIZZES }]);
+});
+
+test('a step that changes twice expects the text that the server had', async () => {
+  const { context, setFinding, reconnect } = await launchOffline();
+  await setFinding({ kind: 'other', text: 'It smoked.' }, 'It hissed.');
+  await setFinding(FIZZES, 'It smoked.');
+
+  await reconnect();
+
+  expect(context.api.listRequests(FINDING_ROUTE)).toMatchObject([
+    { query: { expectedText: 'It hissed.' } },
+  ]);
 });
 
 test('a sent finding is no longer queued', async () => {

@@ -1,4 +1,4 @@
-import { refreshProfile, updateProfile } from '@/src/lib/queries/profile';
+import { refreshProfile, updateDisplayName } from '@/src/lib/queries/profile';
 import { readStoredProfile } from '@/src/lib/session/storedProfile';
 import { delayResponse } from '../../support/fakeApi';
 import { createDeferred, createUploadContext, launchSession } from '../../support/uploadContext';
@@ -20,7 +20,7 @@ test('a slow profile response does not overwrite a later update', async () => {
 
   const refresh = refreshProfile(session);
   await jest.advanceTimersByTimeAsync(0);
-  await updateProfile(session, { displayName: 'Inge Lehmann' });
+  await updateDisplayName(session, 'Inge Lehmann', 'Mary Anning');
   delivery.resolve();
   await refresh;
   await jest.advanceTimersByTimeAsync(0);

@@ -88,6 +88,17 @@ describe('after an edit on another phone', () => {
     ).rejects.toMatchObject({ code: 'edit_conflict' });
   });
 
+  test('deleting an observation note whose text has changed is a conflict', async () => {
+    const note = buildUserObservation({ text: 'Old' });
+    const { context, actions, listRecords } = await launchWithRecord({ userObservations: [note] });
+    updateServerRecord(context, { userObservations: [{ ...note, text: 'Theirs' }] });
+
+    await expect(actions.deleteObservation(note.id, 'Old')).rejects.toMatchObject({
+      code: 'edit_conflict',
+    });
+    expect(listRecords()).toMatchObject([{ userObservations: [{ text: 'Theirs' }] }]);
+  });
+
   test('an edit of a different field succeeds', async () => {
     const { context, actions, listRecords } = await launchWithRecord();
     updateServerRecord(context, { title: 'Theirs' });
@@ -136,6 +147,13 @@ describe('after a lost response', () => {
     expect(listRecords()).toMatchObject([{ note: 'Dips east.' }]);
   });
 
+  test('an edit succeeds if the server can be reached', async () => {
+    const { context, actions } = await launchWithRecord();
+    context.api.interceptRouteOnce(UPDATE_ROUTE, loseResponse);
+
+    await expect(actions.updateText('note', 'Dips east.', '')).resolves.toBeUndefined();
+  });
+
   test('a deletion completes', async () => {
     const { context, actions, listRecords } = await launchWithRecord();
     context.api.interceptRouteOnce('DELETE /investigations/:id', loseResponse);
@@ -181,6 +199,19 @@ describe('after a lost response', () => {
   test('a second retry of a follow-up asks once', async () => {
     const { context, actions } = await launchWithRecord({ followUps: [failedFollowUp] });
     await sendDuringOutage(context, FOLLOW_UP_ROUTE, () => actions.askFollowUp('Why?'));
+
+    await actions.askFollowUp('Why?');
+
+    expect(context.serverData.acceptedRequests.size).toBe(1);
+  });
+
+  test('a retried follow-up that a sync shows as answered is not asked again', async () => {
+    const { context, record, actions, syncRecords } = await launchWithRecord({
+      followUps: [failedFollowUp],
+    });
+    await sendDuringOutage(context, FOLLOW_UP_ROUTE, () => actions.askFollowUp('Why?'));
+    updateServerRecord(context, { followUps: [{ ...record.followUps[0], status: 'answered' }] });
+    await syncRecords();
 
     await actions.askFollowUp('Why?');
 

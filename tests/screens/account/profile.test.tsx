@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { loadDraftStore } from '@/src/lib/drafts/draftStore';
 import { loadFindingStore } from '@/src/lib/fieldbook/queuedFindings';
 import { buildDraft, NOW, USER_ID } from '../../support/builders';
-import { throwNetworkError } from '../../support/fakeApi';
+import { loseResponse, throwNetworkError } from '../../support/fakeApi';
 import {
   doublePressButton,
   listRequestBodies,
@@ -46,8 +46,32 @@ describe('contact details', () => {
     await enterText('Display name', '  Inge Lehmann ');
     await pressButton('Save');
 
-    expect(listRequestBodies(context, 'PATCH /account')).toEqual([{ displayName: 'Inge Lehmann' }]);
+    expect(listRequestBodies(context, 'PATCH /account')).toEqual([
+      { displayName: 'Inge Lehmann', expectedDisplayName: 'Mary Anning' },
+    ]);
     expect(screen.getByRole('button', { name: 'Name, Inge Lehmann' })).toBeOnTheScreen();
+  });
+
+  test('a name that another phone has changed is shown before it is replaced', async () => {
+    const { serverData } = await openProfile();
+    await pressButton('Name, Mary Anning');
+    serverData.profile.displayName = 'Marie Tharp';
+
+    await enterText('Display name', 'Inge Lehmann');
+    await pressButton('Save');
+
+    expect(await screen.findByText('It now says: “Marie Tharp”')).toBeOnTheScreen();
+  });
+
+  test('a name whose response is lost is saved', async () => {
+    const { api } = await openProfile();
+    await pressButton('Name, Mary Anning');
+    api.interceptRouteOnce('PATCH /account', loseResponse);
+
+    await enterText('Display name', 'Inge Lehmann');
+    await pressButton('Save');
+
+    expect(screen.queryByLabelText('Display name')).toBeNull();
   });
 
   test('a blank name is rejected', async () => {

@@ -55,7 +55,7 @@ test('a unit whose response was lost shows as attached', async () => {
 
   await pressButton(/^Quarry block/);
 
-  expect(await screen.findByText('Already attached')).toBeOnTheScreen();
+  expect(await screen.findByText('Attached to “Quarry block”')).toBeOnTheScreen();
 });
 
 test('"Attached to" is gone once the unit has been removed from the record', async () => {

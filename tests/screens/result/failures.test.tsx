@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { FailureCode, Investigation } from '@/src/lib/api/generated/types.gen';
 import { buildImage } from '../../support/builders';
-import { createErrorResponse, loseResponse } from '../../support/fakeApi';
+import { createErrorResponse, hangRequest, loseResponse } from '../../support/fakeApi';
 import { completeRun, UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import {
   DISCLAIMER_PATTERN,
@@ -96,6 +96,15 @@ test.each([
   await pressButton('Retry');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a Retry that awaits its response does not claim that no credit was used', async () => {
+  const { api } = await openFailedRecord('timeout');
+  api.setHandler(UPLOAD_ROUTES.submit, hangRequest);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/^Everything you added is saved/)).toBeOnTheScreen();
 });
 
 describe('a Retry that loses its response and the connection', () => {

@@ -146,6 +146,31 @@ describe('a question whose request got no response', () => {
   });
 });
 
+describe('a question that a later sync shows as asked', () => {
+  async function askAndSync() {
+    const { api } = await openDeepRecord();
+    api.interceptRouteOnce(FOLLOW_UP_ROUTE, (commitRequest) => {
+      api.isReachable = false;
+      loseResponse(commitRequest);
+    });
+    await askQuestion('It fizzed.');
+    api.isReachable = true;
+    await advanceTime(5000);
+  }
+
+  test('it leaves the box', async () => {
+    await askAndSync();
+
+    expect(screen.getByLabelText(QUESTION_LABEL)).toHaveDisplayValue('');
+  });
+
+  test('its error is gone', async () => {
+    await askAndSync();
+
+    expect(screen.queryByText(/can’t be reached/)).toBeNull();
+  });
+});
+
 describe('going back with an unsent question', () => {
   async function typeAndGoBack() {
     await openDeepRecord();
