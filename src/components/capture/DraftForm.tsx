@@ -34,7 +34,7 @@ import { useScanPhotoChoice } from './useScanPhotoChoice';
 /** Below this height, in text-scaled points, the mode cards scroll with the form. */
 const MIN_HEIGHT_FOR_PINNED_MODES = 560;
 
-type Overlay = { kind: 'leave' } | { kind: 'position'; resume: () => Promise<void> };
+type Overlay = { kind: 'leave' } | { kind: 'position'; queueDraft: () => Promise<void> };
 
 /** Returns the line that explains the buttons, when they need it. */
 function getHint(draft: Draft, allowanceHint: string | null, isOnline: boolean): string | null {
@@ -60,30 +60,34 @@ export function DraftForm(): ReactElement {
     label: 'Save only',
     onPress: saveOnly,
   });
-  const { chooseScanPhoto, scanPhotoSheet } = useScanPhotoChoice(draft.photos, draft.mode, submit);
+  const { chooseScanPhoto, scanPhotoSheet } = useScanPhotoChoice(
+    draft.photos,
+    draft.mode,
+    submitDraft,
+  );
   const { height, fontScale } = useWindowDimensions();
   useBackButton(requestLeave);
   useRefreshOnFocus(PROFILE_QUERY_KEY);
 
-  function queueAndLeave(applyTransition: (draft: Draft) => Draft, leave: () => void): void {
-    async function resume(): Promise<void> {
+  function queueAndLeave(applyTransition: (draft: Draft) => Draft, leaveForm: () => void): void {
+    async function queueDraft(): Promise<void> {
       setOverlay(null);
-      if (await editor.saveDraft(applyTransition)) leave();
+      if (await editor.saveDraft(applyTransition)) leaveForm();
     }
-    if (formLocation.isLocating) setOverlay({ kind: 'position', resume });
-    else void resume();
+    if (formLocation.isLocating) setOverlay({ kind: 'position', queueDraft });
+    else void queueDraft();
   }
 
   function saveOnly(): void {
     queueAndLeave(queueSave, navigateBack);
   }
 
-  function submit(scanPhotoId: string | null): void {
+  function submitDraft(scanPhotoId: string | null): void {
     // An edit was opened from the draft's own screen.
-    const leave = editor.storedDraft
+    const leaveForm = editor.storedDraft
       ? navigateBack
       : () => router.replace(`/investigation/${draft.id}`);
-    requireConsent(() => queueAndLeave((current) => queueRun(current, scanPhotoId), leave));
+    requireConsent(() => queueAndLeave((current) => queueRun(current, scanPhotoId), leaveForm));
   }
 
   async function keepAndLeave(): Promise<void> {
@@ -166,10 +170,10 @@ export function DraftForm(): ReactElement {
         <PositionWaitDialog
           formLocation={formLocation}
           hasLocation={draft.location !== null}
-          onResume={overlay.resume}
+          onResume={overlay.queueDraft}
           onSkip={() => {
             editor.editDraft((current) => setLocation(current, null));
-            void overlay.resume();
+            void overlay.queueDraft();
           }}
           onClose={() => setOverlay(null)}
         />

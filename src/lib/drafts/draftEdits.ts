@@ -4,8 +4,8 @@ import { getCaptureTime, type Draft, type DraftPhoto } from './draft';
 
 const RECENT_INTERVAL_MS = 10 * 60_000;
 
-function isRecent(timestamp: string): boolean {
-  return Math.abs(Date.now() - Date.parse(timestamp)) < RECENT_INTERVAL_MS;
+function isRecent(timestamp: string, referenceTime = Date.now()): boolean {
+  return Math.abs(referenceTime - Date.parse(timestamp)) < RECENT_INTERVAL_MS;
 }
 
 /** Fills in the time and the location that `draft` lacks. */
@@ -20,12 +20,12 @@ function applyPhotoMetadata(draft: Draft, photo: DraftPhoto): Draft {
     accuracyMeters: null,
     photoId: photo.id,
   };
-  // An old photo was not taken where the phone is now, so it also replaces an automatic location.
-  const isOldFirstPhoto = !draft.time && !isRecent(time.capturedAt);
+  // An automatic location is from when the form opened, so it does not fit a photo of another time.
+  const isLocationStale = !draft.time && !isRecent(time.capturedAt, Date.parse(draft.createdAt));
   return {
     ...draft,
     time,
-    location: isOldFirstPhoto ? photoLocation : (draft.location ?? photoLocation),
+    location: isLocationStale ? photoLocation : (draft.location ?? photoLocation),
   };
 }
 

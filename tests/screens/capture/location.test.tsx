@@ -114,6 +114,18 @@ describe('the form after an outcrop was saved with its location', () => {
     });
   });
 
+  test('a first photo two hours after it opened gets the position of that time', async () => {
+    const { services, serverData } = await openSecondForm();
+    jest.setSystemTime(Date.now() + 2 * 3_600_000);
+    services.location.getPosition.mockResolvedValue({ lat: 39.7, lon: -105.25, accuracyMeters: 5 });
+
+    await pressButton('Camera');
+    await screen.findByText('39.7000° N, 105.2500° W');
+    await pressButton('Save only');
+
+    expect(serverData.records[1]).toMatchObject({ lat: 39.7, lon: -105.25 });
+  });
+
   test('untouched, it closes without a dialog', async () => {
     await openSecondForm();
 
