@@ -1,7 +1,7 @@
 import OpenAI, { type APIError } from 'openai';
 import { z } from 'zod';
 import { parseEnvironment, type Environment } from '../config.js';
-import { convertRequestError } from './requestErrors.js';
+import { convertErrorBody, convertRequestError } from './requestErrors.js';
 import {
   InvalidOutputError,
   ModelError,
@@ -47,12 +47,18 @@ const modelVariablesSchema = z.object({
 
 /** The SDK does not validate responses, and compatible servers omit fields that its types require. */
 const completionSchema = z.object({
-  choices: z.array(
-    z.object({
-      finish_reason: z.string().nullish(),
-      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
-    }),
-  ),
+  error: z.unknown().optional(),
+  choices: z
+    .array(
+      z.object({
+        error: z.unknown().optional(),
+        finish_reason: z.string().nullish(),
+        message: z
+          .object({ content: z.string().nullish(), refusal: z.string().nullish() })
+          .nullish(),
+      }),
+    )
+    .catch([]),
   usage: z
     .object({ prompt_tokens: z.number(), completion_tokens: z.number() })
     .nullable()
@@ -84,12 +90,14 @@ function buildMessages(request: ModelRequest): OpenAI.ChatCompletionMessageParam
 
 function readOutput(responseBody: unknown): ModelOutput {
   const completion = completionSchema.safeParse(responseBody).data;
+  if (completion?.error) throw convertErrorBody(200, completion);
   const choice = completion?.choices[0];
   if (!choice) throw new ModelError('model_unavailable', 'The response has no valid choice.');
   // Gemini appends a category, as in "content_filter: PROHIBITED_CONTENT".
   if (choice.finish_reason?.startsWith('content_filter') || choice.message?.refusal) {
     throw new ModelError('model_refused', 'The choice has a refusal or a content filter.');
   }
+  if (choice.finish_reason === 'error' || choice.error) throw convertErrorBody(200, choice);
   if (choice.finish_reason === 'length') {
     throw new InvalidOutputError('The output was truncated at the token limit. Write less.');
   }
@@ -122,15 +130,14 @@ const fetchBoundedResponse: typeof fetch = async (url, options) => {
 };
 
 class CompatibleClient extends OpenAI {
-  /** Gemini wraps its error body in an array, whose content the SDK would discard. */
+  /** Keeps the whole body in `APIError.error`, where the SDK would keep only its `error` field. */
   protected override makeStatusError(
     status: number,
     body: object,
     message: string | undefined,
     headers: Headers,
   ): APIError {
-    const errorBody = Array.isArray(body) ? (body[0] as object) : body;
-    return super.makeStatusError(status, errorBody, message, headers);
+    return super.makeStatusError(status, { error: body }, message, headers);
   }
 }
 

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createChatCompletionsModel } from '../../src/model/chatCompletionsModel.js';
 import {
@@ -12,6 +12,12 @@ import { setServerTime, waitForEmptyJobQueue } from '../support/serverState.js';
 import { startTestServer } from '../support/testServer.js';
 import { getProfile, signInUser, type TestUser } from '../support/users.js';
 
+// Removes the backoff delays, which retries.test.ts checks with fake timers.
+vi.mock(import('p-retry'), async (importOriginal) => {
+  const { default: pRetry } = await importOriginal();
+  return { default: (input, options) => pRetry(input, { ...options, minTimeout: 0 }) };
+});
+
 const mock = await startChatCompletionsMock();
 const server = await startTestServer({ visionModel: createChatCompletionsModel(mock.modelConfig) });
 
@@ -21,6 +27,10 @@ const respondWithTruncation = respondWithChoice({
   message: { content: '{"is' },
 });
 
+const respondWithErrorChoice = respondWithChoice({
+  finish_reason: 'error',
+  message: { content: '' },
+});
 const respondWith50Megabytes = respondWithChoice({ message: { content: 'a'.repeat(50_000_000) } });
 
 /** The subset of JSON Schema that the requests keep to, since model servers differ beyond it. */
@@ -108,6 +118,10 @@ test.each([
   ['a 429 without Retry-After', respondWithStatus(429)],
   ['a 500', respondWithStatus(500)],
   ['a 503', respondWithStatus(503)],
+  ['a 200 with error code 502', respondWithStatus(200, {}, { code: 502 })],
+  ['a 200 with a textual error code', respondWithStatus(200, {}, { code: 'server_error' })],
+  ['finish_reason "error"', respondWithErrorChoice],
+  ['a choice with an error', respondWithChoice({ error: { code: 502 }, message: { content: '' } })],
   ['a connection reset', (request) => request.socket.resetAndDestroy()],
   [
     'a connection closed inside the body',
@@ -156,6 +170,13 @@ test.each([
     'model_refused',
     [respondWithChoice({ finish_reason: 'content_filter' })],
   ],
+  [
+    'a 400 with code content_filter',
+    'model_refused',
+    [respondWithStatus(400, {}, { code: 'content_filter' })],
+  ],
+  ['finish_reason "error" five times', 'model_unavailable', Array(5).fill(respondWithErrorChoice)],
+  ['a 200 with error code 401', 'model_unavailable', [respondWithStatus(200, {}, { code: 401 })]],
   ['a choice without a message', 'model_unavailable', [respondWithChoice({})]],
   ['a null body', 'model_unavailable', [(_request, response) => response.json(null)]],
   [

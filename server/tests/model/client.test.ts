@@ -104,6 +104,22 @@ test.each([
       response.status(400).json([{ error: { code: 400, status: 'INVALID_ARGUMENT' } }]),
     'HTTP 400, code 400, status INVALID_ARGUMENT',
   ],
+  [
+    'an error at the top level of the body',
+    (_request, response) =>
+      response.status(400).json({ message: 'Invalid model', type: 'invalid_model', code: '1500' }),
+    'HTTP 400, code 1500, type invalid_model',
+  ],
+  [
+    'an error in a 200 response',
+    respondWithStatus(200, {}, { code: 502, message: 'private' }),
+    'HTTP 200, code 502',
+  ],
+  [
+    'an error in a choice',
+    respondWithChoice({ finish_reason: 'error', error: { code: 502, message: 'private' } }),
+    'HTTP 200, code 502',
+  ],
   ['free text in param', respondWithStatus(400, {}, { param: 'my private note' }), 'HTTP 400'],
   ['an HTML error page', (_request, response) => response.status(502).send('<p>'), 'HTTP 502'],
   ['malformed JSON', (_request, response) => response.type('json').send('private'), 'SyntaxError'],
