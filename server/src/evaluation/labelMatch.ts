@@ -27,13 +27,16 @@ function getStem(word: string): string {
   );
 }
 
-function listStems(label: string): string[] {
+function listWords(label: string): string[] {
   const text = listLabelPhrases(label)
     .join(' ')
     .normalize('NFKD')
     .replace(/\p{Mark}/gu, '')
     .toLowerCase();
-  const words = text.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
+  return text.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
+}
+
+function listStems(words: string[]): string[] {
   return words.map((word, index) => {
     // A granitic gneiss is not a granite.
     const isQualifier = word.endsWith('ic') && MATERIAL_PATTERN.test(words[index + 1] ?? '');
@@ -41,11 +44,20 @@ function listStems(label: string): string[] {
   });
 }
 
+/** Returns the stems of `label` as written, and with each pair of words joined: "mudcracks". */
+function listStemVariants(label: string): string[][] {
+  const words = listWords(label);
+  const joinedVariants = words
+    .slice(1)
+    .map((word, index) => words.toSpliced(index, 2, `${words[index]}${word}`));
+  return [words, ...joinedVariants].map(listStems);
+}
+
 /** True when `actualLabel` has every word stem of one of the synonyms in `expectedLabel`. */
 export function matchesLabel(actualLabel: string, expectedLabel: string): boolean {
-  const actualStems = listStems(actualLabel);
+  const actualStems = listStemVariants(actualLabel).flat();
   return expectedLabel
     .split(SYNONYM_SEPARATOR_PATTERN)
-    .map(listStems)
+    .flatMap(listStemVariants)
     .some((stems) => stems.length > 0 && stems.every((stem) => actualStems.includes(stem)));
 }

@@ -16,11 +16,14 @@ export function buildWordPattern(...sources: string[]): RegExp {
 
 const PHRASE_BOUNDARY_PATTERN = /[,;:()/?–—]|\s(?:-|in|on|with|from|and|but)\s/i;
 const NEGATION_PATTERN =
-  /\b(?:not|no|non|without|rather than|resembling|mimicking|mistaken for|pseudo)\b.*|\b\w+[ -](?:like|look-?alike|mimic|free|shaped|colou?red)\b/gi;
+  /\b(?:not|no|without|rather than|instead of|unlike|resembling|mimicking|mistaken for|fake|imitation)\b.*|\b\w+[ -](?:like|look-?alike|mimic|free|shaped|colou?red)\b/gi;
+/** Each negates only the next word, and is joined to it: "pseudometeorite" names no meteorite. */
+const NEGATING_PREFIX_PATTERN = /\b(non|pseudo|false)[\s-]+/gi;
 
 /** Splits a candidate's label into the things that it names, leaving out those that it denies. */
 export function listLabelPhrases(label: string): string[] {
   return label
+    .replace(NEGATING_PREFIX_PATTERN, '$1')
     .split(PHRASE_BOUNDARY_PATTERN)
     .map((phrase) => phrase.replace(NEGATION_PATTERN, '').trim());
 }
