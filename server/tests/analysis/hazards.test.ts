@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { analyzeEvidence } from '../../src/analysis/pipeline.js';
-import { findLabelHazards } from '../../src/analysis/rules/hazardDetection.js';
+import { findLabelHazards, listOutputHazards } from '../../src/analysis/rules/hazardDetection.js';
 import { listHazardNotices } from '../../src/analysis/rules/hazards.js';
 import {
   buildCandidate,
@@ -46,6 +46,15 @@ describe('findLabelHazards', () => {
   test.each(harmlessLabels)('%j names no hazard', (label) => {
     expect(findLabelHazards([label])).toEqual([]);
   });
+});
+
+test.each([
+  ['Photo 2 could be galena.', ['possible_toxic_mineral']],
+  ['Photo 2 could be slag. Photo 3 may be a mortar bomb or a pipe.', ['possible_ordnance']],
+  ['Photo 2 could be magnetite, not galena.', []],
+  ['In photo 2 the grains fuse, and cracks lead to the edge.', []],
+])('the comparison %j names the hazards %j', (comparison, expectedHazards) => {
+  expect(listOutputHazards({ comparison })).toEqual(expectedHazards);
 });
 
 describe('verification steps', () => {

@@ -81,6 +81,10 @@ describe('the interpretation prompt', () => {
     expect(await getInterpretationPrompt({ mapUnits })).toContain('"distanceKm":1.2}');
   });
 
+  test('asks for the hazards of what the comparison names', async () => {
+    expect(await getInterpretationPrompt()).toMatch(/^- hazards: .*your comparison says/m);
+  });
+
   test('limits the candidates to photo 1 when the subjects differ', async () => {
     const model = createStubModel({ evidence_observations: [{ isSameSubject: false }] });
 

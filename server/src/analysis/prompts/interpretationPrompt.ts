@@ -51,11 +51,11 @@ function describeOutputFields({ mode, images, fieldContext }: Evidence): string 
     : 'null.';
   const comparison =
     images.length > 1
-      ? `in up to 100 words, what the ${images.length} photos share and where they differ. Name every photo, and for one of another subject say what it could be.`
+      ? `in up to 100 words, what the ${images.length} photos share and where they differ. Name every photo, and for one of another subject say what it could be, in the form "Photo 2 could be …".`
       : 'null.';
   return `Fields:
 ${describeCandidateFields(mode)}
-- hazards: each that would apply if any of your candidates were right; usually none. ${HAZARD_DEFINITIONS} Such steps are removed.
+- hazards: each that would apply if any of your candidates were right, or anything that your comparison says a photo could be; usually none. ${HAZARD_DEFINITIONS} Such steps are removed.
 - noteAnswer: ${noteAnswer}
 - comparison: ${comparison}
 - limitations: 1 to 3 things that this evidence cannot settle and that matter here, one sentence each. Leave out blur, missing scale and the number of photos, which are reported separately.
