@@ -135,6 +135,18 @@ describe('a follow-up answer', () => {
     expect(followUps).toMatchObject([{ answer: 'Scratch it with a nail.' }]);
   });
 
+  test('that adds possible_ordnance replaces the limitations of the stored result', async () => {
+    const { result } = await askQuestion({
+      evidence_interpretation: [{ limitations: ['Take a closer photo of the underside.'] }],
+      follow_up_answer: [{ ...ORDNANCE, fieldTests: [] }],
+    });
+
+    expect(result.limitations).toEqual([
+      'A photo cannot show whether it is live. Do not go back for a closer look.',
+      'Photo 1 is the only view, so confidence is at most Medium.',
+    ]);
+  });
+
   test('adds its hazard to the record', async () => {
     const { hazardNotices } = await askQuestion({ follow_up_answer: [FIBRES] });
 

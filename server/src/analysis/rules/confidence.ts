@@ -1,5 +1,5 @@
 import type { ImageAssessment } from '../outputSchemas.js';
-import type { Candidate, Confidence, ConfidenceCapReason } from '../schemas.js';
+import type { Candidate, Confidence, ConfidenceCapReason, ResultContent } from '../schemas.js';
 
 const CONFIDENCE_RANKS: Record<Confidence, number> = { low: 0, medium: 1, high: 2 };
 
@@ -62,8 +62,7 @@ export function capConfidence(
   };
 }
 
-/** Returns the fixed limitation for a cap reason. */
-export function describeCapReason(
+function describeCapReason(
   { code, photoNumbers }: ConfidenceCapReason,
   isSameSubject: boolean,
 ): string {
@@ -81,4 +80,12 @@ export function describeCapReason(
     case 'rare_claim':
       return 'Finds like this are rare and have common look-alikes, so confidence is Low until a museum or geological survey has seen it.';
   }
+}
+
+/** Returns the fixed limitation of each cap. */
+export function listCapLimitations({
+  confidenceCapReasons,
+  isSameSubject,
+}: Pick<ResultContent, 'confidenceCapReasons' | 'isSameSubject'>): string[] {
+  return confidenceCapReasons.map((reason) => describeCapReason(reason, isSameSubject));
 }

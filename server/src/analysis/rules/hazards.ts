@@ -1,6 +1,7 @@
 import { InvalidOutputError } from '../../model/visionModel.js';
 import type { InterpretationOutput, VerificationStep } from '../outputSchemas.js';
 import { hazardSchema, type AnalysisResult, type Hazard, type HazardNotice } from '../schemas.js';
+import { listCapLimitations } from './confidence.js';
 import { FIELD_TESTS, type FieldTest } from './fieldTests.js';
 
 interface HazardRule {
@@ -80,14 +81,20 @@ export function rejectUnsafeTests(fieldTests: FieldTest[], hazards: Hazard[]): v
   }
 }
 
-/** Keeps the order of the steps, because findings refer to a step by its index. */
+/**
+ * Applies the record's hazards to a stored result, which may be older than they are. Keeps the
+ * order of the steps, because findings refer to a step by its index.
+ */
 export function disableUnsafeTests(result: AnalysisResult, hazards: Hazard[]): AnalysisResult {
   const permittedTests: string[] = listPermittedTests(hazards);
   const verificationTests = result.verificationTests.map((test) => ({
     ...test,
     isDisabled: !permittedTests.includes(test.fieldTest),
   }));
-  return { ...result, verificationTests };
+  const limitations = hazards.includes('possible_ordnance')
+    ? [...ORDNANCE_ADVICE.limitations, ...listCapLimitations(result)]
+    : result.limitations;
+  return { ...result, limitations, verificationTests };
 }
 
 export function removeHazardousAdvice(advice: Advice, hazards: Hazard[]): Advice {

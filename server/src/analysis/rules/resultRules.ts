@@ -11,7 +11,7 @@ import type {
   ResultContent,
   VerificationTest,
 } from '../schemas.js';
-import { capConfidence, describeCapReason } from './confidence.js';
+import { capConfidence, listCapLimitations } from './confidence.js';
 import { getCatalogEntry } from './fieldTests.js';
 import { removeHazardousAdvice } from './hazards.js';
 import { addReferralStep, capRareClaim } from './rareClaims.js';
@@ -80,10 +80,7 @@ export function buildResult(
     isSameSubject,
     ...capConfidence({ primary, alternatives }, confidenceCapReasons),
     confidenceCapReasons,
-    limitations: [
-      ...limitations,
-      ...confidenceCapReasons.map((reason) => describeCapReason(reason, isSameSubject)),
-    ],
+    limitations: [...limitations, ...listCapLimitations({ confidenceCapReasons, isSameSubject })],
     verificationSteps: verificationSteps.map(({ instruction }) => instruction),
     verificationTests: verificationSteps.map((step) => buildTest(step, 1 + alternatives.length)),
     comparison: analyzedImageIds.length > 1 ? interpretation.comparison : null,
