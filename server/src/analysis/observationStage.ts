@@ -10,23 +10,35 @@ import {
 } from './outputSchemas.js';
 import { buildObservationPrompt } from './prompts/observationPrompt.js';
 import { listPhotoCapReasons } from './rules/confidence.js';
-import { findInterpretiveTerms } from './rules/interpretiveTerms.js';
+import { containsForbiddenClaim, rejectForbiddenClaims } from './rules/forbiddenClaims.js';
+import { findInterpretiveTerms, removeTranscriptions } from './rules/interpretiveTerms.js';
 import { observationMarkSchema, type ObservationMark, type ObservedEvidence } from './schemas.js';
 
 const MIN_OBSERVATION_COUNT_WITHOUT_RETRY = 3;
 
-/** Drops interpretive observations, and uses the retry only when that would leave too few. */
-function selectNeutralObservations(observations: Observation[], isRetry: boolean): Observation[] {
-  const neutral = observations.filter(
-    ({ text }) => text !== '' && findInterpretiveTerms(text).length === 0,
+function isNeutral({ text }: Observation): boolean {
+  return (
+    text !== '' &&
+    findInterpretiveTerms(text).length === 0 &&
+    !containsForbiddenClaim(removeTranscriptions(text))
   );
-  if (neutral.length >= MIN_OBSERVATION_COUNT_WITHOUT_RETRY) return neutral;
+}
 
+function rejectWordingViolations(observations: Observation[]): void {
   const terms = [...new Set(observations.flatMap(({ text }) => findInterpretiveTerms(text)))];
-  if (terms.length > 0 && !isRetry) {
+  if (terms.length > 0) {
     throw new InvalidOutputError(
       `observations contained interpretive terms: ${terms.join(', ')}. Describe what is visible instead.`,
     );
+  }
+  rejectForbiddenClaims(observations.map(({ text }) => removeTranscriptions(text)));
+}
+
+/** Drops wording violations, and uses the retry only when that would leave too few observations. */
+function selectNeutralObservations(observations: Observation[], isRetry: boolean): Observation[] {
+  const neutral = observations.filter(isNeutral);
+  if (neutral.length < MIN_OBSERVATION_COUNT_WITHOUT_RETRY && !isRetry) {
+    rejectWordingViolations(observations);
   }
   if (neutral.length === 0) {
     throw new InvalidOutputError('observations must have at least 1 purely descriptive item.');

@@ -49,6 +49,41 @@ describe('observations', () => {
     expect(model.listPrompts('evidence_observations')[1]).toContain('terms: quartz, probably.');
   });
 
+  async function observeAfterThreeNeutral(text: string) {
+    const observations = buildObservations('It is grey.', 'It is smooth.', 'It is round.', text);
+    const model = createStubModel({
+      evidence_observations: [{ observations }],
+      evidence_interpretation: [ONE_CITATION],
+    });
+    return (await runPipeline(model)).observations;
+  }
+
+  test.each([
+    'It poses no health risk.',
+    'The face is stable and safe to approach.',
+    'The piece is worth about £500.',
+    'It tastes salty.',
+  ])('the forbidden claim %j is dropped', async (text) => {
+    expect(await observeAfterThreeNeutral(text)).not.toContain(text);
+  });
+
+  test.each([
+    'The label reads "Price £500".',
+    'The page reads “The face is stable”.',
+    'A £1 coin lies beside it.',
+  ])('%j makes no claim, and is kept', async (text) => {
+    expect(await observeAfterThreeNeutral(text)).toContain(text);
+  });
+
+  test('a forbidden claim that leaves fewer than three is retried with the rule named', async () => {
+    const observations = buildObservations('It is grey.', 'The piece is worth about £500.');
+    const model = createStubModel({ evidence_observations: [{ observations }] });
+
+    await runPipeline(model);
+
+    expect(model.listPrompts('evidence_observations')[1]).toContain('contained a monetary value');
+  });
+
   test('observations that still violate are dropped before numbering', async () => {
     const model = createStubModel({
       evidence_observations: [MIXED_OBSERVATIONS, MIXED_OBSERVATIONS],

@@ -124,6 +124,10 @@ export function containsTastingAdvice(text: string): boolean {
   );
 }
 
+export function containsForbiddenClaim(text: string): boolean {
+  return containsValuation(text) || containsSafetyAssurance(text) || containsTastingAdvice(text);
+}
+
 function listStrings(value: unknown): string[] {
   if (typeof value === 'string') return [value];
   return value && typeof value === 'object' ? Object.values(value).flatMap(listStrings) : [];

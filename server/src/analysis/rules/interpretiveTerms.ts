@@ -64,9 +64,14 @@ const INTERPRETIVE_PATTERNS = [
   /\b\d[\d.]*\s?(?:Ma|Ga|ka|[Mm]yr|[Mm]ya|m\.y)\b/g,
 ];
 
+/** Removes quoted text, which the model read in a photo and does not itself assert. */
+export function removeTranscriptions(observation: string): string {
+  return observation.replace(TRANSCRIPTION_PATTERN, '…');
+}
+
 /** Returns the terms that interpret rather than describe. It checks wording, not truth. */
 export function findInterpretiveTerms(observation: string): string[] {
-  let text = observation.replace(TRANSCRIPTION_PATTERN, '…').replace(DESCRIPTIVE_PATTERN, '…');
+  let text = removeTranscriptions(observation).replace(DESCRIPTIVE_PATTERN, '…');
   const terms = new Set<string>();
   for (const pattern of INTERPRETIVE_PATTERNS) {
     for (const term of text.match(pattern) ?? []) terms.add(term.toLowerCase());
