@@ -15,10 +15,13 @@ CREATE TRIGGER archive_geo_unit AFTER DELETE ON geo_units
 CREATE OR REPLACE FUNCTION trim_map_text(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT trimmed FROM btrim(value, E' \t\r\n\u00a0') AS trimmed
   WHERE trimmed !~ '^([-–—_.? ]*|NA|na|ND|nd|(-99+|9999+)(\.0*)?)$'
-    AND btrim(trimmed, '<>()[]#.') !~* '(?x)^(
-      n[/.][ad] | nan | nil | none | null | missing | tbd | no[\s_-]*(data|value|information)
-      | un(known|assigned|defined|determined|specified)
-      | not[\s_-]*(applicable|assigned|available|defined|determined|entered|given|known|specified)
+    AND regexp_replace(btrim(trimmed, '<>()[]#.'), '[\s_-]', '', 'g') !~* '(?x)^(
+      n[/.][ad] | nan | nil | none(given)? | null | blank | missing | tbd
+      | no(data|value|information|description|name|age)(available|given|provided)?
+      | (age|name|lithology|description|data)? (un|not)(
+        applicable | assigned | available | dated | defined | described | determined | entered
+        | given | known | mapped | named | reported | specified
+      ) (age|lithology)?
     )$'
 $$;
 
@@ -39,7 +42,10 @@ BEGIN
   IF unit.name IS NULL THEN
     RAISE 'name is blank or a placeholder';
   END IF;
-  IF unit.age_top_ma > unit.age_bottom_ma THEN
+  -- A shapefile writes a missing number as 0.
+  IF unit.age_top_ma = 0 AND unit.age_bottom_ma = 0 THEN
+    SELECT NULL, NULL INTO unit.age_top_ma, unit.age_bottom_ma;
+  ELSIF unit.age_top_ma > unit.age_bottom_ma THEN
     SELECT unit.age_bottom_ma, unit.age_top_ma INTO unit.age_top_ma, unit.age_bottom_ma;
   END IF;
 
@@ -47,7 +53,7 @@ BEGIN
   RETURN unit;
 END $$;
 
--- Applies the same rule to stored text. A changed attachment increments its record's version.
+-- Applies the same rules to stored units. A changed attachment increments its record's version.
 UPDATE geo_units SET name = coalesce(trim_map_text(name), 'Unnamed unit'),
   lithology = trim_map_text(lithology), age_name = trim_map_text(age_name),
   description = trim_map_text(description);
@@ -55,6 +61,12 @@ UPDATE geo_units SET name = coalesce(trim_map_text(name), 'Unnamed unit'),
 UPDATE map_contexts SET name = coalesce(trim_map_text(name), 'Unnamed unit'),
   lithology = trim_map_text(lithology), age_name = trim_map_text(age_name),
   description = trim_map_text(description);
+
+UPDATE geo_units SET age_top_ma = NULL, age_bottom_ma = NULL
+WHERE age_top_ma = 0 AND age_bottom_ma = 0;
+
+UPDATE map_contexts SET age_top_ma = NULL, age_bottom_ma = NULL
+WHERE age_top_ma = 0 AND age_bottom_ma = 0;
 
 -- A polygon that has only placeholders is unmapped ground.
 DELETE FROM geo_units WHERE name = 'Unnamed unit'

@@ -48,6 +48,14 @@ test.each([
   'None',
   'Unknown.',
   'Not applicable',
+  'No data available',
+  'No description available',
+  'Age unknown',
+  'Unknown age',
+  'undated',
+  'Not mapped',
+  'unmapped',
+  'unnamed',
   '--',
   '?',
   '-9999',
@@ -60,14 +68,19 @@ test.each([
   expect(await listUnits(user)).toMatchObject([NAME_ONLY_UNIT]);
 });
 
-test.each(['Na', 'Nd', 'Nonesuch Shale', 'Gneiss of unknown age', '花崗岩'])(
-  'the name "%s" is not a placeholder',
-  async (name) => {
-    await importMap(server, [{ name }]);
+test.each([
+  'Na',
+  'Nd',
+  'Nonesuch Shale',
+  'Gneiss of unknown age',
+  'Unnamed unit',
+  'No Name Granite',
+  '花崗岩',
+])('the name "%s" is not a placeholder', async (name) => {
+  await importMap(server, [{ name }]);
 
-    expect(listNames(await listUnits(user))).toEqual([name]);
-  },
-);
+  expect(listNames(await listUnits(user))).toEqual([name]);
+});
 
 test('rows with one name and different ages stay separate units', async () => {
   await importMap(server, [{ age_name: 'Cambrian' }, { age_name: 'Devonian' }]);
@@ -87,6 +100,7 @@ test.each(['#00AAFF', '00aaff', ' #0af ', '0,170,255', '000;170;255', '0 170 255
 test.each([
   [152, 145, 145, 152],
   [0, 4600, 0, 4600],
+  [0, 0, null, null],
   [145, null, 145, null],
   [null, 152, null, 152],
   ['', ' ', null, null],

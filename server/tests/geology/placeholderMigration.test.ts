@@ -18,19 +18,28 @@ await pool.query(`
     ('a', 'Placeholders', 'Shale', 'N/A', 'no data', '<Null>'),
     ('b', 'Placeholders', 'unknown', 'granite', 'Devonian', NULL),
     ('c', 'Placeholders', 'no data', NULL, 'no data', NULL);
+  UPDATE geo_units SET age_top_ma = 0, age_bottom_ma = 0 WHERE id IN ('b', 'c');
   INSERT INTO geo_unit_polygons
     SELECT id, ST_MakeEnvelope(40, 40, 42, 42, 4326) FROM unnest(ARRAY['a', 'b', 'c']) AS id;
   INSERT INTO map_contexts
-      (investigation_id, geo_unit_id, source_citation, name, lithology, age_name, description)
+      (investigation_id, geo_unit_id, source_citation, name, lithology, age_name, description,
+        age_top_ma, age_bottom_ma)
     SELECT (SELECT id FROM investigations LIMIT 1),
-      id, source_citation, name, lithology, age_name, description
+      id, source_citation, name, lithology, age_name, description, age_top_ma, age_bottom_ma
     FROM geo_units WHERE source_citation = 'Placeholders'`);
 await migrateDatabase(pool, silentLogger);
 
 test('stored units lose their placeholders, and one with nothing else leaves the map', async () => {
   expect(await listGeoUnits(pool, { lat: 41, lon: 41, radiusKm: 1 })).toMatchObject([
     { id: 'a', name: 'Shale', lithology: null, ageName: null, description: null },
-    { id: 'b', name: 'Unnamed unit', lithology: 'granite', ageName: 'Devonian' },
+    {
+      id: 'b',
+      name: 'Unnamed unit',
+      lithology: 'granite',
+      ageName: 'Devonian',
+      ageTop_Ma: null,
+      ageBottom_Ma: null,
+    },
   ]);
 });
 
@@ -41,7 +50,13 @@ test('stored attachments lose their placeholders, and all are kept', async () =>
 
   expect(rows).toMatchObject([
     { name: 'Shale', lithology: null, age_name: null, description: null },
-    { name: 'Unnamed unit', lithology: 'granite', age_name: 'Devonian' },
+    {
+      name: 'Unnamed unit',
+      lithology: 'granite',
+      age_name: 'Devonian',
+      age_top_ma: null,
+      age_bottom_ma: null,
+    },
     { name: 'Unnamed unit', age_name: null },
   ]);
 });
