@@ -28,21 +28,26 @@ const TRADITIONAL_NAMES = {
   Portlandian: 'Tithonian', Malm: 'Late Jurassic', Dogger: 'Middle Jurassic',
   Lias: 'Early Jurassic', Liassic: 'Early Jurassic', Trias: 'Triassic', Keuper: 'Ladinian/Rhaetian',
   Muschelkalk: 'Middle Triassic', Scythian: 'Early Triassic', Zechstein: 'Lopingian',
+  Buntsandstein: 'Induan/Anisian', Rotliegend: 'Gzhelian/Wuchiapingian',
   Silesian: 'Serpukhovian/Gzhelian', Stephanian: 'Late Pennsylvanian',
   Westphalian: 'Bashkirian/Moscovian', Namurian: 'Serpukhovian/Bashkirian',
   Dinantian: 'Tournaisian/Visean', Siegenian: 'Pragian', Gedinnian: 'Lochkovian',
   Pridolian: 'Pridoli', Ludlovian: 'Ludlow', Wenlockian: 'Wenlock', Llandoverian: 'Llandovery',
-  Ashgill: 'Katian/Hirnantian', Caradoc: 'Sandbian/Katian', Llanvirn: 'Darriwilian',
-  Arenig: 'Floian/Darriwilian', Tremadoc: 'Tremadocian',
+  Ashgill: 'Katian/Hirnantian', Ashgillian: 'Katian/Hirnantian', Caradoc: 'Sandbian/Katian',
+  Caradocian: 'Sandbian/Katian', Llandeilo: 'Darriwilian/Sandbian',
+  Llandeilian: 'Darriwilian/Sandbian', Llanvirn: 'Darriwilian', Llanvirnian: 'Darriwilian',
+  Arenig: 'Floian/Darriwilian', Arenigian: 'Floian/Darriwilian', Tremadoc: 'Tremadocian',
   // North America
   Ochoan: 'Lopingian', Leonardian: 'Kungurian', Wolfcampian: 'Asselian/Artinskian',
   Virgilian: 'Gzhelian', Missourian: 'Kasimovian', Desmoinesian: 'Moscovian',
   Atokan: 'Bashkirian/Moscovian', Morrowan: 'Bashkirian', Chesterian: 'Visean/Serpukhovian',
   Meramecian: 'Visean', Osagean: 'Tournaisian/Visean', Kinderhookian: 'Tournaisian',
+  Cincinnatian: 'Katian/Hirnantian',
   // Combining forms, as in Permo-Triassic
   Plio: 'Pliocene', Mio: 'Miocene', Oligo: 'Oligocene', Jura: 'Jurassic', Juro: 'Jurassic',
-  Permo: 'Permian', Carbo: 'Carboniferous', Devono: 'Devonian', Siluro: 'Silurian',
-  Ordo: 'Ordovician', Cambro: 'Cambrian', 'Meso-Cenozoic': 'Mesozoic/Cenozoic',
+  Rhaeto: 'Rhaetian', Permo: 'Permian', Carbo: 'Carboniferous', Devono: 'Devonian',
+  Siluro: 'Silurian', Ordo: 'Ordovician', Cambro: 'Cambrian',
+  'Meso-Cenozoic': 'Mesozoic/Cenozoic',
 };
 
 /** Lower-cases `text`, and gives accented, British and rock-unit spellings one form. */
@@ -80,15 +85,19 @@ const NAME = DEFINITIONS.map(([name]) => normalizeSpelling(name))
   .sort((first, second) => second.length - first.length)
   .join('|');
 const SUBDIVISIONS = ['early', 'middle', 'late'];
-const PREFIX = `(?:${SUBDIVISIONS.join('|')}|paleo|meso|neo|eo)`;
+const SUBDIVISION = `(?:${SUBDIVISIONS.join('|')})`;
+const ERA_PREFIX = '(?:paleo|meso|neo|eo)';
+const PREFIX = `(?:${SUBDIVISION}|${ERA_PREFIX})`;
 const SEPARATOR = '(?:[ ,;:./&()-]|\\b(?:to|through|and|or)\\b)';
 const FILLER =
   '\\b(?:from|age|epoch|period|era|eon|stage|series|system|undivided|undifferentiated|probably|possibly)\\b';
 
 /** A name with the prefixes that share it: "early to middle jurassic", "meso- to neoarchean". */
 const TERM_PATTERN = new RegExp(`((?:${PREFIX}${SEPARATOR}+)*${PREFIX}[ -]?)?(${NAME})`, 'g');
-/** Skips a prefix that only narrows the next one, as in "late early cretaceous". */
-const PREFIX_PATTERN = new RegExp(`\\b${PREFIX}(?! ${PREFIX})`, 'g');
+/** A prefix, after any subdivision that narrows it: "late early", "middle-neo". */
+const PREFIX_PATTERN = new RegExp(`(${SUBDIVISION}(?: |-?(?=${ERA_PREFIX})))?(${PREFIX})`, 'g');
+/** A whole name of the form "cretaceous (late)". */
+const INVERTED_NAME_PATTERN = new RegExp(`^(\\w+) \\((${SUBDIVISION})\\)$`);
 const REMAINDER_PATTERN = new RegExp(`^(?:${SEPARATOR}|${FILLER})*$`);
 
 /** An informal subdivision, such as "late Campanian", gets the bounds of the whole interval. */
@@ -98,15 +107,35 @@ function findBounds(prefix: string, name: string): number[] | undefined {
 }
 
 /**
+ * Returns the bounds of `name` under each prefix. The "middle" of "middle to late neo" divides
+ * what "late" divides. That of "middle and late early miocene" may also be the Middle Miocene, so
+ * its bounds are undefined.
+ */
+function listTermBounds(prefixText: string, name: string): (number[] | undefined)[] {
+  const matches = [...prefixText.matchAll(PREFIX_PATTERN)];
+  if (matches.length === 0) return [findBounds('', name)];
+
+  return matches.map(([, narrowing, prefix = ''], index) => {
+    const narrowedPrefix = matches.slice(index).find((match) => match[1])?.[2];
+    if (narrowing || !narrowedPrefix || !SUBDIVISIONS.includes(prefix)) {
+      return findBounds(prefix, name);
+    }
+    const isAmbiguous =
+      SUBDIVISIONS.includes(narrowedPrefix) && BOUNDS_BY_KEY.has(buildKey(prefix + name));
+    return isAmbiguous ? undefined : findBounds(narrowedPrefix, name);
+  });
+}
+
+/**
  * Returns the bounds, in Ma, of every interval that `ageName` names. Returns none unless every word
  * is recognised, because one such as "pre" or "older" changes the meaning of the rest.
  */
 export function listNamedAges(ageName: string): number[] {
-  const text = normalizeSpelling(ageName);
+  const text = normalizeSpelling(ageName).replace(INVERTED_NAME_PATTERN, '$2 $1');
   if (!REMAINDER_PATTERN.test(text.replace(TERM_PATTERN, ' '))) return [];
 
   const termBounds = [...text.matchAll(TERM_PATTERN)].flatMap(([, prefixes = '', name = '']) =>
-    (prefixes.match(PREFIX_PATTERN) ?? ['']).map((prefix) => findBounds(prefix, name)),
+    listTermBounds(prefixes, name),
   );
   return termBounds.every((bounds) => bounds !== undefined) ? termBounds.flat() : [];
 }
