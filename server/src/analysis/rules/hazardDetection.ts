@@ -15,9 +15,9 @@ const DESCRIPTIVE_PATTERN = buildWordPattern(
 const ORDNANCE_NAMES = buildTermSource(`
   ordnance, munition, ammunition, uxo, unexploded, artillery, grenade, bomblet, warhead, fuze,
   detonator, blasting cap, dynamite, gelignite, landmine, shell case, shell casing, cartridge,
-  phosphorus, fuse, shrapnel, armour piercing, armor piercing, anti aircraft, anti tank,
-  anti personnel, howitzer, depth charge, demolition charge, explosive charge, explosive device,
-  land mine, sea mine, naval mine, marine flare, signal flare, distress flare`);
+  phosphorus, fuse, shrapnel, armour piercing, armor piercing, howitzer, depth charge,
+  demolition charge, explosive charge, explosive device, land mine, sea mine, naval mine,
+  anti tank mine, anti personnel mine, marine flare, signal flare, distress flare`);
 
 /** Each of these nouns has a geological meaning too, so it needs one of the qualifiers. */
 const AMBIGUOUS_NOUN = buildTermSource('shell, bomb, round, projectile, rocket');
