@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import { findLabelHazards } from '../analysis/rules/hazardDetection.js';
-import { disableUnsafeTests, listHazardNotices } from '../analysis/rules/hazards.js';
+import { applyHazards, listHazardNotices } from '../analysis/rules/hazards.js';
 import type { AnalysisResult, Hazard } from '../analysis/schemas.js';
 import { runTransaction, type Database } from '../database/pool.js';
 import { NotFoundError } from '../http/httpError.js';
@@ -17,7 +17,7 @@ function buildInvestigation({ storedHazards, results, ...row }: InvestigationRow
   const candidates = results.flatMap(({ primary, alternatives }) => [primary, ...alternatives]);
   const hazards = [...storedHazards, ...findLabelHazards(candidates.map(({ label }) => label))];
   const [result = null, ...previousResults] = results.map((stored) =>
-    disableUnsafeTests(stored, hazards),
+    applyHazards(stored, hazards),
   );
   return {
     ...row,

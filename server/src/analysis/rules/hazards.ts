@@ -85,7 +85,7 @@ export function rejectUnsafeTests(fieldTests: FieldTest[], hazards: Hazard[]): v
  * Applies the record's hazards to a stored result, which may be older than they are. Keeps the
  * order of the steps, because findings refer to a step by its index.
  */
-export function disableUnsafeTests(result: AnalysisResult, hazards: Hazard[]): AnalysisResult {
+export function applyHazards(result: AnalysisResult, hazards: Hazard[]): AnalysisResult {
   const permittedTests: string[] = listPermittedTests(hazards);
   const verificationTests = result.verificationTests.map((test) => ({
     ...test,
