@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -8,7 +8,7 @@ import type { Services } from '@/src/services/services';
 import { createSession, deleteSession, requestAccountDeletion } from '../api/accounts';
 import { createApiClient, type ApiClient } from '../api/client';
 import type { Profile, SignInResponse } from '../api/generated/types.gen';
-import { AppError, logBackgroundError, type AppErrorCode } from '../appError';
+import { AppError, isRejection, logBackgroundError, type AppErrorCode } from '../appError';
 import { deleteValue, deleteValues, readValue, writeValue } from '../keyValueStorage';
 import { deleteCachedImages } from '../photos/imageCache';
 import { refreshProfile } from '../queries/profile';
@@ -48,6 +48,18 @@ async function exchangeCredential(
   return response;
 }
 
+/** Repeats the request on each reconnection, until the server accepts or rejects it. */
+function deleteServerSession(api: ApiClient): void {
+  function sendDeletion(): void {
+    deleteSession(api).then(unsubscribe, (error: unknown) => {
+      if (isRejection(error)) unsubscribe();
+      logBackgroundError(error);
+    });
+  }
+  const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && sendDeletion());
+  sendDeletion();
+}
+
 export function createSessionStore(services: Services): SessionStore {
   const { apiUrl, tokenStorage, photoStorage, isSignInRevoked } = services;
   const state = createStore<SessionState>(() => ({ account: null, signOutReason: null }));
@@ -78,12 +90,18 @@ export function createSessionStore(services: Services): SessionStore {
     await deleteStoredProfile();
   }
 
+  /**
+   * Does not wait for the server. Its response is the last chance to get "account_deleted", which
+   * an Apple revocation can precede, because deleting the account causes one.
+   */
   function closeSession(userId: string, signOutReason: SignOutReason): Promise<void> {
     return mutex.runExclusive(async () => {
       const { account } = state.getState();
       if (account?.userId !== userId) return;
+      const sessionToken = await tokenStorage.readToken();
       await tokenStorage.deleteToken();
       await stopAccount(account, signOutReason);
+      if (sessionToken) deleteServerSession(createSessionClient(userId, sessionToken));
       await deleteCachedData(userId);
     });
   }
@@ -159,14 +177,7 @@ export function createSessionStore(services: Services): SessionStore {
         await openSession(sessionToken, profile);
       });
     },
-    async signOut({ userId }) {
-      const sessionToken = await tokenStorage.readToken();
-      await closeSession(userId, 'requested');
-      // Signing out works offline; a token that is not revoked expires on the server.
-      if (sessionToken) {
-        deleteSession(createSessionClient(userId, sessionToken)).catch(logBackgroundError);
-      }
-    },
+    signOut: ({ userId }) => closeSession(userId, 'requested'),
     async deleteAccount(account) {
       const sessionToken = await tokenStorage.readToken();
       if (!sessionToken) throw new AppError('session_closed', 'No sessionToken is stored.');

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { refreshProfile } from '@/src/lib/queries/profile';
 import { buildDraft, buildRecord, USER_ID } from '../../support/builders';
-import { createErrorResponse, FakeResponse, throwNetworkError } from '../../support/fakeApi';
+import {
+  createErrorResponse,
+  FakeResponse,
+  hangRequest,
+  throwNetworkError,
+} from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import type { TestContext } from '../../support/testContext';
 import {
@@ -139,6 +144,59 @@ describe('account_deleted erases the drafts and photos', () => {
 
     expect(await listStoredData(context)).toEqual([]);
   });
+
+  test('when Apple’s revocation precedes every response', async () => {
+    const { context } = await launchWithData();
+    context.services.isSignInRevoked.mockResolvedValue(true);
+    context.api.setHandler('GET .*', hangRequest);
+    context.api.setHandler('DELETE /auth/session', respondDeleted);
+
+    await launchSession(context);
+
+    expect(await listStoredData(context)).toEqual([]);
+  });
+
+  test('on reconnection after Apple’s revocation at an offline launch', async () => {
+    const { context } = await launchWithData();
+    context.services.isSignInRevoked.mockResolvedValue(true);
+    context.api.setHandler('DELETE /auth/session', respondDeleted);
+    context.setOnline(false);
+    await launchSession(context);
+
+    context.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listStoredData(context)).toEqual([]);
+  });
+});
+
+test('a revocation at an offline launch leaves only the drafts', async () => {
+  const draft = buildDraft();
+  const context = await createUploadContext({ drafts: [draft], isOnline: false });
+  context.services.isSignInRevoked.mockResolvedValue(true);
+
+  await launchSession(context);
+
+  expect(await listStoredData(context)).toEqual([
+    `handlens/v1/${USER_ID}/drafts/${draft.id}`,
+    draft.photos[0].draftPath,
+  ]);
+});
+
+test.each([
+  ['accepted', new FakeResponse(204)],
+  ['rejected', createErrorResponse(401, 'unauthorized')],
+])('a sign-out request that was %s is not repeated on reconnection', async (_name, response) => {
+  const context = await createUploadContext();
+  context.api.setHandler('DELETE /auth/session', () => response);
+  await (await launchSession(context)).signOut();
+  await jest.advanceTimersByTimeAsync(0);
+
+  context.setOnline(false);
+  context.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(context.api.listRequests('DELETE /auth/session')).toHaveLength(1);
 });
 
 test('a 401 pauses the queue, and signing in again resumes it', async () => {
