@@ -39,7 +39,10 @@ export interface RetryScheduler {
    * Sends what `listWrites` returns, one at a time and in order; a write in backoff does not delay
    * the next. `listWrites` is called again whenever `store` changes. Queues run in parallel.
    */
-  addQueue(store: Pick<StoreApi<unknown>, 'subscribe'>, listWrites: () => QueuedWrite[]): SendNow;
+  addQueue(
+    store: { subscribe(listener: () => void): void },
+    listWrites: () => QueuedWrite[],
+  ): SendNow;
   /** Ends every backoff, but no Retry-After, and sends what is due. */
   retryNow(): void;
 }

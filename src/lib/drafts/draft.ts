@@ -138,12 +138,17 @@ export function hasContent(draft: Draft): boolean {
   );
 }
 
-/** True when `draft` has a photo, a title or a note that `record` does not. */
-export function hasUnsentContent({ photos, title, note }: Draft, record: Investigation): boolean {
+/** True when `draft` has content that `record` lacks. A photo's time counts only with its photo. */
+export function hasUnsentContent(draft: Draft, record: Investigation): boolean {
+  const { photos, geoUnits, title, note, time } = draft;
+  const location = draft.isLocationChosen ? draft.location : null;
   return (
     photos.some(({ id }) => !record.images.some((image) => image.id === id)) ||
+    geoUnits.some(({ id }) => !record.mapContexts.some(({ geoUnitId }) => geoUnitId === id)) ||
     !['', record.title].includes(title.trim()) ||
-    !['', record.note].includes(note.trim())
+    !['', record.note].includes(note.trim()) ||
+    (location !== null && (location.lat !== record.lat || location.lon !== record.lon)) ||
+    (time?.photoId === null && Date.parse(time.capturedAt) !== Date.parse(record.capturedAt))
   );
 }
 

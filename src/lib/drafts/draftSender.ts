@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { PhotoStorage } from '@/src/services/photoStorage';
 import type { ApiClient } from '../api/client';
 import type { Investigation } from '../api/generated/types.gen';
@@ -24,6 +25,10 @@ export interface SenderDependencies {
   photoStorage: PhotoStorage;
   consentQueue: ConsentQueue;
   fieldbookStore: {
+    state: Pick<
+      StoreApi<{ records: ReadonlyMap<string, Investigation> }>,
+      'getState' | 'subscribe'
+    >;
     getRevision(): number;
     saveRecords(records: Investigation[], requestRevision: number): Promise<void>;
   };
@@ -115,6 +120,21 @@ async function commitDraft(
 }
 
 /**
+ * A phone backup can restore a draft whose ID has since become `record`, or been deleted (null).
+ * The server ignores that ID's content, so a draft with anything unsent is replaced by a copy.
+ */
+export async function resolveIdConflict(
+  draftStore: DraftStore,
+  draft: Draft,
+  record: Investigation | null,
+): Promise<void> {
+  if (!isDraftCurrent(draftStore.state.getState(), draft)) return;
+  const needsCopy = !isLocked(draft) && (!record || hasUnsentContent(draft, record));
+  if (needsCopy) await draftStore.saveDraft(copyDraft(draft));
+  await draftStore.deleteSentDraft(draft.id);
+}
+
+/**
  * Every step is idempotent, so an attempt always starts from the first. Rejects when the same
  * attempt should be made again.
  */
@@ -139,11 +159,8 @@ export async function sendDraft(
     if (!(await replaceDraft(startUpload(draft)))) return;
     if (hasRun) await consentQueue.sendPendingDecision();
     const record = await uploadDraft(dependencies, draft, onProgress);
-    // A phone backup can restore a draft that has been sent since, and its record ignores changes.
     if (record.status !== 'uploading' && !isLocked(draft) && hasUnsentContent(draft, record)) {
-      if (!isDraftCurrent(draftStore.state.getState(), draft)) return;
-      await draftStore.saveDraft(copyDraft(draft));
-      return await draftStore.deleteSentDraft(draft.id);
+      return await resolveIdConflict(draftStore, draft, record);
     }
     // The user may have withdrawn during the upload.
     if (hasRun) await consentQueue.sendPendingDecision();
@@ -151,7 +168,7 @@ export async function sendDraft(
     await commitDraft(dependencies, draft, record, revision);
   } catch (error) {
     const errorCode = getErrorCode(error);
-    if (errorCode === 'investigation_deleted') await draftStore.deleteSentDraft(draft.id);
+    if (errorCode === 'investigation_deleted') await resolveIdConflict(draftStore, draft, null);
     else if (isRetryable(error)) throw error;
     else await replaceDraft(rejectDraft(draft, errorCode));
   }

@@ -2,7 +2,7 @@ import { deleteInvestigation } from '../api/investigations';
 import { getErrorCode, type AppErrorCode } from '../appError';
 import type { QueuedWrite, RetryScheduler, WriteAttempt } from '../retryScheduler';
 import { getRun, isQueued, type Draft } from './draft';
-import { sendDraft, type SenderDependencies } from './draftSender';
+import { resolveIdConflict, sendDraft, type SenderDependencies } from './draftSender';
 import { isDraftCurrent, type DraftStore } from './draftStore';
 
 /** These reject any submit until a run in progress ends. */
@@ -34,6 +34,30 @@ function listSendableDrafts(draftStore: DraftStore, scheduler: RetryScheduler): 
 
   const oldestWaitingDraft = drafts.find(needsCapacity);
   return drafts.filter((draft) => draft === oldestWaitingDraft || !needsCapacity(draft));
+}
+
+/** Handles the drafts that a record with the same ID hides, and that `sendDraft` never gets. */
+export function addIdConflictQueue(
+  scheduler: RetryScheduler,
+  { draftStore, fieldbookStore }: Pick<SenderDependencies, 'draftStore' | 'fieldbookStore'>,
+): void {
+  function subscribe(listener: () => void): void {
+    draftStore.state.subscribe(listener);
+    fieldbookStore.state.subscribe(listener);
+  }
+
+  scheduler.addQueue({ subscribe }, () => {
+    const state = draftStore.state.getState();
+    return [...state.drafts.values()].flatMap((draft) => {
+      const record = fieldbookStore.state.getState().records.get(draft.id);
+      if (!record || isQueued(draft) || !isDraftCurrent(state, draft)) return [];
+      return {
+        key: `id-conflict/${draft.id}`,
+        isLocal: true,
+        send: () => resolveIdConflict(draftStore, draft, record),
+      };
+    });
+  });
 }
 
 /** Deletes discarded drafts on the server, then sends queued drafts. */

@@ -69,7 +69,7 @@ function getRecordEntry(record: Investigation): RecordEntry {
   return entry;
 }
 
-/** A record replaces its draft, which the queue may not have deleted yet. */
+/** A record replaces its draft, which uploadQueue.ts may not have deleted or copied yet. */
 export function listEntries(
   drafts: ReadonlyMap<string, Draft>,
   records: ReadonlyMap<string, Investigation>,

@@ -6,7 +6,7 @@ import type { Profile } from '../api/generated/types.gen';
 import { logBackgroundError } from '../appError';
 import { loadConsentQueue } from '../consentQueue';
 import { loadDraftStore } from '../drafts/draftStore';
-import { addUploadQueue } from '../drafts/uploadQueue';
+import { addIdConflictQueue, addUploadQueue } from '../drafts/uploadQueue';
 import { loadFieldbookStore } from '../fieldbook/fieldbookStore';
 import { addFindingQueue } from '../fieldbook/findingQueue';
 import { loadFindingStore } from '../fieldbook/queuedFindings';
@@ -77,6 +77,7 @@ export async function loadAccount(
     photoStorage,
     refreshProfile: () => refreshProfile(account),
   });
+  addIdConflictQueue(retryScheduler, account);
   return account;
 }
 

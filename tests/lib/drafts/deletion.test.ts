@@ -1,3 +1,4 @@
+import { lockDraft } from '@/src/lib/drafts/draftTransitions';
 import { createRecordActions } from '@/src/lib/queries/recordActions';
 import { buildDraft, buildRecord } from '../../support/builders';
 import { createErrorResponse, delayResponse, loseResponse } from '../../support/fakeApi';
@@ -19,7 +20,7 @@ async function launchWithRejectedUpload() {
 }
 
 test('a submitted draft whose record was deleted on another phone is removed', async () => {
-  const context = await createUploadContext({ drafts: [buildQueuedDraft()] });
+  const context = await createUploadContext({ drafts: [lockDraft(buildQueuedDraft())] });
   context.api.setHandler(UPLOAD_ROUTES.create, () =>
     createErrorResponse(410, 'investigation_deleted'),
   );
