@@ -10,6 +10,7 @@ import { describeQueuedRequest } from '@/src/lib/drafts/draftStatus';
 import { getSendAttempt } from '@/src/lib/drafts/uploadQueue';
 import { unqueueDraft } from '@/src/lib/drafts/draftTransitions';
 import { describeErrorCode } from '@/src/lib/errorMessages';
+import { useProfile } from '@/src/lib/queries/profile';
 import { spacing } from '@/src/theme';
 import { DraftBadge } from '../fieldbook/DraftBadge';
 import { QueueCostNotice } from '../fieldbook/QueueCostNotice';
@@ -26,13 +27,13 @@ interface Props {
   onEdit?: () => void;
 }
 
-function describeNextStep(draft: Draft): string {
+function describeNextStep(draft: Draft, hasAiConsent: boolean): string {
   switch (draft.status.kind) {
     case 'unfinished':
       return 'It waits here until you save or submit it.';
     case 'queued':
     case 'saved':
-      return `${describeQueuedRequest(draft)} That happens by itself while Handlens is open.`;
+      return `${describeQueuedRequest(draft, hasAiConsent)} That happens by itself while Handlens is open.`;
     case 'locked':
       return describeErrorCode('draft_locked');
     case 'rejected':
@@ -50,6 +51,7 @@ function UploadProgress({ draft }: { draft: Draft }): ReactElement {
 
 export function DraftStatusCard({ draft, onEdit }: Props): ReactElement {
   const { draftStore } = useAccount();
+  const { hasAiConsent } = useProfile();
   const { kind } = draft.status;
   const shownStatus = useDraftStatus(draft);
   const unqueue = useMutation({
@@ -68,7 +70,7 @@ export function DraftStatusCard({ draft, onEdit }: Props): ReactElement {
           <DraftBadge kind={shownStatus.kind} />
         </View>
         {shownStatus.kind === 'uploading' && <UploadProgress draft={draft} />}
-        <AppText color="textSecondary">{describeNextStep(draft)}</AppText>
+        <AppText color="textSecondary">{describeNextStep(draft, hasAiConsent)}</AppText>
         {unqueue.error && <ErrorNotice errorCode={getErrorCode(unqueue.error)} />}
         {kind !== 'locked' && (
           <View style={styles.buttons}>

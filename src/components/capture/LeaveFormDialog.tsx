@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { isQueued, type Draft } from '@/src/lib/drafts/draft';
 import { keepDraft } from '@/src/lib/drafts/draftTransitions';
 import { describeQueuedRequest } from '@/src/lib/drafts/draftStatus';
+import { useProfile } from '@/src/lib/queries/profile';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -16,11 +17,15 @@ interface Props {
   onClose: () => void;
 }
 
-function describeOutcome(draft: Draft, storedDraft: Draft | undefined): string {
+function describeOutcome(
+  draft: Draft,
+  storedDraft: Draft | undefined,
+  hasAiConsent: boolean,
+): string {
   if (!storedDraft || !isQueued(storedDraft)) {
     return 'A draft waits on this phone until you save or submit it.';
   }
-  const request = describeQueuedRequest(storedDraft);
+  const request = describeQueuedRequest(storedDraft, hasAiConsent);
   return isQueued(keepDraft(draft, storedDraft))
     ? `Either way it stays queued. ${request}`
     : `With these changes it leaves the queue, and waits as a draft. Without them it stays queued. ${request}`;
@@ -34,10 +39,11 @@ export function LeaveFormDialog({
   onDiscard,
   onClose,
 }: Props): ReactElement {
+  const { hasAiConsent } = useProfile();
   return (
     <Dialog
       title={storedDraft ? 'Keep your changes?' : 'Keep this as a draft?'}
-      message={describeOutcome(draft, storedDraft)}
+      message={describeOutcome(draft, storedDraft, hasAiConsent)}
       onClose={onClose}
     >
       {isImporting && (

@@ -28,8 +28,11 @@ export function getDraftStatus(
 }
 
 /** Says what the queue will do with `draft`, and what that costs. */
-export function describeQueuedRequest(draft: Draft): string {
+export function describeQueuedRequest(draft: Draft, hasAiConsent: boolean): string {
   if (isSaveOnly(draft)) return 'It will be saved to your account, without an analysis.';
+  if (!hasAiConsent) {
+    return 'AI analysis is turned off, so it will be saved to your account without an analysis.';
+  }
   return draft.mode === 'deep'
     ? 'It will be sent for a Deep Analysis, which costs 1 credit.'
     : 'It will be sent for a free Quick Scan.';

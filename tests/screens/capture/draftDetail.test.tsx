@@ -1,12 +1,13 @@
 import { act } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
+import { writePendingDecision } from '@/src/lib/consentQueue';
 import type { Draft } from '@/src/lib/drafts/draft';
-import { buildDraft } from '../../support/builders';
+import { buildDraft, USER_ID } from '../../support/builders';
 import { createErrorResponse, hangRequest, throwNetworkError } from '../../support/fakeApi';
 import { UPLOAD_ROUTES } from '../../support/fakeInvestigations';
 import { buildQueuedDraft, createDeferred, createUploadContext } from '../../support/uploadContext';
 import { setAppState } from '../../support/flows';
-import { advanceTime, launchApp, pressButton } from '../../support/renderApp';
+import { advanceTime, enterText, launchApp, pressButton } from '../../support/renderApp';
 
 async function openDraft(draft: Draft, options: Parameters<typeof createUploadContext>[0] = {}) {
   const context = await createUploadContext({ ...options, drafts: [draft] });
@@ -38,6 +39,33 @@ test('a draft that is removed from the queue is not sent when the signal returns
 
   expect(screen.getByText('Not finished yet')).toBeOnTheScreen();
   expect(api.listRequests(UPLOAD_ROUTES.create)).toEqual([]);
+});
+
+describe('a queued Deep draft after an offline withdrawal of consent', () => {
+  const NO_ANALYSIS_PATTERN = /turned off, so it will be saved to your account without an analysis/;
+
+  async function openAfterWithdrawal() {
+    const draft = buildQueuedDraft({ mode: 'deep' });
+    const context = await createUploadContext({ drafts: [draft], isOnline: false });
+    await writePendingDecision(USER_ID, { hasAiConsent: false });
+    await launchApp(context, `/investigation/${draft.id}`);
+  }
+
+  test('its status says that it will be saved without an analysis', async () => {
+    await openAfterWithdrawal();
+
+    expect(screen.getByText(NO_ANALYSIS_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('the dialog for leaving its form says that it will be saved without an analysis', async () => {
+    await openAfterWithdrawal();
+    await pressButton('Edit draft');
+    await enterText('Title', 'Stop 4');
+
+    await pressButton('Close');
+
+    expect(screen.getByText(/^Either way it stays queued/)).toHaveTextContent(NO_ANALYSIS_PATTERN);
+  });
 });
 
 test('a draft is deleted offline with its photos, after a confirmation', async () => {
