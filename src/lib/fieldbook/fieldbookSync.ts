@@ -23,36 +23,36 @@ export async function storeResponse(
 
 /**
  * Fetches `ids` into the store, and deletes those that the server no longer has. Resolves to the
- * number of records that could not be parsed, which stay as they were.
+ * IDs of the records that could not be parsed, which stay as they were.
  */
 export async function fetchRecords(
   { api, fieldbookStore }: SyncDependencies,
   ids: string[],
   signal?: AbortSignal,
-): Promise<number> {
-  let unreadableCount = 0;
+): Promise<string[]> {
+  const unreadableIds: string[] = [];
   for (let start = 0; start < ids.length && !signal?.aborted; start += MAX_BATCH_SIZE) {
     const batchIds = ids.slice(start, start + MAX_BATCH_SIZE);
     const revision = fieldbookStore.getRevision();
     const { records, existingIds } = await listInvestigations(api, batchIds);
     await fieldbookStore.saveRecords(records, revision);
     await fieldbookStore.deleteRecords(batchIds.filter((id) => !existingIds.includes(id)));
-    unreadableCount += existingIds.length - records.length;
+    unreadableIds.push(...existingIds.filter((id) => !records.some((record) => record.id === id)));
   }
-  return unreadableCount;
+  return unreadableIds;
 }
 
 /** Makes the store match the server. Resolves as `fetchRecords` does. */
 export async function syncRecords(
   dependencies: SyncDependencies,
   signal: AbortSignal,
-): Promise<number> {
+): Promise<string[]> {
   const { api, fieldbookStore } = dependencies;
   // Read before the request: a record that is stored meanwhile can be missing from the response.
   const { records: snapshot, listing: knownListing } = fieldbookStore.state.getState();
   const listing = await listInvestigationVersions(api, knownListing);
   // The sync that replaced this one may have stored a newer listing.
-  if (signal.aborted) return 0;
+  if (signal.aborted) return [];
   if (listing !== knownListing) await fieldbookStore.saveListing(listing);
 
   // Compared after a 304 too, because the store can change while the server's list does not.

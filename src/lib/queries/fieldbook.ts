@@ -26,7 +26,7 @@ interface SyncStatus {
   isSyncing: boolean;
   /** Why the latest sync or poll failed; "unreachable" while a sync waits for a connection. */
   syncErrorCode: AppErrorCode | null;
-  /** Records that the server lists and the phone lacks. It is 0 while they are being fetched. */
+  /** Records that the server lists and the phone lacks or cannot parse. It is 0 during a sync. */
   missingCount: number;
   /** False only once the phone is known to have every record. */
   isIncomplete: boolean;
@@ -40,12 +40,12 @@ function listPendingIds({ records }: { records: ReadonlyMap<string, Investigatio
 }
 
 /** `initialData` makes an error last until a fetch succeeds, so a notice is steady during retries. */
-function getSyncQuery(account: Account): UseQueryOptions<number> {
+function getSyncQuery(account: Account): UseQueryOptions<string[]> {
   return {
     queryKey: [...FIELDBOOK_QUERY_KEY, 'sync'],
     queryFn: ({ signal }) => syncRecords(account, signal),
     networkMode: 'online',
-    initialData: 0,
+    initialData: [],
     initialDataUpdatedAt: 0,
   };
 }
@@ -54,7 +54,7 @@ function getPollQuery(account: Account, pendingIds: string[]): UseQueryOptions<n
   return {
     queryKey: [...FIELDBOOK_QUERY_KEY, 'poll', pendingIds],
     async queryFn() {
-      if ((await fetchRecords(account, pendingIds)) === 0) return null;
+      if ((await fetchRecords(account, pendingIds)).length === 0) return null;
       throw new AppError('unexpected', 'A pending record failed validation.');
     },
     enabled: pendingIds.length > 0,
@@ -90,11 +90,13 @@ export function useSyncStatus(): SyncStatus {
   const account = useAccount();
   const { state } = account.fieldbookStore;
   const pendingIds = useStore(state, useShallow(listPendingIds));
+  const sync = useQuery({ ...getSyncQuery(account), enabled: false });
+  const unreadableIds = new Set(sync.data);
   const missingCount = useStore(
     state,
-    ({ listing, records }) => listing?.versions.filter(({ id }) => !records.has(id)).length,
+    ({ listing, records }) =>
+      listing?.versions.filter(({ id }) => !records.has(id) || unreadableIds.has(id)).length,
   );
-  const sync = useQuery({ ...getSyncQuery(account), enabled: false });
   const poll = useQuery({ ...getPollQuery(account, pendingIds), enabled: false });
   const error = sync.error ?? poll.error;
   const isLoading = sync.isFetching && !sync.error;

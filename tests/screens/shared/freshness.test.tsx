@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildLedgerEntry, buildRecord, PROCESSING } from '../../support/builders';
 import { createErrorResponse, throwNetworkError } from '../../support/fakeApi';
-import { completeRun } from '../../support/fakeInvestigations';
-import { openRecord } from '../../support/flows';
+import { completeRun, updateServerRecord } from '../../support/fakeInvestigations';
+import { openRecord, setAppState } from '../../support/flows';
 import { advanceTime, launchApp, pressButton, renderApp } from '../../support/renderApp';
-import { createTestContext } from '../../support/testContext';
+import { createTestContext, type TestContext } from '../../support/testContext';
 
 const BATCH_ROUTE = 'GET /investigations';
 const REFRESH_NOTICE = /this may be out of date/;
@@ -60,6 +60,39 @@ test('a record that cannot be parsed is reported as missing', async () => {
   await renderApp('/fieldbook', { records: [buildRecord(), buildRecord({ capturedAt: 'noon' })] });
 
   expect(await screen.findByText(/^1 record (is )?missing/)).toBeOnTheScreen();
+});
+
+describe('a stored record whose update cannot be parsed', () => {
+  const MISSING_NOTICE = '1 record missing from this phone';
+
+  async function syncUpdate(context: TestContext, capturedAt: string) {
+    updateServerRecord(context, { capturedAt });
+    await setAppState('background');
+    await setAppState('active');
+    await advanceTime(0);
+  }
+
+  async function syncUnreadableUpdate() {
+    const context = await renderApp('/fieldbook', { records: [buildRecord()] });
+    await screen.findByText('Quarry block');
+    await syncUpdate(context, 'noon');
+    return context;
+  }
+
+  test('is reported as missing', async () => {
+    await syncUnreadableUpdate();
+
+    expect(await screen.findByText(MISSING_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('is no longer reported once a later update is parsed', async () => {
+    const context = await syncUnreadableUpdate();
+    await screen.findByText(MISSING_NOTICE);
+
+    await syncUpdate(context, '2027-01-08T12:00:00Z');
+
+    expect(screen.queryByText(MISSING_NOTICE)).toBeNull();
+  });
 });
 
 test('a ledger entry with a new reason is listed', async () => {
