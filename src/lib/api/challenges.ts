@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
-import { z } from 'zod';
 import { getErrorCode } from '../appError';
-import type { ApiClient } from './client';
+import { requestList, type ApiClient } from './client';
 import type { AttemptResult, Challenge, TodayChallenge } from './generated/types.gen';
 import { zAttemptResult, zChallenge, zTodayChallenge } from './generated/zod.gen';
 
@@ -22,8 +21,8 @@ export async function getTodayChallenge(api: ApiClient): Promise<TodayChallenge 
   }
 }
 
-export function listPracticeChallenges(api: ApiClient): Promise<Challenge[]> {
-  return api.requestJson(z.array(zChallenge), { url: '/challenges/practice' });
+export async function listPracticeChallenges(api: ApiClient): Promise<Challenge[]> {
+  return (await requestList(api, zChallenge, { url: '/challenges/practice' })).items;
 }
 
 export function submitAttempt(

@@ -31,6 +31,29 @@ export function parseResponseBody<Body>(schema: z.ZodType<Body>, data: unknown):
   });
 }
 
+/** Omits each item that does not match `schema`, so that it blocks no other. */
+export function parseItems<Item>(schema: z.ZodType<Item>, items: unknown[]): Item[] {
+  return items.flatMap((item, index) => {
+    const { data, error } = schema.safeParse(item);
+    if (error) console.info(`List item ${index} failed validation: ${z.prettifyError(error)}`);
+    return error ? [] : [data];
+  });
+}
+
+/** `receivedCount` includes the items that `parseItems` omits. Rejects if it omits them all. */
+export async function requestList<Item>(
+  api: ApiClient,
+  itemSchema: z.ZodType<Item>,
+  config: AxiosRequestConfig,
+): Promise<{ items: Item[]; receivedCount: number }> {
+  const receivedItems = await api.requestJson(z.array(z.unknown()), config);
+  const items = parseItems(itemSchema, receivedItems);
+  if (items.length === 0 && receivedItems.length > 0) {
+    throw new AppError('unexpected', `Every item from ${config.url} failed validation.`);
+  }
+  return { items, receivedCount: receivedItems.length };
+}
+
 /** A response without the API's error body comes from a proxy or a captive portal. */
 function createResponseError({ status, data, headers }: AxiosResponse<unknown>): AppError {
   const body = errorBodySchema.safeParse(data).data;

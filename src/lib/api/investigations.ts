@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import { AppError, getErrorCode } from '../appError';
-import { parseResponseBody, type ApiClient } from './client';
+import { parseItems, parseResponseBody, type ApiClient } from './client';
 import type {
   Finding,
   FindingRequest,
@@ -107,7 +107,7 @@ export async function listInvestigations(
   const params = { ids: ids.join(',') };
   const items = await api.requestJson(unparsedRecordsSchema, { url: '/investigations', params });
   return {
-    records: items.flatMap((item) => receivedRecordSchema.safeParse(item).data ?? []),
+    records: parseItems(receivedRecordSchema, items),
     existingIds: items.map(({ id }) => id),
   };
 }

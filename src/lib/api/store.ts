@@ -1,6 +1,5 @@
-import { z } from 'zod';
 import { ApiError } from '../appError';
-import { parseResponseBody, type ApiClient } from './client';
+import { parseResponseBody, requestList, type ApiClient } from './client';
 import type {
   CreditPack,
   LedgerEntry,
@@ -9,15 +8,22 @@ import type {
 } from './generated/types.gen';
 import { zCreditPack, zLedgerEntry, zPurchaseResult } from './generated/zod.gen';
 
-export function listCreditPacks(api: ApiClient): Promise<CreditPack[]> {
-  return api.requestJson(z.array(zCreditPack), { url: '/store/packs' });
+export async function listCreditPacks(api: ApiClient): Promise<CreditPack[]> {
+  return (await requestList(api, zCreditPack, { url: '/store/packs' })).items;
 }
 
-export const LEDGER_PAGE_SIZE = 50;
+const LEDGER_PAGE_SIZE = 50;
 
 /** `page` counts from 1, newest entries first. */
-export function listLedgerEntries(api: ApiClient, page: number): Promise<LedgerEntry[]> {
-  return api.requestJson(z.array(zLedgerEntry), { url: '/store/history', params: { page } });
+export async function getLedgerPage(
+  api: ApiClient,
+  page: number,
+): Promise<{ entries: LedgerEntry[]; nextPage: number | null }> {
+  const { items, receivedCount } = await requestList(api, zLedgerEntry, {
+    url: '/store/history',
+    params: { page },
+  });
+  return { entries: items, nextPage: receivedCount < LEDGER_PAGE_SIZE ? null : page + 1 };
 }
 
 /** A duplicate resolves to the first result, whose `creditBalance` may be stale. */

@@ -9,7 +9,7 @@ import {
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import { useServices } from '@/src/context/ServicesContext';
 import type { LedgerEntry } from '../api/generated/types.gen';
-import { LEDGER_PAGE_SIZE, listLedgerEntries } from '../api/store';
+import { getLedgerPage } from '../api/store';
 import { listOffers, type PackOffer } from '../purchases/offers';
 import { refreshProfile } from './profile';
 
@@ -31,12 +31,14 @@ export function useLedger(): UseInfiniteQueryResult<LedgerEntry[]> {
   const { api } = useAccount();
   return useInfiniteQuery({
     queryKey: LEDGER_QUERY_KEY,
-    queryFn: ({ pageParam }) => listLedgerEntries(api, pageParam),
+    queryFn: ({ pageParam }) => getLedgerPage(api, pageParam),
     initialPageParam: 1,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length < LEDGER_PAGE_SIZE ? null : pages.length + 1,
+    getNextPageParam: ({ nextPage }) => nextPage,
     // An entry that is added between two requests moves an older one onto the next page too.
-    select: ({ pages }) => [...new Map(pages.flat().map((entry) => [entry.id, entry])).values()],
+    select: ({ pages }) => {
+      const entries = pages.flatMap((page) => page.entries);
+      return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+    },
   });
 }
 
