@@ -2,7 +2,7 @@
 //
 //   unfinished  A form that was kept for later. Only the user moves it on.
 //   queued      Waiting or uploading. It can still be edited, unqueued and deleted.
-//   locked      Its save or submit is unanswered, so the server may have accepted it.
+//   locked      Its save or submit has no response yet, so the server may have accepted it.
 //   saved       The server has made it a record, and only its submit is still to be accepted.
 //   rejected    It cannot be sent as it is. Only the user moves it on.
 //

@@ -61,14 +61,14 @@ export function useNearbyUnits(point: Coordinates | null): NearbyUnits {
     staleTime: STALE_TIME_MS,
     gcTime: CACHE_TIME_MS,
   });
-  const stored = useQuery({
+  const storedAreaQuery = useQuery({
     queryKey: ['stored-map-area', center],
     queryFn: center ? () => account.mapAreaStore.findArea(center) : skipToken,
     // An empty map does not wait for the lookup to fail, which is slow on a weak signal.
     enabled: !lookup.data && (lookup.isError || !area),
     gcTime: 0,
   });
-  const availableArea = lookup.data ?? stored.data;
+  const availableArea = lookup.data ?? storedAreaQuery.data;
   if (availableArea && availableArea !== latestArea) setLatestArea(availableArea);
 
   function getStatus(): LookupStatus {

@@ -21,22 +21,22 @@ export function getPhotoQueryKey(photo: PhotoReference, size: ImageSize): string
 /** Returns a local URI. The thumbnail is the fallback until the full size has loaded. */
 export function usePhotoUri(photo: PhotoReference, size: ImageSize): PhotoUri {
   const { imageCache } = useAccount();
-  const thumbnail = useQuery({
+  const thumbnailQuery = useQuery({
     queryKey: getPhotoQueryKey(photo, 'thumbnail'),
     queryFn: () => imageCache.getPhotoUri(photo, 'thumbnail'),
     staleTime: Infinity,
   });
-  const full = useQuery({
+  const fullSizeQuery = useQuery({
     queryKey: getPhotoQueryKey(photo, 'full'),
     queryFn: () => imageCache.getPhotoUri(photo, 'full'),
     staleTime: Infinity,
     enabled: size === 'full',
   });
-  const uri = size === 'full' ? (full.data ?? thumbnail.data) : thumbnail.data;
+  const uri = size === 'full' ? (fullSizeQuery.data ?? thumbnailQuery.data) : thumbnailQuery.data;
   return {
     uri,
-    isUnavailable: uri === undefined && thumbnail.isError,
-    isPreview: uri !== full.data && full.errorUpdateCount > 0,
+    isUnavailable: uri === undefined && thumbnailQuery.isError,
+    isPreview: uri !== fullSizeQuery.data && fullSizeQuery.errorUpdateCount > 0,
   };
 }
 

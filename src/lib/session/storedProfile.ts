@@ -22,10 +22,10 @@ export function deleteStoredProfile(): Promise<void> {
 
 /** The server dropped every consent of version 1. An unsent one was given to the stored provider. */
 async function migrateProfile(): Promise<Profile | undefined> {
-  const stored = await readValue(STORAGE_KEY, profileV1Schema);
-  if (!stored) return undefined;
-  const profile = { ...stored.profile, hasAiConsent: false, consentVersion: 0 };
-  if (stored.isConsentPending) {
+  const storedValue = await readValue(STORAGE_KEY, profileV1Schema);
+  if (!storedValue) return undefined;
+  const profile = { ...storedValue.profile, hasAiConsent: false, consentVersion: 0 };
+  if (storedValue.isConsentPending) {
     await writePendingDecision(profile.id, buildAgreement(profile));
     await writeStoredProfile(profile);
   }

@@ -15,7 +15,7 @@ test('a queued draft keeps its runId and its position in the queue', () => {
   });
 });
 
-test('a draft with an unanswered submit stays locked, with its runId', () => {
+test('a draft whose submit has no response stays locked, with its runId', () => {
   const { status } = migrateDraft({ queueEntry: { runId: RUN_ID, isSubmitUnanswered: true } });
 
   expect(status).toMatchObject({ kind: 'locked', run: { id: RUN_ID } });

@@ -24,7 +24,7 @@ test.each([0, 1, 6])(
   },
 );
 
-test('a draft is locked while its save is unanswered', async () => {
+test('a draft is locked while its save has no response', async () => {
   const context = await createUploadContext({ drafts: [queueSave(buildDraft())] });
   context.api.setHandler(UPLOAD_ROUTES.save, hangRequest);
 

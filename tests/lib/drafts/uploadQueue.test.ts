@@ -124,7 +124,7 @@ test.each(['create', 'upload'] as const)(
   },
 );
 
-test('a draft cannot be edited while its submit is unanswered', async () => {
+test('a draft cannot be edited while its submit has no response', async () => {
   const { draft, session } = await launchWithPausedStep('submit');
 
   await expect(session.draftStore.saveDraft(draft)).rejects.toMatchObject({ code: 'draft_locked' });

@@ -89,7 +89,7 @@ test('a draft can be edited while its upload hangs', async () => {
   expect(screen.getByRole('button', { name: 'Edit draft' })).toBeEnabled();
 });
 
-test('a draft whose submit is unanswered cannot be changed, and says why', async () => {
+test('a draft whose submit has no response cannot be changed, and says why', async () => {
   await openDraft(buildDraft({ status: { kind: 'locked', run: null } }), { isOnline: false });
 
   expect(screen.getByText(/can’t be changed until Handlens confirms it/)).toBeOnTheScreen();
