@@ -30,7 +30,7 @@ test('queued, edited and unqueued', async ({ page }) => {
   await captureScreen(page, 'draft-delete');
 });
 
-test('uploading, then a submit without an answer', async ({ page, context }) => {
+test('uploading, then a submit without a response', async ({ page, context }) => {
   await queueInvestigation(page, ['conglomerate']);
   let resumeUpload!: () => void;
   const resumption = new Promise<void>((resolve) => (resumeUpload = resolve));
@@ -45,7 +45,7 @@ test('uploading, then a submit without an answer', async ({ page, context }) => 
 
   resumeUpload();
   await expect(getVisibleText(page, /until Handlens confirms it/)).toBeVisible();
-  await captureScreen(page, 'draft-unanswered');
+  await captureScreen(page, 'draft-locked');
 });
 
 test('saved for lack of credit, then with a credit', async ({ page, context, user }) => {

@@ -57,7 +57,7 @@ export async function loadConsentQueue(
     await sendUntilSettled();
   }
 
-  const write = { key: 'consent', send: sendUntilSettled };
+  const write = { key: 'consent', sendWrite: sendUntilSettled };
   const sendNow = retryScheduler.addQueue(state, () =>
     state.getState().pendingDecision ? [write] : [],
   );

@@ -12,7 +12,7 @@ export interface QueuedWrite {
   /** Set for a write to the phone's storage, which is attempted offline too. */
   isLocal?: boolean;
   /** Resolves once the write has left its queue or changed. A rejection schedules a retry. */
-  send(reportProgress: (fraction: number) => void): Promise<void>;
+  sendWrite(reportProgress: (fraction: number) => void): Promise<void>;
 }
 
 interface WriteFailure {
@@ -77,11 +77,11 @@ export function createRetryScheduler(signal: AbortSignal): RetryScheduler {
     attempts.setState({ [key]: { ...attempt, failure: { ...attempt.failure, retryAt } } });
   }
 
-  async function attemptWrite({ key, send }: QueuedWrite): Promise<void> {
+  async function attemptWrite({ key, sendWrite }: QueuedWrite): Promise<void> {
     const failure = getFailure(key);
     attempts.setState({ [key]: { progress: 0, failure } });
     try {
-      await send((progress) => {
+      await sendWrite((progress) => {
         // A throttled progress event can arrive after its request has ended.
         if (attempts.getState()[key]?.progress === undefined) return;
         attempts.setState({ [key]: { progress, failure } });

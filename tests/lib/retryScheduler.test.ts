@@ -19,7 +19,7 @@ async function startFailingQueue(error: Error) {
   const attemptSeconds: number[] = [];
   const write = {
     key: 'write',
-    async send() {
+    async sendWrite() {
       attemptSeconds.push(Date.now() / 1000);
       throw error;
     },
@@ -86,7 +86,7 @@ test('nothing is attempted after the signal aborts', async () => {
 test('a hung write does not block another queue', async () => {
   const { scheduler, attemptSeconds } = await startFailingQueue(UNREACHABLE);
   const store = createStore(() => 0);
-  scheduler.addQueue(store, () => [{ key: 'hung', send: hangRequest }]);
+  scheduler.addQueue(store, () => [{ key: 'hung', sendWrite: hangRequest }]);
 
   store.setState(1);
   await jest.advanceTimersByTimeAsync(1000);

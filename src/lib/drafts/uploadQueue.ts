@@ -54,7 +54,7 @@ export function addIdConflictQueue(
       return {
         key: `id-conflict/${draft.id}`,
         isLocal: true,
-        send: () => resolveIdConflict(draftStore, draft, record),
+        sendWrite: () => resolveIdConflict(draftStore, draft, record),
       };
     });
   });
@@ -67,14 +67,14 @@ export function addUploadQueue(scheduler: RetryScheduler, dependencies: SenderDe
     ...draftStore.state.getState().discardedIds.map((id) => ({
       key: `delete/${id}`,
       // A draft that a phone backup restored may have become a record since.
-      send: () =>
+      sendWrite: () =>
         deleteInvestigation(api, id, { isDraftOnly: true }).then(() =>
           draftStore.deleteSentDraft(id),
         ),
     })),
     ...listSendableDrafts(draftStore, scheduler).map((draft): QueuedWrite => ({
       key: getQueueKey(draft),
-      send: (reportProgress) => sendDraft(dependencies, draft, reportProgress),
+      sendWrite: (reportProgress) => sendDraft(dependencies, draft, reportProgress),
     })),
   ]);
 }

@@ -158,7 +158,7 @@ export async function loadFieldbookStore(
   }
 
   findingStore.state.subscribe(publishRecords);
-  const flush = { key: 'records', isLocal: true, send: () => runWrite(flushChanges) };
+  const flush = { key: 'records', isLocal: true, sendWrite: () => runWrite(flushChanges) };
   retryScheduler.addQueue(state, () => (state.getState().hasFailedWrite ? [flush] : []));
 
   return {

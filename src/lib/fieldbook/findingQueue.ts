@@ -39,7 +39,7 @@ export function addFindingQueue(
 
   function createWrite(queued: QueuedFinding): QueuedWrite {
     const stepKey = getStepKey(queued);
-    return { key: `findings/${stepKey}`, send: () => sendFinding(dependencies, stepKey) };
+    return { key: `findings/${stepKey}`, sendWrite: () => sendFinding(dependencies, stepKey) };
   }
 
   const sendNow = scheduler.addQueue(state, () => state.getState().findings.map(createWrite));

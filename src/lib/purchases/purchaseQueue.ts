@@ -56,7 +56,7 @@ export function createPurchaseQueue({
     addedCreditCount: 0,
     isSyncDue: false,
   }));
-  const sync = { key: PURCHASE_SYNC_KEY, send: settleAllPurchases };
+  const sync = { key: PURCHASE_SYNC_KEY, sendWrite: settleAllPurchases };
   const sendNow = retryScheduler.addQueue(state, () => (state.getState().isSyncDue ? [sync] : []));
 
   /** Resolves to the error code if the server rejects the receipt. */

@@ -31,7 +31,7 @@ test.each([
   expect(findAttachmentBlocker(entry, 'dakota-group', true)).toBe(expectedBlocker);
 });
 
-test('a draft with an unanswered submit accepts no unit', () => {
+test('a draft whose submit has no response accepts no unit', () => {
   const draft = buildDraft({ status: { kind: 'locked', run: null } });
   expect(findAttachmentBlocker(createDraftEntry(draft), 'dakota-group', true)).toBe('locked');
 });
