@@ -34,7 +34,7 @@ export function describeQueueShortfall(
   mode: AnalysisMode,
 ): string | null {
   const { queuedCount, availableCount } = countRuns([...drafts.values()], records, profile, mode);
-  if (queuedCount <= availableCount) return null;
+  if (!profile.hasAiConsent || queuedCount <= availableCount) return null;
 
   const cost = formatCount(queuedCount, COST_UNITS[mode]);
   const remainder = formatCount(queuedCount - availableCount, 'stop');

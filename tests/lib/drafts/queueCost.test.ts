@@ -28,6 +28,14 @@ test('a run in progress has already taken one of the scans', () => {
   );
 });
 
+test('without consent the queue costs nothing', () => {
+  const drafts = indexById(buildQueuedStops(9));
+
+  expect(
+    describeQueueShortfall(drafts, new Map(), { ...profile, hasAiConsent: false }, 'quick'),
+  ).toBeNull();
+});
+
 test('Deep drafts are counted against credits', () => {
   const drafts = indexById([buildQueuedDraft({ mode: 'deep' })]);
 
