@@ -88,8 +88,15 @@ export function sortNewestFirst(
       entry,
       day: timeField === 'capturedAt' ? Date.parse(entry.captureDay) : 0,
       time: Date.parse(entry[timeField]),
+      // A Deep Analysis has the capture time of the Quick Scan that it came from.
+      creationTime: Date.parse(entry.createdAt),
     }))
-    .sort((first, second) => second.day - first.day || second.time - first.time)
+    .sort(
+      (first, second) =>
+        second.day - first.day ||
+        second.time - first.time ||
+        second.creationTime - first.creationTime,
+    )
     .map(({ entry }) => entry);
 }
 

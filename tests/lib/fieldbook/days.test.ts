@@ -32,3 +32,15 @@ test.each([
 ])('the range from %s to 2027-01-09 is formatted as "%s"', (firstDay, expectedText) => {
   expect(formatDayRange({ firstDay, lastDay: '2027-01-09' })).toBe(expectedText);
 });
+
+test('of two entries with one capture time, the later created is first', () => {
+  const entries = [
+    buildRecord({ title: 'Quick', createdAt: '2027-01-05T10:00:00.000Z' }),
+    buildRecord({ title: 'Deep', createdAt: '2027-01-05T11:00:00.000Z' }),
+  ].map(createRecordEntry);
+
+  expect(sortNewestFirst(entries, 'capturedAt').map(({ title }) => title)).toEqual([
+    'Deep',
+    'Quick',
+  ]);
+});
