@@ -5,7 +5,7 @@ import { AppError, throwStorageError } from '../appError';
 import { createWriteLock } from '../writeLock';
 
 /** A photo on the server, or a draft's photo in the phone's photo storage. */
-export type PhotoReference = { storageKey: string } | { draftPath: string };
+export type PhotoReference = { id?: string } & ({ storageKey: string } | { draftPath: string });
 
 type PhotoServices = Pick<Services, 'photoStorage' | 'photoCache'>;
 

@@ -1,8 +1,8 @@
-import { noop, QueryObserver, useQuery } from '@tanstack/react-query';
+import { noop, QueryObserver, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import type { EvidenceImage } from '../api/generated/types.gen';
 import type { ImageSize } from '../api/images';
-import type { PhotoReference } from '../photos/imageCache';
+import type { ImageCache, PhotoReference } from '../photos/imageCache';
 
 /** This many failures in one pass indicate an outage rather than a bad image. */
 const MAX_FAILURES_PER_PASS = 3;
@@ -18,18 +18,28 @@ export function getPhotoQueryKey(photo: PhotoReference, size: ImageSize): string
   return ['photo', 'draftPath' in photo ? photo.draftPath : photo.storageKey, size];
 }
 
+function getPhotoQuery(
+  imageCache: ImageCache,
+  photo: PhotoReference,
+  size: ImageSize,
+): UseQueryOptions<string> {
+  return {
+    queryKey: getPhotoQueryKey(photo, size),
+    queryFn: () => imageCache.getPhotoUri(photo, size),
+    staleTime: Infinity,
+    meta: { photoId: photo.id },
+    // The key changes when a draft becomes a record, and the photo must stay on screen meanwhile.
+    placeholderData: (uri, query) =>
+      photo.id && query?.meta?.photoId === photo.id ? uri : undefined,
+  };
+}
+
 /** Returns a local URI. The thumbnail is the fallback until the full size has loaded. */
 export function usePhotoUri(photo: PhotoReference, size: ImageSize): PhotoUri {
   const { imageCache } = useAccount();
-  const thumbnailQuery = useQuery({
-    queryKey: getPhotoQueryKey(photo, 'thumbnail'),
-    queryFn: () => imageCache.getPhotoUri(photo, 'thumbnail'),
-    staleTime: Infinity,
-  });
+  const thumbnailQuery = useQuery(getPhotoQuery(imageCache, photo, 'thumbnail'));
   const fullSizeQuery = useQuery({
-    queryKey: getPhotoQueryKey(photo, 'full'),
-    queryFn: () => imageCache.getPhotoUri(photo, 'full'),
-    staleTime: Infinity,
+    ...getPhotoQuery(imageCache, photo, 'full'),
     enabled: size === 'full',
   });
   const uri = size === 'full' ? (fullSizeQuery.data ?? thumbnailQuery.data) : thumbnailQuery.data;
