@@ -43,7 +43,7 @@ const BADGE_ANGLES_DEGREES = [-45, -135, 45, 135, -90, 0, 180, 90];
 /** The size of a feature, as a fraction of the side of a square with the photo's area. */
 const FEATURE_FRACTION = 0.13;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -152,7 +152,7 @@ export function layOutCrop(photo: Size, point: Point, diameter: number): Rect {
   const width = photo.width * scale;
   const height = photo.height * scale;
   const getOffset = (length: number, thousandths: number): number =>
-    clamp(diameter / 2 - (thousandths / POINT_RANGE) * length, diameter - length, 0);
+    clampValue(diameter / 2 - (thousandths / POINT_RANGE) * length, diameter - length, 0);
   return { left: getOffset(width, point.x), top: getOffset(height, point.y), width, height };
 }
 
@@ -162,7 +162,7 @@ export function getCoveringCenter(focus: Point, photoRect: Rect, viewSize: Size)
   const marginX = Math.min(viewSize.width, width) / 2;
   const marginY = Math.min(viewSize.height, height) / 2;
   return {
-    x: clamp(focus.x, left + marginX, left + width - marginX),
-    y: clamp(focus.y, top + marginY, top + height - marginY),
+    x: clampValue(focus.x, left + marginX, left + width - marginX),
+    y: clampValue(focus.y, top + marginY, top + height - marginY),
   };
 }

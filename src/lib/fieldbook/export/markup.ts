@@ -20,7 +20,7 @@ function renderContent(content: Content): string {
 }
 
 /** A template tag that escapes every value that is not already `Markup`. */
-export function markup(literals: TemplateStringsArray, ...values: Content[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...values: Content[]): Markup {
   const parts = literals.map((text, index) => encodeAsAscii(text) + renderContent(values[index]));
   return { html: parts.join('') };
 }

@@ -3,13 +3,13 @@ import { formatCaptureTime } from '../../investigations/captureTime';
 import { DISCLAIMER } from '../../investigations/labels';
 import { formatDayRange, getDayRange } from '../days';
 import { formatCaptureDetails, formatPosition, type ExportRecord } from './exportRecord';
-import { markup, type Content } from './markup';
+import { buildMarkup, type Content } from './markup';
 import { renderFigures } from './pdfFigure';
 import type { PdfPhotos } from './pdfPhotos';
 import { renderAnalysis, renderOverview } from './pdfSections';
 import { buildStyleSheet, type PdfFonts } from './pdfStyles';
 
-const LOGO = markup`<svg class="logo" viewBox="0 0 96 96">
+const LOGO = buildMarkup`<svg class="logo" viewBox="0 0 96 96">
   <path fill="#D4AF37" fill-rule="evenodd" d="M78.4 31.2 90.6 77A11 11 0 0 1 77 90.6L31.2 78.4A38 38 0 1 1 78.4 31.2ZM42 11a31 31 0 1 0 0 62 31 31 0 0 0 0-62Zm36.5 63a4.5 4.5 0 1 0 0 9 4.5 4.5 0 0 0 0-9Z"/>
   <clipPath id="lens"><circle cx="42" cy="42" r="27"/></clipPath>
   <g clip-path="url(#lens)" fill="none" stroke-width="7">
@@ -32,20 +32,20 @@ export interface Notebook {
 function renderContents({ records, authorName, isIncomplete }: Notebook): Content {
   const rows = records.map((record, index) => {
     const { title, subtitle } = record.headline;
-    return markup`<tr>
+    return buildMarkup`<tr>
       <td class="mono muted">${index + 1}</td>
-      <td><a href="#${record.id}"><b>${title}</b></a>${subtitle && markup`<p class="muted small">${subtitle}</p>`}</td>
+      <td><a href="#${record.id}"><b>${title}</b></a>${subtitle && buildMarkup`<p class="muted small">${subtitle}</p>`}</td>
       <td>${formatCaptureTime(record)}</td>
       <td class="mono">${record.position && formatCoordinates(record.position)}</td>
     </tr>`;
   });
   const hasPositions = records.some(({ position }) => position);
-  return markup`<article class="page contents">
+  return buildMarkup`<article class="page contents">
     <header>
       ${LOGO}<h1>Fieldbook</h1>
       <p class="muted"><bdi>${authorName}</bdi> · ${formatDayRange(getDayRange(records))} · ${formatCount(records.length, 'record')}</p>
     </header>
-    ${isIncomplete && markup`<p class="notice">Records may be missing: the phone had not finished syncing.</p>`}
+    ${isIncomplete && buildMarkup`<p class="notice">Records may be missing: the phone had not finished syncing.</p>`}
     <section><table>
       <thead><tr><th style="width: 6%">No.</th><th>Record</th><th style="width: 20%">Local time</th><th style="width: ${hasPositions ? 26 : 0}%">${hasPositions && 'Position (WGS 84)'}</th></tr></thead>
       ${rows}
@@ -64,23 +64,23 @@ function renderRecord(record: ExportRecord, number: number | null, photos: PdfPh
     formatCaptureDetails(record),
   ];
   const [leadFigure, ...otherFigures] = renderFigures(record, photos);
-  return markup`<article id="${record.id}" class="${result && 'page'}">
+  return buildMarkup`<article id="${record.id}" class="${result && 'page'}">
     <header>
       ${LOGO}<h1>${title}</h1>
-      <p class="muted">${details.filter(Boolean).join(' · ')}${position && markup` · <span class="mono">${formatPosition(position)}</span>`}</p>
+      <p class="muted">${details.filter(Boolean).join(' · ')}${position && buildMarkup` · <span class="mono">${formatPosition(position)}</span>`}</p>
     </header>
-    ${hazardNotices.map((notice) => markup`<p class="notice hazard"><b>${notice.title}.</b> ${notice.message}</p>`)}
+    ${hazardNotices.map((notice) => buildMarkup`<p class="notice hazard"><b>${notice.title}.</b> ${notice.message}</p>`)}
     <div class="lead">${leadFigure}${renderOverview(record)}</div>
     <div class="other-photos">${otherFigures}</div>
     ${result && renderAnalysis(result, record)}
-    ${(result || number === null) && markup`<footer>${DISCLAIMER}${result && ` AI model: ${result.modelName}.`}</footer>`}
+    ${(result || number === null) && buildMarkup`<footer>${DISCLAIMER}${result && ` AI model: ${result.modelName}.`}</footer>`}
   </article>`;
 }
 
 export function buildPdfHtml(notebook: Notebook, photos: PdfPhotos, fonts: PdfFonts): string {
   const { records, name } = notebook;
   const hasContents = records.length > 1;
-  return markup`<!DOCTYPE html>
+  return buildMarkup`<!DOCTYPE html>
 <html lang="en-GB">
   <head>
     <meta charset="utf-8">

@@ -8,7 +8,7 @@ import {
   type Size,
 } from '../../investigations/marks';
 import type { ExportRecord } from './exportRecord';
-import { markup, type Content, type Markup } from './markup';
+import { buildMarkup, type Content, type Markup } from './markup';
 import type { PdfPhotos } from './pdfPhotos';
 
 /** The width of the page between its margins, in the units of the sizes below. */
@@ -33,12 +33,12 @@ function renderRing({ ringCenter: ring, badgeCenter: badge }: MarkLayout): Marku
   const edgeFraction = radius / Math.max(measureDistance(ring, badge), radius);
   const edgeX = ring.x + (badge.x - ring.x) * edgeFraction;
   const edgeY = ring.y + (badge.y - ring.y) * edgeFraction;
-  const outline = markup`<circle cx="${ring.x}" cy="${ring.y}" r="${radius}"/><path d="M${edgeX} ${edgeY}L${badge.x} ${badge.y}"/>`;
-  return markup`<g fill="none" stroke="#000" stroke-width="5">${outline}</g><g fill="none" stroke="#FFF" stroke-width="2.5">${outline}</g>`;
+  const outline = buildMarkup`<circle cx="${ring.x}" cy="${ring.y}" r="${radius}"/><path d="M${edgeX} ${edgeY}L${badge.x} ${badge.y}"/>`;
+  return buildMarkup`<g fill="none" stroke="#000" stroke-width="5">${outline}</g><g fill="none" stroke="#FFF" stroke-width="2.5">${outline}</g>`;
 }
 
 function renderBadge({ number, badgeCenter: { x, y } }: MarkLayout): Markup {
-  return markup`<circle cx="${x}" cy="${y}" r="${BADGE_DIAMETER / 2}" fill="#4DA3FF" stroke="#000" stroke-width="2"/>
+  return buildMarkup`<circle cx="${x}" cy="${y}" r="${BADGE_DIAMETER / 2}" fill="#4DA3FF" stroke="#000" stroke-width="2"/>
     <text x="${x}" y="${y}" dy="0.35em" text-anchor="middle" font-size="13" font-weight="600">${number}</text>`;
 }
 
@@ -47,7 +47,7 @@ export function renderFigures(record: ExportRecord, photos: PdfPhotos): Content[
   return record.photos.map(({ id }, index) => {
     const photo = photos.get(id);
     if (!photo) {
-      return markup`<figure class="missing muted">Photo ${index + 1} wasn’t available on this phone.</figure>`;
+      return buildMarkup`<figure class="missing muted">Photo ${index + 1} wasn’t available on this phone.</figure>`;
     }
     const frame = getFrameSize(photo, index === 0 ? LEAD_PHOTO_LIMITS : OTHER_PHOTO_LIMITS);
     const { left, top, width, height } = fitPhoto(photo, frame);
@@ -58,12 +58,12 @@ export function renderFigures(record: ExportRecord, photos: PdfPhotos): Content[
       photo.isPreview && 'Preview: the full-size photo wasn’t available',
     ].filter(Boolean);
     const widthPercent = (100 * frame.width) / CONTENT_WIDTH;
-    return markup`<figure class="${widthPercent < 50 && 'narrow'}" style="width: ${widthPercent}%">
+    return buildMarkup`<figure class="${widthPercent < 50 && 'narrow'}" style="width: ${widthPercent}%">
       <svg viewBox="0 0 ${frame.width} ${frame.height}">
         <image x="${left}" y="${top}" width="${width}" height="${height}" href="data:image/jpeg;base64,${{ html: photo.base64 }}"/>
         ${marks.map(renderRing)}${marks.map(renderBadge)}
       </svg>
-      ${caption.length > 0 && markup`<figcaption>${caption.join(' · ')}</figcaption>`}
+      ${caption.length > 0 && buildMarkup`<figcaption>${caption.join(' · ')}</figcaption>`}
     </figure>`;
   });
 }

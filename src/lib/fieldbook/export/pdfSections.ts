@@ -10,18 +10,18 @@ import {
 } from '../../investigations/ranking';
 import { summarizeResult } from '../../investigations/summary';
 import { listFindingTexts, listNoteTexts, type ExportRecord } from './exportRecord';
-import { markup, type Content } from './markup';
+import { buildMarkup, type Content } from './markup';
 
 type SectionStyle = 'plain' | 'user' | 'observation' | 'interpretation' | 'verification';
 
 /** Renders nothing when `content` is empty. */
 function renderSection(style: SectionStyle, heading: string, content: Content): Content {
-  const body = markup`${content}`;
-  return body.html && markup`<section class="${style}"><h2>${heading}</h2>${body}</section>`;
+  const body = buildMarkup`${content}`;
+  return body.html && buildMarkup`<section class="${style}"><h2>${heading}</h2>${body}</section>`;
 }
 
 function renderParagraphs(texts: Content[], className = ''): Content {
-  return texts.map((text) => text && markup`<p class="${className}">${text}</p>`);
+  return texts.map((text) => text && buildMarkup`<p class="${className}">${text}</p>`);
 }
 
 function renderReading(result: AnalysisResult, record: ExportRecord): Content {
@@ -38,7 +38,7 @@ function renderReading(result: AnalysisResult, record: ExportRecord): Content {
 function renderMapContext({ mapUnits }: ExportRecord): Content {
   if (mapUnits.length === 0) return null;
   const names = mapUnits.map(
-    ({ name, ageName }) => markup`<b>${name}</b>${ageName && `, ${ageName}`}`,
+    ({ name, ageName }) => buildMarkup`<b>${name}</b>${ageName && `, ${ageName}`}`,
   );
   const citations = new Set(mapUnits.map(({ sourceCitation }) => sourceCitation));
   return renderSection('plain', 'Map context', [
@@ -71,8 +71,8 @@ function renderObservations(result: AnalysisResult, record: ExportRecord): Conte
   const items = record.observations.map(({ number, text, image, point }) => {
     const photoNumber = record.photos.findIndex(({ id }) => id === image?.id) + 1;
     const source =
-      hasSeveralPhotos && point && markup` <span class="muted">(photo ${photoNumber})</span>`;
-    return markup`<b>${number}</b>${text}${source}`;
+      hasSeveralPhotos && point && buildMarkup` <span class="muted">(photo ${photoNumber})</span>`;
+    return buildMarkup`<b>${number}</b>${text}${source}`;
   });
   const heading = `Observations · by the AI model, from the ${hasSeveralPhotos ? 'photos' : 'photo'}`;
   return renderSection('observation', heading, renderParagraphs(items, 'numbered'));
@@ -80,7 +80,7 @@ function renderObservations(result: AnalysisResult, record: ExportRecord): Conte
 
 function renderCandidate({ label, confidence, reasoning, observationNumbers }: Candidate): Content {
   const citation = observationNumbers.length > 0 && `(${observationNumbers.join(', ')})`;
-  return markup`<b>${label}</b> · ${CONFIDENCE_LABELS[confidence]} confidence. ${reasoning} <span class="muted">${citation}</span>`;
+  return buildMarkup`<b>${label}</b> · ${CONFIDENCE_LABELS[confidence]} confidence. ${reasoning} <span class="muted">${citation}</span>`;
 }
 
 function describeStep(
@@ -89,7 +89,7 @@ function describeStep(
 ): Content {
   if (finding) return formatFinding(finding);
   if (notedIndexes.includes(index)) return 'See your notes';
-  return markup`<span class="muted">${isDisabled ? 'Not safe to do' : 'Not done'}</span>`;
+  return buildMarkup`<span class="muted">${isDisabled ? 'Not safe to do' : 'Not done'}</span>`;
 }
 
 function renderFindingsTable(result: AnalysisResult, record: ExportRecord): Content {
@@ -98,14 +98,14 @@ function renderFindingsTable(result: AnalysisResult, record: ExportRecord): Cont
     .filter(({ resultId }) => resultId === result.id)
     .map(({ verificationStepIndex }) => verificationStepIndex);
   const rows = listSteps(result, record.findings).map(
-    (step) => markup`<tr>
+    (step) => buildMarkup`<tr>
       <td><b>${step.name}</b></td>
       <td>${describeStep(step, notedIndexes)}</td>
       <td>${formatLabelsByEffect(ranking, step.index, 'fits')}</td>
       <td>${formatLabelsByEffect(ranking, step.index, 'against')}</td>
     </tr>`,
   );
-  return markup`<table>
+  return buildMarkup`<table>
     <thead><tr><th style="width: 21%">Test</th><th style="width: 32%">Found</th><th style="width: 21%">Fits</th><th>Counts against</th></tr></thead>
     ${rows}
   </table>`;
@@ -123,8 +123,8 @@ function renderResult(result: AnalysisResult, record: ExportRecord): Content {
         renderParagraphs(['The photos show different things. This is for photo 1.']),
       renderParagraphs([primary, ...alternatives].map(renderCandidate)),
       renderParagraphs([
-        result.noteAnswer && markup`<b>On your note</b> · ${result.noteAnswer}`,
-        result.comparison && markup`<b>The photos compared</b> · ${result.comparison}`,
+        result.noteAnswer && buildMarkup`<b>On your note</b> · ${result.noteAnswer}`,
+        result.comparison && buildMarkup`<b>The photos compared</b> · ${result.comparison}`,
       ]),
       priorTexts.length > 0 &&
         renderParagraphs([`Made with your findings:\n${priorTexts.join('\n')}`], 'muted'),
@@ -143,8 +143,8 @@ export function renderAnalysis(result: AnalysisResult, record: ExportRecord): Co
   const exchanges = record.followUps
     .filter(({ kind, status }) => kind === 'question' && status === 'answered')
     .flatMap(({ question, answer }) => [
-      markup`<b>You asked</b> · ${question}`,
-      markup`<b>The AI model answered</b> · ${answer}`,
+      buildMarkup`<b>You asked</b> · ${question}`,
+      buildMarkup`<b>The AI model answered</b> · ${answer}`,
     ]);
   return [
     renderObservations(result, record),
