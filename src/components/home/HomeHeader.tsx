@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '@/src/lib/queries/profile';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
+import { HeaderRow } from '../ui/HeaderRow';
 import { Logo } from '../ui/Logo';
 import { Touchable } from '../ui/Touchable';
 
@@ -14,7 +15,7 @@ export function HomeHeader(): ReactElement {
   const { displayName } = useProfile();
   const isOnline = useIsOnline();
   return (
-    <View style={styles.header}>
+    <HeaderRow style={styles.header}>
       <Logo size={30} />
       <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
         Handlens
@@ -23,18 +24,11 @@ export function HomeHeader(): ReactElement {
       <Touchable aria-label="Profile" onPress={() => router.navigate('/profile')}>
         <Avatar displayName={displayName} />
       </Touchable>
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  header: { paddingBottom: spacing.md },
   name: { flex: 1 },
 });

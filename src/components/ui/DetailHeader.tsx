@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
-import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { TOUCH_TARGET_SIZE } from '@/src/theme';
 import { AppText } from './AppText';
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
@@ -18,7 +19,7 @@ interface Props {
 export function DetailHeader({ title, subtitle, onRename, children }: Props): ReactElement {
   const navigateBack = useNavigateBack();
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
       <Touchable
         aria-label={`${title}. Edit title`}
@@ -35,17 +36,10 @@ export function DetailHeader({ title, subtitle, onRename, children }: Props): Re
         </AppText>
       </Touchable>
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   titles: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

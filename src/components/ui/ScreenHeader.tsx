@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigateBack } from '@/src/hooks/useNavigateBack';
-import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 
 const MIN_WIDTH_FOR_LARGE_TITLE = 360;
@@ -19,7 +19,7 @@ export function ScreenHeader({ title, onClose, children }: Props): ReactElement 
   const titleVariant =
     useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE ? 'subheading' : 'heading';
   return (
-    <View style={styles.header}>
+    <HeaderRow style={styles.header}>
       {onClose ? (
         <IconButton icon="close" label="Close" onPress={onClose} />
       ) : (
@@ -33,18 +33,11 @@ export function ScreenHeader({ title, onClose, children }: Props): ReactElement 
         )}
       </View>
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  header: { pointerEvents: 'box-none' },
   title: { flex: 1 },
 });
