@@ -1,6 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useAccount } from '@/src/context/AccountContext';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import { getErrorCode } from '@/src/lib/appError';
@@ -15,17 +15,24 @@ interface Props {
   record: Investigation;
 }
 
-/** `mutate` opens the form on a Deep draft that inherits from the Quick Scan `record`. */
-export function useDeepDraft(record: Investigation): UseMutationResult<void, Error, void> {
+type ButtonProps = Props & Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'variant'>;
+
+/** Opens the form on a Deep draft that inherits from the Quick Scan `record`. */
+export function DeepAnalysisButton({ record, ...buttonProps }: ButtonProps): ReactElement {
   const { draftStore, imageCache } = useAccount();
-  return useMutation({
+  const { mutate, isPending, error } = useMutation({
     mutationFn: () => openDeepDraft(draftStore, imageCache, record),
     onSuccess: () => router.navigate('/capture'),
   });
+  return (
+    <>
+      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
+      <Button {...buttonProps} isBusy={isPending} onPress={mutate} />
+    </>
+  );
 }
 
 export function DeepAnalysisOffer({ record }: Props): ReactElement {
-  const { mutate, isPending, error } = useDeepDraft(record);
   return (
     <Section title="Go further" icon="layers-outline" color="interpretation">
       <Card>
@@ -34,13 +41,7 @@ export function DeepAnalysisOffer({ record }: Props): ReactElement {
             ? 'Have it read again with your notes, and ask follow-ups. It costs 1 credit.'
             : 'Compare up to six photos, have your tests weighed, and ask follow-ups. It costs 1 credit.'}
         </AppText>
-        {error && <ErrorNotice errorCode={getErrorCode(error)} />}
-        <Button
-          label="Run a Deep Analysis"
-          variant="secondary"
-          isBusy={isPending}
-          onPress={mutate}
-        />
+        <DeepAnalysisButton record={record} label="Run a Deep Analysis" variant="secondary" />
       </Card>
     </Section>
   );

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
-import { getErrorCode } from '@/src/lib/appError';
 import type { RecordSummary } from '@/src/lib/investigations/summary';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { spacing } from '@/src/theme';
-import { useDeepDraft } from '../capture/DeepAnalysisOffer';
+import { DeepAnalysisButton } from '../capture/DeepAnalysisOffer';
 import { Button } from '../ui/Button';
-import { ErrorNotice } from '../ui/ErrorNotice';
 import { TextButton } from '../ui/TextButton';
 import { ReassessButton } from './ReassessButton';
 import type { Overlay } from './RecordOverlay';
@@ -23,21 +21,6 @@ function formatTestPrompt(testName: string): string {
   return testName.startsWith('Check ') ? testName : `Check it: ${testName.toLowerCase()}`;
 }
 
-function DeepAnalysisButton({ record }: Pick<Props, 'record'>): ReactElement {
-  const { mutate, isPending, error } = useDeepDraft(record);
-  return (
-    <>
-      {error && <ErrorNotice errorCode={getErrorCode(error)} />}
-      <Button
-        label="Run a Deep Analysis · 1 credit"
-        icon="layers-outline"
-        isBusy={isPending}
-        onPress={mutate}
-      />
-    </>
-  );
-}
-
 /** The summary's button, which depends on what the findings have settled. */
 export function NextAction({ record, summary, onOpen, onShowTests }: Props): ReactElement | null {
   const isOnline = useIsOnline();
@@ -51,7 +34,11 @@ export function NextAction({ record, summary, onOpen, onShowTests }: Props): Rea
         {record.mode === 'deep' ? (
           <ReassessButton record={record} variant="primary" />
         ) : (
-          <DeepAnalysisButton record={record} />
+          <DeepAnalysisButton
+            record={record}
+            label="Run a Deep Analysis · 1 credit"
+            icon="layers-outline"
+          />
         )}
         <TextButton
           label="Repeat a test"
