@@ -1,13 +1,17 @@
 import { Asset } from 'expo-asset';
 import { PDF_FONT_ASSETS } from '@/src/lib/fieldbook/export/exporter';
 import { resizeImage } from '@/src/services/photoPicker';
-import type { Sharing } from '@/src/services/sharing';
+import { detectPhotoFormat, type Sharing } from '@/src/services/sharing';
 
 const PRINT_FRAME_ID = 'print-frame';
 
-async function fetchBase64(uri: string): Promise<string> {
+async function fetchBytes(uri: string): Promise<Uint8Array> {
   const response = await fetch(uri);
-  const bytes = new Uint8Array(await response.arrayBuffer());
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+async function fetchBase64(uri: string): Promise<string> {
+  const bytes = await fetchBytes(uri);
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
@@ -31,8 +35,14 @@ async function removePrintFrame(): Promise<void> {
 /** Downloads text and files, and opens the print dialog for a PDF. */
 export const browserSharing: Sharing = {
   async encodePhoto(uri, maxSidePx, quality) {
-    const image = await resizeImage(uri, maxSidePx, { compress: quality });
-    return { base64: await fetchBase64(image.uri), width: image.width, height: image.height };
+    const format = detectPhotoFormat(await fetchBytes(uri));
+    const image = await resizeImage(uri, maxSidePx, { format, compress: quality });
+    return {
+      base64: await fetchBase64(image.uri),
+      format,
+      width: image.width,
+      height: image.height,
+    };
   },
   encodeFont: async (assetModule) => fonts.get(assetModule) ?? '',
   async sharePdf(_fileName, html) {

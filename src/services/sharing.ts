@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
+import { SaveFormat } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -12,9 +13,12 @@ const FILE_RETENTION_MS = 60 * 60 * 1000;
 /** Android loads the HTML as a Base64 data URL, and silently drops one that exceeds 20 MiB. */
 const MAX_HTML_BYTES = 15_500_000;
 
+const PNG_FIRST_BYTE = 0x89;
+
 export interface EncodedPhoto {
-  /** A JPEG without metadata. */
+  /** The image file, without metadata. */
   base64: string;
+  format: SaveFormat;
   width: number;
   height: number;
 }
@@ -37,6 +41,14 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   /** Deletes the shared files that have not expired yet. */
   deleteFiles(): Promise<void>;
+}
+
+/**
+ * A stored photo is a PNG only if it has transparency, which a JPEG encoder turns black. Its file
+ * name does not give its format.
+ */
+export function detectPhotoFormat(bytes: Uint8Array): SaveFormat {
+  return bytes[0] === PNG_FIRST_BYTE ? SaveFormat.PNG : SaveFormat.JPEG;
 }
 
 /** Each shared file is deleted after FILE_RETENTION_MS, also if the app restarts meanwhile. */
@@ -66,10 +78,11 @@ export function createPhoneSharing(): Sharing {
 
   return {
     async encodePhoto(uri, maxSidePx, quality) {
-      const image = await resizeImage(uri, maxSidePx, { compress: quality });
+      const format = detectPhotoFormat(await new File(uri).bytes());
+      const image = await resizeImage(uri, maxSidePx, { format, compress: quality });
       const file = new File(image.uri);
       const base64 = await file.base64().finally(() => file.delete());
-      return { base64, width: image.width, height: image.height };
+      return { base64, format, width: image.width, height: image.height };
     },
     async encodeFont(assetModule) {
       const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();

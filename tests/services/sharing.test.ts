@@ -7,14 +7,19 @@ import nativeSharing from 'expo-sharing/build/SharingNativeModule';
 import { Share } from 'react-native';
 import { createPhoneSharing } from '@/src/services/sharing';
 
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
+jest.mock('expo-image-manipulator', () => ({
+  ...jest.requireActual('expo-image-manipulator'),
+  ImageManipulator: { manipulate: jest.fn() },
+}));
 
 const HOUR_MS = 3_600_000;
 const PAGE = { width: 595, height: 842, margin: 42 };
+const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff);
+const PNG_BYTES = Uint8Array.of(0x89, 0x50, 0x4e, 0x47);
 
-function writeCacheFile(name: string, text: string) {
+function writeCacheFile(name: string, content: string | Uint8Array) {
   const file = new File(Paths.cache, name);
-  file.write(text);
+  file.write(content);
   return file;
 }
 
@@ -38,6 +43,10 @@ function mockImageEncoder() {
   const context = { release: jest.fn(), resize: jest.fn(), renderAsync: async () => image };
   ImageManipulator.manipulate.mockReturnValue(context);
   return { resize: context.resize, saveAsync };
+}
+
+function encodePhoto(bytes: Uint8Array) {
+  return createPhoneSharing().encodePhoto(writeCacheFile('photo.jpg', bytes).uri, 1200, 0.7);
 }
 
 beforeEach(() => {
@@ -149,17 +158,25 @@ describe('a shared file', () => {
 test('a photo is encoded at the requested size and quality', async () => {
   const { resize, saveAsync } = mockImageEncoder();
 
-  const photo = await createPhoneSharing().encodePhoto('file:///photo.jpg', 1200, 0.7);
+  const photo = await encodePhoto(JPEG_BYTES);
 
   expect(resize).toHaveBeenCalledWith({ width: 1200 });
-  expect(saveAsync).toHaveBeenCalledWith({ compress: 0.7 });
-  expect(photo).toEqual({ base64: 'anBlZw==', width: 1200, height: 900 });
+  expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
+  expect(photo).toEqual({ base64: 'anBlZw==', format: 'jpeg', width: 1200, height: 900 });
+});
+
+test('a PNG stays a PNG, whatever its file name', async () => {
+  const { saveAsync } = mockImageEncoder();
+
+  await encodePhoto(PNG_BYTES);
+
+  expect(saveAsync).toHaveBeenCalledWith({ format: 'png', compress: 0.7 });
 });
 
 test('encoding a photo leaves no temporary file', async () => {
   mockImageEncoder();
 
-  await createPhoneSharing().encodePhoto('file:///photo.jpg', 1200, 0.7);
+  await encodePhoto(JPEG_BYTES);
 
   expect(new File(Paths.cache, 'resized.jpg').exists).toBe(false);
 });

@@ -101,6 +101,7 @@ export function createFakeServices() {
     sharing: {
       encodePhoto: jest.fn(async (uri: string) => ({
         base64: btoa(uri),
+        format: 'jpeg',
         width: 1200,
         height: 900,
       })),

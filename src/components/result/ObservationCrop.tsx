@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '@/src/lib/queries/photos';
 import type { EvidenceImage } from '@/src/lib/api/generated/types.gen';
@@ -22,6 +22,7 @@ interface MagnifiedPhotoProps {
  */
 function MagnifiedPhoto({ image, point, diameter }: MagnifiedPhotoProps): ReactElement {
   const { uri } = usePhotoUri(image, 'full');
+  const [isLoaded, setIsLoaded] = useState(false);
   const { left, top, width, height } = layOutCrop(image, point, CROP_DIAMETER);
   const transform = [
     { scale: diameter / CROP_DIAMETER },
@@ -36,7 +37,14 @@ function MagnifiedPhoto({ image, point, diameter }: MagnifiedPhotoProps): ReactE
       cachePolicy="memory"
       allowDownscaling={false}
       draggable={false}
-      style={{ width, height, transform, transformOrigin: 'left top' }}
+      onLoad={() => setIsLoaded(true)}
+      style={{
+        width,
+        height,
+        transform,
+        transformOrigin: 'left top',
+        backgroundColor: isLoaded ? colors.photoMatte : undefined,
+      }}
     />
   );
 }

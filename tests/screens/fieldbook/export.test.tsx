@@ -18,7 +18,7 @@ import {
   launchSession,
 } from '../../support/uploadContext';
 
-const ENCODED_PHOTO = { base64: 'AAAA', width: 1200, height: 900 };
+const ENCODED_PHOTO = { base64: 'AAAA', format: 'jpeg', width: 1200, height: 900 };
 
 function buildStops() {
   return [5, 6, 7].map((day) =>

@@ -35,6 +35,15 @@ test('all crops of a photo have one layout size, so that they share a decoded bi
   expect(new Set(crops.map(({ props }) => props.style.width)).size).toBe(1);
 });
 
+test('a crop shows the transparent parts of its photo as white', async () => {
+  await openRecord(buildTestedRecord());
+  const [crop] = await screen.findAllByTestId('magnified-photo');
+
+  fireEvent(crop, 'load', { nativeEvent: {} });
+
+  expect(crop).toHaveStyle({ backgroundColor: '#FFFFFF' });
+});
+
 describe('the viewer of an observation', () => {
   test.each(['Mark 1', /^Observation 1:/, 'Show observation 1'])(
     '%s opens it with a spotlight',

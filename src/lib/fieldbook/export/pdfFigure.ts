@@ -60,7 +60,7 @@ export function renderFigures(record: ExportRecord, photos: PdfPhotos): Content[
     const widthPercent = (100 * frame.width) / CONTENT_WIDTH;
     return buildMarkup`<figure class="${widthPercent < 50 && 'narrow'}" style="width: ${widthPercent}%">
       <svg viewBox="0 0 ${frame.width} ${frame.height}">
-        <image x="${left}" y="${top}" width="${width}" height="${height}" href="data:image/jpeg;base64,${{ html: photo.base64 }}"/>
+        <image x="${left}" y="${top}" width="${width}" height="${height}" href="data:image/${photo.format};base64,${{ html: photo.base64 }}"/>
         ${marks.map(renderRing)}${marks.map(renderBadge)}
       </svg>
       ${caption.length > 0 && buildMarkup`<figcaption>${caption.join(' · ')}</figcaption>`}

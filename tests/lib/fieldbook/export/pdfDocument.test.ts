@@ -9,7 +9,7 @@ import {
 } from '../../../support/resultBuilders';
 
 const FONTS = { regular: '', semibold: '', mono: '' };
-const PHOTO = { base64: 'AAAA', width: 1200, height: 900, isPreview: false };
+const PHOTO = { base64: 'AAAA', format: 'jpeg', width: 1200, height: 900, isPreview: false };
 
 function buildHtml(records, { photo = PHOTO, ...options } = {}) {
   const notebook = buildNotebook(records, options);
@@ -92,6 +92,12 @@ test('the analysed photo comes before the other photos of a saved record', () =>
     { id: 'analysed' },
     { id: 'saved' },
   ]);
+});
+
+test('a PNG is embedded with its own media type', () => {
+  expect(buildHtml([buildRecord()], { photo: { ...PHOTO, format: 'png' } })).toContain(
+    'href="data:image/png;base64,AAAA"',
+  );
 });
 
 test('a preview is captioned as one', () => {
