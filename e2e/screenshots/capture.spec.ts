@@ -95,3 +95,15 @@ test('saving while the position is being found', async ({ page }) => {
   await expect(getButton(page, 'Go without location')).toBeVisible();
   await captureScreen(page, 'capture-position-wait');
 });
+
+test('saving a correction while the position is being found', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('dev/location', 'slow_fix'));
+  await signIn(page);
+  await openForm(page);
+  await getButton(page, 'Edit time and position').click();
+  await getButton(page, 'Use current location').click();
+
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Save without waiting')).toBeVisible();
+  await captureScreen(page, 'capture-correction-wait');
+});

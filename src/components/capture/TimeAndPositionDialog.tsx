@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/context/ServicesContext';
 import { getErrorCode } from '@/src/lib/appError';
@@ -23,6 +23,7 @@ import { Button } from '../ui/Button';
 import { ConflictNotice } from '../ui/ConflictNotice';
 import { Dialog } from '../ui/Dialog';
 import { ErrorNotice } from '../ui/ErrorNotice';
+import { Spinner } from '../ui/Spinner';
 import { TextButton } from '../ui/TextButton';
 import { TextField } from '../ui/TextField';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
@@ -57,11 +58,8 @@ export function TimeAndPositionDialog({ time, position, onSave, onClose }: Props
   const [initialValues] = useState(() => createFieldValues(time, position));
   const [values, setValues] = useState(initialValues);
   const { correction, timeError, positionError } = readCorrection(values, initialValues);
-  const locate = useMutation({
-    mutationFn: () => locateDevice(location),
-    onSuccess: (measuredPosition) =>
-      changeValues({ measuredPosition, coordinates: formatCoordinates(measuredPosition) }),
-  });
+  const [isWaitingToSave, setIsWaitingToSave] = useState(false);
+  const locate = useMutation({ mutationFn: () => locateDevice(location) });
   const save = useMutation({
     mutationFn: async () => onSave(correction, hasConflict ? { time, position } : savedAtOpening),
     onSuccess: onClose,
@@ -69,12 +67,53 @@ export function TimeAndPositionDialog({ time, position, onSave, onClose }: Props
   });
   const saveErrorCode = save.error && getErrorCode(save.error);
   const { requestClose, discardDialog } = useDiscardGuard(values !== initialValues, onClose);
+  const saveCorrection = save.mutate;
+
+  useEffect(() => {
+    if (isWaitingToSave && locate.isSuccess) saveCorrection();
+  }, [isWaitingToSave, locate.isSuccess, saveCorrection]);
 
   function changeValues(change: Partial<FieldValues>): void {
     setValues((current) => ({ ...current, ...change }));
   }
 
+  function findPosition(): void {
+    setIsWaitingToSave(false);
+    // `locate.reset` cancels a callback of `mutate`, but not one of `useMutation`.
+    locate.mutate(undefined, {
+      onSuccess: (measuredPosition) =>
+        changeValues({ measuredPosition, coordinates: formatCoordinates(measuredPosition) }),
+    });
+  }
+
+  function changeCoordinates(coordinates: string): void {
+    locate.reset();
+    changeValues({ coordinates, measuredPosition: null });
+  }
+
+  function saveWithoutWaiting(): void {
+    locate.reset();
+    saveCorrection();
+  }
+
   if (discardDialog) return discardDialog;
+  if (isWaitingToSave && locate.isPending) {
+    return (
+      <Dialog
+        title="Still finding your position"
+        message="If you wait, this is saved as soon as your position is found."
+        onClose={() => setIsWaitingToSave(false)}
+      >
+        <Spinner label="Waiting for location" />
+        <Button label="Save without waiting" variant="secondary" onPress={saveWithoutWaiting} />
+        <Button
+          label="Continue editing"
+          variant="secondary"
+          onPress={() => setIsWaitingToSave(false)}
+        />
+      </Dialog>
+    );
+  }
   return (
     <Dialog title="Time and position" onClose={requestClose}>
       <TextField
@@ -82,7 +121,7 @@ export function TimeAndPositionDialog({ time, position, onSave, onClose }: Props
         placeholder="Latitude, longitude"
         value={values.coordinates}
         errorMessage={positionError}
-        onChangeText={(coordinates) => changeValues({ coordinates, measuredPosition: null })}
+        onChangeText={changeCoordinates}
       />
       {correction.position && !values.measuredPosition && (
         <AppText variant="mono" color="observation">
@@ -94,13 +133,13 @@ export function TimeAndPositionDialog({ time, position, onSave, onClose }: Props
           label={locate.isPending ? 'Finding your position…' : 'Use current location'}
           icon="locate"
           isDisabled={locate.isPending}
-          onPress={locate.mutate}
+          onPress={findPosition}
         />
         <TextButton
           label="Remove"
           accessibilityLabel="Remove location"
           isDisabled={values.coordinates === ''}
-          onPress={() => changeValues({ coordinates: '', measuredPosition: null })}
+          onPress={() => changeCoordinates('')}
         />
       </View>
       {locate.error && <ErrorNotice errorCode={getErrorCode(locate.error)} />}
@@ -146,7 +185,7 @@ export function TimeAndPositionDialog({ time, position, onSave, onClose }: Props
         label={hasConflict ? 'Replace with mine' : 'Save'}
         isBusy={save.isPending}
         isDisabled={Boolean(timeError ?? positionError)}
-        onPress={save.mutate}
+        onPress={() => (locate.isPending ? setIsWaitingToSave(true) : saveCorrection())}
       />
       <Button
         label="Cancel"

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildRecord } from '../../support/builders';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { openForm, openRecord } from '../../support/flows';
-import { enterText, pressButton, renderApp } from '../../support/renderApp';
+import { advanceTime, enterText, pressButton, renderApp } from '../../support/renderApp';
+import { createDeferred } from '../../support/uploadContext';
 
 const AUCKLAND_STOP = {
   capturedAt: '2027-01-04T21:00:42.000Z',
@@ -89,6 +90,83 @@ test('Cancel asks before typed coordinates are lost', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+describe('while the current position is being found', () => {
+  const MEASURED_POSITION = { lat: 39.7, lon: -105.25, accuracyMeters: 5 };
+
+  async function startLocating() {
+    const context = await openEditor();
+    const position = createDeferred<typeof MEASURED_POSITION>();
+    context.services.location.getPosition.mockReturnValue(position.promise);
+    await pressButton('Use current location');
+
+    async function resolvePosition() {
+      position.resolve(MEASURED_POSITION);
+      await advanceTime(0);
+    }
+
+    return { ...context, resolvePosition };
+  }
+
+  test('Save waits, and then saves the position', async () => {
+    const { serverData, resolvePosition } = await startLocating();
+    await pressButton('Save');
+
+    await resolvePosition();
+
+    expect(serverData.records).toMatchObject([MEASURED_POSITION]);
+  });
+
+  test('the time can be saved without waiting', async () => {
+    const { serverData } = await startLocating();
+    await enterText('Time', '23:30');
+    await pressButton('Save');
+
+    await pressButton('Save without waiting');
+
+    expect(serverData.records).toMatchObject([
+      { ...AUCKLAND_STOP, capturedAt: '2027-01-05T11:30:00.000Z' },
+    ]);
+  });
+
+  test('Continue editing cancels the save', async () => {
+    const { serverData, resolvePosition } = await startLocating();
+    await pressButton('Save');
+    await pressButton('Continue editing');
+
+    await resolvePosition();
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('39.7000° N, 105.2500° W');
+    expect(serverData.records).toMatchObject([AUCKLAND_STOP]);
+  });
+
+  test('a timeout during the wait returns to the editor', async () => {
+    await startLocating();
+    await pressButton('Save');
+
+    await advanceTime(20_000);
+
+    expect(await screen.findByRole('button', { name: 'Use current location' })).toBeEnabled();
+  });
+
+  test('typed coordinates are not replaced by the late position', async () => {
+    const { resolvePosition } = await startLocating();
+    await enterText('Coordinates', '50.625, -115.25');
+
+    await resolvePosition();
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('50.625, -115.25');
+  });
+
+  test('a removed location is not restored by the late position', async () => {
+    const { resolvePosition } = await startLocating();
+    await pressButton('Remove location');
+
+    await resolvePosition();
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('');
+  });
 });
 
 describe('a position that another phone changed meanwhile', () => {
