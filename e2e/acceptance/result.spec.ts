@@ -40,6 +40,21 @@ test('no candidate of a Deep Analysis fits until it is reassessed', async ({ pag
   await expect(page.getByTestId('sheet')).toContainText('The grains themselves fizz');
 });
 
+test('a finding is corrected in the sheet of an earlier result', async ({ page, user }) => {
+  await setCreditBalance(user, 1);
+  await openRecord(page, await runInvestigation(user, { mode: 'deep' }));
+  await saveOutcome(page, /Dilute acid/, 'The grains themselves fizz');
+  await getSummary(page).getByRole('button', { name: 'Reassess · 1 follow-up' }).click();
+  await getButton(page, /^Granite, \d/).click();
+  const sheet = page.getByTestId('sheet');
+
+  await sheet.getByRole('button', { name: /Dilute acid/ }).click();
+  await page.getByRole('radio', { name: 'I couldn’t tell' }).click();
+  await getButton(page, 'Save finding').click();
+
+  await expect(sheet).toHaveText([/^Best fit on .*Dilute acidI couldn’t tell/]);
+});
+
 test('a finding recorded offline counts at once and is sent later', async ({ page, user }) => {
   const record = await runInvestigation(user);
   await openRecord(page, record);

@@ -155,7 +155,16 @@ test('a Deep Analysis that is reassessed and questioned', async ({ page, user })
   await captureScreen(page, 'result-reassessed-verification');
   await getButton(page, /^Granite, \d/).click();
   await captureScreen(page, 'result-earlier');
+  await page
+    .getByTestId('sheet')
+    .getByRole('button', { name: /Hand lens/ })
+    .click();
+  await captureScreen(page, 'result-earlier-test');
+  await getButton(page, 'Clear finding').click();
+  await expect(page.getByTestId('sheet')).toHaveText([/^Best fit on/]);
   await getButton(page, 'Close sheet').click();
+  await scrollToSection(page, 'Your earlier tests');
+  await captureScreen(page, 'result-earlier-cleared');
 
   await askFollowUp(page, 'What do the glassy grains tell us?');
   await expect(page.getByText(/A real answer says/)).toBeInViewport();

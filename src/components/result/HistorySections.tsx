@@ -1,49 +1,104 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult, Finding, Investigation } from '@/src/lib/api/generated/types.gen';
+import { getStepKey, isFindingQueued } from '@/src/lib/fieldbook/queuedFindings';
 import { formatDateTime } from '@/src/lib/formatting';
 import { formatFinding, listStepNotes, listSteps } from '@/src/lib/investigations/ranking';
 import { spacing } from '@/src/theme';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { ConfidenceMeter } from '../ui/ConfidenceMeter';
+import { Icon } from '../ui/Icon';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+import { Touchable } from '../ui/Touchable';
 import { FindingsTable } from './FindingsTable';
 import { FoldedText } from './FoldedText';
 import { LimitationsSection } from './LimitationsSection';
+import type { Overlay } from './RecordOverlay';
 import { StepLetter } from './StepLetter';
+import { TestSheet } from './TestSheet';
 
 interface TestRowProps {
   marker?: ReactNode;
   name: string;
-  outcome: string;
+  texts: string[];
+  finding: Finding | null;
+  /** Absent for a finding that cannot be changed. */
+  onPress?: () => void;
 }
 
-function TestRow({ marker, name, outcome }: TestRowProps): ReactElement {
-  return (
-    <View accessible style={[styles.row, styles.item]}>
+function TestRow({ marker, name, texts, finding, onPress }: TestRowProps): ReactElement {
+  const content = (
+    <>
       {marker}
       <View style={styles.texts}>
         <AppText variant="subheading">{name}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {outcome}
+          {texts.join('\n') || 'Not done'}
         </AppText>
       </View>
+      {finding && isFindingQueued(finding) && (
+        <Badge label="Queued" icon="time-outline" color="warning" />
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={[styles.row, styles.item]}>
+      {content}
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
+  ) : (
+    <View accessible style={[styles.row, styles.item]}>
+      {content}
     </View>
   );
 }
 
-/** The findings that came from an earlier result or from the source Quick Scan. */
-export function PriorFindingsSection({ findings }: { findings: Finding[] }): ReactElement | null {
-  if (findings.length === 0) return null;
+function indexByStep(findings: Finding[]): Map<string, Finding> {
+  return new Map(findings.map((finding) => [getStepKey(finding), finding]));
+}
+
+/** Adds `priorFinding`, which the result was made with, if the user has changed or cleared it. */
+function describeFinding(finding: Finding | null, priorFinding?: Finding): string[] {
+  const text = finding ? formatFinding(finding) : 'Cleared';
+  return priorFinding && formatFinding(priorFinding) !== text
+    ? [text, `This result used: ${formatFinding(priorFinding)}`]
+    : [text];
+}
+
+interface PriorFindingsProps {
+  record: Investigation;
+  onOpen: (overlay: Overlay) => void;
+}
+
+/** The findings of earlier results, and the read-only ones of the source Quick Scan. */
+export function PriorFindingsSection({ record, onOpen }: PriorFindingsProps): ReactElement | null {
+  const { result, previousResults } = record;
+  const priorFindings = indexByStep(result?.priorFindings ?? []);
+  const findings = indexByStep(record.findings.filter(({ resultId }) => resultId !== result?.id));
+  const rows = [...new Map([...priorFindings, ...findings])];
+  if (rows.length === 0) return null;
   return (
     <Section title="Your earlier tests" icon="checkmark-done-outline" color="verification">
       <ListCard>
-        {findings.map((finding, index) => (
-          <TestRow key={index} name={finding.testName} outcome={formatFinding(finding)} />
-        ))}
+        {rows.map(([stepKey, { testName, resultId, stepIndex }]) => {
+          const finding = findings.get(stepKey) ?? null;
+          const isInherited = !previousResults.some(({ id }) => id === resultId);
+          return (
+            <TestRow
+              key={stepKey}
+              name={testName}
+              texts={describeFinding(finding, priorFindings.get(stepKey))}
+              finding={finding}
+              onPress={
+                isInherited ? undefined : () => onOpen({ kind: 'test', resultId, stepIndex })
+              }
+            />
+          );
+        })}
       </ListCard>
     </Section>
   );
@@ -55,7 +110,19 @@ interface SheetProps {
   onClose: () => void;
 }
 
+/** A step's sheet replaces this one, which a screen reader could otherwise reach beneath it. */
 function PreviousResultSheet({ record, result, onClose }: SheetProps): ReactElement {
+  const [openStepIndex, setOpenStepIndex] = useState<number | null>(null);
+  if (openStepIndex !== null) {
+    return (
+      <TestSheet
+        record={record}
+        resultId={result.id}
+        stepIndex={openStepIndex}
+        onClose={() => setOpenStepIndex(null)}
+      />
+    );
+  }
   const steps = listSteps(result, record.findings);
   return (
     <Sheet
@@ -91,7 +158,9 @@ function PreviousResultSheet({ record, result, onClose }: SheetProps): ReactElem
                 key={step.index}
                 marker={<StepLetter step={step} />}
                 name={step.name}
-                outcome={texts.join('\n') || 'Not done'}
+                texts={texts}
+                finding={step.finding}
+                onPress={() => setOpenStepIndex(step.index)}
               />
             );
           })}

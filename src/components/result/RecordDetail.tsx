@@ -128,7 +128,7 @@ export function RecordDetail({ record }: Props): ReactElement {
       footer={acceptsFollowUps && <FollowUpComposer record={record} />}
     >
       {result && <VerificationSection record={record} result={result} onOpen={setOverlay} />}
-      <PriorFindingsSection findings={result?.priorFindings ?? record.findings} />
+      <PriorFindingsSection record={record} onOpen={setOverlay} />
       {!isRunning && (
         <DeterminationSection
           record={record}

@@ -72,6 +72,65 @@ test('the earlier result opens by its date, with its findings', async () => {
   );
 });
 
+describe('a finding of the earlier result', () => {
+  async function openEarlierTest() {
+    const context = await startReassessment();
+    await completeReassessment(context);
+    await pressButton(/The steel skids/);
+    return context;
+  }
+
+  async function openStepOfEarlierResult() {
+    await completeReassessment(await startReassessment());
+    await pressButton('Limestone, 9 Jan, 09:38');
+    await pressButton(/It fizzes at once/);
+  }
+
+  test('can be cleared', async () => {
+    const { serverData } = await openEarlierTest();
+
+    await pressButton('Clear finding');
+
+    expect(serverData.records[0].findings).toMatchObject([{ text: 'It fizzes at once' }]);
+    expect(screen.getByText('Cleared This result used: The steel skids')).toBeOnTheScreen();
+  });
+
+  test('shows its change above the text that the result used', async () => {
+    await openEarlierTest();
+
+    await pressControl('radio', 'I couldn’t tell');
+    await pressButton('Save finding');
+
+    expect(screen.getByText('I couldn’t tell This result used: The steel skids')).toBeOnTheScreen();
+  });
+
+  test('opens in a sheet that replaces the sheet of its result', async () => {
+    await openStepOfEarlierResult();
+
+    expect(screen.getByTestId('sheet')).toHaveTextContent(/^Test A of 3Dilute acid/);
+  });
+
+  test('returns to the sheet of its result when it is saved', async () => {
+    await openStepOfEarlierResult();
+
+    await pressControl('radio', 'No fizz');
+    await pressButton('Save finding');
+
+    expect(await screen.findByTestId('sheet')).toHaveTextContent(
+      /^Best fit on .*Dilute acidNo fizz/,
+    );
+  });
+});
+
+test('a finding inherited from a Quick Scan is read-only', async () => {
+  const { findings } = buildTestedRecord({ choices: { 0: 2 } });
+
+  await openRecord(buildTestedRecord({ findings, result: { priorFindings: findings } }));
+
+  expect(screen.getByText('No fizz')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /No fizz/ })).toBeNull();
+});
+
 test('a test sheet that is open when the new result arrives saves to its own result', async () => {
   const context = await startReassessment();
   await pressButton(/Hand lens/);
