@@ -107,6 +107,18 @@ test.describe('a full-length Deep result with portrait photos', () => {
   });
 });
 
+test('a full-length summary with a determination is on the first screen', async ({
+  page,
+  user,
+}) => {
+  const record = await buildFullLengthRecord(user);
+  const images = record.images.map((image) => ({ ...image, width: 1536, height: 2048 }));
+
+  await openForcedRecord(page, { ...record, images, determination: 'Cross-bedded quartz arenite' });
+
+  await expect(getSummary(page)).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('a mark at 32% across and 67% down', () => {
   test.beforeEach(async ({ page, user }) => {
     await openForcedRecord(page, addMarks(await runInvestigation(user), [[320, 670]]));

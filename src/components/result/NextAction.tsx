@@ -25,10 +25,10 @@ function formatTestPrompt(testName: string): string {
 export function NextAction({ record, summary, onOpen, onShowTests }: Props): ReactElement | null {
   const isOnline = useIsOnline();
   const { result } = record;
-  const nextStep = summary.reading?.nextStep;
-  if (!result || summary.state === 'determined') return null;
+  if (!result || !summary.reading) return null;
 
-  if (summary.state === 'none_fits') {
+  const { state, nextStep } = summary.reading;
+  if (state === 'none_fits') {
     return (
       <>
         {record.mode === 'deep' ? (
@@ -60,6 +60,7 @@ export function NextAction({ record, summary, onOpen, onShowTests }: Props): Rea
       />
     );
   }
+  if (summary.state === 'determined') return null;
   return (
     <Button
       variant="secondary"

@@ -97,7 +97,8 @@ export function Summary({ summary, findings, children }: Props): ReactElement {
                   {state === 'determined' ? 'Interpretation: ' : 'An interpretation. '}
                 </AppText>
               )}
-              {state === 'determined' ? describeReading(reading) : reading.detail}
+              {state === 'determined' && `${describeReading(reading)} `}
+              {reading.detail}
             </AppText>
           )}
           {[reading?.subjectNote, reading?.referral].filter(Boolean).map((caveat) => (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { NOW } from '../../support/builders';
 import { updateServerRecord } from '../../support/fakeInvestigations';
 import { openRecord } from '../../support/flows';
@@ -28,8 +28,21 @@ test('any name can be typed, and the reading of the model stays beneath it', asy
 
   expect(screen.getByRole('heading', { name: 'Aplite' })).toBeOnTheScreen();
   expect(
-    screen.getByText('Interpretation: Granite (best fit, not tested, medium confidence).'),
+    screen.getByText(
+      'Interpretation: Granite (best fit, not tested, medium confidence). Could also be syenite.',
+    ),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['no finding', {}, ['Check it: dilute acid']],
+  ['a favoured candidate', { 0: 2 }, []],
+  ['no fitting candidate', { 0: 0, 1: 1 }, ['Reassess · 1 follow-up', 'Repeat a test']],
+])('with a determination and %s (%j), the summary offers %j', async (_name, choices, expected) => {
+  await openRecord(buildTestedRecord({ mode: 'deep', determination: 'Aplite', choices }));
+
+  const buttons = within(screen.getByTestId('summary')).queryAllByRole('button');
+  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(expected);
 });
 
 test('a saved record without an analysis takes a determination', async () => {
