@@ -119,6 +119,18 @@ test('a full-length summary with a determination is on the first screen', async 
   await expect(getSummary(page)).toBeInViewport({ ratio: 1 });
 });
 
+test('the header shows the whole time on a screen of 320 px', async ({ page, user }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openRecord(page, await runInvestigation(user, { evidenceType: 'field_note' }));
+
+  const overflow = await getVisibleText(page, /^Field note · Quick/).evaluate((element) => [
+    element.scrollWidth - element.clientWidth,
+    element.scrollHeight - element.clientHeight,
+  ]);
+
+  expect(overflow).toEqual([0, 0]);
+});
+
 test.describe('a mark at 32% across and 67% down', () => {
   test.beforeEach(async ({ page, user }) => {
     await openForcedRecord(page, addMarks(await runInvestigation(user), [[320, 670]]));

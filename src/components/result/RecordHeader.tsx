@@ -31,7 +31,9 @@ interface Props {
 function formatSubtitle(record: Investigation, title: string): string {
   const modeLabel = record.status === 'draft' ? 'Saved' : SHORT_MODE_LABELS[record.mode];
   if (isGeneratedTitle(title)) return modeLabel;
-  return `${EVIDENCE_LABELS[record.evidenceType]} · ${modeLabel} · ${formatShortCaptureTime(record)}`;
+  // No-break spaces move the time to the second line as a whole.
+  const time = formatShortCaptureTime(record).replaceAll(' ', '\u00A0');
+  return `${EVIDENCE_LABELS[record.evidenceType]} · ${modeLabel} · ${time}`;
 }
 
 /** The record's title, with the share sheet, the menu and the menu's dialogs. */

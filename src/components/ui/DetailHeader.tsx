@@ -31,7 +31,7 @@ export function DetailHeader({ title, subtitle, onRename, children }: Props): Re
         <AppText variant="subheading" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {subtitle}
         </AppText>
       </Touchable>
