@@ -1,11 +1,12 @@
 import type { DevicePosition } from '@/src/services/location';
-import type { AnalysisResult, Investigation } from '../../api/generated/types.gen';
+import type { AnalysisResult, Candidate, Investigation } from '../../api/generated/types.gen';
 import { formatAccuracy, formatCoordinates } from '../../formatting';
 import { formatCaptureTime, formatUtcOffset } from '../../investigations/captureTime';
 import { EVIDENCE_LABELS, MODE_LABELS } from '../../investigations/labels';
 import { listMarkedObservations, type MarkedObservation } from '../../investigations/marks';
 import { formatFinding } from '../../investigations/ranking';
-import type { EntryFields, FieldbookEntry } from '../entries';
+import { createRecordEntry, type EntryFields, type FieldbookEntry } from '../entries';
+import { createUnitRedactor } from './mapUnitNames';
 
 /** What a stop has only once it is a record. */
 const EMPTY_RECORD_FIELDS = {
@@ -48,23 +49,21 @@ function convertEntry(entry: FieldbookEntry): ExportRecord {
 }
 
 /** The model was shown the map units, so its text may name them too. */
-function removeLocation(record: ExportRecord): ExportRecord {
-  // A name of one word, such as "Granite", is a rock type and locates nothing.
-  const unitNames = record.mapUnits.map(({ name }) => name).filter((name) => name.includes(' '));
+function redactMapUnits(record: Investigation): Investigation {
+  const redactText = createUnitRedactor(record.mapContexts.map(({ name }) => name));
 
-  function redactText(text: string): string {
-    return unitNames.reduce((redacted, name) => redacted.replaceAll(name, '[map unit]'), text);
+  function redactCandidate(candidate: Candidate): Candidate {
+    const { label, reasoning } = candidate;
+    return { ...candidate, label: redactText(label), reasoning: redactText(reasoning) };
   }
 
   function redactResult(result: AnalysisResult): AnalysisResult {
-    const { primary, alternatives, limitations, comparison, noteAnswer } = result;
+    const { observations, primary, alternatives, limitations, comparison, noteAnswer } = result;
     return {
       ...result,
-      primary: { ...primary, reasoning: redactText(primary.reasoning) },
-      alternatives: alternatives.map((item) => ({
-        ...item,
-        reasoning: redactText(item.reasoning),
-      })),
+      observations: observations.map(redactText),
+      primary: redactCandidate(primary),
+      alternatives: alternatives.map(redactCandidate),
       limitations: limitations.map(redactText),
       comparison: comparison && redactText(comparison),
       noteAnswer: noteAnswer && redactText(noteAnswer),
@@ -73,8 +72,6 @@ function removeLocation(record: ExportRecord): ExportRecord {
 
   return {
     ...record,
-    position: null,
-    mapUnits: [],
     result: record.result && redactResult(record.result),
     previousResults: record.previousResults.map(redactResult),
     followUps: record.followUps.map((followUp) => ({
@@ -85,8 +82,11 @@ function removeLocation(record: ExportRecord): ExportRecord {
 }
 
 export function createExportRecord(entry: FieldbookEntry, includesLocation: boolean): ExportRecord {
-  const record = convertEntry(entry);
-  return includesLocation ? record : removeLocation(record);
+  if (includesLocation) return convertEntry(entry);
+  // The entry is rebuilt, because its headline and summary repeat the candidates' labels.
+  const redactedEntry =
+    entry.kind === 'record' ? createRecordEntry(redactMapUnits(entry.record)) : entry;
+  return { ...convertEntry(redactedEntry), position: null, mapUnits: [] };
 }
 
 /** Returns "Rock · Quick Scan · 9 Jan 2027, 09:38 (UTC−7)". */

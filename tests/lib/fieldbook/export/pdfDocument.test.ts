@@ -144,6 +144,17 @@ test('without locations, a map unit is removed from the reasoning', () => {
   ).toContain('The [map unit] is mapped here.');
 });
 
+test('without locations, a map unit is removed from a label and the headline', () => {
+  const record = buildFullRecord({
+    title: 'Rock, 5 Jan, 09:00',
+    determination: null,
+    choices: {},
+    result: { primary: buildCandidate('Dakota sandstone') },
+  });
+
+  expect(buildHtml([record], { includesLocation: false })).not.toContain('Dakota');
+});
+
 test('markup, quotes, line breaks and emoji in a note stay text', () => {
   expect(buildHtml([buildRecord({ note: SPECIAL_TEXT })])).toContain(
     '&lt;script&gt;alert(&quot;a&quot;, &#39;b&#39;);&lt;/script&gt;\nSecond line &#129704;',
