@@ -1,6 +1,12 @@
 import type { AnalysisMode, EvidenceType } from '../api/generated/types.gen';
 import type { FieldbookEntry } from './entries';
-import { foldText, includesTerm, normalizeWords, parseSearchTerms } from './searchText';
+import {
+  foldText,
+  includesText,
+  normalizeWords,
+  parseSearchTerms,
+  type SearchTerm,
+} from './searchText';
 
 export interface FieldbookFilter {
   query: string;
@@ -17,6 +23,8 @@ interface SearchDocument {
   /** The normalized words of the title and of each name. */
   names: string[];
   text: string;
+  /** The normalized words of `text`. */
+  words: string;
 }
 
 type SearchIndex = { entry: FieldbookEntry; document: SearchDocument }[];
@@ -45,7 +53,15 @@ function listDetails(entry: FieldbookEntry): (string | null)[] {
 function buildDocument(entry: FieldbookEntry): SearchDocument {
   const names = listNames(entry);
   const text = foldText([...names, ...listDetails(entry)].join(FIELD_SEPARATOR));
-  return { text, names: text.split(FIELD_SEPARATOR, names.length).map(normalizeWords) };
+  const fields = text.split(FIELD_SEPARATOR).map(normalizeWords);
+  return { text, words: fields.join(FIELD_SEPARATOR), names: fields.slice(0, names.length) };
+}
+
+function includesTerm(document: SearchDocument, { text, words, isExact }: SearchTerm): boolean {
+  return (
+    includesText(document.text, text, isExact) ||
+    (words !== '' && includesText(document.words, words, isExact))
+  );
 }
 
 export function buildSearchIndex(entries: FieldbookEntry[]): SearchIndex {
@@ -62,14 +78,13 @@ export function searchEntries(
   { query, mode, evidenceType }: FieldbookFilter,
 ): FieldbookEntry[] {
   const terms = parseSearchTerms(query);
-  const phrase = terms.map(({ text }) => text).join(' ');
-  const words = normalizeWords(phrase);
+  const words = normalizeWords(terms.map(({ text }) => text).join(' '));
 
-  function getRank({ names, text }: SearchDocument): number {
+  function getRank({ names, words: documentWords }: SearchDocument): number {
     if (words === '' || names.includes(words)) return 0;
     if (names.some((name) => name.startsWith(words))) return 1;
     if (names.some((name) => name.includes(` ${words}`))) return 2;
-    if (terms.length > 1 && includesTerm(text, { text: phrase, isExact: true })) return 3;
+    if (terms.length > 1 && includesText(documentWords, words, true)) return 3;
     return names.some((name) => name.includes(words.trimEnd())) ? 4 : 5;
   }
 
@@ -78,7 +93,7 @@ export function searchEntries(
       ({ entry, document }) =>
         (mode === null || entry.mode === mode) &&
         (evidenceType === null || entry.evidenceType === evidenceType) &&
-        terms.every((term) => includesTerm(document.text, term)),
+        terms.every((term) => includesTerm(document, term)),
     )
     .map(({ entry, document }) => ({ entry, rank: getRank(document) }))
     .sort((first, second) => first.rank - second.rank)

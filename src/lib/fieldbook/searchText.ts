@@ -51,10 +51,16 @@ const QUERY_TOKEN = /(["'])(.*?)(\1(?![\p{LC}\d])|$)|[^\s,]+/gu;
 /** Scripts without case join their words or prefixes, so any position in them is a boundary. */
 const WORD_CHARACTERS = /^[\p{LC}\d]{2}$/u;
 
+/** A word, with its hash if it is a tag, or a number without its leading zeros. */
+const WORD = /#?[\p{L}\p{M}]+|(?:[1-9]\d*|0(?!\d))(?:\.\d+)?/gu;
+const PUNCTUATION = /^\p{P}+$/u;
+
 const foldedCharacters = new Map<string, string>();
 
-interface SearchTerm {
+export interface SearchTerm {
   text: string;
+  /** The normalized words of `text`. Empty when it has none, as for an emoji. */
+  words: string;
   /** True for a quoted phrase, which matches whole words only. */
   isExact: boolean;
 }
@@ -96,26 +102,29 @@ export function foldText(text: string): string {
   return collapseSeparators(foldCharacters(text));
 }
 
-/** Returns each word and number followed by one space: "stop #03," becomes "stop 3 ". */
+/** Returns each word and number followed by one space: "smith's #03," becomes "smiths 3 ". */
 export function normalizeWords(foldedText: string): string {
-  const words = foldedText.match(/[\p{L}\p{M}]+|[1-9]\d*|0(?!\d)/gu) ?? [];
+  const words = foldedText.replaceAll("'", '').match(WORD) ?? [];
   return words.map((word) => `${word} `).join('');
 }
 
+/** Punctuation by itself is a term only when `query` has nothing else. */
 export function parseSearchTerms(query: string): SearchTerm[] {
-  return [...foldCharacters(query).matchAll(QUERY_TOKEN)]
-    .map(([token, , phrase, closingQuote]) => ({
-      text: collapseSeparators(phrase ?? token),
-      isExact: Boolean(closingQuote),
-    }))
+  const terms = [...foldCharacters(query).matchAll(QUERY_TOKEN)]
+    .map(([token, , phrase, closingQuote]) => {
+      const text = collapseSeparators(phrase ?? token);
+      return { text, words: normalizeWords(text).trimEnd(), isExact: Boolean(closingQuote) };
+    })
     .filter(({ text }) => text !== '');
+  const wordTerms = terms.filter(({ text }) => !PUNCTUATION.test(text));
+  return wordTerms.length > 0 ? wordTerms : terms;
 }
 
 function isInsideWord(text: string, index: number): boolean {
   return WORD_CHARACTERS.test(text.charAt(index - 1) + text.charAt(index));
 }
 
-export function includesTerm(foldedText: string, { text, isExact }: SearchTerm): boolean {
+export function includesText(foldedText: string, text: string, isExact: boolean): boolean {
   let index = foldedText.indexOf(text);
   while (
     isExact &&

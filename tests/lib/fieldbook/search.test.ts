@@ -62,6 +62,20 @@ test.each([
   ['Stop 30, near stop 3', '"stop 3"'],
   ['A 6" bed', '6"'],
   ['Sample #4', '#4'],
+  ['Stop 3', 'Stop 03'],
+  ['Stop 3', 'Stop #3'],
+  ['Stop 3', 'stop3'],
+  ['Stop 03', 'stop 0'],
+  ['Garnet schist', 'garnet schist.'],
+  ['Garnet schist', 'schist?'],
+  ['Garnet schist', 'schist ?'],
+  ['St Bees', 'St. Bees'],
+  ['St. Bees', '"st bees"'],
+  ['Smith’s quarry', 'smiths'],
+  ['Smiths quarry', "smith's"],
+  ['A 5 cm vein', '5cm'],
+  ['Granite?', '?'],
+  ['Float 🪨', '🪨'],
 ])('the title "%s" is found by "%s"', (title, query) => {
   expect(searchRecord({ title }, query)).toHaveLength(1);
 });
@@ -69,6 +83,8 @@ test.each([
 test.each([
   ['Schist without garnet', '"garnet schist"'],
   ['Stop 30', '"stop 3"'],
+  ['A 0.05 m vein', '0.5'],
+  ['Float', 'float 🪨'],
   ['Metagranite', '"granite"'],
   ['ガラス', 'カラス'],
   ['강', '가'],
@@ -134,6 +150,16 @@ test.each(['Stop 3, by the bridge', 'Canyon wall, stop 3', 'Stop 03', 'Stop #3',
   'the title "%s" ranks above "Stop 30"',
   (title) => {
     expect(searchTitles([{ title: 'Stop 30' }, { title }], 'stop 3')).toEqual([title, 'Stop 30']);
+  },
+);
+
+test.each(['Stop 03', 'Stop #3', 'stop3', 'Stop 3.'])(
+  '"%s" ranks Stop 3 above Stop 30',
+  (query) => {
+    expect(searchTitles([{ title: 'Stop 30' }, { title: 'Stop 3' }], query)).toEqual([
+      'Stop 3',
+      'Stop 30',
+    ]);
   },
 );
 
