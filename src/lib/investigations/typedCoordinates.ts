@@ -12,17 +12,23 @@ const MAGNITUDES = [
   `${DEGREES}[°: ] ?${SIXTIETHS}[': ] ?${SIXTIETHS}${FRACTION}"?`,
 ];
 /** Dms.parse finds a number in almost any text, so only text of this form is passed to it. */
-const ANGLE_PATTERN = new RegExp(`^([-+NSEW]?) ?(${MAGNITUDES.join('|')}) ?([NSEW]?)$`);
+const ANGLE_PATTERN = new RegExp(
+  `^(?:(lat|lon) )?([-+NSEW]?) ?(${MAGNITUDES.join('|')}) ?([NSEW]?)$`,
+);
+/** "50D37M30SN". Without the hemisphere letter, the S could mean seconds or south. */
+const LETTER_UNITS_PATTERN = /(\d) ?D ?([\d.,]+) ?M(?: ?([\d.,]+) ?S)?(?= ?[NSEW])/g;
+/** The only pairs of a prefix and a suffix that agree. */
+const SIGNED_HEMISPHERES = ['-S', '-W', '+N', '+E'];
 
 interface Angle {
   degrees: number;
-  /** Null when no hemisphere letter says which it is. */
+  /** Null when no label or hemisphere letter says which it is. */
   axis: keyof Coordinates | null;
   /** 1 for degrees alone, 2 with minutes, 3 with seconds. */
   partCount: number;
 }
 
-/** Replaces the variants that keyboards and map apps produce. */
+/** Replaces the variants that keyboards and map apps produce. Only a label is in lower case. */
 function normalizeSymbols(text: string): string {
   return text
     .replace(/[º˚]/g, '°')
@@ -31,22 +37,30 @@ function normalizeSymbols(text: string): string {
     .replace(/[−‐‑–—]/g, '-')
     .normalize('NFKC')
     .toUpperCase()
+    .replace(/LAT(ITUDE)?(\. )?[ :=]*/g, ' lat ')
+    .replace(/(LONGITUDE|LONG?|LNG)(\. )?[ :=]*/g, ' lon ')
+    .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word.charAt(0))
+    .replace(LETTER_UNITS_PATTERN, `$1°$2'$3`)
     .replace(/[NSEW]/g, ' $& ')
     .replace(/[\s()\u200B-\u200F\u202A-\u202E]+/g, ' ')
     .replace(/ ([°'"])/g, '$1')
+    .replace(/[.,;] ?$/, '')
     .trim();
 }
 
 function parseAngle(text: string): Angle | null {
   const match = ANGLE_PATTERN.exec(text);
   if (!match) return null;
-  const [, prefix = '', magnitude = '', suffix = ''] = match;
-  if (prefix && suffix) return null;
-  const direction = prefix || suffix;
+  const [, label, prefix = '', magnitude = '', suffix = ''] = match;
+  const direction = prefix + suffix;
+  if (prefix && suffix && !SIGNED_HEMISPHERES.includes(direction)) return null;
+  const isLatitude = label === 'lat' || /[NS]/.test(direction);
+  const isLongitude = label === 'lon' || /[EW]/.test(direction);
+  if (isLatitude && isLongitude) return null;
   const degrees = Dms.parse(magnitude.replace(',', '.'));
   return {
     degrees: /[-SW]/.test(direction) ? -degrees : degrees,
-    axis: /[NS]/.test(direction) ? 'lat' : /[EW]/.test(direction) ? 'lon' : null,
+    axis: isLatitude ? 'lat' : isLongitude ? 'lon' : null,
     partCount: magnitude.split(/[^\d.,]+(?=\d)/).length,
   };
 }

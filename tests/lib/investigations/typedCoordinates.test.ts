@@ -27,6 +27,16 @@ test.each([
   `50°37'30"N 115.25°W`,
   '50 37 30 N 115 15 0 W',
   '50:37:30, -115:15:00',
+  '50.625° N, -115.25° W',
+  'Lat 50.625, Long -115.25',
+  'lat: 50.625 lon: -115.25',
+  'Lat. 50.625 N Long. 115.25 W',
+  'Longitude -115.25, Latitude 50.625',
+  '50.625 North 115.25 West',
+  '50d37m30sN 115d15m0sW',
+  '50d 37.5m N, 115d 15m W',
+  '50.625, -115.25.',
+  '50.625, -115.25,',
 ])('%j is 50.625, -115.25', (text) => {
   expect(parseCoordinates(text)).toEqual({ lat: 50.625, lon: -115.25 });
 });
@@ -38,6 +48,9 @@ test.each([
   ['0, 36.1', { lat: 0, lon: 36.1 }],
   [`-0°30', -0°15'`, { lat: -0.5, lon: -0.25 }],
   ['33.45 S 18.4 E', { lat: -33.45, lon: 18.4 }],
+  ['-33.9° S, 151.2° E', { lat: -33.9, lon: 151.2 }],
+  ['lng=8.2, lat=46.5', { lat: 46.5, lon: 8.2 }],
+  ['33d52m30sS 18d30mE', { lat: -33.875, lon: 18.5 }],
   ['-90, 180', { lat: -90, lon: 180 }],
 ])('%j is %j', (text, expected) => {
   expect(parseCoordinates(text)).toEqual(expected);
@@ -51,6 +64,11 @@ test.each([
   ['two readings of a comma', '50,5,10'],
   ['two readings of a hemisphere', '50.6 S 15.2'],
   ['a sign and a hemisphere', '-50.625 N, 115.25 E'],
+  ['a plus sign and a southern hemisphere', '+33.9 S, 18.4 E'],
+  ['a label of the other axis', 'Lat 8.2 E, Long 46.5 N'],
+  ['both labels before the numbers', 'Long/Lat 8.2, 46.5'],
+  ['an S that is seconds or south', '50d37m30s, 15d15m0sE'],
+  ['one number and a trailing comma', '50,62,'],
   ['two latitudes', '50.625 N, 15.25 S'],
   ['a latitude out of range', '115.25, 50.625'],
   ['a longitude out of range', '50.625, 181'],
