@@ -5,13 +5,17 @@ import { countAvailableRuns, formatLocalResetTime, formatResetDate } from '@/src
 import { formatCount } from '@/src/lib/formatting';
 import { useProfile } from '@/src/lib/queries/profile';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
+import { useAllowance } from '../capture/useAllowance';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 export function AllowancePills(): ReactElement {
   const profile = useProfile();
-  const scanCount = countAvailableRuns(profile, 'quick');
+  const scanCount = useAllowance('quick', '').count;
+  const creditCount = useAllowance('deep', '').count;
+  const hasUnchargedRuns =
+    scanCount < countAvailableRuns(profile, 'quick') || creditCount < profile.creditBalance;
   return (
     <View style={styles.pills}>
       <View
@@ -23,18 +27,21 @@ export function AllowancePills(): ReactElement {
         <AppText variant="captionStrong">{formatCount(scanCount, 'free scan')} left</AppText>
       </View>
       <Touchable
-        aria-label={`${formatCount(profile.creditBalance, 'Deep Analysis credit')}. Open the Store`}
+        aria-label={`${formatCount(creditCount, 'Deep Analysis credit')}. Open the Store`}
         onPress={() => router.navigate('/store')}
         style={[styles.pill, styles.button]}
       >
         <Icon name="layers" size={16} color="accent" />
-        <AppText variant="captionStrong">
-          {formatCount(profile.creditBalance, 'Deep credit')}
-        </AppText>
+        <AppText variant="captionStrong">{formatCount(creditCount, 'Deep credit')}</AppText>
         <Icon name="add" size={16} color="accent" />
       </Touchable>
+      {hasUnchargedRuns && (
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
+          Left after your queued and running analyses
+        </AppText>
+      )}
       {scanCount === 0 && (
-        <AppText variant="caption" color="textMuted" style={styles.resetTime}>
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
           Resets {formatResetDate(profile)} ({formatLocalResetTime(profile)}, your time)
         </AppText>
       )}
@@ -58,5 +65,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   button: { borderColor: colors.borderStrong },
-  resetTime: { width: '100%' },
+  caption: { width: '100%' },
 });

@@ -8,7 +8,7 @@ import {
 } from '../../support/builders';
 import { createErrorResponse, hangRequest } from '../../support/fakeApi';
 import { updateServerRecord } from '../../support/fakeInvestigations';
-import { doublePressButton, setAppState } from '../../support/flows';
+import { doublePressButton, openForm, setAppState } from '../../support/flows';
 import {
   advanceTime,
   enterText,
@@ -27,6 +27,26 @@ describe('counters', () => {
 
     expect(screen.getByLabelText('3 free Quick Scans left this week')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^1 Deep Analysis credit\./ })).toBeOnTheScreen();
+  });
+
+  test('a queued scan is subtracted, as in the form', async () => {
+    const { services } = await openForm({ quickScansRemaining: 4 });
+    act(() => services.connectivity.setOnline(false));
+    await pressButton('Camera');
+    await pressButton('Submit · free');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('3 free scans left')).toBeOnTheScreen();
+  });
+
+  test('the credit of a running Deep Analysis is subtracted, with the reason', async () => {
+    const records = [buildRecord({ ...PROCESSING, mode: 'deep' })];
+
+    await renderApp('/', { profile: { creditBalance: 3 }, records });
+
+    expect(screen.getByText('2 Deep credits')).toBeOnTheScreen();
+    expect(screen.getByText('Left after your queued and running analyses')).toBeOnTheScreen();
   });
 
   test('the reset date and local time are shown when no scan is left', async () => {
