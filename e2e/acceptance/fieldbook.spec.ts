@@ -1,8 +1,9 @@
-import { grantConsent, runInvestigation } from '../support/api';
+import { grantConsent, runInvestigation, setCreditBalance } from '../support/api';
 import { API_URL } from '../support/environment';
-import { getEntryRows, queueInvestigation } from '../support/fieldbook';
+import { exportNotebook, getEntryRows, queueInvestigation } from '../support/fieldbook';
 import { expect, test } from '../support/fixtures';
-import { getButton, getVisibleText, openTab, signIn } from '../support/pages';
+import { getButton, getVisibleText, openForm, openTab, signIn } from '../support/pages';
+import { getSummary } from '../support/result';
 
 test('check 10: an offline investigation is queued, and processes when the connection returns', async ({
   page,
@@ -75,4 +76,27 @@ test('a submit whose response is lost is charged once', async ({ page, context, 
 
   await expect(getVisibleText(page, 'Best fit · not tested')).toBeVisible();
   expect(await (await user.api.get('/account')).json()).toMatchObject({ quickScansRemaining: 4 });
+});
+
+test('a Deep Analysis of three tall photos takes two pages of the PDF', async ({ page, user }) => {
+  await grantConsent(user);
+  await setCreditBalance(user, 1);
+  await signIn(page);
+  await openForm(page);
+  const buffer = await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 800 } });
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Library').click();
+  await (
+    await chooser
+  ).setFiles(Array(3).fill({ name: 'core.png', mimeType: 'image/png', buffer }));
+  await expect(getButton(page, 'View photo 3')).toBeVisible();
+  await page.getByRole('radio', { name: /^Deep Analysis/ }).click();
+  await getButton(page, /^Submit/).click();
+  await expect(getSummary(page)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Fieldbook');
+
+  const pdf = await (await exportNotebook(page)).pdf({ preferCSSPageSize: true });
+
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
 });

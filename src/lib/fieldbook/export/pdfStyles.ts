@@ -41,8 +41,8 @@ article::after { content: ''; display: block; clear: both; }
 article + article { margin-top: 24pt; }
 .page + article, article + .page { break-before: page; margin-top: 0; }
 .page { break-inside: auto; }
-.other-photos { clear: both; }
-.lead:has(.narrow) + .other-photos:empty { clear: none; }
+.other-photos { orphans: 1; widows: 1; }
+.lead:not(:has(.narrow)) + .other-photos { clear: both; }
 .logo { float: right; width: 30pt; margin-left: 12pt; }
 .muted, footer, figcaption, th { color: #55555A; }
 .small, footer, figcaption { font-size: 7.5pt; }
