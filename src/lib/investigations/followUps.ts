@@ -1,4 +1,4 @@
-import type { Investigation } from '../api/generated/types.gen';
+import type { Finding, Investigation } from '../api/generated/types.gen';
 
 export const FOLLOW_UP_LIMIT = 5;
 
@@ -14,7 +14,14 @@ export function canSendFollowUp(record: Investigation): boolean {
   return countRemainingFollowUps(record) > 0 && !hasPendingFollowUp(record);
 }
 
-/** True for a Deep Analysis with evidence or a follow-up that is newer than its result. */
+function isFindingUnchanged({ resultId, stepIndex, text }: Finding, findings: Finding[]): boolean {
+  return findings.some(
+    (finding) =>
+      finding.resultId === resultId && finding.stepIndex === stepIndex && finding.text === text,
+  );
+}
+
+/** True for a Deep Analysis whose evidence or follow-ups have changed since its result. */
 export function shouldOfferReassessment(record: Investigation): boolean {
   const { mode, result, findings, userObservations, followUps, mapContexts } = record;
   if (mode !== 'deep' || !result) return false;
@@ -23,6 +30,7 @@ export function shouldOfferReassessment(record: Investigation): boolean {
     [...findings, ...userObservations, ...followUps].some(
       ({ createdAt }) => Date.parse(createdAt) > Date.parse(result.createdAt),
     ) ||
+    result.priorFindings.some((prior) => !isFindingUnchanged(prior, findings)) ||
     mapContexts.some(({ isAddedAfterAnalysis }) => isAddedAfterAnalysis) ||
     record.isNoteChangedAfterAnalysis
   );

@@ -95,6 +95,14 @@ describe('a finding of the earlier result', () => {
     expect(screen.getByText('Cleared This result used: The steel skids')).toBeOnTheScreen();
   });
 
+  test('makes a reassessment available again when it is cleared', async () => {
+    await openEarlierTest();
+
+    await pressButton('Clear finding');
+
+    expect(screen.getByRole('button', { name: 'Reassess · 1 follow-up' })).toBeOnTheScreen();
+  });
+
   test('shows its change above the text that the result used', async () => {
     await openEarlierTest();
 
