@@ -20,8 +20,8 @@ function describeNeed(profile: Profile, mode: AnalysisMode): string {
     : `Free scans return ${formatLocalResetTime(profile)}, your time.`;
 }
 
-/** Returns the runs left for `investigationId` after every other queued and running one. */
-export function useAllowance(mode: AnalysisMode, investigationId: string): Allowance {
+/** Returns the runs left after every queued and running one, except the draft `investigationId`. */
+export function useAllowance(mode: AnalysisMode, investigationId?: string): Allowance {
   const { draftStore, fieldbookStore } = useAccount();
   const drafts = useStore(draftStore.state, (state) => state.drafts);
   const records = useStore(fieldbookStore.state, (state) => state.records);

@@ -12,8 +12,8 @@ import { Touchable } from '../ui/Touchable';
 
 export function AllowancePills(): ReactElement {
   const profile = useProfile();
-  const scanCount = useAllowance('quick', '').count;
-  const creditCount = useAllowance('deep', '').count;
+  const scanCount = useAllowance('quick').count;
+  const creditCount = useAllowance('deep').count;
   const hasUnchargedRuns =
     scanCount < countAvailableRuns(profile, 'quick') || creditCount < profile.creditBalance;
   return (

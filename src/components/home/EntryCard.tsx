@@ -31,8 +31,7 @@ export function EntryCard({ entry, size }: Props): ReactElement {
   const { titleVariant, maxTitleLength } = SIZES[size];
   const { id, headline, summary, evidenceType } = entry;
   const photo = getCoverPhoto(entry);
-  const nextStep =
-    size === 'large' && summary?.state !== 'determined' && summary?.reading?.nextStep;
+  const nextStep = size === 'large' && summary?.reading?.nextStep;
   return (
     <Touchable
       testID="entry-row"

@@ -96,6 +96,12 @@ describe('recent investigations', () => {
     );
   });
 
+  test('a find with a determination still names the next test', async () => {
+    await renderApp('/', { records: [buildRecord({ determination: 'Diorite' })] });
+
+    expect(screen.getByText('Next: scratch hardness')).toBeOnTheScreen();
+  });
+
   test('a stop without a photo has a card with its note', async () => {
     const record = buildRecord({ status: 'draft', result: null, images: [], note: 'Dip 38' });
 
