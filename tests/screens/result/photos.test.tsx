@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { processColor } from 'react-native';
 import { buildImage, PROCESSING } from '../../support/builders';
 import { throwNetworkError } from '../../support/fakeApi';
 import { openRecord } from '../../support/flows';
@@ -41,7 +42,7 @@ test('a crop shows the transparent parts of its photo as white', async () => {
 
   fireEvent(crop, 'load', { nativeEvent: {} });
 
-  expect(crop).toHaveStyle({ backgroundColor: '#FFFFFF' });
+  expect(crop).toHaveProp('backgroundColor', processColor('#FFFFFF'));
 });
 
 describe('the viewer of an observation', () => {
