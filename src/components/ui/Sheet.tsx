@@ -1,10 +1,9 @@
 import {
   BottomSheetBackdrop,
   BottomSheetScrollView,
-  useBottomSheet,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
@@ -12,8 +11,7 @@ import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
-import { useRegisterSheet } from './SheetProvider';
-import { Touchable } from './Touchable';
+import { SheetCloseArea, useRegisterSheet } from './SheetProvider';
 
 interface Props {
   title: string;
@@ -23,21 +21,21 @@ interface Props {
   children: ReactNode;
 }
 
-/** Closes through a Touchable, so that a double tap does not close the sheet that it opened. */
+/** The library's backdrop only dims: it lets touches through until the opening animation starts. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { close } = useBottomSheet();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole="none"
-      pressBehavior="none"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.72}
-    >
-      <Touchable aria-hidden onPress={close} style={StyleSheet.absoluteFill} />
-    </BottomSheetBackdrop>
+    <>
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole="none"
+        pressBehavior="none"
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.72}
+      />
+      <SheetCloseArea />
+    </>
   );
 }
 
@@ -46,9 +44,10 @@ export function Sheet({ title, overline, onClose, children }: Props): ReactEleme
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom + spacing.xs, spacing.lg);
   const registerSheet = useRegisterSheet();
+  const handleClose = useEffectEvent(onClose);
   useAnnouncement(title);
 
-  useEffect(() => registerSheet(), [registerSheet]);
+  useEffect(() => registerSheet({ onClose: () => handleClose() }), [registerSheet]);
 
   return (
     <SheetModal topInset={insets.top + spacing.lg} backdropComponent={Backdrop} onClose={onClose}>

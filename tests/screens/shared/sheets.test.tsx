@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRecord } from '../../support/builders';
 import { openRecord } from '../../support/flows';
 import { pressButton } from '../../support/renderApp';
@@ -20,7 +20,16 @@ test('a sheet that is closed before its opening animation starts is removed', as
   expect(screen.queryByTestId('sheet', { includeHiddenElements: true })).toBeNull();
 });
 
-test('the backdrop of a sheet does not wrap its control in a second button', async () => {
+test('a tap beside a sheet closes it before its opening animation starts', async () => {
+  await openRecord();
+  await pressButton('More actions');
+
+  fireEvent.press(screen.getAllByTestId('sheet-close-area', { includeHiddenElements: true })[0]);
+
+  expect(screen.getByRole('button', { name: 'More actions' })).toBeOnTheScreen();
+});
+
+test('the dimmed backdrop of a sheet is not a button', async () => {
   await openRecord();
 
   await pressButton('More actions');
