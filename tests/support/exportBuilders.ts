@@ -1,6 +1,7 @@
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
-import { createDraftEntry, createRecordEntry } from '@/src/lib/fieldbook/entries';
+import { createRecordEntry } from '@/src/lib/fieldbook/entries';
+import { createDraftEntry } from '@/src/lib/fieldbook/entryList';
 import { createNotebook } from '@/src/lib/fieldbook/export/exporter';
 import { buildMapContext, DAKOTA_GROUP } from './geoUnits';
 import { buildTestedRecord } from './resultBuilders';

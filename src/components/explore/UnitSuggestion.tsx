@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useNearbyUnits } from '@/src/lib/queries/geoUnits';
 import type { GeoUnit } from '@/src/lib/api/generated/types.gen';
 import type { Draft } from '@/src/lib/drafts/draft';
-import { createDraftEntry } from '@/src/lib/fieldbook/entries';
+import { createDraftEntry } from '@/src/lib/fieldbook/entryList';
 import { findAttachmentBlocker } from '@/src/lib/fieldbook/attachments';
 import { useIsOnline } from '@/src/lib/queryClient';
 import { findUnitAt } from '@/src/lib/geology/geometry';

@@ -1,6 +1,6 @@
 import type { DevicePosition } from '@/src/services/location';
 import type { AnalysisMode, EvidenceType, Investigation } from '../api/generated/types.gen';
-import { getCaptureTime, getDraftTitle, isSaveOnly, type Draft } from '../drafts/draft';
+import type { Draft } from '../drafts/draft';
 import { getCaptureDay, type CaptureTime } from '../investigations/captureTime';
 import { summarizeRecord, type RecordSummary } from '../investigations/summary';
 import { getHeadline, type Headline } from '../investigations/titles';
@@ -21,31 +21,11 @@ export interface EntryFields extends CaptureTime {
   photos: (PhotoReference & { id: string })[];
 }
 
-type DraftEntry = EntryFields & { kind: 'draft'; draft: Draft };
-type RecordEntry = EntryFields & { kind: 'record'; record: Investigation };
+export type DraftEntry = EntryFields & { kind: 'draft'; draft: Draft };
+export type RecordEntry = EntryFields & { kind: 'record'; record: Investigation };
 
 /** A row of the Fieldbook: a draft on this phone, or a record in the account. */
 export type FieldbookEntry = DraftEntry | RecordEntry;
-
-/** An unchanged record keeps its entry, so it is not ranked, indexed or rendered again. */
-const recordEntries = new WeakMap<Investigation, RecordEntry>();
-
-export function createDraftEntry(draft: Draft): DraftEntry {
-  const title = getDraftTitle(draft);
-  const time = getCaptureTime(draft);
-  return {
-    ...draft,
-    ...time,
-    kind: 'draft',
-    draft,
-    title,
-    headline: getHeadline(title, null),
-    summary: null,
-    mode: isSaveOnly(draft) ? null : draft.mode,
-    position: draft.location,
-    captureDay: getCaptureDay(time),
-  };
-}
 
 export function createRecordEntry(record: Investigation): RecordEntry {
   const { lat, lon, accuracyMeters } = record;
@@ -61,21 +41,6 @@ export function createRecordEntry(record: Investigation): RecordEntry {
     captureDay: getCaptureDay(record),
     photos: record.images,
   };
-}
-
-function getRecordEntry(record: Investigation): RecordEntry {
-  const entry = recordEntries.get(record) ?? createRecordEntry(record);
-  recordEntries.set(record, entry);
-  return entry;
-}
-
-/** A record replaces its draft, which uploadQueue.ts may not have deleted or copied yet. */
-export function listEntries(
-  drafts: ReadonlyMap<string, Draft>,
-  records: ReadonlyMap<string, Investigation>,
-): FieldbookEntry[] {
-  const unsubmittedDrafts = [...drafts.values()].filter(({ id }) => !records.has(id));
-  return [...unsubmittedDrafts.map(createDraftEntry), ...[...records.values()].map(getRecordEntry)];
 }
 
 /** By "capturedAt", the day as captured decides first, so that a day in two time zones stays whole. */

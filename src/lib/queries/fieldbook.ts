@@ -5,13 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccount, type Account } from '@/src/context/AccountContext';
 import type { Investigation } from '../api/generated/types.gen';
 import { AppError, getErrorCode, type AppErrorCode } from '../appError';
-import {
-  createDraftEntry,
-  createRecordEntry,
-  listEntries,
-  sortNewestFirst,
-  type FieldbookEntry,
-} from '../fieldbook/entries';
+import { createRecordEntry, sortNewestFirst, type FieldbookEntry } from '../fieldbook/entries';
+import { createDraftEntry, listEntries } from '../fieldbook/entryList';
 import { fetchRecords, syncRecords } from '../fieldbook/fieldbookSync';
 import { hasPendingFollowUp } from '../investigations/followUps';
 import { getRetryInterval } from '../queryClient';

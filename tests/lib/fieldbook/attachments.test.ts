@@ -1,4 +1,4 @@
-import { createDraftEntry } from '@/src/lib/fieldbook/entries';
+import { createDraftEntry } from '@/src/lib/fieldbook/entryList';
 import { addGeoUnit, findAttachmentBlocker } from '@/src/lib/fieldbook/attachments';
 import { buildDraft } from '../../support/builders';
 import { buildGeoUnit, DAKOTA_GROUP } from '../../support/geoUnits';

@@ -1,5 +1,6 @@
 import type { Investigation } from '@/src/lib/api/generated/types.gen';
-import { createDraftEntry, createRecordEntry } from '@/src/lib/fieldbook/entries';
+import { createRecordEntry } from '@/src/lib/fieldbook/entries';
+import { createDraftEntry } from '@/src/lib/fieldbook/entryList';
 import { buildSearchIndex, EMPTY_FILTER, searchEntries } from '@/src/lib/fieldbook/search';
 import { buildDraft, buildRecord, NOW } from '../../support/builders';
 import { buildMapContext, DAKOTA_GROUP } from '../../support/geoUnits';
